@@ -1,0 +1,77 @@
+export const MAX_CUSTOM_FIELDS = 20;
+
+export type CustomFieldType = 'text' | 'number' | 'date' | 'choice';
+
+export interface CustomField {
+  /** Leads keep their values under this id, so renaming a field touches no lead. */
+  id: string;
+  label: string;
+  type: CustomFieldType;
+  choices: string[];
+  /** A removed field is hidden. Its values stay on the leads. */
+  removed: boolean;
+}
+
+export interface QuickMessage {
+  id: string;
+  name: string;
+  channel: 'whatsapp' | 'email';
+  subject: string | null;
+  body: string;
+}
+
+export interface Workspace {
+  id: string;
+  name: string;
+  /** An ISO 4217 code. */
+  currency: string;
+  timeZone: string;
+  sources: string[];
+  customFields: CustomField[];
+  quickMessages: QuickMessage[];
+  createdAt: number;
+}
+
+export const STAGE_KINDS = ['open', 'won', 'lost'] as const;
+export type StageKind = (typeof STAGE_KINDS)[number];
+
+export interface Stage {
+  id: string;
+  name: string;
+  order: number;
+  kind: StageKind;
+}
+
+export const STARTING_STAGES: Stage[] = [
+  { id: 'contact', name: 'Contact', order: 0, kind: 'open' },
+  { id: 'demo', name: 'Demo', order: 1, kind: 'open' },
+  { id: 'negotiation', name: 'Negotiation', order: 2, kind: 'open' },
+  { id: 'won', name: 'Won', order: 3, kind: 'won' },
+  { id: 'lost', name: 'Lost', order: 4, kind: 'lost' },
+];
+
+export const RULE_FIELDS = ['city', 'source', 'area'] as const;
+
+export interface AssignmentRule {
+  id: string;
+  order: number;
+  field: (typeof RULE_FIELDS)[number];
+  value: string;
+  assigneeIds: string[];
+  roundRobinIndex: number;
+}
+
+export function fieldsInUse(workspace: Workspace): CustomField[] {
+  return workspace.customFields.filter(field => !field.removed);
+}
+
+export function inOrder<T extends { order: number }>(items: readonly T[]): T[] {
+  return [...items].sort((a, b) => a.order - b.order);
+}
+
+/** Where a new lead starts. A workspace always keeps one open stage. */
+export function firstOpenStage(stages: readonly Stage[]): Stage {
+  const stage = inOrder(stages).find(each => each.kind === 'open');
+  if (!stage) throw new Error('The workspace has no open stage');
+  return stage;
+}

@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { customValueSchema, LEAD_LIMITS, leadFieldsSchema } from '../model/lead';
+import { MAX_TASK_TITLE } from '../model/task';
+import { ACTIVITY_LIMITS, CONTACT_TYPES } from '../model/timeline';
+import { idSchema, textSchema, timeSchema } from '../schemas';
+
+/** The fields an edit touches. Custom values go one by one, and null clears one. */
+const leadEditSchema = leadFieldsSchema
+  .extend({ custom: z.record(idSchema, customValueSchema.nullable()) })
+  .partial();
+export type LeadEdit = z.infer<typeof leadEditSchema>;
+
+/** Set when only the phone's copy was checked for duplicates, so that the server checks again. */
+const recheckSchema = z.object({ seenLeadIds: z.array(idSchema).max(100) }).nullish();
+
+const activityDetailsSchema = z
+  .object({
+    summary: z.string().trim().max(ACTIVITY_LIMITS.summary),
+    outcome: textSchema(ACTIVITY_LIMITS.outcome).nullable(),
+    durationMin: z.int().min(0).max(ACTIVITY_LIMITS.durationMin).nullable(),
+  })
+  .partial();
+
+const taskFieldsSchema = z.object({ title: textSchema(MAX_TASK_TITLE), dueAt: timeSchema });
+const taskEditSchema = taskFieldsSchema.extend({ done: z.boolean() }).partial();
+
+function change<Name extends string, Shape extends z.ZodRawShape>(op: Name, payload: Shape) {
+  return z.object({ op: z.literal(op), payload: z.object(payload) });
+}
+
+const leadId = idSchema;
+const taskTarget = { taskId: idSchema, leadId: idSchema.nullable() };
+
+export const changeSchema = z.discriminatedUnion('op', [
+  change('createLead', {
+    leadId,
+    fields: leadFieldsSchema,
+    stageId: idSchema,
+    /** Null asks for automatic assignment. */
+    ownerId: idSchema.nullable(),
+    recheck: recheckSchema,
+  }),
+  change('editLead', {
+    leadId,
+    before: leadEditSchema,
+    after: leadEditSchema,
+    recheck: recheckSchema,
+  }),
+  change('moveLead', {
+    leadId,
+    fromStageId: idSchema,
+    toStageId: idSchema,
+    lostReason: textSchema(LEAD_LIMITS.lostReason).nullish(),
+  }),
+  change('reassignLead', { leadId, fromOwnerId: idSchema, toOwnerId: idSchema }),
+  change('deleteLead', { leadId }),
+  change('logActivity', {
+    leadId,
+    type: z.enum([...CONTACT_TYPES, 'note']),
+    ...activityDetailsSchema.shape,
+  }),
+  change('editActivity', { leadId, activityId: idSchema, ...activityDetailsSchema.shape }),
+  change('createTask', { ...taskTarget, ...taskFieldsSchema.shape, assigneeId: idSchema }),
+  change('editTask', { ...taskTarget, before: taskEditSchema, after: taskEditSchema }),
+  change('deleteTask', taskTarget),
+]);
+
+/** Something a member did. */
+export type Change = z.infer<typeof changeSchema>;
+
+export const opSchema = z
+  .object({
+    /** Also the id of its receipt, and of the activity or stage change that it writes. */
+    id: idSchema,
+    workspaceId: idSchema,
+    /** When the member did it, by the phone's clock. */
+    createdAt: timeSchema,
+  })
+  .and(changeSchema);
+
+/** A change with the identity that lets it be applied exactly once. */
+export type Op = z.infer<typeof opSchema>;
+export type OpNamed<Name extends Op['op']> = Extract<Op, { op: Name }>;

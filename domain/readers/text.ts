@@ -1,0 +1,17 @@
+const DEVANAGARI_ZERO = 0x0966;
+
+/** Direction marks, zero-width spaces and the like. Joiners stay: Hindi and emoji need them. */
+const INVISIBLE_MARKS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+
+/** One line of text as it is stored: no invisible marks, single spaces, one Unicode form. */
+export function tidyText(text: string): string {
+  return text.replace(INVISIBLE_MARKS, '').replace(/\s+/g, ' ').trim().normalize('NFC');
+}
+
+export function withLatinDigits(text: string): string {
+  return text.replace(/[०-९]/g, digit => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+}
+
+export function sameText(a: string, b: string): boolean {
+  return a.trim().toLowerCase() === b.trim().toLowerCase();
+}
