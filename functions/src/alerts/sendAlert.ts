@@ -1,0 +1,53 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import type { Alert, AlertKind, Notification } from '../../../domain/alerts/alert';
+import { alertText } from '../../../domain/alerts/wording';
+import type { Member } from '../../../domain/model/member';
+import { hasStatus } from '../core/retry';
+import type { WorkspaceData } from '../core/workspaceData';
+import type { Services } from '../services';
+
+/** These also go by email, because a closed app gets no push until a provider is chosen. */
+const MAILED_KINDS: AlertKind[] = ['newLead', 'repeatEnquiry', 'leadsAssigned', 'overdueSummary'];
+
+/** Puts an alert in a member's inbox and delivers it. An alert that is there already is not repeated. */
+export async function sendAlert(
+  services: Services,
+  data: WorkspaceData,
+  member: Member,
+  alert: Alert,
+): Promise<void> {
+  if (!member.active) return;
+  try {
+    await data
+      .notificationsOf(member.id)
+      .doc(alert.id)
+      .create(asNotification(alert, services.clock()));
+  } catch (error) {
+    if (hasStatus(error, GrpcStatus.ALREADY_EXISTS)) return;
+    throw error;
+  }
+  await deliverAlert(services, member, alert);
+}
+
+export function asNotification(alert: Alert, now: number): Notification {
+  return { ...alert, createdAt: now, readAt: null };
+}
+
+/** Pushes and mails an alert that is in the inbox. A failure is logged: the inbox still has it. */
+export async function deliverAlert(
+  { push, mailer }: Services,
+  member: Member,
+  alert: Alert,
+): Promise<void> {
+  const { title, body } = alertText(alert, member.language);
+  const isMailed = member.notify.byEmail && MAILED_KINDS.includes(alert.kind);
+  const deliveries = await Promise.allSettled([
+    push?.send(member.id, title, body, { id: alert.id, kind: alert.kind, leadId: alert.leadId }),
+    isMailed && mailer.send({ to: member.email, subject: title, text: body }),
+  ]);
+  for (const delivery of deliveries) {
+    if (delivery.status === 'rejected')
+      logger.error(`The alert ${alert.id} was not delivered`, delivery.reason);
+  }
+}

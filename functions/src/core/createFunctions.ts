@@ -1,0 +1,51 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
+import { onCall, onRequest } from 'firebase-functions/https';
+import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { CALL_TIMEOUT_SECONDS, FUNCTIONS_REGION } from '../../../domain/call';
+import type { Services } from '../services';
+import { answerCall } from './answerCall';
+import type { Feature } from './feature';
+
+/** Turns features into Cloud Functions, by deployed name. */
+export function createFunctions(
+  features: Feature[],
+  buildServices: () => Services,
+  secrets: GlobalOptions['secrets'] = [],
+) {
+  setGlobalOptions({
+    region: FUNCTIONS_REGION,
+    memory: '512MiB',
+    timeoutSeconds: CALL_TIMEOUT_SECONDS,
+    secrets,
+  });
+
+  // Built on first use: settings and secrets cannot be read while deploying.
+  let built: Services | undefined;
+  const services = () => (built ??= buildServices());
+
+  const functions: Record<string, unknown> = {};
+  const handlers = features.flatMap(feature => feature.calls ?? []);
+  for (const group of new Set(handlers.map(handler => handler.group))) {
+    const inGroup = handlers.filter(handler => handler.group === group);
+    functions[group] = onCall(request => answerCall(services(), inGroup, request));
+  }
+
+  for (const { routes = {}, jobs = {}, watchers = {} } of features) {
+    for (const [name, route] of Object.entries(routes)) {
+      functions[name] = onRequest((request, response) => route(services(), request, response));
+    }
+    for (const [name, job] of Object.entries(jobs)) {
+      functions[name] = onSchedule(`*/${job.everyMinutes} * * * *`, () =>
+        job.run(services(), services().clock()),
+      );
+    }
+    for (const [name, { document, run }] of Object.entries(watchers)) {
+      functions[name] = onDocumentCreated(
+        { document, retry: true },
+        ({ data }) => data && run(services(), data),
+      );
+    }
+  }
+  return functions;
+}

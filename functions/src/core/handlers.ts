@@ -1,0 +1,92 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
+import { HttpsError } from 'firebase-functions/https';
+import type { z } from 'zod';
+import type { Call } from '../../../domain/call';
+import type { Member, Role } from '../../../domain/model/member';
+import { refuse } from '../../../domain/refusal';
+import type { Services } from '../services';
+import { readOne } from './records';
+import { workspaceData, workspaceIdOf, type WorkspaceData } from './workspaceData';
+
+export type SignedInUser = Pick<DecodedIdToken, 'uid' | 'email' | 'email_verified' | 'auth_time'>;
+
+export interface Visitor {
+  token?: SignedInUser;
+  ip?: string;
+}
+
+/** An active member, and their workspace. */
+export interface Caller {
+  member: Member;
+  user: SignedInUser;
+  data: WorkspaceData;
+}
+
+export interface Handler {
+  group: string;
+  name: string;
+  run(services: Services, visitor: Visitor, input: unknown): Promise<unknown>;
+}
+
+type Work<Who, Schema extends z.ZodType, Result> = (
+  services: Services,
+  who: Who,
+  input: z.output<Schema>,
+) => Promise<[Result] extends [null] ? void : NoInfer<Result>>;
+
+export function forAnyone<Schema extends z.ZodType, Result>(
+  call: Call<Schema, Result>,
+  work: Work<Visitor, Schema, Result>,
+): Handler {
+  return {
+    group: call.group,
+    name: call.name,
+    async run(services, visitor, input) {
+      const parsed = call.input.safeParse(input);
+      if (!parsed.success)
+        throw refuse('badInput', { field: parsed.error.issues[0]?.path.join('.') ?? '' });
+      return work(services, visitor, parsed.data);
+    },
+  };
+}
+
+export function forUser<Schema extends z.ZodType, Result>(
+  call: Call<Schema, Result>,
+  work: Work<SignedInUser, Schema, Result>,
+): Handler {
+  return forAnyone(call, (services, { token }, input) => {
+    if (!token) throw signInAgain();
+    return work(services, token, input);
+  });
+}
+
+export function forMember<Schema extends z.ZodType, Result>(
+  call: Call<Schema, Result>,
+  roles: readonly Role[],
+  work: Work<Caller, Schema, Result>,
+): Handler {
+  return forUser(call, async (services, user, input) => {
+    const caller = await findCaller(services, user);
+    if (!caller) throw refuse('notMember');
+    if (!roles.includes(caller.member.role)) throw refuse('notAllowed');
+    return work(services, caller, input);
+  });
+}
+
+/** The user as a member, or undefined if they are active in no workspace. */
+export async function findCaller(
+  { db }: Services,
+  user: SignedInUser,
+): Promise<Caller | undefined> {
+  const workspaceId = await workspaceIdOf(db, user.uid);
+  if (!workspaceId) return undefined;
+  const data = workspaceData(db, workspaceId);
+  const member = await readOne(data.members.doc(user.uid));
+  if (!member?.active) return undefined;
+  if (user.auth_time < member.minAuthTime) throw signInAgain();
+  return { member, user, data };
+}
+
+function signInAgain() {
+  return new HttpsError('unauthenticated', 'Sign in again');
+}

@@ -1,0 +1,59 @@
+import type { Query, QueryDocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
+import pMap from 'p-map';
+import { chunksOf } from '../../../domain/lists';
+import type { Lead } from '../../../domain/model/lead';
+import { pagesOf, readExisting } from './records';
+import { retryIfContended } from './retry';
+import { leadUpdate, type WorkspaceData } from './workspaceData';
+
+const LEADS_PER_PAGE = 5000;
+const LEADS_PER_COMMIT = 250;
+
+/**
+ * Gives a lead's changes, or null to leave it be, and may add related writes to
+ * the batch. It is asked again, with the new copy, about a lead that changed meanwhile.
+ */
+export type LeadRewrite = (lead: Lead, batch: WriteBatch) => Partial<Lead> | null;
+
+/** Changes every lead that a query finds, never over a newer write. Returns how many changed. */
+export async function rewriteLeads(
+  data: WorkspaceData,
+  query: Query<Lead>,
+  rewrite: LeadRewrite,
+): Promise<number> {
+  let changed = 0;
+  for await (const page of pagesOf(query, LEADS_PER_PAGE)) {
+    const counts = await pMap(
+      chunksOf(page, LEADS_PER_COMMIT),
+      chunk => rewriteChunk(data, chunk, rewrite),
+      { concurrency: 4 },
+    );
+    changed += counts.reduce((sum, count) => sum + count, 0);
+  }
+  return changed;
+}
+
+function rewriteChunk(
+  data: WorkspaceData,
+  chunk: QueryDocumentSnapshot<Lead>[],
+  rewrite: LeadRewrite,
+) {
+  return retryIfContended(async ({ isFirst }) => {
+    const snapshots = isFirst
+      ? chunk
+      : await readExisting(
+          data.leads,
+          chunk.map(snapshot => snapshot.id),
+        );
+    const batch = data.db.batch();
+    let changed = 0;
+    for (const snapshot of snapshots) {
+      const changes = rewrite(snapshot.data(), batch);
+      if (!changes) continue;
+      batch.update(snapshot.ref, leadUpdate(changes), { lastUpdateTime: snapshot.updateTime });
+      changed++;
+    }
+    await batch.commit();
+    return changed;
+  });
+}

@@ -1,0 +1,31 @@
+import type { WriteBatch } from 'firebase-admin/firestore';
+import { addressesOf } from '../../../domain/leads/duplicates';
+import { byId } from '../../../domain/lists';
+import type { Contact } from '../../../domain/model/lead';
+import { HOUR } from '../../../domain/time';
+import { derivedId } from '../core/ids';
+import { readExisting, recordsIn, stored } from '../core/records';
+import type { WorkspaceData } from '../core/workspaceData';
+
+/**
+ * Stops two simultaneous enquiries from one person making two leads. Read the
+ * locks before looking for matches. A commit that takes one then fails if
+ * another commit took it in between. A TTL policy clears them away.
+ */
+export async function readContactLocks(data: WorkspaceData, contacts: readonly Contact[]) {
+  const locks = recordsIn<{ id: string; expiresAt: number }>(data.workspace, 'contactLocks');
+  const idsOf = (contact: Contact) => addressesOf(contact).map(address => derivedId(address));
+  const existing = byId(await readExisting(locks, contacts.flatMap(idsOf)));
+
+  return {
+    take(batch: WriteBatch, contact: Contact, now: number) {
+      const expiresAt = now + HOUR;
+      for (const id of idsOf(contact)) {
+        const lock = existing.get(id);
+        if (lock)
+          batch.update(lock.ref, stored({ expiresAt }), { lastUpdateTime: lock.updateTime });
+        else batch.create(locks.doc(id), { id, expiresAt });
+      }
+    },
+  };
+}

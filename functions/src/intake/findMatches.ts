@@ -1,0 +1,24 @@
+import pMap from 'p-map';
+import { byId, chunksOf } from '../../../domain/lists';
+import type { Contact, Lead } from '../../../domain/model/lead';
+import { readAll } from '../core/records';
+import type { WorkspaceData } from '../core/workspaceData';
+
+export const VALUES_PER_QUERY = 30;
+
+/** The live leads that share a phone or an email with any of these contacts, oldest first. */
+export async function findMatches(
+  data: WorkspaceData,
+  contacts: readonly Contact[],
+): Promise<Lead[]> {
+  const queries = (['phone', 'email'] as const).flatMap(field => {
+    const values = new Set(contacts.map(contact => contact[field]).filter(value => value !== null));
+    return chunksOf([...values], VALUES_PER_QUERY).map(chunk =>
+      data.leads.where(field, 'in', chunk),
+    );
+  });
+  const found = await pMap(queries, query => readAll(query), { concurrency: 4 });
+  return [...byId(found.flat()).values()]
+    .filter(lead => lead.deletedAt === null)
+    .sort((a, b) => a.createdAt - b.createdAt);
+}
