@@ -1,0 +1,9 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { Network } from '../Services';
+
+// The app learns from its own requests whether the server answers, so NetInfo need probe nobody's.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const network: Network = {
+  watch: listener => NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+};

@@ -1,0 +1,22 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export interface ConnectionState {
+  /** What the phone says of its network. */
+  isOnline: boolean;
+  /** Whether the leads are catching up with the server, following it, or failed to. */
+  leads: 'catchingUp' | 'current' | 'failed';
+}
+
+const initialState: ConnectionState = { isOnline: true, leads: 'catchingUp' };
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState,
+  reducers: {
+    connectionChanged(state, { payload }: PayloadAction<Partial<ConnectionState>>) {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const { connectionChanged } = connectionSlice.actions;

@@ -1,0 +1,60 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { EVERYONE, type PageCursor } from '../../domain/leads/carrying';
+
+/** How far the phone has got with one owner's leads. */
+export interface Feed {
+  /** The server's time when the download began, or when the last completed sync did. */
+  syncedAt: number;
+  /** Null once the download is done. */
+  download: { after: PageCursor | null; received: number; total: number } | null;
+}
+
+export interface FeedsState {
+  /** Member ids, or EVERYONE. */
+  owners: string[];
+  /** An owner has no entry until their download begins. */
+  byOwner: Partial<Record<string, Feed>>;
+  /** Whose leads the member chose to carry, or null for all that they may see. */
+  chosenOwnerIds: string[] | null;
+  /** The owners have more leads than a phone carries, so the member must choose fewer. */
+  isOverLimit: boolean;
+}
+
+const initialState: FeedsState = {
+  owners: [],
+  byOwner: {},
+  chosenOwnerIds: null,
+  isOverLimit: false,
+};
+
+export const feedsSlice = createSlice({
+  name: 'feeds',
+  initialState,
+  reducers: {
+    ownersChanged(state, { payload: owners }: PayloadAction<string[]>) {
+      // Each owner's leads are among everyone's, so narrowing down downloads nothing again.
+      const everyone = state.byOwner[EVERYONE];
+      const inherited = everyone?.download ? undefined : everyone;
+      state.owners = owners;
+      state.byOwner = Object.fromEntries(
+        owners.map(owner => [owner, state.byOwner[owner] ?? inherited]),
+      );
+    },
+    feedAdvanced(state, { payload }: PayloadAction<{ owner: string; feed: Feed }>) {
+      state.byOwner[payload.owner] = payload.feed;
+    },
+    limitExceeded(state) {
+      state.isOverLimit = true;
+    },
+    ownersChosen(state, { payload }: PayloadAction<string[] | null>) {
+      state.chosenOwnerIds = payload;
+      state.isOverLimit = false;
+    },
+  },
+});
+
+export const { ownersChanged, feedAdvanced, limitExceeded, ownersChosen } = feedsSlice.actions;
+
+export function carries(owners: readonly string[], ownerId: string): boolean {
+  return owners[0] === EVERYONE || owners.includes(ownerId);
+}

@@ -1,0 +1,123 @@
+import { createAction, type Action } from '@reduxjs/toolkit';
+import type { Departure, Lead } from '../../domain/model/lead';
+import { opSent } from './actions';
+import { carries, ownersChanged } from './feeds';
+import { allIn, findIn, withoutIds, withRecords, type Shards } from './shards';
+
+const LEADS_PER_SHARD = 200;
+
+/** The live leads, as the server last gave them. */
+export interface LeadsState {
+  shards: Shards<Lead>;
+  /** The same leads, most recently updated first. */
+  newestFirst: readonly Lead[];
+  /** For each lead that left, the lowest revision still welcome, so a slow reply cannot bring it back. */
+  departed: Readonly<Record<string, number>>;
+}
+
+type Leaving = Pick<Departure, 'leadId' | 'revision'>;
+
+export const leadsReceived = createAction<Lead[]>('leads/received');
+export const departuresReceived = createAction<Departure[]>('leads/departed');
+
+export function leadsStateOf(shards: Shards<Lead>): LeadsState {
+  return { shards, newestFirst: allIn(shards).sort(byRecency), departed: {} };
+}
+
+/** A plain reducer, because Immer would walk all 50,000 leads to change one. */
+export function leadsReducer(
+  state = leadsStateOf([]),
+  action: Action,
+  owners: readonly string[],
+): LeadsState {
+  if (leadsReceived.match(action)) return receive(state, action.payload, owners);
+  if (departuresReceived.match(action)) return depart(state, action.payload);
+  if (ownersChanged.match(action)) {
+    return drop(
+      state,
+      state.newestFirst.filter(lead => !carries(owners, lead.ownerId)),
+    );
+  }
+  if (opSent.match(action)) {
+    const { lead, departure } = action.payload.outcome;
+    return depart(receive(state, lead ? [lead] : [], owners), departure ? [departure] : []);
+  }
+  return state;
+}
+
+function receive(state: LeadsState, leads: readonly Lead[], owners: readonly string[]): LeadsState {
+  const arriving: Lead[] = [];
+  const replaced = new Set<Lead>();
+  const leaving: Leaving[] = [];
+  for (const lead of leads) {
+    const held = findIn(state.shards, lead.id);
+    if (lead.revision < (state.departed[lead.id] ?? 0) || (held && !supersedes(lead, held)))
+      continue;
+    if (lead.deletedAt !== null || !carries(owners, lead.ownerId)) {
+      leaving.push({ leadId: lead.id, revision: lead.revision });
+      continue;
+    }
+    arriving.push(lead);
+    if (held) replaced.add(held);
+  }
+  if (arriving.length === 0) return depart(state, leaving);
+
+  const shards = withRecords(state.shards, arriving, LEADS_PER_SHARD);
+  const newestFirst = merged(state.newestFirst, replaced, arriving.sort(byRecency));
+  return depart({ ...state, shards, newestFirst }, leaving);
+}
+
+/** A copy from our own write has the phone's time, until the server's copy of that revision comes. */
+function supersedes(lead: Lead, held: Lead): boolean {
+  return lead.revision === held.revision
+    ? lead.updatedAt !== held.updatedAt
+    : lead.revision > held.revision;
+}
+
+function depart(state: LeadsState, leaving: readonly Leaving[]): LeadsState {
+  if (leaving.length === 0) return state;
+  const departed = { ...state.departed };
+  const stale: Lead[] = [];
+  for (const { leadId, revision } of leaving) {
+    departed[leadId] = Math.max(revision, departed[leadId] ?? 0);
+    const held = findIn(state.shards, leadId);
+    if (held && held.revision < revision) stale.push(held);
+  }
+  return drop({ ...state, departed }, stale);
+}
+
+function drop(state: LeadsState, leads: readonly Lead[]): LeadsState {
+  if (leads.length === 0) return state;
+  const dropped = new Set(leads);
+  return {
+    ...state,
+    shards: withoutIds(
+      state.shards,
+      leads.map(lead => lead.id),
+    ),
+    newestFirst: state.newestFirst.filter(lead => !dropped.has(lead)),
+  };
+}
+
+export function byRecency(a: Lead, b: Lead): number {
+  return b.updatedAt - a.updatedAt;
+}
+
+/** Merges two sorted lists in one pass. Sorting them together would take ten times as long. */
+function merged(
+  held: readonly Lead[],
+  replaced: ReadonlySet<Lead>,
+  arriving: readonly Lead[],
+): Lead[] {
+  const all: Lead[] = [];
+  let index = 0;
+  let next = arriving[index];
+  for (const lead of held) {
+    while (next && next.updatedAt >= lead.updatedAt) {
+      all.push(next);
+      next = arriving[++index];
+    }
+    if (!replaced.has(lead)) all.push(lead);
+  }
+  return all.concat(arriving.slice(index));
+}

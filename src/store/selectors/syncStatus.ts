@@ -1,0 +1,18 @@
+import type { RootState } from '../rootReducer';
+import { selectDownload } from './leads';
+import { selectRefusedOps, selectWaitingOps } from './pending';
+
+export function selectSyncStatus(state: RootState) {
+  const { isOnline, leads } = state.connection;
+  const waiting = selectWaitingOps(state);
+  const isFollowing = state.account.workspaceId !== null && !state.feeds.isOverLimit;
+  return {
+    isOnline,
+    /** The phone has a network, but the server does not answer. */
+    isStalled: isOnline && ((isFollowing && leads === 'failed') || (waiting[0]?.tries ?? 0) > 1),
+    waiting: waiting.length,
+    refused: selectRefusedOps(state).length,
+    conflicts: state.conflictNotes.length,
+    download: isFollowing ? selectDownload(state) : null,
+  };
+}

@@ -1,0 +1,38 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../rootReducer';
+import { allIn } from '../shards';
+import { tasksAfter } from '../tasks';
+import { entriesAfter, NO_ENTRIES } from '../timelines';
+import { selectPreview } from './pending';
+
+/** A lead's activities, stage changes and tasks, in no order, with the pending ops applied. */
+export const selectTimeline = createSelector(
+  [
+    (state: RootState, leadId: string) => state.timelines[leadId],
+    selectPreview,
+    (_: RootState, leadId: string) => leadId,
+  ],
+  (held, { outcomes }, leadId) => {
+    const pending = outcomes.filter(({ op }) => op.payload.leadId === leadId);
+    return {
+      ...pending.reduce(
+        (entries, { outcome }) => entriesAfter(entries, outcome),
+        held ?? NO_ENTRIES,
+      ),
+      /** False while the server may hold entries that the phone has never read. */
+      isKnown: held !== undefined || pending.some(({ op }) => op.op === 'createLead'),
+      /** An activity or stage change has the id of the op that wrote it. */
+      pendingIds: new Set(pending.map(({ op }) => op.id)),
+    };
+  },
+);
+
+/** The open tasks that the member has to do or gave to someone, with the pending ops applied. */
+export const selectOpenTasks = createSelector(
+  [(state: RootState) => state.tasks, selectPreview],
+  (held, { outcomes }) =>
+    outcomes
+      .map(({ outcome }) => outcome)
+      .reduce(tasksAfter, allIn(held))
+      .filter(task => !task.done),
+);

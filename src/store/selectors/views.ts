@@ -1,0 +1,47 @@
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+import { boardOf } from '../../../domain/leads/board';
+import { filterLeads, type LeadFilter } from '../../../domain/leads/filter';
+import { agendaOf, figuresOf } from '../../../domain/leads/overview';
+import { searchLeads } from '../../../domain/leads/search';
+import { sortLeads, type LeadSort } from '../../../domain/leads/sort';
+import type { RootState } from '../rootReducer';
+import { selectTeam } from './account';
+import { selectLeads } from './leads';
+
+/** Remembers only its last answer. The default would keep a list of leads for every search and minute. */
+export const createViewSelector = createSelectorCreator({
+  memoize: lruMemoize,
+  argsMemoize: lruMemoize,
+}).withTypes<RootState>();
+
+export interface LeadQuery {
+  search: string;
+  filter: LeadFilter;
+  sort: LeadSort;
+}
+
+export const ALL_LEADS: LeadQuery = { search: '', filter: {}, sort: 'updated' };
+
+// Searching comes last, so a keystroke neither sorts nor filters again.
+const selectSorted = createViewSelector(
+  [selectLeads, (_, query: LeadQuery) => query.sort],
+  sortLeads,
+);
+const selectFiltered = createViewSelector(
+  [selectSorted, (_, query: LeadQuery) => query.filter, (_, __: LeadQuery, now: number) => now],
+  filterLeads,
+);
+
+/** Call as `selectMatchingLeads(state, query, now)`. */
+export const selectMatchingLeads = createViewSelector(
+  [selectFiltered, (_, query: LeadQuery) => query.search],
+  searchLeads,
+);
+
+export const selectBoard = createViewSelector([selectLeads, selectTeam], (leads, team) =>
+  team ? boardOf(leads, team.stages) : [],
+);
+
+export const selectFigures = createViewSelector([selectBoard, (_, now: number) => now], figuresOf);
+
+export const selectAgenda = createViewSelector([selectLeads, (_, now: number) => now], agendaOf);

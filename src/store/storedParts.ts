@@ -1,0 +1,66 @@
+import type { Lead } from '../../domain/model/lead';
+import type { Task } from '../../domain/model/task';
+import { leadsStateOf } from './leads';
+import type { PendingOp } from './queue';
+import type { RootState } from './rootReducer';
+import type { Shards } from './shards';
+import type { Timeline } from './timelines';
+
+/** Raise this, and migrate in `fromParts`, with any change to what is stored. See docs/stored-formats.md. */
+export const STORED_VERSION = 1;
+
+/** Everything that is stored, by name. Each part is one JSON value under its own key. */
+export type Parts = Record<string, unknown>;
+
+const WHOLE_SLICES = ['account', 'feeds', 'notifications', 'conflictNotes'] as const;
+
+/** Whether a part is the member's own unsent work, which no download can bring back. */
+export function isUnsentWork(name: string): boolean {
+  return name.startsWith('queue/') || name === 'version';
+}
+
+export function toParts(state: Omit<RootState, 'connection'>): Parts {
+  const parts: Parts = { version: STORED_VERSION };
+  for (const name of WHOLE_SLICES) parts[name] = state[name];
+
+  const split = {
+    leads: state.leads.shards,
+    timelines: state.timelines,
+    tasks: state.tasks,
+    queue: state.queue,
+  };
+  for (const [folder, pieces] of Object.entries(split)) {
+    for (const [key, piece] of Object.entries(pieces)) parts[`${folder}/${key}`] = piece;
+  }
+  return parts;
+}
+
+export function fromParts(parts: Parts): Partial<RootState> {
+  if ((parts.version ?? STORED_VERSION) !== STORED_VERSION) {
+    throw new Error(
+      `The phone holds format ${parts.version}, and this release reads ${STORED_VERSION}`,
+    );
+  }
+  return {
+    ...Object.fromEntries(
+      WHOLE_SLICES.filter(name => name in parts).map(name => [name, parts[name]]),
+    ),
+    leads: leadsStateOf(shardsIn<Lead>(parts, 'leads')),
+    timelines: Object.fromEntries(piecesIn<Timeline>(parts, 'timelines')),
+    tasks: shardsIn<Task>(parts, 'tasks'),
+    queue: shardsIn<PendingOp>(parts, 'queue'),
+  };
+}
+
+function piecesIn<T>(parts: Parts, folder: string): [key: string, piece: T][] {
+  const prefix = `${folder}/`;
+  return Object.entries(parts)
+    .filter(([name]) => name.startsWith(prefix))
+    .map(([name, piece]) => [name.slice(prefix.length), piece as T]);
+}
+
+function shardsIn<T>(parts: Parts, folder: string): Shards<T> {
+  return piecesIn<Record<string, T>>(parts, folder)
+    .sort(([a], [b]) => Number(a) - Number(b))
+    .map(([, shard]) => shard);
+}

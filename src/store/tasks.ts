@@ -1,0 +1,31 @@
+import { createAction, type Action } from '@reduxjs/toolkit';
+import { upserted } from '../../domain/lists';
+import type { Task } from '../../domain/model/task';
+import type { OpOutcome } from '../../domain/ops/outcome';
+import { opSent } from './actions';
+import { withoutIds, withRecords, type Shards } from './shards';
+
+const TASKS_PER_SHARD = 500;
+
+/** The member's open tasks. It has no shard at all until the server has sent them. */
+export type TasksState = Shards<Task>;
+
+export const openTasksReceived = createAction<Task[]>('tasks/received');
+
+export function tasksReducer(tasks: TasksState = [], action: Action): TasksState {
+  if (openTasksReceived.match(action)) return withRecords([{}], action.payload, TASKS_PER_SHARD);
+  if (opSent.match(action)) {
+    const { task, deletedTaskId } = action.payload.outcome;
+    if (task) return withRecords(tasks, [task], TASKS_PER_SHARD);
+    if (deletedTaskId) return withoutIds(tasks, [deletedTaskId]);
+  }
+  return tasks;
+}
+
+export function tasksAfter(
+  tasks: readonly Task[],
+  { task, deletedTaskId }: OpOutcome,
+): readonly Task[] {
+  if (task) return upserted(tasks, [task]);
+  return deletedTaskId ? tasks.filter(each => each.id !== deletedTaskId) : tasks;
+}

@@ -1,0 +1,63 @@
+import { isTooManyToCarry } from '../../domain/leads/carrying';
+import { countLeads, readLeadPage } from '../api/leads';
+import type { Backend } from '../api/records';
+import { feedAdvanced, limitExceeded } from '../store/feeds';
+import { leadsReceived } from '../store/leads';
+import type { AppStore } from '../store/rootReducer';
+import type { Scope } from './Scope';
+
+/** The first page is small, so that the member can start work soon. */
+const FIRST_PAGE_SIZE = 500;
+export const PAGE_SIZE = 2500;
+
+/** Downloads the leads of each carried owner that the phone lacks, going on from where it stopped. */
+export async function downloadMissing(
+  scope: Scope,
+  store: AppStore,
+  backend: Backend,
+  serverTime: number,
+): Promise<void> {
+  const { owners, byOwner } = store.getState().feeds;
+  const unstarted = owners.filter(owner => !byOwner[owner]);
+  const counted = await Promise.all(
+    unstarted.map(async owner => ({ owner, total: await countLeads(backend, owner) })),
+  );
+  if (!scope.isOpen()) return;
+
+  const held = store.getState().leads.newestFirst.filter(lead => byOwner[lead.ownerId]).length;
+  if (
+    isTooManyToCarry(
+      owners,
+      counted.reduce((sum, { total }) => sum + total, held),
+    )
+  ) {
+    store.dispatch(limitExceeded());
+    return;
+  }
+  for (const { owner, total } of counted) {
+    store.dispatch(
+      feedAdvanced({
+        owner,
+        feed: { syncedAt: serverTime, download: { after: null, received: 0, total } },
+      }),
+    );
+  }
+  for (const owner of owners) await downloadPages(scope, store, backend, owner);
+}
+
+async function downloadPages(scope: Scope, store: AppStore, backend: Backend, owner: string) {
+  let feed = store.getState().feeds.byOwner[owner];
+  while (feed?.download && scope.isOpen()) {
+    const { after, received, total } = feed.download;
+    const { leads, next } = await readLeadPage(
+      backend,
+      owner,
+      after,
+      after ? PAGE_SIZE : FIRST_PAGE_SIZE,
+    );
+    if (!scope.isOpen()) return;
+    feed = { ...feed, download: next && { after: next, received: received + leads.length, total } };
+    store.dispatch(leadsReceived(leads));
+    store.dispatch(feedAdvanced({ owner, feed }));
+  }
+}

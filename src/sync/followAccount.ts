@@ -1,0 +1,70 @@
+import { codeOf } from '../api/failure';
+import type { Firebase } from '../api/firebase';
+import { watchNotifications } from '../api/notifications';
+import type { Backend, Watch } from '../api/records';
+import { endSignIn } from '../api/session';
+import { watchOpenTasks } from '../api/tasks';
+import {
+  watchMembers,
+  watchOwnMember,
+  watchStages,
+  watchUser,
+  watchWorkspace,
+} from '../api/workspace';
+import { accountReceived } from '../store/account';
+import { accessEnded } from '../store/actions';
+import { notificationsReceived } from '../store/notifications';
+import type { AppStore } from '../store/rootReducer';
+import { openTasksReceived } from '../store/tasks';
+import { reportError } from '../utils/reportError';
+import type { Scope } from './Scope';
+
+/** Keeps the store told which workspace the user is active in, and wipes the copy when that ends. */
+export function followMembership(
+  parent: Scope,
+  store: AppStore,
+  firebase: Firebase,
+  uid: string,
+): void {
+  function leave() {
+    if (store.getState().account.workspaceId !== null) store.dispatch(accessEnded());
+    store.dispatch(accountReceived({ isOutside: true }));
+  }
+
+  function followMember(scope: Scope, workspaceId: string) {
+    scope.watch(watchOwnMember({ ...firebase, uid, workspaceId }), me => {
+      if (!me?.active) return leave();
+      const heldId = store.getState().account.workspaceId;
+      if (heldId !== null && heldId !== workspaceId) store.dispatch(accessEnded());
+      store.dispatch(accountReceived({ isOutside: false, workspaceId, me }));
+    });
+  }
+
+  function onFailure(error: unknown) {
+    reportError(error);
+    // A user is denied their own records only when their sign-in is no longer good.
+    if (codeOf(error) === 'permission-denied') endSignIn(firebase).catch(reportError);
+  }
+
+  parent.keepTrying(scope => {
+    let member: Scope | undefined;
+    scope.watch(watchUser(firebase, uid), user => {
+      member?.close();
+      member = scope.inner();
+      if (user) followMember(member, user.workspaceId);
+      else leave();
+    });
+  }, onFailure);
+}
+
+/** Follows the small collections that the phone holds whole. */
+export function followWorkspace(parent: Scope, { dispatch }: AppStore, backend: Backend): void {
+  function follow<T>(watch: Watch<T>, next: (value: T) => void) {
+    parent.keepTrying(scope => scope.watch(watch, next), reportError);
+  }
+  follow(watchWorkspace(backend), workspace => dispatch(accountReceived({ workspace })));
+  follow(watchMembers(backend), members => dispatch(accountReceived({ members })));
+  follow(watchStages(backend), stages => dispatch(accountReceived({ stages })));
+  follow(watchOpenTasks(backend), tasks => dispatch(openTasksReceived(tasks)));
+  follow(watchNotifications(backend), inbox => dispatch(notificationsReceived(inbox)));
+}
