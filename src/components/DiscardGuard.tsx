@@ -1,0 +1,33 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from './ConfirmSheet';
+
+interface Props {
+  hasChanges: boolean;
+  /** A screen that leaves as part of saving is not asked. */
+  isSaving(): boolean;
+}
+
+/** Asks before a form with unsaved changes is left. */
+export function DiscardGuard({ hasChanges, isSaving }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges, ({ data }) =>
+    isSaving() ? navigation.dispatch(data.action) : setLeaving(data.action),
+  );
+
+  if (!leaving) return null;
+  return (
+    <ConfirmSheet
+      isDestructive
+      title={t('common.unsaved.title')}
+      message={t('common.unsaved.message')}
+      confirmLabel={t('common.discard')}
+      cancelLabel={t('common.unsaved.keepEditing')}
+      onConfirm={() => navigation.dispatch(leaving)}
+      onClose={() => setLeaving(null)}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export const auth = { signIn: 'Sign in', password: 'Password' };

@@ -1,0 +1,18 @@
+export const home = {
+  greeting: 'Namaste, {{name}}',
+  reports: 'Reports',
+  totalLeads: 'Total leads',
+  wonThisMonth: 'Won this month',
+  pipelineValue: 'Pipeline value',
+  overdue_one: '{{count, number}} follow-up is overdue',
+  overdue_other: '{{count, number}} follow-ups are overdue',
+  workThrough: 'Work through today',
+  awaitingContact: 'New, not contacted',
+  today: "Today's follow-ups",
+  ownedBy: 'With {{name}}',
+  viewAll: 'View all {{count, number}}',
+  nothingToday: 'No follow-ups today',
+  setFollowUps: 'A lead shows here on the day of its next follow-up.',
+  getStarted: 'Add your first lead, or bring them all from a spreadsheet.',
+  importLeads: 'Import a spreadsheet',
+};

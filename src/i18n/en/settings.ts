@@ -1,0 +1,31 @@
+export const settings = {
+  profile: 'Profile and account',
+  language: 'Language',
+  theme: 'Theme',
+  themes: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  sections: { phone: 'This phone', workspace: 'Workspace', automation: 'Automation' },
+  links: {
+    NotificationSettings: 'Reminders and alerts',
+    Sync: 'Sync',
+    CarriedLeads: 'Leads on this phone',
+    Members: 'Members',
+    Stages: 'Stages',
+    Sources: 'Sources',
+    CustomFields: 'Custom fields',
+    QuickMessages: 'Quick messages',
+    DeletedLeads: 'Deleted leads',
+    AssignmentRules: 'Assignment rules',
+    WebForm: 'Web form',
+    Sequences: 'Sequences',
+    Triggers: 'Stage triggers',
+    Webhooks: 'Webhooks',
+    Integrations: 'Integrations',
+  },
+  ai: {
+    title: 'AI assistance',
+    comingSoon: 'Coming soon',
+    detail:
+      'Lead scoring, win probability, message drafts, a website chatbot, coaching and pipeline health.',
+  },
+  version: 'DealDori {{version}}',
+};

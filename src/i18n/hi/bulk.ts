@@ -1,0 +1,4 @@
+import type { bulk as english } from '../en/bulk';
+import type { Translation } from '../Translation';
+
+export const bulk: Translation<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { triggers as english } from '../en/triggers';
+import type { Translation } from '../Translation';
+
+export const triggers: Translation<typeof english> = {};

@@ -1,0 +1,61 @@
+import type { SessionStatus } from '../context/SessionProvider';
+import { TeamContext } from '../context/team';
+import { useStoreSelector } from '../hooks/useStore';
+import { authScreens } from '../screens/auth/routes';
+import { AlertWatcher } from '../screens/notifications/AlertWatcher';
+import { onboardingScreens } from '../screens/onboarding/routes';
+import { LaunchScreen } from '../screens/sync/LaunchScreen';
+import { syncScreens } from '../screens/sync/routes';
+import { UnreadableScreen } from '../screens/sync/UnreadableScreen';
+import { Upkeep } from '../screens/sync/Upkeep';
+import { selectTeam } from '../store/selectors/account';
+import { ScreenStack } from './ScreenStack';
+import { workspaceScreens } from './workspaceScreens';
+
+/** Each state has a stack of its own, so no screen outlives the access that it needs. */
+export function RootNavigator({ status }: { status: SessionStatus }) {
+  switch (status.name) {
+    case 'opening':
+      return <LaunchScreen />;
+    case 'unreadable':
+      return <UnreadableScreen onRetry={status.retry} onDownloadAgain={status.downloadAgain} />;
+    case 'signedOut':
+      return (
+        <ScreenStack
+          screens={authScreens}
+          first="SignIn"
+          firstParams={{ hasExpired: status.hasExpired }}
+        />
+      );
+    case 'open':
+      return <SignedInNavigator />;
+  }
+}
+
+function SignedInNavigator() {
+  const team = useStoreSelector(selectTeam);
+  const isOutside = useStoreSelector(state => state.account.isOutside);
+  const isOverLimit = useStoreSelector(state => state.feeds.isOverLimit);
+
+  if (isOutside)
+    return (
+      <ScreenStack
+        key="outside"
+        screens={{ ...onboardingScreens, ...syncScreens }}
+        first="Welcome"
+      />
+    );
+  if (!team) return <ScreenStack key="connecting" screens={syncScreens} first="Connecting" />;
+  return (
+    <TeamContext value={team}>
+      {isOverLimit ? (
+        <ScreenStack key="overLimit" screens={syncScreens} first="CarriedLeads" />
+      ) : (
+        <ScreenStack key={team.me.role} screens={workspaceScreens} first="Tabs">
+          <Upkeep />
+          <AlertWatcher />
+        </ScreenStack>
+      )}
+    </TeamContext>
+  );
+}

@@ -1,0 +1,41 @@
+import { accountScreens } from '../screens/account/routes';
+import { exportingScreens } from '../screens/exporting/routes';
+import { importingScreens } from '../screens/importing/routes';
+import { integrationsScreens } from '../screens/integrations/routes';
+import { leadDetailScreens } from '../screens/leadDetail/routes';
+import { leadFormScreens } from '../screens/leadForm/routes';
+import { membersScreens } from '../screens/members/routes';
+import { notificationsScreens } from '../screens/notifications/routes';
+import { quickMessagesScreens } from '../screens/quickMessages/routes';
+import { reportsScreens } from '../screens/reports/routes';
+import { sequencesScreens } from '../screens/sequences/routes';
+import { setupScreens } from '../screens/setup/routes';
+import { syncScreens } from '../screens/sync/routes';
+import { tasksScreens } from '../screens/tasks/routes';
+import { triggersScreens } from '../screens/triggers/routes';
+import { webFormScreens } from '../screens/webForm/routes';
+import { webhooksScreens } from '../screens/webhooks/routes';
+import { workThroughScreens } from '../screens/workThrough/routes';
+import { Tabs } from './Tabs';
+
+export const workspaceScreens = {
+  Tabs,
+  ...accountScreens,
+  ...exportingScreens,
+  ...importingScreens,
+  ...integrationsScreens,
+  ...leadDetailScreens,
+  ...leadFormScreens,
+  ...membersScreens,
+  ...notificationsScreens,
+  ...quickMessagesScreens,
+  ...reportsScreens,
+  ...sequencesScreens,
+  ...setupScreens,
+  ...syncScreens,
+  ...tasksScreens,
+  ...triggersScreens,
+  ...webFormScreens,
+  ...webhooksScreens,
+  ...workThroughScreens,
+};

@@ -1,0 +1,7 @@
+import type { ScreensOf } from '../../navigation/ScreensOf';
+
+export type AccountRoutes = {
+  Account: undefined;
+};
+
+export const accountScreens: ScreensOf<AccountRoutes> = {};

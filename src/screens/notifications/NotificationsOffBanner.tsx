@@ -1,0 +1,3 @@
+export function NotificationsOffBanner() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Lead } from '../../../domain/model/lead';
+
+export function LeadSequences(_: { lead: Lead }) {
+  return null;
+}

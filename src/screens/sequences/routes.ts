@@ -1,0 +1,7 @@
+import type { ScreensOf } from '../../navigation/ScreensOf';
+
+export type SequencesRoutes = {
+  Sequences: undefined;
+};
+
+export const sequencesScreens: ScreensOf<SequencesRoutes> = {};

@@ -1,0 +1,43 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import type { FieldValue } from '../../../domain/ops/conflicts';
+import { formatCustomValue } from '../../../domain/wording/format';
+import { describeFields } from '../../../domain/wording/leadFields';
+import { usePreferences } from '../../context/PreferencesProvider';
+import { useStoreSelector } from '../../hooks/useStore';
+import { selectTeam } from '../../store/selectors/account';
+
+/** Words for any field that an op can carry. It also works for a user who has left the workspace. */
+export function useFieldWords() {
+  const { t } = useTranslation();
+  const { language } = usePreferences();
+  const team = useStoreSelector(selectTeam);
+  const customField = (field: string) =>
+    team?.workspace.customFields.find(each => field === `custom.${each.id}`);
+
+  function label(field: string): string {
+    return (
+      customField(field)?.label ??
+      t([`common.fields.${field}`, `sync.fields.${field}`], {
+        defaultValue: t('sync.fields.other'),
+      })
+    );
+  }
+
+  function value(field: string, given: FieldValue): string {
+    if (given === null || String(given) === '') return t('common.notSet');
+    if (typeof given === 'boolean') return t(given ? 'common.yes' : 'common.no');
+    if (typeof given === 'number' && field.endsWith('At'))
+      return dayjs(given).locale(language).format('D MMM YYYY, h:mm a');
+
+    const text = String(given);
+    if (field === 'stageId') return team?.stagesById.get(text)?.name ?? t('common.deletedStage');
+    if (field === 'ownerId')
+      return team?.membersById.get(text)?.displayName ?? t('common.formerMember');
+    const custom = customField(field);
+    if (custom) return formatCustomValue(custom, text, language);
+    return (team && describeFields({ [field]: given }, team.workspace, language)[0]?.value) ?? text;
+  }
+
+  return { label, value };
+}

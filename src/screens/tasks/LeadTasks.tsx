@@ -1,0 +1,5 @@
+import type { Lead } from '../../../domain/model/lead';
+
+export function LeadTasks(_: { lead: Lead }) {
+  return null;
+}

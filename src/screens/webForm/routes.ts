@@ -1,0 +1,7 @@
+import type { ScreensOf } from '../../navigation/ScreensOf';
+
+export type WebFormRoutes = {
+  WebForm: undefined;
+};
+
+export const webFormScreens: ScreensOf<WebFormRoutes> = {};

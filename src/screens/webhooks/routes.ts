@@ -1,0 +1,7 @@
+import type { ScreensOf } from '../../navigation/ScreensOf';
+
+export type WebhooksRoutes = {
+  Webhooks: undefined;
+};
+
+export const webhooksScreens: ScreensOf<WebhooksRoutes> = {};
