@@ -1,0 +1,36 @@
+import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { LOOPBACK, ports } from '../ports';
+import type { Ports } from '../project';
+import { SetupError } from './processes';
+
+const PROGRAMS = {
+  java: 'Java is not installed. The Firestore emulator needs it: install a JDK, version 21 if you have the choice.',
+  firebase:
+    'The Firebase CLI is not installed. Install it with: npm install --global firebase-tools',
+};
+
+export function requirePrograms(): void {
+  for (const [program, advice] of Object.entries(PROGRAMS)) {
+    const { status } = spawnSync(program, ['--version'], {
+      env: { ...process.env, NO_UPDATE_NOTIFIER: '1' },
+    });
+    if (status !== 0) throw new SetupError(advice);
+  }
+}
+
+export async function requireFreePorts(names: (keyof Ports)[]): Promise<void> {
+  for (const name of names) {
+    const probe = createServer().listen(ports[name], LOOPBACK);
+    try {
+      await once(probe, 'listening');
+    } catch (cause) {
+      throw new SetupError(
+        `Port ${ports[name]} (${name}) is in use. Stop what is using it, or set PORT_OFFSET=1000.`,
+        { cause },
+      );
+    }
+    await once(probe.close(), 'close');
+  }
+}

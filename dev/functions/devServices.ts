@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { createSmtpMailer } from '../../functions/src/mail/mailer';
+import type { Services } from '../../functions/src/services';
+import { LOOPBACK, ports, urls } from '../ports';
+import { PROJECT_ID } from '../project';
+import { forwardedOutbound, forwardedPush } from '../standIns/client';
+
+// Otherwise firebase-admin looks for a cloud metadata server.
+process.env.METADATA_SERVER_DETECTION = 'none';
+process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK}:${ports.firestore}`;
+process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK}:${ports.auth}`;
+
+/** The server's services on this computer. The emulated functions, the job timer, tests and benchmarks all use them. */
+export function createDevServices(): Services & { close(): Promise<void> } {
+  const app = initializeApp({ projectId: PROJECT_ID }, randomUUID());
+  const db = getFirestore(app);
+  const mailer = createSmtpMailer('hello@dealdori.example', {
+    host: LOOPBACK,
+    port: ports.smtp,
+    secure: false,
+    requireTLS: false,
+  });
+
+  return {
+    db,
+    auth: getAuth(app),
+    clock: () => Date.now(),
+    mailer,
+    outbound: forwardedOutbound,
+    push: forwardedPush,
+    settings: { publicUrl: urls.functions, signingKey: 'dev-signing-key', dailyMailCap: 5000 },
+    async close() {
+      mailer.close();
+      await db.terminate();
+      await deleteApp(app);
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import { FakeReminders } from '../FakeReminders';
+
+export const reminders = new FakeReminders();

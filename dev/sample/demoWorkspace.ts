@@ -1,0 +1,161 @@
+import type { Lead } from '../../domain/model/lead';
+import type { Task } from '../../domain/model/task';
+import { newActivity, type Activity, type StageChange } from '../../domain/model/timeline';
+import { firstOpenStage } from '../../domain/model/workspace';
+import { HOUR, MINUTE } from '../../domain/time';
+import { readAll } from '../../functions/src/core/records';
+import {
+  workspaceData,
+  workspaceIdOf,
+  type WorkspaceData,
+} from '../../functions/src/core/workspaceData';
+import type { Services } from '../../functions/src/services';
+import { addSampleMember, createSampleWorkspace } from './people';
+import { createRandom } from './random';
+import { sampleLeads } from './sampleLeads';
+import { writeRecords } from './writeRecords';
+
+export const DEMO_PEOPLE = [
+  { role: 'admin', displayName: 'Asha Deshpande', email: 'asha@example.com' },
+  { role: 'manager', displayName: 'Manoj Verma', email: 'manoj@example.com' },
+  { role: 'agent', displayName: 'Priya Nair', email: 'priya@example.com' },
+  { role: 'agent', displayName: 'Rohan Shetty', email: 'rohan@example.com' },
+  { role: 'agent', displayName: 'Sana Qureshi', email: 'sana@example.com' },
+] as const;
+
+const CALL_NOTES = [
+  'Wants a corner flat above the fifth floor.',
+  'Will visit on Sunday with the family.',
+  'Asked for the cost sheet and the floor plan.',
+  'Loan is pre-approved. Comparing two projects.',
+];
+const TASK_TITLES = [
+  'Send the cost sheet',
+  'Book a site visit',
+  'Collect KYC papers',
+  'Share the loan offer',
+];
+
+/** The demo workspace, made on the first run. Null if its Admin has since left it. */
+export async function ensureDemoWorkspace(services: Services): Promise<WorkspaceData | null> {
+  const { users } = await services.auth.getUsers(DEMO_PEOPLE.map(({ email }) => ({ email })));
+  if (users.length === 0) return (await createDemoWorkspace(services)).data;
+  const admin = users.find(user => user.email === DEMO_PEOPLE[0].email);
+  const workspaceId = admin && (await workspaceIdOf(services.db, admin.uid));
+  return workspaceId ? workspaceData(services.db, workspaceId) : null;
+}
+
+/** `emailOf` lets a test have a demo workspace of its own. */
+export async function createDemoWorkspace(services: Services, emailOf = (email: string) => email) {
+  const [founder, boss, ...staff] = DEMO_PEOPLE;
+  const { data, admin } = await createSampleWorkspace(services, 'Sahyadri Realty', {
+    ...founder,
+    email: emailOf(founder.email),
+  });
+  const manager = await addSampleMember(services, data, { ...boss, email: emailOf(boss.email) });
+  const agents = await Promise.all(
+    staff.map((person, index) =>
+      addSampleMember(services, data, {
+        ...person,
+        email: emailOf(person.email),
+        managerId: index < 2 ? manager.id : null,
+      }),
+    ),
+  );
+
+  const now = services.clock();
+  const stages = await readAll(data.stages);
+  const firstStageId = firstOpenStage(stages).id;
+  const ownerIds = [admin, manager, ...agents, ...agents].map(member => member.id);
+  const leads = withFreshEnquiries(
+    sampleLeads({ count: 200, seed: 7, now, ownerIds, stages }),
+    firstStageId,
+    now,
+  );
+
+  await Promise.all([
+    writeRecords(data.leads, leads),
+    writeRecords(
+      data.stageChanges,
+      leads.flatMap(lead => stageChangesOf(lead, firstStageId)),
+    ),
+    writeRecords(data.activities, callsOf(leads)),
+    writeRecords(data.tasks, tasksOf(leads, now)),
+  ]);
+  return { data, admin, manager, agents, leads };
+}
+
+/** Turns two leads into enquiries of the last hour that nobody has answered. */
+function withFreshEnquiries(leads: Lead[], firstStageId: string, now: number): Lead[] {
+  const fresh = leads
+    .filter(lead => lead.stageId === firstStageId && lead.origin !== 'hand')
+    .slice(0, 2);
+  return leads.map(lead => {
+    if (!fresh.includes(lead)) return lead;
+    const createdAt = now - (6 + 30 * fresh.indexOf(lead)) * MINUTE;
+    return {
+      ...lead,
+      status: 'new',
+      createdAt,
+      updatedAt: createdAt,
+      firstContactAt: null,
+      lastContactAt: null,
+      nextFollowUpAt: null,
+    };
+  });
+}
+
+function stageChangesOf(
+  { id, ownerId, stageId, createdAt, updatedAt }: Lead,
+  firstStageId: string,
+): StageChange[] {
+  const arrival = {
+    id,
+    leadId: id,
+    fromStageId: null,
+    toStageId: firstStageId,
+    byMemberId: ownerId,
+    at: createdAt,
+  };
+  const move = {
+    ...arrival,
+    id: `${id}-moved`,
+    fromStageId: firstStageId,
+    toStageId: stageId,
+    at: updatedAt,
+  };
+  return stageId === firstStageId ? [arrival] : [arrival, move];
+}
+
+function callsOf(leads: Lead[]): Activity[] {
+  const random = createRandom(11);
+  return leads.flatMap(({ id: leadId, ownerId: byMemberId, firstContactAt, lastContactAt }) =>
+    [firstContactAt, lastContactAt]
+      .filter(at => at !== null)
+      .map(at =>
+        newActivity({
+          id: random.id(),
+          leadId,
+          type: 'call',
+          summary: random.pick(CALL_NOTES),
+          byMemberId,
+          at,
+        }),
+      ),
+  );
+}
+
+function tasksOf(leads: Lead[], now: number): Task[] {
+  const random = createRandom(13);
+  const open = leads.filter(lead => lead.wonAt === null && lead.lostAt === null);
+  return open.slice(0, 30).map(({ id: leadId, ownerId }) => ({
+    id: random.id(),
+    leadId,
+    title: random.pick(TASK_TITLES),
+    assigneeId: ownerId,
+    createdById: ownerId,
+    dueAt: (Math.floor(now / HOUR) + random.between(-30, 96)) * HOUR,
+    done: false,
+    doneAt: null,
+  }));
+}
