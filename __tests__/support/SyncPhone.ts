@@ -1,0 +1,52 @@
+import { selectLead, selectLeads } from '../../src/store/selectors/leads';
+import { selectRefusedOps, selectWaitingOps } from '../../src/store/selectors/pending';
+import { openSession } from '../../src/sync/session';
+import { eventually } from './eventually';
+import { Phone } from './Phone';
+
+/** A phone that runs the app's store and sync, with no screens. */
+export class SyncPhone extends Phone {
+  session;
+
+  constructor(member) {
+    super();
+    this.member = member;
+  }
+
+  async start() {
+    await super.start();
+    this.session = await openSession(this, this.member.id);
+  }
+
+  async quit() {
+    const { session } = this;
+    this.session = undefined;
+    await session?.close();
+    await super.quit();
+  }
+
+  state = () => this.session.store.getState();
+  leads = () => selectLeads(this.state());
+  leadNames = () =>
+    this.leads()
+      .map(lead => lead.name)
+      .sort();
+  lead = id => selectLead(this.state(), id);
+  waiting = () => selectWaitingOps(this.state());
+  refused = () => selectRefusedOps(this.state());
+  save = async (op, payload) => (await this.session.save({ op, payload }))[0];
+
+  /** Resolves once the queue is sent and the leads have caught up. */
+  synced(timeout) {
+    return eventually(() => {
+      expect(this.waiting()).toEqual([]);
+      expect(this.state().connection.leads).toBe('current');
+    }, timeout);
+  }
+}
+
+export async function syncedPhone(member) {
+  const phone = await new SyncPhone(member).setUp(member);
+  await phone.synced();
+  return phone;
+}

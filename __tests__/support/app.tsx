@@ -1,0 +1,107 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
+import { App } from '../../App';
+import { FakePushGateway } from '../../dev/FakePushGateway';
+import { FakeReminders } from '../../dev/FakeReminders';
+import { Phone } from './Phone';
+
+/** A phone that shows the whole app. */
+export class AppPhone extends Phone {
+  push = new FakePushGateway();
+  reminders = new FakeReminders();
+  /** What the app gave to the share sheet: files and text. */
+  shared = [];
+  openedLinks = [];
+  fileToPick = null;
+  returnListeners = new Set();
+
+  links = {
+    open: async url => this.openedLinks.push(url),
+    onReturn: listener => {
+      this.returnListeners.add(listener);
+      return () => this.returnListeners.delete(listener);
+    },
+  };
+
+  async start() {
+    await super.start();
+    const { firebase, storage, network, reminders, push, links } = this;
+    const share = async item => this.shared.push(item);
+    const files = { pick: async () => this.fileToPick };
+    const sharing = { shareFile: share, shareText: share };
+    this.view = render(
+      <App
+        services={{
+          firebase,
+          storage,
+          network,
+          reminders,
+          push,
+          links,
+          files,
+          sharing,
+          DatePicker,
+        }}
+      />,
+    );
+  }
+
+  async quit() {
+    this.view?.unmount();
+    this.view = undefined;
+    // Lets the session close and write what it holds.
+    await act(() => new Promise(resolve => setTimeout(resolve)));
+    await super.quit();
+  }
+
+  /** Sets what the system picker will hand over. `content` is text or bytes. */
+  offerFile(name, content) {
+    const bytes = new Uint8Array(Buffer.from(content));
+    this.fileToPick = { name, size: bytes.length, read: async () => bytes };
+  }
+
+  /** The member comes back from the dialer, or another app. */
+  comeBack() {
+    act(() => this.returnListeners.forEach(listener => listener()));
+  }
+}
+
+function DatePicker(props) {
+  return <View testID="date-picker" {...props} />;
+}
+
+/** Opens the app, signed in as the member and on Home, or signed out if there is none. */
+export async function openApp(member) {
+  const phone = await new AppPhone().setUp(member);
+  if (member) await screen.findByText('Total leads');
+  return phone;
+}
+
+export async function tap(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export const openTab = name => tap(name, 'tab');
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Opens a SelectField and picks one of its options. */
+export async function choose(label, option) {
+  await tap(new RegExp(`^${label}:`));
+  await tap(option, 'radio');
+}
+
+/** Answers the open date picker. */
+export async function pickDate(date) {
+  fireEvent(
+    await screen.findByTestId('date-picker', { includeHiddenElements: true }),
+    'pick',
+    new Date(date),
+  );
+}
+
+export function expectGone(text) {
+  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+}

@@ -1,0 +1,21 @@
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+// The only module mocks are those that the libraries' makers supply.
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+configure({ asyncUtilTimeout: 40_000 });
+
+// The emulators answer in their own time, outside `act`, and React would warn of each answer.
+const logError = console.error;
+console.error = (...details) => {
+  if (!/not wrapped in act|not configured to support act/.test(String(details[0])))
+    logError(...details);
+};

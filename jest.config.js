@@ -1,0 +1,49 @@
+require('./dev/useTestPorts');
+
+// Phones are in India. The emulated functions run in UTC, as deployed ones do.
+process.env.TZ = 'Asia/Kolkata';
+
+/** Packages that ship only as ES modules, or as React Native source. */
+const UNCOMPILED = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  '@exodus',
+  'lucide-react-native',
+  'standard-navigation',
+  'p-map',
+  'request-filtering-agent',
+  'uuid',
+];
+
+const shared = {
+  resolver: '<rootDir>/__tests__/support/resolver.js',
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')})/)`],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  maxWorkers: '50%',
+  workerIdleMemoryLimit: '1GB',
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+    },
+    {
+      ...shared,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+      moduleNameMapper: {
+        '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+      },
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpApp.ts'],
+    },
+  ],
+};
