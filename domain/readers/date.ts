@@ -1,14 +1,102 @@
 import { daySchema } from '../schemas';
 import { tidyText, withLatinDigits } from './text';
 
-const DAY_FIRST = /^(\d{1,2})[./-](\d{1,2})[./-](\d{4})$/;
+export type DateOrder = 'dayFirst' | 'monthFirst';
+
+export interface Moment {
+  /** `YYYY-MM-DD`. */
+  day: string;
+  /** Seconds since midnight, if the text gives a time. */
+  seconds: number | null;
+  /** Minutes ahead of UTC, if the text names its zone. */
+  offset: number | null;
+}
+
+const MONTH_NAMES = [
+  /^(jan|january|जनवरी)$/,
+  /^(feb|february|फ़रवरी|फरवरी)$/,
+  /^(mar|march|मार्च)$/,
+  /^(apr|april|अप्रैल)$/,
+  /^(may|मई)$/,
+  /^(jun|june|जून)$/,
+  /^(jul|july|जुलाई)$/,
+  /^(aug|august|अगस्त)$/,
+  /^(sept?|september|सितंबर|सितम्बर)$/,
+  /^(oct|october|अक्टूबर|अक्तूबर)$/,
+  /^(nov|november|नवंबर|नवम्बर)$/,
+  /^(dec|december|दिसंबर|दिसम्बर)$/,
+];
+
+const WEEKDAY = /^(?:sun|mon|tue|wed|thu|fri|sat)[a-z]*,? /;
+const ORDINAL = /(\d)(?:st|nd|rd|th)\b/;
+const TIME =
+  /(?:t|,? |,? at )(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)? ?([ap]m)? ?(z|utc|gmt|ist|(?:utc|gmt)?[+-]\d\d:?\d\d)?$/;
+const NAMED_OFFSETS: Record<string, number> = { z: 0, utc: 0, gmt: 0, ist: 330 };
 
 /** A calendar day as `YYYY-MM-DD`, or null if the text is not one. `03/04/2027` is 3 April. */
-export function readDay(text: string): string | null {
-  const iso = withLatinDigits(tidyText(text)).replace(
-    DAY_FIRST,
-    (_, day: string, month: string, year: string) =>
-      `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`,
-  );
+export function readDay(text: string, order: DateOrder = 'dayFirst'): string | null {
+  return readMoment(text, order)?.day ?? null;
+}
+
+/** A day with any time and zone that follow it, or null if the text is not one. */
+export function readMoment(text: string, order: DateOrder = 'dayFirst'): Moment | null {
+  const { parts, time } = splitDate(text);
+  const day = dayOf(parts, order);
+  if (day === null) return null;
+  if (!time) return { day, seconds: null, offset: null };
+
+  const [, hours, minutes, seconds = 0, half, zone] = time;
+  const hour = half ? (Number(hours) % 12) + (half === 'pm' ? 12 : 0) : Number(hours);
+  if (hour > 23) return null;
+  return {
+    day,
+    seconds: (hour * 60 + Number(minutes)) * 60 + Number(seconds),
+    offset: zone === undefined ? null : offsetOf(zone),
+  };
+}
+
+/** Day first, unless some of these dates can only be month first and none can only be day first. */
+export function dateOrderOf(texts: readonly string[]): DateOrder {
+  const dates = [...new Set(texts)].map(text => splitDate(text).parts);
+  const proves = (order: DateOrder, other: DateOrder) =>
+    dates.some(parts => dayOf(parts, other) === null && dayOf(parts, order) !== null);
+  return proves('monthFirst', 'dayFirst') && !proves('dayFirst', 'monthFirst')
+    ? 'monthFirst'
+    : 'dayFirst';
+}
+
+function splitDate(text: string) {
+  const tidy = withLatinDigits(tidyText(text)).toLowerCase();
+  const time = TIME.exec(tidy);
+  const date = tidy.slice(0, time?.index).replace(WEEKDAY, '').replace(ORDINAL, '$1');
+  return { parts: date.split(/[ ,./'-]+/), time };
+}
+
+function dayOf(parts: string[], order: DateOrder): string | null {
+  if (parts.length !== 3) return null;
+  const [year, month, day] = inIsoOrder(parts, order);
+  const monthNumber = String(monthNamed(month) ?? month);
+  const iso = [
+    year.length === 2 ? `20${year}` : year,
+    monthNumber.padStart(2, '0'),
+    day.padStart(2, '0'),
+  ].join('-');
   return daySchema.safeParse(iso).success ? iso : null;
+}
+
+function inIsoOrder([a = '', b = '', c = '']: string[], order: DateOrder) {
+  if (/^\d{4}$/.test(a)) return [a, b, c] as const;
+  const isMonthFirst = monthNamed(a) !== null || (order === 'monthFirst' && monthNamed(b) === null);
+  return isMonthFirst ? ([c, a, b] as const) : ([c, b, a] as const);
+}
+
+function monthNamed(word: string): number | null {
+  if (/^\d/.test(word)) return null;
+  const index = MONTH_NAMES.findIndex(names => names.test(word));
+  return index === -1 ? null : index + 1;
+}
+
+function offsetOf(zone: string): number {
+  const [, sign, hours, minutes] = /([+-])(\d\d):?(\d\d)/.exec(zone) ?? [];
+  return NAMED_OFFSETS[zone] ?? (Number(hours) * 60 + Number(minutes)) * (sign === '-' ? -1 : 1);
 }

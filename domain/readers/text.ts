@@ -15,3 +15,11 @@ export function withLatinDigits(text: string): string {
 export function sameText(a: string, b: string): boolean {
   return a.trim().toLowerCase() === b.trim().toLowerCase();
 }
+
+const PLACEHOLDER = /^(?:[-–—]*|NA|na|#?[Nn]\/[Aa]|[Nn]\.[Aa]\.?|null|NULL)$/;
+
+/** Tidy text, or nothing if it only says that there is no value, as `-` and `N/A` do. */
+export function filledText(text: string): string {
+  const tidy = tidyText(text);
+  return PLACEHOLDER.test(tidy) ? '' : tidy;
+}

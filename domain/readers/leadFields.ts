@@ -1,0 +1,106 @@
+import { BLANK_FIELDS, FALLBACK_SOURCE, LEAD_LIMITS, type LeadFields } from '../model/lead';
+import type { Workspace } from '../model/workspace';
+import { readAmount } from './amount';
+import { readCustomValue } from './customValue';
+import { readDay, type DateOrder } from './date';
+import { listedEmails, readEmail } from './email';
+import { hasLostDigits, listedPhones, readPhone } from './phone';
+import { readScore, readStatus } from './standing';
+import { readTags } from './tags';
+import { filledText, sameText } from './text';
+
+export type LeadTextField =
+  Exclude<keyof LeadFields, 'custom' | 'nextFollowUpAt'> | `custom.${string}`;
+
+export type LeadTexts = Partial<Record<LeadTextField, string>>;
+
+export interface FieldProblem {
+  field: LeadTextField;
+  text: string;
+  /**
+   * `missing` is reported of the name alone, and `noContact` of the phone when
+   * there is no email either. `digitsLost` is a phone that a spreadsheet rounded.
+   */
+  cause: 'missing' | 'noContact' | 'invalid' | 'tooLong' | 'digitsLost';
+}
+
+interface ReadingOptions {
+  /** The source of a lead whose texts name none. */
+  fallbackSource?: string;
+  dateOrders?: Partial<Record<LeadTextField, DateOrder>>;
+}
+
+/**
+ * Turns raw text into a lead's fields. A text that cannot be read leaves its
+ * field blank and is reported. The fields are fit to store once the name has no problem.
+ */
+export function readLeadFields(
+  texts: LeadTexts,
+  workspace: Pick<Workspace, 'sources' | 'customFields'>,
+  { fallbackSource = FALLBACK_SOURCE, dateOrders = {} }: ReadingOptions = {},
+): { fields: LeadFields; problems: FieldProblem[] } {
+  const problems: FieldProblem[] = [];
+  const [phone = ''] = listedPhones(texts.phone ?? '');
+  const [email = ''] = listedEmails(texts.email ?? '');
+  const single: LeadTexts = { ...texts, phone, email };
+
+  function read<T>(field: LeadTextField, reader: (text: string) => T | null): T | null {
+    const text = filledText(single[field] ?? '');
+    if (text === '') return null;
+    const value = reader(text);
+    if (value === null) problems.push({ field, text, cause: causeOf(field, text) });
+    return value;
+  }
+
+  if (filledText(texts.name ?? '') === '')
+    problems.push({ field: 'name', text: '', cause: 'missing' });
+  if (!phone && !email) problems.push({ field: 'phone', text: '', cause: 'noContact' });
+
+  const fields: LeadFields = {
+    name: read('name', upTo(LEAD_LIMITS.name)) ?? '',
+    phone: read('phone', readPhone),
+    email: read('email', readEmail),
+    source: read('source', text => readSource(text, workspace.sources)) ?? fallbackSource,
+    city: read('city', upTo(LEAD_LIMITS.place)),
+    area: read('area', upTo(LEAD_LIMITS.place)),
+    status: read('status', readStatus) ?? BLANK_FIELDS.status,
+    score: read('score', readScore) ?? BLANK_FIELDS.score,
+    dealValue: read('dealValue', readAmount),
+    expectedCloseDate: read('expectedCloseDate', text =>
+      readDay(text, dateOrders.expectedCloseDate),
+    ),
+    nextFollowUpAt: null,
+    tags: read('tags', readTags) ?? [],
+    custom: {},
+  };
+  for (const field of workspace.customFields) {
+    if (field.removed) continue;
+    const name = `custom.${field.id}` as const;
+    // A choice may itself be called "N/A", which anywhere else means no value.
+    const value =
+      field.choices.find(choice => choice === texts[name]) ??
+      read(name, text => readCustomValue(field, text, dateOrders[name]));
+    if (value !== null) fields.custom[field.id] = value;
+  }
+  return { fields, problems };
+}
+
+/** Whether a problem leaves no lead worth having. Any other costs only its own field. */
+export function isFatal({ field }: { field: string }): boolean {
+  return field === 'name' || field === 'phone' || field === 'email';
+}
+
+const FREE_TEXT_FIELDS: LeadTextField[] = ['name', 'source', 'city', 'area'];
+
+function causeOf(field: LeadTextField, text: string): FieldProblem['cause'] {
+  if (FREE_TEXT_FIELDS.includes(field)) return 'tooLong';
+  return field === 'phone' && hasLostDigits(text) ? 'digitsLost' : 'invalid';
+}
+
+function upTo(maxLength: number) {
+  return (text: string) => (text.length <= maxLength ? text : null);
+}
+
+function readSource(text: string, sources: readonly string[]): string | null {
+  return sources.find(source => sameText(source, text)) ?? upTo(LEAD_LIMITS.source)(text);
+}
