@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import type { Transaction } from 'firebase-admin/firestore';
+import { chunksOf } from '../../../domain/lists';
+import {
+  ACTIVITY_LIMITS,
+  newActivity,
+  type Activity,
+  type ActivityEvent,
+} from '../../../domain/model/timeline';
+import type { Enrolment } from '../../../domain/sequences/enrolment';
+import { retryIfContended } from '../core/retry';
+import type { WorkspaceData } from '../core/workspaceData';
+import { enrolmentsIn } from './collections';
+
+export const ENROLMENTS_PER_COMMIT = 250;
+
+/** An enrolment as it is to stand, and what its lead's timeline is to say about that. */
+export interface EnrolmentChange {
+  enrolment: Enrolment;
+  entries: Activity[];
+}
+
+/** A timeline entry whose summary is the sequence's name, then any detail. */
+export function entryAbout(
+  { leadId, sequenceName }: Enrolment,
+  event: ActivityEvent,
+  at: number,
+  detail?: string,
+): Activity {
+  const summary = detail ? `${sequenceName}: ${detail}` : sequenceName;
+  return newActivity({
+    id: randomUUID(),
+    leadId,
+    type: 'system',
+    event,
+    summary: summary.slice(0, ACTIVITY_LIMITS.summary),
+    at,
+  });
+}
+
+export function inTransaction<T>(
+  { db }: WorkspaceData,
+  work: (transaction: Transaction) => Promise<T>,
+): Promise<T> {
+  return retryIfContended(() => db.runTransaction(work));
+}
+
+export async function readEnrolments(
+  transaction: Transaction,
+  data: WorkspaceData,
+  ids: string[],
+): Promise<Enrolment[]> {
+  if (ids.length === 0) return [];
+  const snapshots = await transaction.getAll(...ids.map(id => enrolmentsIn(data).doc(id)));
+  return snapshots.flatMap(snapshot => snapshot.data() ?? []);
+}
+
+export function writeChanges(
+  transaction: Transaction,
+  data: WorkspaceData,
+  changes: EnrolmentChange[],
+): void {
+  for (const { enrolment, entries } of changes) {
+    transaction.set(enrolmentsIn(data).doc(enrolment.id), enrolment);
+    for (const entry of entries) transaction.set(data.activities.doc(entry.id), entry);
+  }
+}
+
+/** Changes enrolments from their latest state. `change` gives null to leave one be. */
+export async function changeEnrolments(
+  data: WorkspaceData,
+  enrolments: { id: string }[],
+  change: (enrolment: Enrolment) => EnrolmentChange | null,
+): Promise<Enrolment[]> {
+  const changed: Enrolment[] = [];
+  const ids = enrolments.map(({ id }) => id);
+  for (const chunk of chunksOf(ids, ENROLMENTS_PER_COMMIT)) {
+    const written = await inTransaction(data, async transaction => {
+      const latest = await readEnrolments(transaction, data, chunk);
+      const changes = latest.flatMap(enrolment => change(enrolment) ?? []);
+      writeChanges(transaction, data, changes);
+      return changes;
+    });
+    changed.push(...written.map(({ enrolment }) => enrolment));
+  }
+  return changed;
+}
