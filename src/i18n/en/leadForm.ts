@@ -1,1 +1,45 @@
-export const leadForm = {};
+export const leadForm = {
+  newTitle: 'New lead',
+  editTitle: 'Edit lead',
+  added: 'Lead added',
+  cards: { contact: 'Person', deal: 'Deal', followUp: 'Follow-up', custom: 'More details' },
+  nameHint: 'Only the name is required.',
+  tagsHint: 'Put commas between them: Investor, Needs loan',
+  assignAutomatically: 'Assign automatically',
+  automaticHint: 'The assignment rules choose the owner. If none fits, an Admin gets the lead.',
+  errors: {
+    phone: 'Enter a 10-digit number, or start with + and the country code.',
+    email: 'Enter an address like name@example.com.',
+    amount: 'Enter an amount, such as 450000.',
+    number: 'Enter a number, such as 1500.',
+    tags: 'Use at most {{most}} tags, each of up to {{longest}} characters.',
+  },
+  lost: {
+    title: 'Move it to {{stage}} too?',
+    message: 'While the deal stays in its stage, it still counts in your figures.',
+    move: 'Move to {{stage}}',
+    stay: 'Keep its stage',
+    statusHint: 'To change the status, first take the deal out of this stage.',
+  },
+  duplicate: {
+    title: 'Possible duplicate',
+    message_one: 'A lead with this phone or email exists already.',
+    message_other: '{{count}} leads with this phone or email exist already.',
+    hint: '{{name}} has the same phone or email.',
+    hiddenHint: '{{name}} already has a lead with this phone or email.',
+    ownedBy: 'With {{name}}',
+    hidden: 'You cannot see this lead. Ask them about it.',
+    notCarried: 'This phone does not carry that lead, so it cannot be opened here.',
+    open: 'Open existing',
+    merge: 'Merge',
+    saveAnyway: 'Save anyway',
+    mergeHint:
+      'Merge fills the blanks of the existing lead and puts any differing values in a note. Its owner, stage and history stay.',
+    merged: 'Merged into {{name}}',
+    noteHeading: 'Merged from a duplicate entry:',
+  },
+  gone: {
+    title: 'This lead is not on your phone',
+    message: 'It was deleted, or given to someone else.',
+  },
+};
