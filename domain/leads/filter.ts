@@ -5,6 +5,18 @@ import { isAwaitingContact, openFollowUpAt } from './followUp';
 export const FOLLOW_UP_FILTERS = ['overdue', 'today', 'week', 'none'] as const;
 export type FollowUpFilter = (typeof FOLLOW_UP_FILTERS)[number];
 
+/** Both ends count, and an end that is null is open. */
+export interface Range<T> {
+  min: T | null;
+  max: T | null;
+}
+
+/** A lead with no value in the field never passes. Days are `YYYY-MM-DD`. */
+export type CustomFilter =
+  | { kind: 'values'; values: string[] }
+  | ({ kind: 'numbers' } & Range<number>)
+  | ({ kind: 'days' } & Range<string>);
+
 /** A lead must pass every part that is set. Within a list, any one value will do. */
 export interface LeadFilter {
   statuses?: LeadStatus[];
@@ -18,9 +30,11 @@ export interface LeadFilter {
   /** From `from` until before `until`. */
   created?: { from: number; until: number };
   isAwaitingContact?: true;
+  /** By custom field id. */
+  custom?: Record<string, CustomFilter>;
 }
 
-type Test = (lead: Lead) => boolean;
+type Test<T = Lead> = (subject: T) => boolean;
 
 export function filterLeads(
   leads: readonly Lead[],
@@ -30,25 +44,74 @@ export function filterLeads(
   return testsOf(filter, now).reduce((kept, test) => kept.filter(test), leads);
 }
 
+/** The filter with one custom field's part replaced or, given null, taken out. */
+export function withCustomFilter(
+  filter: LeadFilter,
+  fieldId: string,
+  part: CustomFilter | null,
+): LeadFilter {
+  const { [fieldId]: _, ...others } = filter.custom ?? {};
+  return { ...filter, custom: part ? { ...others, [fieldId]: part } : others };
+}
+
+/** What a filter can offer, in order. Filters ignore case, so only a value's first spelling is kept. */
+export function distinctValues(values: readonly (string | null | undefined)[]): string[] {
+  const spellings = new Map<string, string>();
+  for (const value of new Set(values)) {
+    if (value && !spellings.has(value.toLowerCase())) spellings.set(value.toLowerCase(), value);
+  }
+  return [...spellings].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, spelling]) => spelling);
+}
+
 function testsOf(filter: LeadFilter, now: number): Test[] {
   const { statuses, stageIds, sources, ownerIds, cities, tags, score, followUp, created } = filter;
   const tests: Test[] = [];
   if (statuses?.length) tests.push(lead => statuses.includes(lead.status));
   if (stageIds?.length) tests.push(lead => stageIds.includes(lead.stageId));
   if (ownerIds?.length) tests.push(lead => ownerIds.includes(lead.ownerId));
-  if (sources?.length) tests.push(isAnyOf('source', sources));
-  if (cities?.length) tests.push(isAnyOf('city', cities));
-  if (tags?.length) tests.push(lead => lead.tags.some(tag => tags.includes(tag)));
+  if (sources?.length) tests.push(textTest(lead => lead.source, isAnyOf(sources)));
+  if (cities?.length) tests.push(textTest(lead => lead.city, isAnyOf(cities)));
+  if (tags?.length) tests.push(tagTest(tags));
   if (score) tests.push(lead => lead.score >= score.min && lead.score <= score.max);
   if (created) tests.push(lead => lead.createdAt >= created.from && lead.createdAt < created.until);
   if (followUp) tests.push(followUpTest(followUp, now));
   if (filter.isAwaitingContact) tests.push(isAwaitingContact);
+  for (const [fieldId, part] of Object.entries(filter.custom ?? {})) {
+    tests.push(textTest(lead => lead.custom[fieldId], customValueTest(part)));
+  }
   return tests;
 }
 
-function isAnyOf(field: 'source' | 'city', values: string[]): Test {
+function textTest(textOf: (lead: Lead) => string | null | undefined, passes: Test<string>): Test {
+  return lead => {
+    const text = textOf(lead);
+    return typeof text === 'string' && passes(text);
+  };
+}
+
+function tagTest(tags: string[]): Test {
+  const isWanted = isAnyOf(tags);
+  return lead => lead.tags.some(isWanted);
+}
+
+function customValueTest(part: CustomFilter): Test<string> {
+  switch (part.kind) {
+    case 'values':
+      return isAnyOf(part.values);
+    case 'numbers':
+      return value => isWithin(Number(value), part);
+    case 'days':
+      return value => isWithin(value, part);
+  }
+}
+
+function isAnyOf(values: string[]): Test<string> {
   const wanted = new Set(values.map(value => value.toLowerCase()));
-  return lead => wanted.has(lead[field]?.toLowerCase() ?? '');
+  return text => wanted.has(text.toLowerCase());
+}
+
+function isWithin<T extends number | string>(value: T, { min, max }: Range<T>): boolean {
+  return (min === null || value >= min) && (max === null || value <= max);
 }
 
 function followUpTest(choice: FollowUpFilter, now: number): Test {

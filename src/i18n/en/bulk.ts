@@ -1,1 +1,4 @@
-export const bulk = {};
+export const bulk = {
+  selected: '{{count, number}} selected',
+  stopSelecting: 'Stop selecting',
+};

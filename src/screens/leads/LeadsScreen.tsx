@@ -1,7 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AwaitLeads } from '../../components/AwaitLeads';
+import { FloatingButton } from '../../components/FloatingButton';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { useNow } from '../../hooks/useNow';
+import { useScreenSelector } from '../../hooks/useStore';
+import { selectMatchingLeads } from '../../store/selectors/views';
+import { useSelection } from '../bulk/useSelection';
+import { LeadList } from './LeadList';
+import { LeadsMenu } from './LeadsMenu';
+import { QueryBar } from './QueryBar';
+import { useLeadQuery } from './useLeadQuery';
 
 export function LeadsScreen() {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Leads')}>{null}</Screen>;
+  const navigation = useNavigation();
+  const now = useNow();
+  const [query, setQuery] = useLeadQuery();
+  // The rows may lag behind a fast typist, so that the search box never does.
+  const listedQuery = useDeferredValue(query);
+  const leads = useScreenSelector(state => selectMatchingLeads(state, listedQuery, now));
+  const selection = useSelection(leads);
+
+  return (
+    <Screen
+      title={
+        selection.isOn
+          ? t('bulk.selected', { count: selection.leads.length })
+          : t('common.tabs.Leads')
+      }
+      subtitle={leads.length > 0 ? t('common.leadCount', { count: leads.length }) : undefined}
+      actions={
+        selection.isOn ? (
+          <IconButton icon={X} label={t('bulk.stopSelecting')} onPress={selection.end} />
+        ) : (
+          <LeadsMenu query={query} canSelect={leads.length > 0} onSelect={selection.tickNone} />
+        )
+      }
+    >
+      <AwaitLeads>
+        <QueryBar query={query} onChange={setQuery} />
+        <LeadList
+          leads={leads}
+          now={now}
+          selection={selection}
+          query={listedQuery}
+          onQueryChange={setQuery}
+        />
+      </AwaitLeads>
+      {!selection.isOn && (
+        <FloatingButton
+          icon={Plus}
+          label={t('common.addLead')}
+          onPress={() => navigation.navigate('LeadForm')}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,54 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import type { Lead } from '../../../domain/model/lead';
+
+export interface Selection {
+  isOn: boolean;
+  /** The ticked leads that are listed, so an action never reaches one that a filter hides. */
+  leads: readonly Lead[];
+  isAllTicked: boolean;
+  has(leadId: string): boolean;
+  /** Each of these three also starts selecting. */
+  toggle(leadId: string): void;
+  tickAll(): void;
+  tickNone(): void;
+  end(): void;
+}
+
+export function useSelection(listed: readonly Lead[]): Selection {
+  const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
+  const isOn = ids !== null;
+  const leads = useMemo(() => (ids ? listed.filter(lead => ids.has(lead.id)) : []), [listed, ids]);
+
+  const toggle = useCallback((leadId: string) => {
+    setIds(before => {
+      const after = new Set(before);
+      if (after.has(leadId)) after.delete(leadId);
+      else after.add(leadId);
+      return after;
+    });
+  }, []);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isOn || Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setIds(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isOn]),
+  );
+
+  return {
+    isOn,
+    leads,
+    isAllTicked: leads.length > 0 && leads.length === listed.length,
+    has: leadId => ids?.has(leadId) ?? false,
+    toggle,
+    tickAll: () => setIds(new Set(listed.map(lead => lead.id))),
+    tickNone: () => setIds(new Set()),
+    end: () => setIds(null),
+  };
+}
