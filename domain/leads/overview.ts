@@ -1,45 +1,57 @@
 import dayjs from 'dayjs';
 import type { Lead } from '../model/lead';
-import type { BoardColumn } from './board';
+import type { Stage } from '../model/workspace';
 import { byDueTime, isAwaitingContact, openFollowUpAt } from './followUp';
 
-/** Home's three figures. They come from the board's columns, so the two always agree. */
-export function figuresOf(board: readonly BoardColumn[], now: number) {
-  const month = dayjs(now).startOf('month');
-  const [from, until] = [month.valueOf(), month.add(1, 'month').valueOf()];
-  const figures = { totalLeads: 0, wonThisMonth: 0, pipelineValue: 0 };
-  for (const { stage, leads, value } of board) {
-    figures.totalLeads += leads.length;
-    if (stage.kind === 'open') figures.pipelineValue += value;
-    if (stage.kind === 'won') {
-      figures.wonThisMonth += leads.filter(
-        ({ wonAt }) => wonAt !== null && wonAt >= from && wonAt < until,
-      ).length;
-    }
-  }
-  return figures;
-}
-
-export interface Agenda {
+export interface Overview {
+  totalLeads: number;
+  wonThisMonth: number;
+  /** The value of the deals in open stages. */
+  pipelineValue: number;
   /** Due at any time today, soonest first. Those whose time has passed are in `overdue` too. */
   today: Lead[];
-  /** In the order given. */
   overdue: Lead[];
-  /** Arrived by themselves and not contacted yet, in the order given. */
   awaitingContact: Lead[];
 }
 
-export function agendaOf(leads: readonly Lead[], now: number): Agenda {
-  const day = dayjs(now).startOf('day');
-  const [from, until] = [day.valueOf(), day.add(1, 'day').valueOf()];
-  const agenda: Agenda = { today: [], overdue: [], awaitingContact: [] };
-  for (const lead of leads) {
-    if (isAwaitingContact(lead)) agenda.awaitingContact.push(lead);
-    const dueAt = openFollowUpAt(lead);
-    if (dueAt === null) continue;
-    if (dueAt <= now) agenda.overdue.push(lead);
-    if (dueAt >= from && dueAt < until) agenda.today.push(lead);
-  }
-  agenda.today.sort(byDueTime);
-  return agenda;
+/** All that Home shows, in one pass over the leads. */
+export function overviewOf(
+  leads: readonly Lead[],
+  stages: readonly Stage[],
+  now: number,
+): Overview {
+  const day = periodAround(now, 'day');
+  const month = periodAround(now, 'month');
+  const kinds = new Map(stages.map(stage => [stage.id, stage.kind]));
+  const overview: Overview = {
+    totalLeads: leads.length,
+    wonThisMonth: 0,
+    pipelineValue: 0,
+    today: [],
+    overdue: [],
+    awaitingContact: [],
+  };
+
+  leads.forEach(lead => {
+    // As on the board, a stage that the phone does not know counts as open.
+    if ((kinds.get(lead.stageId) ?? 'open') === 'open')
+      overview.pipelineValue += lead.dealValue ?? 0;
+    else if (lead.wonAt !== null && lead.wonAt >= month.from && lead.wonAt < month.until)
+      overview.wonThisMonth++;
+
+    if (lead.firstContactAt === null && isAwaitingContact(lead))
+      overview.awaitingContact.push(lead);
+
+    const dueAt = lead.nextFollowUpAt === null ? null : openFollowUpAt(lead);
+    if (dueAt === null) return;
+    if (dueAt <= now) overview.overdue.push(lead);
+    if (dueAt >= day.from && dueAt < day.until) overview.today.push(lead);
+  });
+  overview.today.sort(byDueTime);
+  return overview;
+}
+
+function periodAround(now: number, unit: 'day' | 'month') {
+  const start = dayjs(now).startOf(unit);
+  return { from: start.valueOf(), until: start.add(1, unit).valueOf() };
 }

@@ -2,6 +2,7 @@ import { createAction, type Action } from '@reduxjs/toolkit';
 import type { Departure, Lead } from '../../domain/model/lead';
 import { opSent } from './actions';
 import { carries, ownersChanged } from './feeds';
+import { byRecency, excluding, including } from './recency';
 import { allIn, findIn, withoutIds, withRecords, type Shards } from './shards';
 
 const LEADS_PER_SHARD = 200;
@@ -40,14 +41,15 @@ export function leadsReducer(
   }
   if (opSent.match(action)) {
     const { lead, departure } = action.payload.outcome;
-    return depart(receive(state, lead ? [lead] : [], owners), departure ? [departure] : []);
+    const isNews = lead && lead.revision > (findIn(state.shards, lead.id)?.revision ?? 0);
+    return depart(receive(state, isNews ? [lead] : [], owners), departure ? [departure] : []);
   }
   return state;
 }
 
 function receive(state: LeadsState, leads: readonly Lead[], owners: readonly string[]): LeadsState {
   const arriving: Lead[] = [];
-  const replaced = new Set<Lead>();
+  const replaced: Lead[] = [];
   const leaving: Leaving[] = [];
   for (const lead of leads) {
     const held = findIn(state.shards, lead.id);
@@ -58,12 +60,12 @@ function receive(state: LeadsState, leads: readonly Lead[], owners: readonly str
       continue;
     }
     arriving.push(lead);
-    if (held) replaced.add(held);
+    if (held) replaced.push(held);
   }
   if (arriving.length === 0) return depart(state, leaving);
 
   const shards = withRecords(state.shards, arriving, LEADS_PER_SHARD);
-  const newestFirst = merged(state.newestFirst, replaced, arriving.sort(byRecency));
+  const newestFirst = including(excluding(state.newestFirst, replaced), arriving);
   return depart({ ...state, shards, newestFirst }, leaving);
 }
 
@@ -88,36 +90,12 @@ function depart(state: LeadsState, leaving: readonly Leaving[]): LeadsState {
 
 function drop(state: LeadsState, leads: readonly Lead[]): LeadsState {
   if (leads.length === 0) return state;
-  const dropped = new Set(leads);
   return {
     ...state,
     shards: withoutIds(
       state.shards,
       leads.map(lead => lead.id),
     ),
-    newestFirst: state.newestFirst.filter(lead => !dropped.has(lead)),
+    newestFirst: excluding(state.newestFirst, leads),
   };
-}
-
-export function byRecency(a: Lead, b: Lead): number {
-  return b.updatedAt - a.updatedAt;
-}
-
-/** Merges two sorted lists in one pass. Sorting them together would take ten times as long. */
-function merged(
-  held: readonly Lead[],
-  replaced: ReadonlySet<Lead>,
-  arriving: readonly Lead[],
-): Lead[] {
-  const all: Lead[] = [];
-  let index = 0;
-  let next = arriving[index];
-  for (const lead of held) {
-    while (next && next.updatedAt >= lead.updatedAt) {
-      all.push(next);
-      next = arriving[++index];
-    }
-    if (!replaced.has(lead)) all.push(lead);
-  }
-  return all.concat(arriving.slice(index));
 }

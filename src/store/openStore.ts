@@ -37,9 +37,8 @@ export async function openStore(storage: Storage, uid: string): Promise<OpenStor
   });
 
   async function flush() {
-    await persistor.flush();
-    // redux-persist resolves even when its write failed. This one tries again if so, and rejects.
-    await parts.write();
+    // redux-persist resolves even when its write failed, so the storage is asked as well.
+    await Promise.all([persistor.flush(), parts.confirm()]);
   }
 
   let closing: Promise<void> | undefined;

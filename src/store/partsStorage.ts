@@ -39,14 +39,18 @@ export async function openParts(storage: Storage, uid: string) {
     written = parts;
   }
 
+  /** Writes the parts that are not the very objects last written. Writes run one at a time. */
+  function write(parts: Parts): Promise<void> {
+    wanted = parts;
+    lastWrite = lastWrite.then(writeChanges, writeChanges);
+    return lastWrite;
+  }
+
   return {
     read: () => written,
-    /** Writes the parts that are not the very objects last written. Writes run one at a time. */
-    write(parts: Parts = wanted): Promise<void> {
-      wanted = parts;
-      lastWrite = lastWrite.then(writeChanges, writeChanges);
-      return lastWrite;
-    },
+    write,
+    /** Waits for the last write asked for, and tries once more if that failed. */
+    confirm: () => lastWrite.catch(() => write(wanted)),
   };
 }
 

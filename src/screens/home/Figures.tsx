@@ -3,21 +3,18 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
+import type { Overview } from '../../../domain/leads/overview';
 import { formatNumber } from '../../../domain/wording/format';
 import { FigureGrid, FigureTile } from '../../components/FigureTile';
 import { useFormat } from '../../hooks/useFormat';
 import { useShowLeads } from '../../hooks/useShowLeads';
-import { useScreenSelector } from '../../hooks/useStore';
-import { selectFigures } from '../../store/selectors/views';
 
-export function Figures({ now }: { now: number }) {
+export function Figures({ overview }: { overview: Overview }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showLeads = useShowLeads();
   const format = useFormat();
-  const { pipelineValue, totalLeads, wonThisMonth } = useScreenSelector(state =>
-    selectFigures(state, now),
-  );
+  const { pipelineValue, totalLeads, wonThisMonth } = overview;
 
   return (
     <FigureGrid>

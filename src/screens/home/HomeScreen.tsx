@@ -27,7 +27,8 @@ export function HomeScreen() {
   const { language } = usePreferences();
   const { me } = useTeam();
   const now = useNow();
-  const { today, overdue, awaitingContact } = useScreenSelector(state => selectAgenda(state, now));
+  const overview = useScreenSelector(state => selectAgenda(state, now));
+  const { today, overdue, awaitingContact } = overview;
 
   return (
     <ScrollScreen
@@ -43,7 +44,7 @@ export function HomeScreen() {
     >
       <ScopeNote />
       <AwaitLeads>
-        <Figures now={now} />
+        <Figures overview={overview} />
         {overdue.length > 0 && (
           <Banner
             tone="danger"

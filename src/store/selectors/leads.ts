@@ -1,22 +1,22 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Lead } from '../../../domain/model/lead';
 import { carries } from '../feeds';
-import { byRecency } from '../leads';
+import { excluding, including } from '../recency';
 import type { RootState } from '../rootReducer';
 import { findIn } from '../shards';
 import { selectPreview } from './pending';
 
 /** Every lead on the phone, with the pending ops applied, most recently updated first. */
 export const selectLeads = createSelector(
-  [
-    (state: RootState) => state.leads.newestFirst,
-    selectPreview,
-    (state: RootState) => state.feeds.owners,
-  ],
-  (held, { leads: pending }, owners): readonly Lead[] => {
-    if (pending.size === 0) return held;
-    const changed = [...pending.values()].filter(lead => isShown(lead, owners)).sort(byRecency);
-    return changed.concat(held.filter(lead => !pending.has(lead.id)));
+  [(state: RootState) => state.leads, selectPreview, (state: RootState) => state.feeds.owners],
+  ({ shards, newestFirst }, preview, owners): readonly Lead[] => {
+    if (preview.leads.size === 0) return newestFirst;
+    const changed = [...preview.leads.values()];
+    const replaced = changed.flatMap(lead => findIn(shards, lead.id) ?? []);
+    return including(
+      excluding(newestFirst, replaced),
+      changed.filter(lead => isShown(lead, owners)),
+    );
   },
 );
 

@@ -1,7 +1,7 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { boardOf } from '../../../domain/leads/board';
 import { filterLeads, type LeadFilter } from '../../../domain/leads/filter';
-import { agendaOf, figuresOf } from '../../../domain/leads/overview';
+import { overviewOf } from '../../../domain/leads/overview';
 import { searchLeads } from '../../../domain/leads/search';
 import { sortLeads, type LeadSort } from '../../../domain/leads/sort';
 import type { RootState } from '../rootReducer';
@@ -42,6 +42,7 @@ export const selectBoard = createViewSelector([selectLeads, selectTeam], (leads,
   team ? boardOf(leads, team.stages) : [],
 );
 
-export const selectFigures = createViewSelector([selectBoard, (_, now: number) => now], figuresOf);
-
-export const selectAgenda = createViewSelector([selectLeads, (_, now: number) => now], agendaOf);
+export const selectAgenda = createViewSelector(
+  [selectLeads, selectTeam, (_, now: number) => now],
+  (leads, team, now) => overviewOf(leads, team?.stages ?? [], now),
+);
