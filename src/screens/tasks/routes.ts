@@ -1,7 +1,8 @@
 import type { ScreensOf } from '../../navigation/ScreensOf';
+import { TaskFormScreen } from './TaskFormScreen';
 
 export type TasksRoutes = {
   TaskForm: { taskId?: string; leadId?: string } | undefined;
 };
 
-export const tasksScreens: ScreensOf<TasksRoutes> = {};
+export const tasksScreens: ScreensOf<TasksRoutes> = { TaskForm: TaskFormScreen };

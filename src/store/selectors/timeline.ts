@@ -1,4 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { upserted } from '../../../domain/lists';
+import { inWorkingOrder } from '../../../domain/tasks/groups';
 import type { RootState } from '../rootReducer';
 import { allIn } from '../shards';
 import { tasksAfter } from '../tasks';
@@ -27,12 +29,21 @@ export const selectTimeline = createSelector(
   },
 );
 
-/** The open tasks that the member has to do or gave to someone, with the pending ops applied. */
-export const selectOpenTasks = createSelector(
+const selectHeldTasks = createSelector(
   [(state: RootState) => state.tasks, selectPreview],
-  (held, { outcomes }) =>
-    outcomes
-      .map(({ outcome }) => outcome)
-      .reduce(tasksAfter, allIn(held))
-      .filter(task => !task.done),
+  (held, { outcomes }) => outcomes.map(({ outcome }) => outcome).reduce(tasksAfter, allIn(held)),
+);
+
+/** The open tasks that the member has to do or gave to someone, with the pending ops applied. */
+export const selectOpenTasks = createSelector([selectHeldTasks], tasks =>
+  tasks.filter(task => !task.done),
+);
+
+/** A lead's tasks, in order. The member's own are there even if its timeline was never read. */
+export const selectLeadTasks = createSelector(
+  [selectHeldTasks, selectTimeline, (_: RootState, leadId: string) => leadId],
+  (held, timeline, leadId) => {
+    const own = held.filter(task => task.leadId === leadId && (!task.done || !timeline.isKnown));
+    return inWorkingOrder(upserted(timeline.tasks, own));
+  },
 );

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { MAX_TASK_TITLE, type Task } from '../model/task';
+import type { Change } from '../ops/op';
+import { idSchema, textSchema, timeSchema } from '../schemas';
+
+export const taskDraftSchema = z.object({
+  title: textSchema(MAX_TASK_TITLE),
+  dueAt: timeSchema,
+  assigneeId: idSchema,
+  leadId: idSchema.nullable(),
+});
+export type TaskDraft = z.infer<typeof taskDraftSchema>;
+
+/** The changes that turn `task` into the draft, or that create it under `newId` if there is none. */
+export function changesToSave(draft: TaskDraft, task: Task | undefined, newId: string): Change[] {
+  const creation: Change = { op: 'createTask', payload: { ...draft, taskId: newId } };
+  if (!task) return [creation];
+  // A task's assignee is fixed, so someone else gets a task of their own, and its alert.
+  if (draft.assigneeId !== task.assigneeId) return [creation, changeToDelete(task)];
+
+  const changed = (['title', 'dueAt'] as const).filter(field => draft[field] !== task[field]);
+  if (changed.length === 0) return [];
+  const valuesOf = (source: TaskDraft) =>
+    Object.fromEntries(changed.map(field => [field, source[field]]));
+  return [
+    {
+      op: 'editTask',
+      payload: { ...targetOf(task), before: valuesOf(task), after: valuesOf(draft) },
+    },
+  ];
+}
+
+export function changeToTick(task: Task, done: boolean): Change {
+  return {
+    op: 'editTask',
+    payload: { ...targetOf(task), before: { done: !done }, after: { done } },
+  };
+}
+
+export function changeToDelete(task: Task): Change {
+  return { op: 'deleteTask', payload: targetOf(task) };
+}
+
+function targetOf({ id, leadId }: Task) {
+  return { taskId: id, leadId };
+}

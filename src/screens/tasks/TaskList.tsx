@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Task } from '../../../domain/model/task';
+import { groupTasks, TASK_GROUPS, type TaskGroup } from '../../../domain/tasks/groups';
+import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingButton';
+import { ListGap } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
+import { useScreenSelector } from '../../hooks/useStore';
+import { selectLead } from '../../store/selectors/leads';
+import { space } from '../../theme/tokens';
+import { TaskRow } from './TaskRow';
+
+interface Heading {
+  id: TaskGroup;
+  count: number;
+}
+
+interface Props {
+  tasks: readonly Task[];
+  onDone(task: Task): void;
+}
+
+/** Open tasks under the headings Overdue, Today and Upcoming. */
+export function TaskList({ tasks, onDone }: Props) {
+  const now = useNow();
+  const rows = useMemo(() => {
+    const groups = groupTasks(tasks, now);
+    return TASK_GROUPS.filter(id => groups[id].length > 0).flatMap<Heading | Task>(id => [
+      { id, count: groups[id].length },
+      ...groups[id],
+    ]);
+  }, [tasks, now]);
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={row => row.id}
+      getItemType={row => ('count' in row ? 'heading' : 'task')}
+      renderItem={({ item }) =>
+        'count' in item ? (
+          <GroupHeading {...item} />
+        ) : (
+          <TaskWithLead task={item} now={now} onDone={onDone} />
+        )
+      }
+      ItemSeparatorComponent={ListGap}
+      // Otherwise a task that arrives at the top would be put above the edge of the screen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+function GroupHeading({ id, count }: Heading) {
+  const { t } = useTranslation();
+  return (
+    <Text
+      variant="cardTitle"
+      role="heading"
+      color={id === 'overdue' ? 'danger' : 'text'}
+      style={styles.heading}
+    >
+      {t(`tasks.groups.${id}`, { count })}
+    </Text>
+  );
+}
+
+/** A lead that the member may not see is not on the phone, so its task shows nothing of it. */
+function TaskWithLead({ task, ...row }: { task: Task; now: number } & Pick<Props, 'onDone'>) {
+  const lead = useScreenSelector(state =>
+    task.leadId === null ? undefined : selectLead(state, task.leadId),
+  );
+  return <TaskRow {...row} task={task} lead={lead} />;
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  heading: { paddingTop: space.sm },
+});
