@@ -1,6 +1,21 @@
 import type { LostReason } from '../../../domain/leads/lostReasons';
 
 export const pipeline = {
+  boardView: 'Board view',
+  listView: 'List view',
+  boardHint: 'Hold a card to drag it',
+  listHint: 'Tap a stage to fold it',
+  openValue: '{{value}} in open deals',
+  everyone: 'Everyone',
+  moveLead: 'Move {{name}}',
+  moved: '{{name}} moved to {{stage}}',
+  quiet: 'No contact for {{days, number}} days',
+  emptyStage: 'No leads here',
+  addHere: 'Add one',
+  empty: {
+    title: 'No deals yet',
+    message: 'Add a lead, then move it from stage to stage until it is won.',
+  },
   lost: {
     title: 'Why was it lost?',
     other: 'Another reason',

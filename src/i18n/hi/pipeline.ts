@@ -2,6 +2,18 @@ import type { pipeline as english } from '../en/pipeline';
 import type { Translation } from '../Translation';
 
 export const pipeline: Translation<typeof english> = {
+  boardView: 'बोर्ड देखें',
+  listView: 'सूची देखें',
+  boardHint: 'कार्ड दबाए रखें, फिर खिसकाएँ',
+  listHint: 'चरण समेटने के लिए उसे छुएँ',
+  openValue: '{{value}} की डील चालू',
+  everyone: 'सभी',
+  moveLead: '{{name}} का चरण बदलें',
+  moved: '{{name}} अब {{stage}} में',
+  quiet: '{{days, number}} दिन से संपर्क नहीं',
+  emptyStage: 'यहाँ कोई लीड नहीं',
+  addHere: 'यहाँ जोड़ें',
+  empty: { title: 'अभी कोई डील नहीं', message: 'लीड जोड़ें, फिर जीतने तक उसे एक-एक चरण आगे बढ़ाएँ।' },
   lost: {
     title: 'डील क्यों खोई?',
     other: 'कोई और कारण',

@@ -1,7 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import List from 'lucide-react-native/icons/list';
+import Plus from 'lucide-react-native/icons/plus';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { figuresOf } from '../../../domain/leads/overview';
+import { AwaitLeads } from '../../components/AwaitLeads';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { ScopeNote } from '../../components/ScopeNote';
 import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { space } from '../../theme/tokens';
+import { Board } from './Board';
+import { OwnerFilter } from './OwnerFilter';
+import { StageList } from './StageList';
+import { useMoveLead } from './useMoveLead';
+import { useOwnersBoard } from './useOwnersBoard';
 
 export function PipelineScreen() {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Pipeline')}>{null}</Screen>;
+  const [isList, setIsList] = useState(false);
+  return (
+    <Screen
+      title={t('common.tabs.Pipeline')}
+      subtitle={t(isList ? 'pipeline.listHint' : 'pipeline.boardHint')}
+      actions={
+        <IconButton
+          icon={isList ? SquareKanban : List}
+          label={t(isList ? 'pipeline.boardView' : 'pipeline.listView')}
+          onPress={() => setIsList(!isList)}
+        />
+      }
+    >
+      <Column style={styles.gutter}>
+        <ScopeNote />
+      </Column>
+      <AwaitLeads>
+        <Deals isList={isList} />
+      </AwaitLeads>
+    </Screen>
+  );
 }
+
+function Deals({ isList }: { isList: boolean }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const { columns, hasLeads, owners, owner, chooseOwner } = useOwnersBoard();
+  const { chooseStage, moveTo, sheets } = useMoveLead();
+  if (!hasLeads) return <NoLeads />;
+
+  const { pipelineValue } = figuresOf(columns, now);
+  return (
+    <>
+      <Row wrap spread style={[styles.gutter, styles.summary]}>
+        <Text variant="body">
+          {t('pipeline.openValue', { value: format.shortMoney(pipelineValue) })}
+        </Text>
+        {owners.length > 1 && <OwnerFilter owners={owners} chosen={owner} onChange={chooseOwner} />}
+      </Row>
+      {isList ? (
+        <StageList columns={columns} now={now} onMove={chooseStage} />
+      ) : (
+        <Board columns={columns} now={now} onMove={chooseStage} onDrop={moveTo} />
+      )}
+      {sheets}
+    </>
+  );
+}
+
+function NoLeads() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={SquareKanban}
+      title={t('pipeline.empty.title')}
+      message={t('pipeline.empty.message')}
+    >
+      <Button
+        icon={Plus}
+        label={t('common.addLead')}
+        onPress={() => navigation.navigate('LeadForm')}
+      />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: space.lg },
+  summary: { paddingBottom: space.sm, rowGap: 0 },
+});
