@@ -1,1 +1,5 @@
-export const quickMessages = {};
+export const quickMessages = {
+  choose: 'Choose a message',
+  writeOwn: 'Write my own',
+  optedOut: 'This lead asked not to get messages.',
+};

@@ -1,0 +1,74 @@
+import type { RouteProp } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Lead } from '../../../domain/model/lead';
+import { formatPhone } from '../../../domain/wording/format';
+import { Card } from '../../components/Card';
+import { ScrollScreen } from '../../components/Screen';
+import { Segmented } from '../../components/Segmented';
+import { useNow } from '../../hooks/useNow';
+import { useStoreSelector } from '../../hooks/useStore';
+import { selectLead } from '../../store/selectors/leads';
+import { LeadSequences } from '../sequences/LeadSequences';
+import { SyncProblems } from '../sync/SyncProblems';
+import { LeadTasks } from '../tasks/LeadTasks';
+import { ContactButtons } from './ContactButtons';
+import { FollowUpCard } from './FollowUpCard';
+import { LeadActions } from './LeadActions';
+import { LeadFacts } from './LeadFacts';
+import { LeadStanding } from './LeadStanding';
+import { MissingLead } from './MissingLead';
+import { QuickLogBar } from './QuickLogBar';
+import type { LeadDetailRoutes } from './routes';
+import { StageProgress } from './StageProgress';
+import { Timeline } from './Timeline';
+import { useFollowedTimeline } from './useFollowedTimeline';
+import { useLogContact } from './useLogContact';
+
+const TABS = ['timeline', 'tasks', 'details'] as const;
+type Tab = (typeof TABS)[number];
+
+export function LeadScreen({ route }: { route: RouteProp<LeadDetailRoutes, 'Lead'> }) {
+  const { leadId } = route.params;
+  const lead = useStoreSelector(state => selectLead(state, leadId));
+  return lead ? <OpenLead key={leadId} lead={lead} /> : <MissingLead leadId={leadId} />;
+}
+
+function OpenLead({ lead }: { lead: Lead }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const following = useFollowedTimeline(lead.id);
+  const { logContact, sheet } = useLogContact(lead);
+  const [tab, setTab] = useState<Tab>('timeline');
+
+  return (
+    <ScrollScreen
+      title={lead.name}
+      subtitle={lead.phone ? formatPhone(lead.phone) : (lead.email ?? undefined)}
+      actions={<LeadActions lead={lead} />}
+      footer={<QuickLogBar lead={lead} onLog={logContact} />}
+    >
+      <SyncProblems leadId={lead.id} />
+      <Card>
+        <LeadStanding lead={lead} />
+        <StageProgress lead={lead} />
+        <ContactButtons lead={lead} onLog={logContact} />
+      </Card>
+      <FollowUpCard lead={lead} now={now} />
+      <Segmented<Tab>
+        options={TABS.map(value => ({ value, label: t(`leadDetail.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'timeline' && <Timeline leadId={lead.id} following={following} now={now} />}
+      {tab === 'tasks' && <LeadTasks lead={lead} />}
+      {tab === 'details' && (
+        <>
+          <LeadFacts lead={lead} />
+          <LeadSequences lead={lead} />
+        </>
+      )}
+      {sheet}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useTranslation } from 'react-i18next';
+import type { Lead } from '../../../domain/model/lead';
+import { Badge } from '../../components/Badge';
+import { Column, Row } from '../../components/Layout';
+import { StatusBadge } from '../../components/LeadBadges';
+import { Text } from '../../components/Text';
+import { useTeam } from '../../context/team';
+import { useFormat } from '../../hooks/useFormat';
+import { ScoreRing } from './ScoreRing';
+import { useNames } from './useNames';
+
+/** What the deal is worth, how warm it is, and whose it is. */
+export function LeadStanding({ lead }: { lead: Lead }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const names = useNames();
+  const isMine = useTeam().me.id === lead.ownerId;
+  const owner = isMine ? null : t('home.ownedBy', { name: names.member(lead.ownerId) });
+
+  return (
+    <Row gap="md">
+      <Column grow gap="xs">
+        <Row wrap>
+          {lead.dealValue !== null && <Text variant="figure">{format.money(lead.dealValue)}</Text>}
+          <StatusBadge status={lead.status} />
+          {lead.optedOutAt !== null && (
+            <Badge tone="danger" icon={BellOff} label={t('leadDetail.optedOut')} />
+          )}
+        </Row>
+        <Text variant="caption" color="muted">
+          {[lead.source, lead.city, owner].filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+      <ScoreRing score={lead.score} />
+    </Row>
+  );
+}

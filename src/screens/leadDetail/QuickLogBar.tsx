@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Lead } from '../../../domain/model/lead';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useToastedAction } from '../../hooks/useAction';
+import { radius, space } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { ACTIVITY_ICONS } from './activityIcons';
+import { NoteSheet } from './NoteSheet';
+import type { LogContact } from './useLogContact';
+
+const TYPES = ['call', 'meeting', 'email', 'note'] as const;
+
+export function QuickLogBar({ lead, onLog }: { lead: Lead; onLog: LogContact }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isWritingNote, setIsWritingNote] = useState(false);
+  const log = useToastedAction(onLog);
+
+  return (
+    <Row gap="xs" style={styles.bar}>
+      {TYPES.map(type => (
+        <Touchable
+          key={type}
+          onPress={() => (type === 'note' ? setIsWritingNote(true) : log.run(type))}
+          style={[styles.button, { backgroundColor: colors.card, borderColor: colors.hairline }]}
+        >
+          <Icon icon={ACTIVITY_ICONS[type]} color="accent" />
+          <Text variant="tag" maxFontSizeMultiplier={1.3} style={styles.label}>
+            {t(`leadDetail.quickLog.${type}`)}
+          </Text>
+        </Touchable>
+      ))}
+      {isWritingNote && <NoteSheet leadId={lead.id} onClose={() => setIsWritingNote(false)} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'stretch' },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    padding: space.xs,
+    paddingTop: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+  label: { textAlign: 'center' },
+});

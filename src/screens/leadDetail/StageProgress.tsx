@@ -1,0 +1,58 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Lead } from '../../../domain/model/lead';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { STAGE_TONES } from '../../components/LeadBadges';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useTeam } from '../../context/team';
+import { size, space } from '../../theme/tokens';
+import { useMoveLead } from '../pipeline/useMoveLead';
+import { useNames } from './useNames';
+
+/** A segment for each open stage and one for the close. A tap moves the lead. */
+export function StageProgress({ lead }: { lead: Lead }) {
+  const { t } = useTranslation();
+  const { stages, stagesById } = useTeam();
+  const { chooseStage, sheets } = useMoveLead();
+  const name = useNames().stage(lead.stageId);
+  const kind = stagesById.get(lead.stageId)?.kind ?? 'open';
+  const open = stages.filter(stage => stage.kind === 'open');
+  const reached = kind === 'open' ? open.findIndex(({ id }) => id === lead.stageId) : open.length;
+
+  return (
+    <>
+      <Touchable
+        aria-label={`${t('common.fields.stageId')}: ${name}. ${t('leadDetail.move')}`}
+        onPress={() => chooseStage(lead)}
+        style={styles.progress}
+      >
+        <Row gap="xs">
+          <Text variant="body" style={styles.name}>
+            {name}
+          </Text>
+          <Icon icon={ArrowRightLeft} color="accent" size={size.smallIcon} />
+          <Text variant="body" color="accent">
+            {t('leadDetail.move')}
+          </Text>
+        </Row>
+        <Row gap="xs">
+          {Array.from({ length: open.length + 1 }, (_, index) => (
+            <Column grow key={index}>
+              <ProgressBar tone={STAGE_TONES[kind]} fraction={index <= reached ? 1 : 0} />
+            </Column>
+          ))}
+        </Row>
+      </Touchable>
+      {sheets}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: space.sm },
+  name: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { isStageChange } from '../../../domain/leads/history';
+import { Banner, ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState, LoadingState } from '../../components/States';
+import { useIsOnline } from '../../hooks/useStore';
+import { TimelineEntry } from './TimelineEntry';
+import type { Following } from './useFollowedTimeline';
+import { useHistory } from './useHistory';
+
+interface Props {
+  leadId: string;
+  following: Following;
+  now: number;
+}
+
+export function Timeline({ leadId, following, now }: Props) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { entries, isKnown, pendingIds, hasOlder, needsServer, showOlder } = useHistory(leadId);
+
+  function whatIsMissing() {
+    if (!isKnown && !isOnline)
+      return <Banner tone="muted" icon={WifiOff} text={t('leadDetail.timeline.neverRead')} />;
+    if (!isKnown) return following.error === null && <LoadingState />;
+    if (!hasOlder) return null;
+    if (needsServer && !isOnline)
+      return <Banner tone="muted" icon={WifiOff} text={t('leadDetail.timeline.olderOffline')} />;
+    return (
+      <Button
+        variant="secondary"
+        label={t('leadDetail.timeline.showOlder')}
+        isBusy={showOlder.isBusy}
+        onPress={showOlder.run}
+      />
+    );
+  }
+
+  return (
+    <>
+      {isOnline && <ErrorBanner error={following.error} onRetry={following.retry} />}
+      {entries.length > 0 && (
+        <Card>
+          {entries.map(entry => (
+            <TimelineEntry
+              key={isStageChange(entry) ? `stage/${entry.id}` : entry.id}
+              entry={entry}
+              isPending={pendingIds.has(entry.id)}
+              now={now}
+            />
+          ))}
+        </Card>
+      )}
+      {isKnown && entries.length === 0 && (
+        <EmptyState
+          icon={NotebookPen}
+          title={t('leadDetail.timeline.empty')}
+          message={t('leadDetail.timeline.emptyHint')}
+        />
+      )}
+      <ErrorBanner error={showOlder.error} />
+      {whatIsMissing()}
+    </>
+  );
+}
