@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { newestFirst } from '../../../domain/leads/history';
+import type { Lead } from '../../../domain/model/lead';
+import { formatPhone } from '../../../domain/wording/format';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Layout';
+import { FollowUpBadge, StageBadge, StatusBadge } from '../../components/LeadBadges';
+import { ListRow } from '../../components/ListRow';
+import { useTeam } from '../../context/team';
+import { useFormat } from '../../hooks/useFormat';
+import { useStoreSelector } from '../../hooks/useStore';
+import { selectTimeline } from '../../store/selectors/timeline';
+import { TimelineEntry } from '../leadDetail/TimelineEntry';
+import { useNames } from '../leadDetail/useNames';
+
+const ENTRIES_SHOWN = 3;
+
+/** Who is about to be called. A tap opens the lead. */
+export function LeadBrief({ lead, now }: { lead: Lead; now: number }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const names = useNames();
+  const isMine = useTeam().me.id === lead.ownerId;
+  return (
+    <Card>
+      <ListRow
+        start={<Avatar name={lead.name} />}
+        title={lead.name}
+        detail={[lead.phone && formatPhone(lead.phone), lead.city].filter(Boolean).join(' · ')}
+        onPress={() => navigation.navigate('Lead', { leadId: lead.id })}
+      />
+      <Row wrap gap="xs">
+        <FollowUpBadge lead={lead} now={now} />
+        <StatusBadge status={lead.status} />
+        <StageBadge stageId={lead.stageId} />
+        {lead.dealValue !== null && <Badge label={format.money(lead.dealValue)} />}
+        {!isMine && <Badge label={t('home.ownedBy', { name: names.member(lead.ownerId) })} />}
+      </Row>
+    </Card>
+  );
+}
+
+/** What was last said, from the timelines that the sync fetches for leads that are due. */
+export function RecentHistory({ leadId, now }: { leadId: string; now: number }) {
+  const { t } = useTranslation();
+  const { activities } = useStoreSelector(state => selectTimeline(state, leadId));
+  if (activities.length === 0) return null;
+  return (
+    <Card title={t('workThrough.lately')}>
+      {newestFirst({ activities, stageChanges: [] })
+        .slice(0, ENTRIES_SHOWN)
+        .map(entry => (
+          <TimelineEntry key={entry.id} entry={entry} now={now} />
+        ))}
+    </Card>
+  );
+}
