@@ -1,3 +1,9 @@
+import { changeLeads } from '../../../domain/bulk/calls';
+import { ROLES } from '../../../domain/model/member';
 import type { Feature } from '../core/feature';
+import { forMember } from '../core/handlers';
+import { receivePart } from './receivePart';
 
-export const bulk: Feature = {};
+export const bulk: Feature = {
+  calls: [forMember(changeLeads, ROLES, receivePart)],
+};

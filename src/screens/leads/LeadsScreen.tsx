@@ -10,6 +10,9 @@ import { Screen } from '../../components/Screen';
 import { useNow } from '../../hooks/useNow';
 import { useScreenSelector } from '../../hooks/useStore';
 import { selectMatchingLeads } from '../../store/selectors/views';
+import { BulkProgress } from '../bulk/BulkProgress';
+import { SelectionBar } from '../bulk/SelectionBar';
+import { useBulkRun } from '../bulk/useBulkRun';
 import { useSelection } from '../bulk/useSelection';
 import { LeadList } from './LeadList';
 import { LeadsMenu } from './LeadsMenu';
@@ -25,6 +28,7 @@ export function LeadsScreen() {
   const listedQuery = useDeferredValue(query);
   const leads = useScreenSelector(state => selectMatchingLeads(state, listedQuery, now));
   const selection = useSelection(leads);
+  const bulk = useBulkRun();
 
   return (
     <Screen
@@ -39,6 +43,13 @@ export function LeadsScreen() {
           <IconButton icon={X} label={t('bulk.stopSelecting')} onPress={selection.end} />
         ) : (
           <LeadsMenu query={query} canSelect={leads.length > 0} onSelect={selection.tickNone} />
+        )
+      }
+      footer={
+        bulk.run ? (
+          <BulkProgress bulk={bulk} />
+        ) : (
+          selection.isOn && <SelectionBar selection={selection} bulk={bulk} />
         )
       }
     >
