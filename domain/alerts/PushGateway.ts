@@ -10,6 +10,7 @@ export interface Push extends AlertText {
 
 /** What a push provider's adapter implements. The phone registers and receives; the server sends. */
 export interface PushGateway {
+  /** Ties this phone to the signed-in member at the provider, and gives the phone's token. */
   register(): Promise<string>;
   send(memberId: string, title: string, body: string, data: PushData): Promise<void>;
   /** Returns a function that stops listening. */

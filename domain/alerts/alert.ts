@@ -6,7 +6,8 @@ export interface AlertParams {
   duplicateFound: { leadName: string; ownerName: string };
   taskAssigned: { title: string };
   followUpDue: { leadName: string };
-  overdueSummary: { followUps: number; tasks: number };
+  /** `hasMore` says that the count of follow-ups was cut short. */
+  overdueSummary: { followUps: number; tasks: number; hasMore?: boolean };
   leadWaiting: { leadName: string; minutes: number };
   teamLeadWaiting: { leadName: string; ownerName: string; minutes: number };
   stageReached: { leadName: string; stageName: string };
@@ -28,8 +29,18 @@ export type Alert = AlertContent & {
   leadId: string | null;
 };
 
-/** An alert in a member's inbox. */
-export type Notification = Alert & { createdAt: number; readAt: number | null };
+/** An alert in a member's inbox. A TTL policy removes it after `expiresAt`. */
+export type Notification = Alert & { createdAt: number; readAt: number | null; expiresAt: number };
+
+/** The server's alert and the phone's reminder share this id, so that the phone shows only one. */
+export function followUpAlert(lead: { id: string; name: string }, dueAt: number): Alert {
+  return {
+    id: `followUp-${lead.id}-${dueAt}`,
+    kind: 'followUpDue',
+    params: { leadName: lead.name },
+    leadId: lead.id,
+  };
+}
 
 export interface AlertText {
   title: string;

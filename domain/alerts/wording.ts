@@ -3,6 +3,10 @@ import type { AlertContent, AlertKind, AlertText, AlertWording } from './alert';
 
 const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
+/** A nudge that was held overnight speaks of hours. */
+const waited = (minutes: number, minutesWord: string, hoursWord: string) =>
+  minutes < 120 ? `${minutes} ${minutesWord}` : `${Math.floor(minutes / 60)} ${hoursWord}`;
+
 const en: AlertWording = {
   newLead: p => ({
     title: `New lead: ${p.leadName}`,
@@ -24,15 +28,15 @@ const en: AlertWording = {
   followUpDue: p => ({ title: `Follow up with ${p.leadName}`, body: 'This follow-up is due now.' }),
   overdueSummary: p => ({
     title: 'Your overdue work',
-    body: `Overdue: ${counted(p.followUps, 'follow-up')} and ${counted(p.tasks, 'task')}.`,
+    body: `Overdue: ${p.hasMore ? 'at least ' : ''}${counted(p.followUps, 'follow-up')} and ${counted(p.tasks, 'task')}.`,
   }),
   leadWaiting: p => ({
     title: `${p.leadName} is waiting`,
-    body: `No contact yet, ${p.minutes} minutes after their enquiry.`,
+    body: `No contact yet, ${waited(p.minutes, 'minutes', 'hours')} after their enquiry.`,
   }),
   teamLeadWaiting: p => ({
     title: `${p.leadName} is still waiting`,
-    body: `${p.ownerName} has not made contact after ${p.minutes} minutes.`,
+    body: `${p.ownerName} has not made contact after ${waited(p.minutes, 'minutes', 'hours')}.`,
   }),
   stageReached: p => ({
     title: `${p.leadName} reached ${p.stageName}`,
@@ -71,15 +75,15 @@ const hi: AlertWording = {
   followUpDue: p => ({ title: `${p.leadName} से फ़ॉलो-अप करें`, body: 'इस फ़ॉलो-अप का समय हो गया है।' }),
   overdueSummary: p => ({
     title: 'आपके बकाया काम',
-    body: `बकाया: ${p.followUps} फ़ॉलो-अप और ${p.tasks} काम।`,
+    body: `बकाया: ${p.hasMore ? 'कम से कम ' : ''}${p.followUps} फ़ॉलो-अप और ${p.tasks} काम।`,
   }),
   leadWaiting: p => ({
     title: `${p.leadName} इंतज़ार में हैं`,
-    body: `पूछताछ के ${p.minutes} मिनट बाद भी संपर्क नहीं हुआ।`,
+    body: `पूछताछ के ${waited(p.minutes, 'मिनट', 'घंटे')} बाद भी संपर्क नहीं हुआ।`,
   }),
   teamLeadWaiting: p => ({
     title: `${p.leadName} अब भी इंतज़ार में हैं`,
-    body: `${p.ownerName} ने ${p.minutes} मिनट बाद भी संपर्क नहीं किया।`,
+    body: `${p.ownerName} ने ${waited(p.minutes, 'मिनट', 'घंटे')} बाद भी संपर्क नहीं किया।`,
   }),
   stageReached: p => ({
     title: `${p.leadName} अब ${p.stageName} में`,

@@ -2,13 +2,21 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { Alert, AlertKind, Notification } from '../../../domain/alerts/alert';
 import { alertText } from '../../../domain/alerts/wording';
-import type { Member } from '../../../domain/model/member';
+import type { Language, Member } from '../../../domain/model/member';
+import { DAY } from '../../../domain/time';
 import { hasStatus } from '../core/retry';
 import type { WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
 
 /** These also go by email, because a closed app gets no push until a provider is chosen. */
 const MAILED_KINDS: AlertKind[] = ['newLead', 'repeatEnquiry', 'leadsAssigned', 'overdueSummary'];
+
+const HOW_TO_STOP_MAIL: Record<Language, string> = {
+  en: 'To stop these emails, open DealDori, go to Settings, then Reminders and alerts, and switch off “Also by email”.',
+  hi: 'ये ईमेल बंद करने के लिए DealDori की सेटिंग में “रिमाइंडर और अलर्ट” खोलें और “ईमेल पर भी” बंद कर दें।',
+};
+
+const KEPT_FOR = 30 * DAY;
 
 /** Puts an alert in a member's inbox and delivers it. An alert that is there already is not repeated. */
 export async function sendAlert(
@@ -31,7 +39,7 @@ export async function sendAlert(
 }
 
 export function asNotification(alert: Alert, now: number): Notification {
-  return { ...alert, createdAt: now, readAt: null };
+  return { ...alert, createdAt: now, readAt: null, expiresAt: now + KEPT_FOR };
 }
 
 /** Pushes and mails an alert that is in the inbox. A failure is logged: the inbox still has it. */
@@ -42,9 +50,10 @@ export async function deliverAlert(
 ): Promise<void> {
   const { title, body } = alertText(alert, member.language);
   const isMailed = member.notify.byEmail && MAILED_KINDS.includes(alert.kind);
+  const text = `${body}\n\n${HOW_TO_STOP_MAIL[member.language]}`;
   const deliveries = await Promise.allSettled([
     push?.send(member.id, title, body, { id: alert.id, kind: alert.kind, leadId: alert.leadId }),
-    isMailed && mailer.send({ to: member.email, subject: title, text: body }),
+    isMailed && mailer.send({ to: member.email, subject: title, text }),
   ]);
   for (const delivery of deliveries) {
     if (delivery.status === 'rejected')
