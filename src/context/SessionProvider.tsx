@@ -15,7 +15,7 @@ export type SessionStatus =
 
 /** Opens the signed-in user's store, and tells its child how far that has got. */
 export function SessionProvider({ children }: { children(status: SessionStatus): ReactNode }) {
-  const { firebase, storage, reminders } = useServices();
+  const { firebase, storage } = useServices();
   const { uid, hasExpired, forget } = useSignedInUid();
   const { session, hasFailed, retry } = useOpenSession(uid);
 
@@ -26,14 +26,14 @@ export function SessionProvider({ children }: { children(status: SessionStatus):
         async signOut() {
           try {
             await session.close().catch(reportError);
-            await Promise.all([wipeUser(storage, session.uid), reminders.cancelAll()]);
+            await wipeUser(storage, session.uid);
           } finally {
             forget();
             await endSignIn(firebase);
           }
         },
       },
-    [session, storage, reminders, firebase, forget],
+    [session, storage, firebase, forget],
   );
 
   if (uid === null) return children({ name: 'signedOut', hasExpired });

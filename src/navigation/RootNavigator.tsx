@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { useServices } from '../context/services';
 import type { SessionStatus } from '../context/SessionProvider';
 import { TeamContext } from '../context/team';
 import { useStoreSelector } from '../hooks/useStore';
@@ -9,11 +11,13 @@ import { syncScreens } from '../screens/sync/routes';
 import { UnreadableScreen } from '../screens/sync/UnreadableScreen';
 import { Upkeep } from '../screens/sync/Upkeep';
 import { selectTeam } from '../store/selectors/account';
+import { reportError } from '../utils/reportError';
 import { ScreenStack } from './ScreenStack';
 import { workspaceScreens } from './workspaceScreens';
 
 /** Each state has a stack of its own, so no screen outlives the access that it needs. */
 export function RootNavigator({ status }: { status: SessionStatus }) {
+  useNoRemindersWhen(status.name === 'signedOut');
   switch (status.name) {
     case 'opening':
       return <LaunchScreen />;
@@ -36,6 +40,7 @@ function SignedInNavigator() {
   const team = useStoreSelector(selectTeam);
   const isOutside = useStoreSelector(state => state.account.isOutside);
   const isOverLimit = useStoreSelector(state => state.feeds.isOverLimit);
+  useNoRemindersWhen(team === null);
 
   if (isOutside)
     return (
@@ -58,4 +63,12 @@ function SignedInNavigator() {
       )}
     </TeamContext>
   );
+}
+
+/** Reminders name leads, so they end with the member's access. They must outlive the app's closing. */
+function useNoRemindersWhen(hasNoAccess: boolean) {
+  const { reminders } = useServices();
+  useEffect(() => {
+    if (hasNoAccess) reminders.cancelAll().catch(reportError);
+  }, [hasNoAccess, reminders]);
 }

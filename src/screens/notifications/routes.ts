@@ -1,8 +1,13 @@
 import type { ScreensOf } from '../../navigation/ScreensOf';
+import { InboxScreen } from './InboxScreen';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
 export type NotificationsRoutes = {
   Inbox: undefined;
   NotificationSettings: undefined;
 };
 
-export const notificationsScreens: ScreensOf<NotificationsRoutes> = {};
+export const notificationsScreens: ScreensOf<NotificationsRoutes> = {
+  Inbox: InboxScreen,
+  NotificationSettings: NotificationSettingsScreen,
+};

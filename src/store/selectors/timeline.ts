@@ -2,9 +2,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import { upserted } from '../../../domain/lists';
 import { inWorkingOrder } from '../../../domain/tasks/groups';
 import type { RootState } from '../rootReducer';
-import { allIn } from '../shards';
+import { allIn, findIn } from '../shards';
 import { tasksAfter } from '../tasks';
 import { entriesAfter, NO_ENTRIES } from '../timelines';
+import { selectLead } from './leads';
 import { selectPreview } from './pending';
 
 /** A lead's activities, stage changes and tasks, in no order, with the pending ops applied. */
@@ -34,10 +35,35 @@ const selectHeldTasks = createSelector(
   (held, { outcomes }) => outcomes.map(({ outcome }) => outcome).reduce(tasksAfter, allIn(held)),
 );
 
-/** The open tasks that the member has to do or gave to someone, with the pending ops applied. */
-export const selectOpenTasks = createSelector([selectHeldTasks], tasks =>
-  tasks.filter(task => !task.done),
+const selectDeletedLeadIds = createSelector(
+  [
+    (state: RootState) => state.notifications.deletedLeadIds,
+    (state: RootState) => state.leads.shards,
+    selectPreview,
+  ],
+  (reported, heldLeads, preview) => {
+    const unrestored = reported.filter(id => !findIn(heldLeads, id));
+    const pending = [...preview.leads.values()].filter(lead => lead.deletedAt !== null);
+    return new Set([...unrestored, ...pending.map(lead => lead.id)]);
+  },
 );
+
+/**
+ * The open tasks that the member has to do or gave to someone, with the pending
+ * ops applied. A deleted lead's tasks are left out until it is restored.
+ */
+export const selectOpenTasks = createSelector(
+  [selectHeldTasks, selectDeletedLeadIds],
+  (tasks, deletedLeadIds) =>
+    tasks.filter(({ done, leadId }) => !done && (leadId === null || !deletedLeadIds.has(leadId))),
+);
+
+/** Open tasks whose lead is not on the phone. Only the server knows if it is deleted or someone else's. */
+export function selectTasksOfAbsentLeads(state: RootState) {
+  return selectHeldTasks(state).filter(
+    ({ done, leadId }) => !done && leadId !== null && !selectLead(state, leadId),
+  );
+}
 
 /** A lead's tasks, in order. The member's own are there even if its timeline was never read. */
 export const selectLeadTasks = createSelector(
