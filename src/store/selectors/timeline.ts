@@ -5,7 +5,7 @@ import type { RootState } from '../rootReducer';
 import { allIn, findIn } from '../shards';
 import { tasksAfter } from '../tasks';
 import { entriesAfter, NO_ENTRIES } from '../timelines';
-import { selectLead } from './leads';
+import { selectIsLeadPending } from './leads';
 import { selectPreview } from './pending';
 
 /** A lead's activities, stage changes and tasks, in no order, with the pending ops applied. */
@@ -60,16 +60,9 @@ export const selectOpenTasks = createSelector(
 
 /** Open tasks whose lead is not on the phone. Only the server knows if it is deleted or someone else's. */
 export function selectTasksOfAbsentLeads(state: RootState) {
+  const isAbsent = (leadId: string) =>
+    !findIn(state.leads.shards, leadId) && !selectIsLeadPending(state, leadId);
   return selectHeldTasks(state).filter(
-    ({ done, leadId }) => !done && leadId !== null && !selectLead(state, leadId),
+    ({ done, leadId }) => !done && leadId !== null && isAbsent(leadId),
   );
 }
-
-/** A lead's tasks, in order. The member's own are there even if its timeline was never read. */
-export const selectLeadTasks = createSelector(
-  [selectHeldTasks, selectTimeline, (_: RootState, leadId: string) => leadId],
-  (held, timeline, leadId) => {
-    const own = held.filter(task => task.leadId === leadId && (!task.done || !timeline.isKnown));
-    return inWorkingOrder(upserted(timeline.tasks, own));
-  },
-);
