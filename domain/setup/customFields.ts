@@ -1,0 +1,81 @@
+import { STANDARD_PLACEHOLDERS } from '../leads/placeholders';
+import { upserted } from '../lists';
+import { MAX_CUSTOM_FIELDS, type CustomField } from '../model/workspace';
+import { sameText } from '../readers/text';
+import { FIELD_LABELS } from '../wording/leadFields';
+import { SETUP_LIMITS } from './limits';
+import { refuseSetup } from './refusal';
+
+export const CUSTOM_FIELD_TYPES = ['text', 'number', 'date', 'choice'] as const;
+
+/** A label is also a placeholder and a spreadsheet's heading, so it may be none of these. */
+const STANDARD_LABELS = [
+  ...STANDARD_PLACEHOLDERS,
+  ...Object.values(FIELD_LABELS).flatMap(labels => Object.values(labels)),
+  ...['Stage', 'Owner', 'Lost reason', 'Created', 'Notes'],
+  ...['चरण', 'ज़िम्मेदार', 'खोने का कारण'],
+];
+
+export interface ChoiceDraft {
+  text: string;
+  /** What the choice was called before this edit. Null for a new one. */
+  savedText: string | null;
+}
+
+export interface FieldDraft extends Pick<CustomField, 'id' | 'label' | 'type'> {
+  choices: ChoiceDraft[];
+}
+
+/** The fields with one added or changed. */
+export function withField(fields: readonly CustomField[], draft: FieldDraft): CustomField[] {
+  const saved = fields.find(field => field.id === draft.id);
+  // The values that leads hold would not read as another type.
+  if (saved && saved.type !== draft.type) throw refuseSetup('typeIsFixed');
+  checkLabel(fields, draft);
+  const choices = draft.type === 'choice' ? checkedChoices(draft) : [];
+  return withinLimits(upserted(fields, [{ ...draft, choices, removed: saved?.removed ?? false }]));
+}
+
+export function withFieldRemoved(
+  fields: readonly CustomField[],
+  id: string,
+  removed: boolean,
+): CustomField[] {
+  return withinLimits(fields.map(field => (field.id === id ? { ...field, removed } : field)));
+}
+
+export function renamedChoices({ type, choices }: FieldDraft): { from: string; to: string }[] {
+  if (type !== 'choice') return [];
+  return choices.flatMap(({ text, savedText }) =>
+    savedText === null || savedText === text ? [] : [{ from: savedText, to: text }],
+  );
+}
+
+function checkLabel(fields: readonly CustomField[], { id, label }: FieldDraft): void {
+  if (/[{}]/.test(label)) throw refuseSetup('labelHasBraces');
+  if (STANDARD_LABELS.some(standard => sameText(standard, label)))
+    throw refuseSetup('labelIsStandard');
+  const namesake = fields.find(field => field.id !== id && sameText(field.label, label));
+  if (namesake) throw refuseSetup(namesake.removed ? 'labelOfRemovedField' : 'nameTaken');
+}
+
+function checkedChoices(draft: FieldDraft): string[] {
+  const texts = draft.choices.map(choice => choice.text);
+  if (texts.length === 0) throw refuseSetup('noChoices');
+  const repeated = texts.find(text => texts.filter(other => sameText(other, text)).length > 1);
+  if (repeated) throw refuseSetup('choiceRepeated', { choice: repeated });
+
+  // Leads hold a choice as its text, so a name passed from one choice to another would mix their leads.
+  const renames = renamedChoices(draft);
+  const swapped = renames.find(({ to }) => renames.some(({ from }) => from === to));
+  if (swapped) throw refuseSetup('choicesSwapped', { choice: swapped.to });
+  return texts;
+}
+
+function withinLimits(fields: CustomField[]): CustomField[] {
+  if (fields.filter(field => !field.removed).length > MAX_CUSTOM_FIELDS)
+    throw refuseSetup('tooManyFieldsInUse', { max: MAX_CUSTOM_FIELDS });
+  if (fields.length > SETUP_LIMITS.customFieldsEver)
+    throw refuseSetup('tooManyFieldsEver', { max: SETUP_LIMITS.customFieldsEver });
+  return fields;
+}

@@ -1,0 +1,34 @@
+import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
+import { inOrder, type Workspace } from '../../../domain/model/workspace';
+import { refuse } from '../../../domain/refusal';
+import type { WorkspaceData } from '../core/workspaceData';
+
+// Both work in a transaction, so two Admins cannot together break a limit that each alone keeps.
+
+export function editWorkspace(
+  data: WorkspaceData,
+  edit: (workspace: Workspace) => Partial<Pick<Workspace, 'sources' | 'customFields'>>,
+): Promise<void> {
+  return data.db.runTransaction(async transaction => {
+    const workspace = (await transaction.get(data.workspace)).data();
+    if (!workspace) throw refuse('notMember');
+    transaction.update(data.workspace, edit(workspace));
+  });
+}
+
+/** Makes an ordered collection hold just the list that `edit` gives back, in that order. */
+export function editList<T extends { id: string; order: number }>(
+  collection: CollectionReference<T>,
+  edit: (items: T[], transaction: Transaction) => (Omit<T, 'order'> & { id: string })[],
+): Promise<void> {
+  return collection.firestore.runTransaction(async transaction => {
+    const before = (await transaction.get(collection)).docs.map(snapshot => snapshot.data());
+    const after = edit(inOrder(before), transaction);
+    for (const { id } of before) {
+      if (!after.some(item => item.id === id)) transaction.delete(collection.doc(id));
+    }
+    for (const [order, item] of after.entries()) {
+      transaction.set(collection.doc(item.id), { ...item, order } as T);
+    }
+  });
+}

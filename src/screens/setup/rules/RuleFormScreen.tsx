@@ -1,0 +1,80 @@
+import type { RouteProp } from '@react-navigation/native';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { assignableMembers } from '../../../../domain/access';
+import { RULE_FIELDS } from '../../../../domain/model/workspace';
+import { saveRule } from '../../../../domain/setup/calls';
+import { callServer } from '../../../api/callServer';
+import { Chip, ChipGroup } from '../../../components/Chip';
+import { Field } from '../../../components/Field';
+import { FormFooter } from '../../../components/FormFooter';
+import { ScrollScreen } from '../../../components/Screen';
+import { Segmented } from '../../../components/Segmented';
+import { MultiSelectField } from '../../../components/SelectField';
+import { FormTextField } from '../../../components/TextField';
+import { useTeam } from '../../../context/team';
+import { useBackend } from '../../../hooks/useBackend';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { newId } from '../../../utils/newId';
+import type { SetupRoutes } from '../routes';
+import { useSaveForm } from '../useSaveForm';
+
+export function RuleFormScreen({ route }: { route: RouteProp<SetupRoutes, 'RuleForm'> }) {
+  const { t } = useTranslation();
+  const backend = useBackend();
+  const { me, members, membersById, workspace } = useTeam();
+  const rule = route.params?.rule;
+  const form = useSchemaForm(
+    saveRule.input,
+    rule
+      ? { ...rule, assigneeIds: rule.assigneeIds.filter(id => membersById.get(id)?.active) }
+      : { id: newId(), field: 'city', value: '', assigneeIds: [] },
+  );
+  const matchBy = useController({ control: form.control, name: 'field' }).field;
+  const assignees = useController({ control: form.control, name: 'assigneeIds' });
+  const save = useSaveForm(form, 'value', values => callServer(backend, saveRule, values));
+
+  const pickSource = (source: string) =>
+    form.setValue('value', source, { shouldDirty: true, shouldValidate: true });
+
+  return (
+    <ScrollScreen
+      title={t(rule ? 'setup.rules.edit' : 'setup.rules.add')}
+      footer={<FormFooter save={save} hasChanges={form.formState.isDirty} />}
+    >
+      <Field label={t('setup.rules.matchBy')}>
+        <Segmented
+          options={RULE_FIELDS.map(value => ({ value, label: t(`common.fields.${value}`) }))}
+          value={matchBy.value}
+          onChange={matchBy.onChange}
+        />
+      </Field>
+      <FormTextField
+        control={form.control}
+        name="value"
+        label={t(`common.fields.${matchBy.value}`)}
+        hint={t('setup.rules.valueHint')}
+        autoCapitalize="words"
+      />
+      {matchBy.value === 'source' && (
+        <ChipGroup>
+          {workspace.sources.map(source => (
+            <Chip key={source} label={source} onPress={() => pickSource(source)} />
+          ))}
+        </ChipGroup>
+      )}
+      <MultiSelectField
+        label={t('setup.rules.assignees')}
+        hint={t('setup.rules.assigneesHint')}
+        error={assignees.fieldState.error?.message}
+        options={assignableMembers(me, members).map(({ id, displayName, role }) => ({
+          value: id,
+          label: displayName,
+          detail: t(`common.roles.${role}`),
+        }))}
+        values={assignees.field.value}
+        onChange={assignees.field.onChange}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { RouteProp } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { addSource, renameSource } from '../../../../domain/setup/calls';
+import { callServer } from '../../../api/callServer';
+import { FormFooter } from '../../../components/FormFooter';
+import { ScrollScreen } from '../../../components/Screen';
+import { FormTextField } from '../../../components/TextField';
+import { useBackend } from '../../../hooks/useBackend';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import type { SetupRoutes } from '../routes';
+import { useSaveForm } from '../useSaveForm';
+
+export function SourceFormScreen({ route }: { route: RouteProp<SetupRoutes, 'SourceForm'> }) {
+  const { t } = useTranslation();
+  const backend = useBackend();
+  const source = route.params?.source;
+  const form = useSchemaForm(addSource.input, { name: source ?? '' });
+  const save = useSaveForm(form, 'name', ({ name }) =>
+    source
+      ? callServer(backend, renameSource, { from: source, to: name })
+      : callServer(backend, addSource, { name }),
+  );
+
+  return (
+    <ScrollScreen
+      title={t(source ? 'setup.sources.rename' : 'setup.sources.add')}
+      footer={<FormFooter save={save} hasChanges={form.formState.isDirty} />}
+    >
+      <FormTextField
+        autoFocus
+        control={form.control}
+        name="name"
+        label={t('setup.sources.name')}
+        placeholder={t('setup.sources.example')}
+        hint={source && t('setup.sources.renameHint')}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { RouteProp } from '@react-navigation/native';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { STAGE_KINDS } from '../../../../domain/model/workspace';
+import { saveStage } from '../../../../domain/setup/calls';
+import { callServer } from '../../../api/callServer';
+import { Banner } from '../../../components/Banner';
+import { Field } from '../../../components/Field';
+import { FormFooter } from '../../../components/FormFooter';
+import { ScrollScreen } from '../../../components/Screen';
+import { Segmented } from '../../../components/Segmented';
+import { FormTextField } from '../../../components/TextField';
+import { useBackend } from '../../../hooks/useBackend';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { newId } from '../../../utils/newId';
+import type { SetupRoutes } from '../routes';
+import { useSaveForm } from '../useSaveForm';
+
+export function StageFormScreen({ route }: { route: RouteProp<SetupRoutes, 'StageForm'> }) {
+  const { t } = useTranslation();
+  const backend = useBackend();
+  const stage = route.params?.stage;
+  const form = useSchemaForm(saveStage.input, stage ?? { id: newId(), name: '', kind: 'open' });
+  const kind = useController({ control: form.control, name: 'kind' }).field;
+  const save = useSaveForm(form, 'name', values => callServer(backend, saveStage, values));
+
+  return (
+    <ScrollScreen
+      title={t(stage ? 'setup.stages.edit' : 'setup.stages.add')}
+      footer={<FormFooter save={save} hasChanges={form.formState.isDirty} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('setup.stages.name')}
+        placeholder={t('setup.stages.example')}
+        autoFocus={!stage}
+      />
+      <Field label={t('setup.stages.kind')} hint={t(`setup.stages.kindHints.${kind.value}`)}>
+        <Segmented
+          options={STAGE_KINDS.map(value => ({ value, label: t(`setup.stages.kinds.${value}`) }))}
+          value={kind.value}
+          onChange={kind.onChange}
+        />
+      </Field>
+      {stage && kind.value !== stage.kind && (
+        <Banner tone="warning" text={t(`setup.stages.leadsBecome.${kind.value}`)} />
+      )}
+    </ScrollScreen>
+  );
+}
