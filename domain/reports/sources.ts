@@ -1,0 +1,78 @@
+import type { Lead } from '../model/lead';
+import { isWithin, type DateRange } from './range';
+
+/** Leads created in a range, and leads won in it whenever they were created. */
+export interface Tally {
+  created: number;
+  won: number;
+  wonValue: number;
+}
+
+export interface SourceTally extends Tally {
+  source: string;
+}
+
+/** Largest first. Spellings that differ only in case count as one, under the commonest. */
+export function tallyBySource(leads: readonly Lead[], range: DateRange): SourceTally[] {
+  const tallies = new Map<string, SourceTally>();
+  for (const spelling of tallyBySpelling(leads, range).sort(bySize)) {
+    const key = spelling.source.toLowerCase();
+    const known = tallies.get(key);
+    tallies.set(key, known ? { ...known, ...totalOf([known, spelling]) } : spelling);
+  }
+  return [...tallies.values()].sort(bySize);
+}
+
+export function totalOf(tallies: readonly Tally[]): Tally {
+  const total = { created: 0, won: 0, wonValue: 0 };
+  for (const { created, won, wonValue } of tallies) {
+    total.created += created;
+    total.won += won;
+    total.wonValue += wonValue;
+  }
+  return total;
+}
+
+/** Null when no lead was created. It passes 1 when older leads are won in a quiet range. */
+export function conversionRate({ created, won }: Tally): number | null {
+  return created === 0 ? null : won / created;
+}
+
+export interface Slice {
+  sources: string[];
+  count: number;
+}
+
+/** At most `most` slices. Where there are more sources, the smallest share the last. */
+export function slicesOf(tallies: readonly SourceTally[], most: number): Slice[] {
+  const present = tallies.filter(tally => tally.created > 0);
+  const groups = [...present.slice(0, most - 1).map(tally => [tally]), present.slice(most - 1)];
+  return groups
+    .filter(group => group.length > 0)
+    .map(group => ({ sources: group.map(tally => tally.source), count: totalOf(group).created }));
+}
+
+function tallyBySpelling(leads: readonly Lead[], range: DateRange): SourceTally[] {
+  const tallies = new Map<string, SourceTally>();
+  for (const lead of leads) {
+    const isCreated = isWithin(range, lead.createdAt);
+    const isWon = isWithin(range, lead.wonAt);
+    if (!isCreated && !isWon) continue;
+
+    let tally = tallies.get(lead.source);
+    if (!tally) {
+      tally = { source: lead.source, created: 0, won: 0, wonValue: 0 };
+      tallies.set(lead.source, tally);
+    }
+    if (isCreated) tally.created++;
+    if (isWon) {
+      tally.won++;
+      tally.wonValue += lead.dealValue ?? 0;
+    }
+  }
+  return [...tallies.values()];
+}
+
+function bySize(a: SourceTally, b: SourceTally): number {
+  return b.created - a.created || b.won - a.won || (a.source < b.source ? -1 : 1);
+}

@@ -1,0 +1,41 @@
+import Percent from 'lucide-react-native/icons/percent';
+import Trophy from 'lucide-react-native/icons/trophy';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+import { conversionRate, type Tally } from '../../../domain/reports/sources';
+import { formatNumber } from '../../../domain/wording/format';
+import { FigureGrid, FigureTile } from '../../components/FigureTile';
+import { useFormat } from '../../hooks/useFormat';
+import { formatPercent } from './formatPercent';
+
+export function Totals({ total }: { total: Tally }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <FigureGrid>
+      <FigureTile
+        icon={UserPlus}
+        tone="info"
+        label={t('reports.totals.created')}
+        value={formatNumber(total.created)}
+      />
+      <FigureTile
+        icon={Trophy}
+        tone="success"
+        label={t('reports.totals.won')}
+        value={formatNumber(total.won)}
+      />
+      <FigureTile
+        icon={Percent}
+        label={t('reports.totals.conversion')}
+        value={formatPercent(conversionRate(total))}
+      />
+      <FigureTile
+        icon={Wallet}
+        label={t('reports.totals.wonValue')}
+        value={format.shortMoney(total.wonValue)}
+      />
+    </FigureGrid>
+  );
+}

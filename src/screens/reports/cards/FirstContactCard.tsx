@@ -1,0 +1,46 @@
+import Timer from 'lucide-react-native/icons/timer';
+import { useTranslation } from 'react-i18next';
+import type { ContactSpeed } from '../../../../domain/reports/firstContact';
+import type { DateRange } from '../../../../domain/reports/range';
+import { DAY, HOUR, MINUTE } from '../../../../domain/time';
+import { Card } from '../../../components/Card';
+import { Text } from '../../../components/Text';
+import { useTeam } from '../../../context/team';
+import { useFormat } from '../../../hooks/useFormat';
+import { useScreenSelector } from '../../../hooks/useStore';
+import { selectContactSpeeds } from '../../../store/selectors/reports';
+import { FigureRow, ShortList } from './Rows';
+
+export function FirstContactCard({ range }: { range: DateRange }) {
+  const { t } = useTranslation();
+  const speeds = useScreenSelector(state => selectContactSpeeds(state, range));
+  return (
+    <Card icon={Timer} title={t('reports.firstContact.title')}>
+      {speeds.length > 0 && <Text color="muted">{t('reports.firstContact.about')}</Text>}
+      <ShortList items={speeds} emptyText={t('reports.firstContact.none')}>
+        {speed => <SpeedRow key={speed.ownerId} speed={speed} />}
+      </ShortList>
+    </Card>
+  );
+}
+
+function SpeedRow({ speed }: { speed: ContactSpeed }) {
+  const { t } = useTranslation();
+  const { span } = useFormat();
+  const { ownerId, medianWait, contacted, waiting } = speed;
+  const owner = useTeam().membersById.get(ownerId);
+
+  /** Hours keep their minutes, or most of a team would show the same figure. */
+  function inWords(wait: number) {
+    const hasMinutesOver = wait > HOUR && wait < DAY && wait % HOUR >= MINUTE;
+    return hasMinutesOver ? `${span(wait)} ${span(wait % HOUR)}` : span(wait);
+  }
+
+  return (
+    <FigureRow
+      title={owner?.displayName ?? t('common.formerMember')}
+      detail={t('reports.firstContact.counts', { contacted, waiting })}
+      figure={medianWait === null ? '–' : inWords(medianWait)}
+    />
+  );
+}

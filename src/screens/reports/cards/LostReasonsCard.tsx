@@ -1,0 +1,33 @@
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { useTranslation } from 'react-i18next';
+import type { DateRange } from '../../../../domain/reports/range';
+import { formatNumber } from '../../../../domain/wording/format';
+import { Card } from '../../../components/Card';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { useScreenSelector } from '../../../hooks/useStore';
+import { selectLostReasons } from '../../../store/selectors/reports';
+import { useLostReasonText } from '../../pipeline/useLostReasonText';
+import { FigureRow, ShortList } from './Rows';
+
+export function LostReasonsCard({ range }: { range: DateRange }) {
+  const { t } = useTranslation();
+  const reasonText = useLostReasonText();
+  const reasons = useScreenSelector(state => selectLostReasons(state, range));
+  const total = reasons.reduce((sum, { count }) => sum + count, 0);
+
+  return (
+    <Card icon={TrendingDown} title={t('reports.lost.title')}>
+      <ShortList items={reasons} emptyText={t('reports.lost.none')}>
+        {({ reason, count }) => (
+          <FigureRow
+            key={reason ?? ''}
+            title={reason === null ? t('reports.lost.noReason') : reasonText(reason)}
+            figure={formatNumber(count)}
+          >
+            <ProgressBar tone={reason === null ? 'muted' : 'danger'} fraction={count / total} />
+          </FigureRow>
+        )}
+      </ShortList>
+    </Card>
+  );
+}
