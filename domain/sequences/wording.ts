@@ -9,6 +9,8 @@ export function languageOf(template: string): Language {
 
 const en = {
   mailFooter: (company: string) => `To get no more of these messages from ${company}, unsubscribe:`,
+  noSuchMailbox: 'There is no such email address',
+  notAccepted: 'The mail server did not take it',
   unconfirmed: 'Sending was interrupted. It may have arrived, so it was not sent again.',
   ask: {
     title: 'Unsubscribe?',
@@ -27,6 +29,8 @@ const en = {
 
 const hi: typeof en = {
   mailFooter: company => `${company} से ऐसे संदेश नहीं चाहिए, तो यहाँ बंद करें:`,
+  noSuchMailbox: 'ऐसा कोई ईमेल पता नहीं है',
+  notAccepted: 'मेल सर्वर ने इसे नहीं लिया',
   unconfirmed: 'भेजते समय रुकावट आई। हो सकता है संदेश पहुँच गया हो, इसलिए दोबारा नहीं भेजा गया।',
   ask: {
     title: 'संदेश बंद करें?',

@@ -1,3 +1,5 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import type { MailHold } from '../../../domain/sequences/enrolment';
 import { DAY } from '../../../domain/time';
 import { readAll, recordsIn } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
@@ -17,23 +19,54 @@ export async function hasProvedAdmin({ auth }: Services, data: WorkspaceData): P
   return users.some(user => user.emailVerified);
 }
 
-/** Takes up to `wanted` mails from the workspace's cap for this UTC day, and says how many it got. */
-export function takeMailAllowance(
-  { db, settings }: Services,
+/** What is left of the workspace's cap for this UTC day, to be spent in the same transaction. */
+export async function readMailAllowance(
+  { settings }: Services,
   data: WorkspaceData,
-  wanted: number,
+  transaction: Transaction,
   now: number,
-): Promise<number> {
+) {
   const counter = recordsIn<{ id: string; day: number; sent: number }>(
     data.workspace,
     'counters',
   ).doc('mail');
   const day = Math.floor(now / DAY);
-  return db.runTransaction(async transaction => {
-    const usage = (await transaction.get(counter)).data();
-    const sent = usage?.day === day ? usage.sent : 0;
-    const granted = Math.max(0, Math.min(wanted, settings.dailyMailCap - sent));
-    if (granted > 0) transaction.set(counter, { id: counter.id, day, sent: sent + granted });
+  const usage = (await transaction.get(counter)).data();
+  const sent = usage?.day === day ? usage.sent : 0;
+
+  return {
+    left: Math.max(0, settings.dailyMailCap - sent),
+    renewsAt: (day + 1) * DAY,
+    spend(count: number) {
+      if (count > 0) transaction.set(counter, { id: counter.id, day, sent: sent + count });
+    },
+  };
+}
+
+/** Takes up to `wanted` mails from the workspace's cap for this UTC day, and says how many it got. */
+export function takeMailAllowance(
+  services: Services,
+  data: WorkspaceData,
+  wanted: number,
+  now: number,
+): Promise<number> {
+  return services.db.runTransaction(async transaction => {
+    const allowance = await readMailAllowance(services, data, transaction, now);
+    const granted = Math.min(wanted, allowance.left);
+    allowance.spend(granted);
     return granted;
   });
+}
+
+/** Why the workspace can send no mail just now, or null if it can. */
+export async function findMailHold(
+  services: Services,
+  data: WorkspaceData,
+): Promise<MailHold | null> {
+  if (!(await hasProvedAdmin(services, data))) return 'addressUnproved';
+  const { left } = await services.db.runTransaction(
+    transaction => readMailAllowance(services, data, transaction, services.clock()),
+    { readOnly: true },
+  );
+  return left === 0 ? 'mailCapReached' : null;
 }

@@ -8,7 +8,7 @@ import {
   type ActivityEvent,
 } from '../../../domain/model/timeline';
 import type { Enrolment } from '../../../domain/sequences/enrolment';
-import { retryIfContended } from '../core/retry';
+import { inTransaction } from '../core/inTransaction';
 import type { WorkspaceData } from '../core/workspaceData';
 import { enrolmentsIn } from './collections';
 
@@ -36,13 +36,6 @@ export function entryAbout(
     summary: summary.slice(0, ACTIVITY_LIMITS.summary),
     at,
   });
-}
-
-export function inTransaction<T>(
-  { db }: WorkspaceData,
-  work: (transaction: Transaction) => Promise<T>,
-): Promise<T> {
-  return retryIfContended(() => db.runTransaction(work));
 }
 
 export async function readEnrolments(

@@ -7,13 +7,13 @@ import { refuseSequence, type RefusedLead } from '../../../domain/sequences/call
 import { barTo, type Bar, type Enrolment } from '../../../domain/sequences/enrolment';
 import type { Sequence } from '../../../domain/sequences/sequence';
 import type { Caller } from '../core/handlers';
+import { inTransaction } from '../core/inTransaction';
 import { readExisting, readOne } from '../core/records';
 import { readWorkspace, type WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
 import {
   ENROLMENTS_PER_COMMIT,
   entryAbout,
-  inTransaction,
   readEnrolments,
   writeChanges,
   type EnrolmentChange,

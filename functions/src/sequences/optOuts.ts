@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { addressesOf } from '../../../domain/leads/duplicates';
 import type { Contact } from '../../../domain/model/lead';
 import { newActivity } from '../../../domain/model/timeline';
+import { inTransaction } from '../core/inTransaction';
 import { leadUpdate, type WorkspaceData } from '../core/workspaceData';
 import { findMatches } from '../intake/findMatches';
 import type { Services } from '../services';
 import { optOutsIn } from './addressLists';
-import { inTransaction } from './changeEnrolments';
 import { stopEnrolments } from './stop';
 
 /** Reads the opt-outs of these contacts, and gives a test for whether one of them has any. */

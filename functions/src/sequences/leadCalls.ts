@@ -1,0 +1,52 @@
+import { oversees } from '../../../domain/access';
+import { addressesOf } from '../../../domain/leads/duplicates';
+import type { Lead } from '../../../domain/model/lead';
+import { refuse } from '../../../domain/refusal';
+import { refuseSequence } from '../../../domain/sequences/calls';
+import type { Caller } from '../core/handlers';
+import { readOne } from '../core/records';
+import type { Services } from '../services';
+import { changeEnrolments } from './changeEnrolments';
+import { enrolmentId } from './collections';
+import { markOptedOut, readOptOuts, recordOptOut } from './optOuts';
+import { stopping } from './stop';
+
+export async function stopForMember(
+  { clock }: Services,
+  caller: Caller,
+  { leadId, sequenceId }: { leadId: string; sequenceId: string },
+) {
+  const lead = await readOverseenLead(caller, leadId);
+  await changeEnrolments(caller.data, [{ id: enrolmentId(lead.id, sequenceId) }], enrolment =>
+    enrolment.status === 'active'
+      ? stopping(enrolment, 'byMember', clock(), caller.member.id)
+      : null,
+  );
+}
+
+export async function optOutForMember(
+  services: Services,
+  caller: Caller,
+  { leadId }: { leadId: string },
+) {
+  const lead = await readOverseenLead(caller, leadId);
+  if (addressesOf(lead).length === 0) throw refuseSequence('noAddress');
+  await recordOptOut(services, caller.data, lead, caller.member.id);
+}
+
+export async function copyOptOutToLead(
+  services: Services,
+  caller: Caller,
+  { leadId }: { leadId: string },
+) {
+  const lead = await readOverseenLead(caller, leadId);
+  const hasOptedOut = await readOptOuts(caller.data, [lead]);
+  if (hasOptedOut(lead)) await markOptedOut(services, caller.data, lead.id);
+}
+
+async function readOverseenLead({ data, member }: Caller, leadId: string): Promise<Lead> {
+  const lead = await readOne(data.leads.doc(leadId));
+  if (!lead || lead.deletedAt !== null) throw refuse('leadGone');
+  if (!oversees(member, lead.ownerId)) throw refuse('notAllowed');
+  return lead;
+}

@@ -1,0 +1,101 @@
+import * as logger from 'firebase-functions/logger';
+import pMap from 'p-map';
+import { chunksOf } from '../../../domain/lists';
+import { MINUTE } from '../../../domain/time';
+import { sendAlert } from '../alerts/sendAlert';
+import { derivedId } from '../core/ids';
+import { pagesOf } from '../core/records';
+import { workspaceAround, workspaceData, type WorkspaceData } from '../core/workspaceData';
+import type { Services } from '../services';
+import { afterStep } from './afterStep';
+import { changeEnrolments } from './changeEnrolments';
+import type { ClaimedStep, StepResult } from './channel';
+import { claimSteps } from './claimSteps';
+import { sendStep } from './sendStep';
+
+/** Few, so that a lead is checked moments before its send, and a crash interrupts little. */
+const STEPS_PER_TURN = 25;
+const WORKSPACES_AT_ONCE = 4;
+
+/** Leaves a turn time to finish before the function's own limit. The next run takes the rest. */
+const LAST_TURN_AFTER = 3 * MINUTE;
+
+/** Workspaces take turns, so that one with thousands of due steps holds up no other. */
+export async function sendDueSteps(services: Services, now: number): Promise<void> {
+  const startedAt = services.clock();
+  const elapsed = () => services.clock() - startedAt;
+  let queues = await findDue(services, now);
+
+  while (queues.length > 0) {
+    await pMap(
+      queues,
+      async ({ data, turns }) => {
+        const enrolmentIds = turns.shift();
+        if (!enrolmentIds || elapsed() > LAST_TURN_AFTER) return;
+        await takeTurn(services, data, enrolmentIds, now + elapsed()).catch(error =>
+          logger.error(`Sequence steps in the workspace ${data.id} failed`, error),
+        );
+      },
+      { concurrency: WORKSPACES_AT_ONCE },
+    );
+    queues = queues.filter(({ turns }) => turns.length > 0);
+  }
+}
+
+/** Each workspace's due enrolments, longest due first, cut into turns. */
+async function findDue({ db }: Services, now: number) {
+  const due = db
+    .collectionGroup('enrolments')
+    .where('nextRunAt', '<=', new Date(now))
+    .orderBy('nextRunAt')
+    .select('nextRunAt');
+
+  const idsByWorkspace = new Map<string, string[]>();
+  for await (const page of pagesOf(due, 5000)) {
+    for (const { ref } of page) {
+      const workspaceId = workspaceAround(ref).id;
+      const ids = idsByWorkspace.get(workspaceId) ?? [];
+      ids.push(ref.id);
+      idsByWorkspace.set(workspaceId, ids);
+    }
+  }
+  return [...idsByWorkspace].map(([workspaceId, ids]) => ({
+    data: workspaceData(db, workspaceId),
+    turns: chunksOf(ids, STEPS_PER_TURN),
+  }));
+}
+
+async function takeTurn(services: Services, data: WorkspaceData, ids: string[], now: number) {
+  const claimedSteps = await claimSteps(services, data, ids, now);
+
+  const tried = new Map<string, { claimed: ClaimedStep; result: StepResult }>();
+  await pMap(claimedSteps, async claimed => {
+    try {
+      tried.set(claimed.enrolment.id, { claimed, result: await sendStep(services, data, claimed) });
+    } catch (error) {
+      logger.error(`A step of the enrolment ${claimed.enrolment.id} was interrupted`, error);
+    }
+  });
+
+  const enrolments = claimedSteps.map(({ enrolment }) => enrolment);
+  const settled = await changeEnrolments(data, enrolments, latest => {
+    const attempt = tried.get(latest.id);
+    return attempt ? afterStep(latest, attempt.claimed, attempt.result, now) : null;
+  });
+
+  for (const { id, status } of settled) {
+    const attempt = tried.get(id);
+    if (attempt && status === 'failed') await alertOwner(services, data, attempt.claimed);
+  }
+}
+
+async function alertOwner(services: Services, data: WorkspaceData, claimed: ClaimedStep) {
+  const { enrolment, sequence, lead, owner } = claimed;
+  if (!owner) return;
+  await sendAlert(services, data, owner, {
+    id: derivedId('sequenceFailed', enrolment.id, enrolment.enrolledAt),
+    kind: 'sequenceFailed',
+    params: { leadName: lead.name, sequenceName: sequence.name },
+    leadId: lead.id,
+  });
+}
