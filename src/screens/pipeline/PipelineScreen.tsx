@@ -5,7 +5,6 @@ import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { figuresOf } from '../../../domain/leads/overview';
 import { AwaitLeads } from '../../components/AwaitLeads';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -56,12 +55,14 @@ function Deals({ isList }: { isList: boolean }) {
   const { chooseStage, moveTo, sheets } = useMoveLead();
   if (!hasLeads) return <NoLeads />;
 
-  const { pipelineValue } = figuresOf(columns, now);
+  const openValue = columns
+    .filter(({ stage }) => stage.kind === 'open')
+    .reduce((sum, { value }) => sum + value, 0);
   return (
     <>
       <Row wrap spread style={[styles.gutter, styles.summary]}>
         <Text variant="body">
-          {t('pipeline.openValue', { value: format.shortMoney(pipelineValue) })}
+          {t('pipeline.openValue', { value: format.shortMoney(openValue) })}
         </Text>
         {owners.length > 1 && <OwnerFilter owners={owners} chosen={owner} onChange={chooseOwner} />}
       </Row>
