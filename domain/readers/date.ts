@@ -1,4 +1,4 @@
-import { daySchema } from '../schemas';
+import { z } from 'zod';
 import { tidyText, withLatinDigits } from './text';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -27,6 +27,7 @@ const MONTH_NAMES = [
   /^(dec|december|दिसंबर|दिसम्बर)$/,
 ];
 
+const NUMERIC_DATE = /^\s*(\d{1,2})[./-](\d{1,2})[./-]/;
 const WEEKDAY = /^(?:sun|mon|tue|wed|thu|fri|sat)[a-z]*,? /;
 const ORDINAL = /(\d)(?:st|nd|rd|th)\b/;
 const TIME =
@@ -57,12 +58,15 @@ export function readMoment(text: string, order: DateOrder = 'dayFirst'): Moment 
 
 /** Day first, unless some of these dates can only be month first and none can only be day first. */
 export function dateOrderOf(texts: readonly string[]): DateOrder {
-  const dates = [...new Set(texts)].map(text => splitDate(text).parts);
-  const proves = (order: DateOrder, other: DateOrder) =>
-    dates.some(parts => dayOf(parts, other) === null && dayOf(parts, order) !== null);
-  return proves('monthFirst', 'dayFirst') && !proves('dayFirst', 'monthFirst')
-    ? 'monthFirst'
-    : 'dayFirst';
+  const dates = texts.map(text => NUMERIC_DATE.exec(withLatinDigits(text)) ?? []);
+  const provesMonthFirst = dates.some(([, a, b]) => Number(a) <= 12 && Number(b) > 12);
+  const provesDayFirst = dates.some(([, a, b]) => Number(a) > 12 && Number(b) <= 12);
+  return provesMonthFirst && !provesDayFirst ? 'monthFirst' : 'dayFirst';
+}
+
+/** A month-first date such as `5/28/2027`, rewritten with its day first. */
+export function withDayFirst(text: string): string {
+  return withLatinDigits(text).replace(NUMERIC_DATE, '$2/$1/');
 }
 
 function splitDate(text: string) {
@@ -81,7 +85,7 @@ function dayOf(parts: string[], order: DateOrder): string | null {
     monthNumber.padStart(2, '0'),
     day.padStart(2, '0'),
   ].join('-');
-  return daySchema.safeParse(iso).success ? iso : null;
+  return z.regexes.date.test(iso) ? iso : null;
 }
 
 function inIsoOrder([a = '', b = '', c = '']: string[], order: DateOrder) {

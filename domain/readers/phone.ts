@@ -1,6 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { filledText, tidyText, withLatinDigits } from './text';
 
+const E164 = /^\+\d{7,15}$/;
 const INDIAN_MOBILE = /^(?:\+91|0{0,2}91)?0?([6-9]\d{9})$/;
 
 /** Facebook leads a number with `p:`. Spreadsheets lead it with `'`, wrap it in `="…"` or add `.0`. */
@@ -18,7 +19,7 @@ export function readPhone(text: string): string | null {
   if (mobile) return `+91${mobile[1]}`;
 
   const parsed = parsePhoneNumberFromString(compact, { defaultCountry: 'IN', extract: false });
-  return parsed?.isValid() ? parsed.number : null;
+  return parsed?.isValid() && E164.test(parsed.number) ? parsed.number : null;
 }
 
 /** Whether a spreadsheet rounded a number to a form such as `9.19877E+11`. */

@@ -1,0 +1,75 @@
+import type { Language, Member } from '../model/member';
+import { fieldsInUse, type Stage, type Workspace } from '../model/workspace';
+import { FIELD_LABELS } from '../wording/leadFields';
+
+/** What a file can say of a lead, beside custom fields, in the order that screens and exports use. */
+export const FILE_FIELDS = [
+  'name',
+  'phone',
+  'email',
+  'source',
+  'city',
+  'area',
+  'status',
+  'score',
+  'stage',
+  'dealValue',
+  'expectedCloseDate',
+  'nextFollowUpAt',
+  'tags',
+  'owner',
+  'createdAt',
+  'lastContactAt',
+  'closedAt',
+  'lostReason',
+  'notes',
+] as const;
+
+export type FileField = (typeof FILE_FIELDS)[number];
+export type ImportField = FileField | `custom.${string}`;
+
+/** The columns that feed each field, counted from 0. */
+export type Mapping = Partial<Record<ImportField, number[]>>;
+
+/** Where the rows are going. */
+export interface Destination {
+  workspace: Workspace;
+  stages: readonly Stage[];
+  /** The members to whom the importer may give a lead. */
+  owners: readonly Member[];
+}
+
+export const FILE_LABELS: Record<Language, Record<FileField, string>> = {
+  en: {
+    ...FIELD_LABELS.en,
+    stage: 'Stage',
+    owner: 'Owner',
+    createdAt: 'Created on',
+    lastContactAt: 'Last contact',
+    closedAt: 'Won or lost on',
+    lostReason: 'Lost reason',
+    notes: 'Notes',
+  },
+  hi: {
+    ...FIELD_LABELS.hi,
+    stage: 'चरण',
+    owner: 'ज़िम्मेदार',
+    createdAt: 'बनने की तारीख',
+    lastContactAt: 'पिछला संपर्क',
+    closedAt: 'जीतने या खोने की तारीख',
+    lostReason: 'खोने का कारण',
+    notes: 'नोट',
+  },
+};
+
+/** Every field that a column can feed in this workspace, with its label. */
+export function importLabels(workspace: Workspace, language: Language): Map<ImportField, string> {
+  return new Map<ImportField, string>([
+    ...FILE_FIELDS.map(field => [field, FILE_LABELS[language][field]] as const),
+    ...fieldsInUse(workspace).map(({ id, label }) => [`custom.${id}`, label] as const),
+  ]);
+}
+
+export function mapsNameAndContact({ name = [], phone = [], email = [] }: Mapping): boolean {
+  return name.length > 0 && phone.length + email.length > 0;
+}

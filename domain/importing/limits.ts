@@ -1,0 +1,23 @@
+import { refuseImport } from './refusals';
+
+const MEGABYTE = 1024 * 1024;
+
+export const IMPORT_LIMITS = {
+  rows: 5000,
+  columns: 500,
+  megabytes: 2,
+  fileName: 200,
+  undoDays: 30,
+} as const;
+
+/** A small workbook can unpack to far more than the server's memory. */
+export const WORKBOOK_LIMITS = {
+  unpackedBytes: 24 * MEGABYTE,
+  cells: 2_000_000,
+  characters: 4_000_000,
+} as const;
+
+export function checkFileSize(bytes: number): void {
+  if (bytes > IMPORT_LIMITS.megabytes * MEGABYTE)
+    throw refuseImport('tooLarge', { limit: IMPORT_LIMITS.megabytes });
+}

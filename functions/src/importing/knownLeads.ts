@@ -1,0 +1,35 @@
+import { finished } from 'node:stream/promises';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { KnownLead } from '../../../domain/importing/plan';
+import { ContactIndex } from '../../../domain/leads/duplicates';
+import type { Contact } from '../../../domain/model/lead';
+import type { WorkspaceData } from '../core/workspaceData';
+import { findMatches, VALUES_PER_QUERY } from '../intake/findMatches';
+
+/** A scan is one request but is billed for every lead, so it must not read many more than the file has. */
+const MOST_SCANNED_PER_ROW = 100;
+
+/** The live leads that share a phone or an email with any of these contacts. */
+export async function findKnownLeads(
+  data: WorkspaceData,
+  contacts: readonly Contact[],
+): Promise<KnownLead[]> {
+  const isSmall =
+    contacts.length <= VALUES_PER_QUERY ||
+    contacts.length * MOST_SCANNED_PER_ROW < (await data.leads.count().get()).data().count;
+  return isSmall ? findMatches(data, contacts) : scanForMatches(data, contacts);
+}
+
+/** Streams, so that only the matches are held in memory. */
+async function scanForMatches(data: WorkspaceData, contacts: readonly Contact[]) {
+  const wanted = new ContactIndex(contacts);
+  const matches: KnownLead[] = [];
+  const scan = data.leads.select('phone', 'email', 'ownerId', 'deletedAt').stream();
+  scan.on('data', (snapshot: QueryDocumentSnapshot) => {
+    const { phone, email, ownerId, deletedAt } = snapshot.data();
+    const lead: KnownLead = { id: snapshot.id, phone, email, ownerId };
+    if (deletedAt === null && wanted.find(lead)) matches.push(lead);
+  });
+  await finished(scan);
+  return matches;
+}
