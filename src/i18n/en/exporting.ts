@@ -1,1 +1,19 @@
-export const exporting = {};
+export const exporting = {
+  title: 'Export leads',
+  which: 'Which leads',
+  scopes: { filtered: 'As filtered', all: 'All leads', carried: 'All on this phone' },
+  fileScopes: { filtered: 'filtered leads', all: 'leads' },
+  format: 'File type',
+  formats: {
+    xlsx: { title: 'Excel (.xlsx)', detail: 'Amounts and dates are ready to sort and add up.' },
+    csv: { title: 'CSV', detail: 'Plain text that other apps and CRMs can import.' },
+  },
+  contents: 'The file has each lead’s fields, custom ones too. Notes and timelines are not in it.',
+  downloading: 'Waiting for all your leads to reach this phone…',
+  downloadOffline:
+    'Some leads have not reached this phone yet. Go online, so that the file can have them all.',
+  writing: 'Writing {{done, number}} of {{total, number}}…',
+  start_one: 'Export {{count, number}} lead',
+  start_other: 'Export {{count, number}} leads',
+  empty: { title: 'No leads to export', message: 'Add or import some leads first.' },
+};

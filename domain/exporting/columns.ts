@@ -1,0 +1,91 @@
+import { FILE_LABELS, type FileField } from '../importing/fields';
+import { byId } from '../lists';
+import type { Lead } from '../model/lead';
+import type { Language, Member } from '../model/member';
+import { fieldsInUse, type CustomField, type Stage, type Workspace } from '../model/workspace';
+import { MINUTE } from '../time';
+import { STATUS_LABELS } from '../wording/leadFields';
+
+/** A `day` is `2027-04-03`, and a `time` is `2027-04-03 14:30:00` in this device's zone. */
+export type ColumnKind = 'text' | 'number' | 'amount' | 'day' | 'time';
+
+export type Cell = string | number | null;
+
+export interface ExportColumn {
+  heading: string;
+  kind: ColumnKind;
+  cellOf(lead: Lead): Cell;
+}
+
+/** Takes rows a slice at a time, so that a large export is never all in memory as cells. */
+export interface SheetWriter {
+  add(rows: Cell[][]): void;
+  finish(): Uint8Array;
+}
+
+interface Origin {
+  workspace: Workspace;
+  stages: readonly Stage[];
+  members: readonly Member[];
+}
+
+const CUSTOM_KINDS = { text: 'text', choice: 'text', number: 'number', date: 'day' } as const;
+
+/** The columns of an export, under the headings that an import knows. */
+export function exportColumns(
+  { workspace, stages, members }: Origin,
+  language: Language,
+): ExportColumn[] {
+  const stagesById = byId(stages);
+  const membersById = byId(members);
+  const column = (field: FileField, kind: ColumnKind, cellOf: ExportColumn['cellOf']) => ({
+    heading: FILE_LABELS[language][field],
+    kind,
+    cellOf,
+  });
+
+  return [
+    column('name', 'text', lead => lead.name),
+    column('phone', 'text', lead => lead.phone),
+    column('email', 'text', lead => lead.email),
+    column('source', 'text', lead => lead.source),
+    column('city', 'text', lead => lead.city),
+    column('area', 'text', lead => lead.area),
+    column('status', 'text', lead => STATUS_LABELS[language][lead.status]),
+    column('score', 'number', lead => lead.score),
+    column('stage', 'text', lead => stagesById.get(lead.stageId)?.name ?? null),
+    column('dealValue', 'amount', lead => lead.dealValue),
+    column('expectedCloseDate', 'day', lead => lead.expectedCloseDate),
+    column('nextFollowUpAt', 'time', lead => localTime(lead.nextFollowUpAt)),
+    column('tags', 'text', lead => lead.tags.join(', ') || null),
+    column('owner', 'text', lead => membersById.get(lead.ownerId)?.displayName ?? null),
+    column('createdAt', 'time', lead => localTime(lead.createdAt)),
+    column('lastContactAt', 'time', lead => localTime(lead.lastContactAt)),
+    column('closedAt', 'time', lead => localTime(lead.wonAt ?? lead.lostAt)),
+    column('lostReason', 'text', lead => lead.lostReason),
+    ...fieldsInUse(workspace).map(customColumn),
+  ];
+}
+
+export function exportRows(leads: readonly Lead[], columns: readonly ExportColumn[]): Cell[][] {
+  return leads.map(lead => columns.map(column => column.cellOf(lead)));
+}
+
+function customColumn({ id, label, type }: CustomField): ExportColumn {
+  return {
+    heading: label,
+    kind: CUSTOM_KINDS[type],
+    cellOf(lead) {
+      const value = lead.custom[id];
+      if (value === undefined) return null;
+      return type === 'number' && Number.isFinite(Number(value)) ? Number(value) : value;
+    },
+  };
+}
+
+/** Without dayjs, whose formatting would take most of a large export's time. */
+function localTime(time: number | null): string | null {
+  if (time === null) return null;
+  const onTheClock = new Date(time - new Date(time).getTimezoneOffset() * MINUTE);
+  return onTheClock.toISOString().slice(0, 19).replace('T', ' ');
+}

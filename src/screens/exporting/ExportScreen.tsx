@@ -1,0 +1,121 @@
+import type { RouteProp } from '@react-navigation/native';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FileFormat } from '../../../domain/exporting/formats';
+import { AwaitLeads } from '../../components/AwaitLeads';
+import { Banner, ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ProgressNote } from '../../components/ProgressNote';
+import { ScopeNote } from '../../components/ScopeNote';
+import { ScrollScreen } from '../../components/Screen';
+import { EmptyState } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useCarriedScope } from '../../hooks/useCarriedScope';
+import { useNow } from '../../hooks/useNow';
+import { useIsOnline, useScreenSelector, useStoreSelector } from '../../hooks/useStore';
+import { selectDownload, selectLeads, type DownloadProgress } from '../../store/selectors/leads';
+import { selectMatchingLeads } from '../../store/selectors/views';
+import { ChoiceCard } from './ChoiceCard';
+import type { ExportingRoutes } from './routes';
+import { useFileExport } from './useFileExport';
+
+const FORMATS: FileFormat[] = ['xlsx', 'csv'];
+
+type Scope = 'filtered' | 'all';
+
+export function ExportScreen({ route }: { route: RouteProp<ExportingRoutes, 'Export'> }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const carried = useCarriedScope();
+  const download = useStoreSelector(selectDownload);
+  const all = useScreenSelector(selectLeads);
+  const filtered = useScreenSelector(state => selectMatchingLeads(state, route.params.query, now));
+  const file = useFileExport();
+  const [chosenScope, setScope] = useState<Scope>('filtered');
+  const [format, setFormat] = useState<FileFormat>('xlsx');
+
+  const scopes: Scope[] = filtered.length < all.length ? ['filtered', 'all'] : ['all'];
+  const scope = scopes.includes(chosenScope) ? chosenScope : 'all';
+  const leadsIn = { filtered, all };
+  const total = leadsIn[scope].length;
+
+  function footer() {
+    if (file.isBusy) {
+      const done = Math.round(file.fraction * total);
+      return (
+        <>
+          <ProgressNote text={t('exporting.writing', { done, total })} fraction={file.fraction} />
+          <Button variant="secondary" label={t('common.cancel')} onPress={file.stop} />
+        </>
+      );
+    }
+    if (download) return <DownloadWait download={download} />;
+    const fileScope = `${t(`exporting.fileScopes.${scope}`)} ${carried ?? ''}`;
+    return (
+      <>
+        <ErrorBanner error={file.error} />
+        <Button
+          icon={Share2}
+          label={t('exporting.start', { count: total })}
+          disabled={total === 0}
+          onPress={() => file.run(leadsIn[scope], format, fileScope)}
+        />
+      </>
+    );
+  }
+
+  return (
+    <ScrollScreen title={t('exporting.title')} footer={all.length > 0 && footer()}>
+      <AwaitLeads>
+        <ScopeNote />
+        {all.length === 0 ? (
+          <EmptyState
+            icon={FileSpreadsheet}
+            title={t('exporting.empty.title')}
+            message={t('exporting.empty.message')}
+          />
+        ) : (
+          <>
+            <ChoiceCard
+              title={t('exporting.which')}
+              options={scopes.map(value => ({
+                value,
+                label: t(`exporting.scopes.${value === 'all' && carried ? 'carried' : value}`),
+                detail: t('common.leadCount', { count: leadsIn[value].length }),
+              }))}
+              value={scope}
+              disabled={file.isBusy}
+              onChange={setScope}
+            />
+            <ChoiceCard
+              title={t('exporting.format')}
+              options={FORMATS.map(value => ({
+                value,
+                label: t(`exporting.formats.${value}.title`),
+                detail: t(`exporting.formats.${value}.detail`),
+              }))}
+              value={format}
+              disabled={file.isBusy}
+              onChange={setFormat}
+            />
+            <Text variant="caption" color="muted">
+              {t('exporting.contents')}
+            </Text>
+          </>
+        )}
+      </AwaitLeads>
+    </ScrollScreen>
+  );
+}
+
+/** Stands in for the button until the phone has every lead, so that no file is silently partial. */
+function DownloadWait({ download }: { download: DownloadProgress }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (!isOnline) return <Banner tone="warning" text={t('exporting.downloadOffline')} />;
+  return (
+    <ProgressNote text={t('exporting.downloading')} fraction={download.received / download.total} />
+  );
+}
