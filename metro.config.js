@@ -1,3 +1,13 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { existsSync, readFileSync } = require('node:fs');
+const { join } = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const envFile = join(__dirname, '.env');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel writes the settings into index.js, so Metro must not reuse its work once they change.
+  cacheVersion: JSON.stringify([
+    existsSync(envFile) && readFileSync(envFile, 'utf8'),
+    Object.entries(process.env).filter(([name]) => name.startsWith('FIREBASE_')),
+  ]),
+});
