@@ -70,7 +70,7 @@ export function asRepeat(
     params: { leadName: lead.name },
   };
   return {
-    changes: { ...changes, ...(consented && { consentAt: at }) },
+    lead: { ...lead, ...changes, ...(consented && { consentAt: at }) },
     activity: newActivity({
       id,
       leadId: lead.id,

@@ -1,20 +1,11 @@
 import pMap from 'p-map';
-import type { Alert } from '../../../domain/alerts/alert';
-import { ContactIndex } from '../../../domain/leads/duplicates';
-import { byId, chunksOf } from '../../../domain/lists';
-import type { Member } from '../../../domain/model/member';
-import { firstOpenStage } from '../../../domain/model/workspace';
-import { asNotification, deliverAlert } from '../alerts/sendAlert';
-import { readAll, readExisting } from '../core/records';
-import { retryIfContended } from '../core/retry';
-import { leadUpdate, readWorkspace, type WorkspaceData } from '../core/workspaceData';
+import { chunksOf } from '../../../domain/lists';
+import { deliverAlert } from '../alerts/sendAlert';
+import type { WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
-import { readContactLocks } from './contactLocks';
-import { asNewLead, asRepeat, type Enquiry } from './enquiry';
-import { findMatches } from './findMatches';
-import { loadRotation } from './rotation';
-
-const ENQUIRIES_PER_COMMIT = 90;
+import type { Enquiry } from './enquiry';
+import { ENQUIRIES_PER_COMMIT, storeEnquiries, type StoredEnquiries } from './storeEnquiries';
+import { storeInTurn } from './storeInTurn';
 
 /**
  * The one way in: each enquiry becomes a lead and is assigned, or joins the lead
@@ -25,88 +16,31 @@ export async function receiveEnquiries(
   data: WorkspaceData,
   enquiries: readonly Enquiry[],
 ): Promise<Map<string, string>> {
-  const setup = await readSetup(data);
   const leadIds = new Map<string, string>();
   for (const chunk of chunksOf(enquiries, ENQUIRIES_PER_COMMIT)) {
-    // In a crowd, the last tries leave the rotation where it is rather than lose the lead.
-    const taken = await retryIfContended(({ isLate }) =>
-      commitEnquiries(data, setup, chunk, { now: services.clock(), movesRotation: !isLate }),
-    );
-    taken.leadIds.forEach((leadId, enquiryId) => leadIds.set(enquiryId, leadId));
-    await pMap(taken.alerts, ({ owner, alert }) => deliverAlert(services, owner, alert), {
-      concurrency: 20,
-    });
+    const stored = await storeEnquiries(services, data, chunk);
+    stored.leadIds.forEach((leadId, enquiryId) => leadIds.set(enquiryId, leadId));
+    await deliverAll(services, stored.alerts);
   }
   return leadIds;
 }
 
-async function readSetup(data: WorkspaceData) {
-  const [workspace, members, stages] = await Promise.all([
-    readWorkspace(data),
-    readAll(data.members.where('active', '==', true)),
-    readAll(data.stages),
-  ]);
-  return { workspace, members, stage: firstOpenStage(stages) };
+/** The same for a request that brings one enquiry, and may be one of a burst. Returns its lead's id. */
+export async function receiveEnquiry(
+  services: Services,
+  data: WorkspaceData,
+  enquiry: Enquiry,
+): Promise<string> {
+  const { leadIds, alerts } = await storeInTurn(services, data, enquiry);
+  const leadId = leadIds.get(enquiry.id);
+  if (!leadId) throw new Error(`The enquiry ${enquiry.id} was not stored`);
+  const own = alerts.filter(({ alert }) => alert.id === enquiry.id);
+  await deliverAll(services, own);
+  return leadId;
 }
 
-async function commitEnquiries(
-  data: WorkspaceData,
-  { workspace, members, stage }: Awaited<ReturnType<typeof readSetup>>,
-  enquiries: Enquiry[],
-  { now, movesRotation }: { now: number; movesRotation: boolean },
-) {
-  const contacts = enquiries.map(enquiry => enquiry.fields);
-  const [locks, takenBefore] = await Promise.all([
-    readContactLocks(data, contacts),
-    readExisting(
-      data.activities,
-      enquiries.map(enquiry => enquiry.id),
-    ),
-  ]);
-  const known = new ContactIndex(await findMatches(data, contacts));
-  const rotation = await loadRotation(data, members);
-  const membersById = byId(members);
-
-  const batch = data.db.batch();
-  const leadIds = new Map(takenBefore.map(entry => [entry.id, entry.data().leadId]));
-  const alerts: { owner: Member; alert: Alert }[] = [];
-
-  function create(enquiry: Enquiry) {
-    const created = asNewLead(enquiry, rotation.nextOwner(enquiry.fields), stage, now);
-    batch.create(data.leads.doc(created.lead.id), created.lead);
-    batch.create(data.stageChanges.doc(created.stageChange.id), created.stageChange);
-    locks.take(batch, created.lead, now);
-    known.add(created.lead);
-    return created;
-  }
-
-  function join(enquiry: Enquiry) {
-    const lead = known.find(enquiry.fields);
-    if (!lead) return undefined;
-    const repeat = asRepeat(
-      enquiry,
-      lead,
-      workspace,
-      membersById.get(lead.ownerId)?.language ?? 'en',
-      now,
-    );
-    batch.update(data.leads.doc(lead.id), leadUpdate(repeat.changes));
-    return { ...repeat, lead };
-  }
-
-  for (const enquiry of enquiries) {
-    if (leadIds.has(enquiry.id)) continue;
-    const { lead, activity, alert } = join(enquiry) ?? create(enquiry);
-    batch.create(data.activities.doc(activity.id), activity);
-    leadIds.set(enquiry.id, lead.id);
-
-    const owner = membersById.get(lead.ownerId);
-    if (!owner) continue;
-    batch.set(data.notificationsOf(owner.id).doc(alert.id), asNotification(alert, now));
-    alerts.push({ owner, alert });
-  }
-
-  if (movesRotation) rotation.saveTurns(batch);
-  await batch.commit();
-  return { leadIds, alerts };
+function deliverAll(services: Services, alerts: StoredEnquiries['alerts']) {
+  return pMap(alerts, ({ owner, alert }) => deliverAlert(services, owner, alert), {
+    concurrency: 20,
+  });
 }
