@@ -5,6 +5,7 @@ import { EMULATOR_LOG, startBackend } from '../backend/startBackend';
 import { startJobs } from '../backend/startJobs';
 import { createDevServices } from '../functions/devServices';
 import { startPreview } from '../preview/startPreview';
+import { ensureDemoIntake } from '../sample/demoIntake';
 import { DEMO_PEOPLE, ensureDemoWorkspace } from '../sample/demoWorkspace';
 import { SAMPLE_PASSWORD } from '../sample/people';
 
@@ -13,7 +14,8 @@ runCommand(async () => {
   await requireFreePorts(['preview', 'metro']);
   await startBackend({ dataFolder: '.dev-data', log: console.log });
   const services = createDevServices();
-  await ensureDemoWorkspace(services);
+  const demo = await ensureDemoWorkspace(services);
+  const webForm = demo && (await ensureDemoIntake(demo));
   startJobs(services);
   await startPreview();
   startProcess('react-native', ['start', '--no-interactive', `--port=${ports.metro}`], {
@@ -24,6 +26,7 @@ runCommand(async () => {
 DealDori is running. Ctrl-C stops it and keeps the data.
 
 Preview: ${urls.preview}
+Web form: ${webForm ?? 'none, as the demo workspace is gone. Delete .dev-data to start afresh.'}
 Metro: http://localhost:${ports.metro}
 Mail, pushes and webhooks: ${urls.standIns}
 Emulators: Auth ${ports.auth}, Firestore ${ports.firestore}, Functions ${ports.functions} (log in ${EMULATOR_LOG})

@@ -31,7 +31,12 @@ export function createDevServices(): Services & { close(): Promise<void> } {
     mailer,
     outbound: forwardedOutbound,
     push: forwardedPush,
-    settings: { publicUrl: urls.functions, signingKey: 'dev-signing-key', dailyMailCap: 5000 },
+    settings: {
+      publicUrl: urls.functions,
+      signingKey: 'dev-signing-key',
+      dailyMailCap: 5000,
+      operator: { name: 'DealDori Demo', email: 'privacy@dealdori.example' },
+    },
     async close() {
       mailer.close();
       await db.terminate();

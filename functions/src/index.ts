@@ -11,6 +11,8 @@ import type { Services } from './services';
 const IMPLICIT_TLS_PORT = 465;
 
 const publicUrl = defineString('PUBLIC_URL');
+const operatorName = defineString('OPERATOR_NAME');
+const operatorEmail = defineString('OPERATOR_EMAIL');
 const mailFrom = defineString('MAIL_FROM');
 const dailyMailCap = defineInt('DAILY_MAIL_CAP', { default: 500 });
 const smtpHost = defineString('SMTP_HOST');
@@ -37,6 +39,7 @@ function buildServices(): Services {
       publicUrl: publicUrl.value(),
       signingKey: signingKey.value(),
       dailyMailCap: dailyMailCap.value(),
+      operator: { name: operatorName.value(), email: operatorEmail.value() },
     },
   };
 }

@@ -21,5 +21,7 @@ export interface Services {
     signingKey: string;
     /** Invites and sequence mail that one workspace may send in a day. */
     dailyMailCap: number;
+    /** Who runs this deployment, as the privacy notice names them. */
+    operator: { name: string; email: string };
   };
 }

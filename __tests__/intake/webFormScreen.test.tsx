@@ -1,0 +1,57 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { openApp, openTab, tap } from '../support/app';
+import { createForm } from './posting';
+
+async function openWebForm() {
+  const form = await createForm();
+  const phone = await openApp(form.admin);
+  await openTab('Settings');
+  await tap('Web form');
+  await screen.findByText(form.address);
+  return { ...form, phone };
+}
+
+test('the Admin shares the form’s link', async () => {
+  const { phone, address } = await openWebForm();
+  await tap('Share link');
+  await waitFor(() => expect(phone.shared).toEqual([address]));
+});
+
+test('the embed code frames the form’s address', async () => {
+  const { phone, address } = await openWebForm();
+  await tap(/Share embed code/);
+  await waitFor(() => expect(phone.shared[0]).toContain(`<iframe src="${address}"`));
+});
+
+test('replacing the link asks first, then shows one that works', async () => {
+  const { address } = await openWebForm();
+
+  await tap(/Replace the link/);
+  await tap('Replace');
+
+  await waitFor(() => expect(screen.queryByText(address)).toBeNull());
+  expect((await fetch(screen.getByText(/\/form\//).props.children)).status).toBe(200);
+});
+
+test('a form with no way to reply is not saved', async () => {
+  await openWebForm();
+  await tap('Edit');
+
+  await tap('Phone', 'checkbox');
+  await tap('Email', 'checkbox');
+  await tap('Save');
+
+  expect(await screen.findByText(/Ask for a phone or an email/)).toBeOnTheScreen();
+});
+
+test('a save without a connection says so and keeps the choices', async () => {
+  const { phone } = await openWebForm();
+  await tap('Edit');
+  await tap('Budget', 'checkbox');
+
+  phone.line.cut();
+  await tap('Save');
+
+  expect(await screen.findByText(/could not be reached/)).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Budget' })).toBeChecked();
+});
