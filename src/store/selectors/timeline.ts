@@ -66,3 +66,12 @@ export function selectTasksOfAbsentLeads(state: RootState) {
     ({ done, leadId }) => !done && leadId !== null && isAbsent(leadId),
   );
 }
+
+/** A lead's tasks, in order. The member's own are there even if its timeline was never read. */
+export const selectLeadTasks = createSelector(
+  [selectHeldTasks, selectTimeline, (_: RootState, leadId: string) => leadId],
+  (held, timeline, leadId) => {
+    const own = held.filter(task => task.leadId === leadId && (!task.done || !timeline.isKnown));
+    return inWorkingOrder(upserted(timeline.tasks, own));
+  },
+);
