@@ -1,5 +1,5 @@
 import { request } from 'node:https';
-import { useAgent as publicOnlyAgent } from 'request-filtering-agent';
+import { RequestFilteringHttpsAgent } from 'request-filtering-agent';
 import { SECOND } from '../../../domain/time';
 
 const TIMEOUT = 15 * SECOND;
@@ -19,13 +19,14 @@ export interface OutboundSender {
  * redirect. It cannot use fetch, which ignores the agent that does the checking.
  */
 export function createOutboundSender(): OutboundSender {
+  const agent = new RequestFilteringHttpsAgent();
   return {
     post: (url, headers, body) =>
       new Promise((resolve, reject) => {
         const options = {
           method: 'POST',
           headers,
-          agent: publicOnlyAgent(url),
+          agent,
           signal: AbortSignal.timeout(TIMEOUT),
         };
         request(url, options, response => {
