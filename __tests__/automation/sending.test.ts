@@ -1,0 +1,207 @@
+import { uniqueEmail } from '../../dev/sample/people';
+import { mailTo } from '../../dev/standIns/client';
+import { readMailHold, stopEnrolment } from '../../domain/sequences/calls';
+import { DAY, HOUR, MINUTE } from '../../domain/time';
+import { leadUpdate } from '../../functions/src/core/workspaceData';
+import { claimSteps } from '../../functions/src/sequences/claimSteps';
+import { callAs, createWorkspace, services, takeTurnsOn } from '../support/server';
+import {
+  addSequence,
+  alertsOf,
+  emailStep,
+  enrol,
+  runSequences,
+  subjectsTo,
+  withEnrolledLead,
+} from './automation';
+
+takeTurnsOn('sendDueSteps');
+
+async function withEnrolledLeads(count) {
+  const workspace = await createWorkspace();
+  const leads = await workspace.addLeads(
+    Array.from({ length: count }, () => ({ email: uniqueEmail() })),
+  );
+  await enrol(workspace.admin, await addSequence(workspace, [emailStep('Only')]), ...leads);
+  const mailCounts = () => Promise.all(leads.map(async lead => (await subjectsTo(lead)).length));
+  return { ...workspace, leads, mailCounts };
+}
+
+describe('a due step', () => {
+  test('is filled in from the lead, and replies go to its owner', async () => {
+    const step = emailStep('Flats in {city}', 0, 'Hello {firstName}, from {owner}');
+    const { lead, admin } = await withEnrolledLead({ city: 'Pune' }, [step]);
+    await runSequences();
+
+    const [mail] = await mailTo(lead.email);
+    expect(mail.subject).toBe('Flats in Pune');
+    expect(mail.text).toContain('Hello Kiran, from Asha Deshpande');
+    expect(mail.headers['reply-to']).toContain(admin.email);
+  });
+
+  test('takes no header from the text of a lead', async () => {
+    const name = 'Kiran\r\nX-Added: yes';
+    const { lead } = await withEnrolledLead({ name }, [emailStep('For {name}')]);
+    await runSequences();
+
+    const [mail] = await mailTo(lead.email);
+    expect(mail.headers).not.toHaveProperty('x-added');
+  });
+
+  test('goes on the timeline, and does not count as a contact', async () => {
+    const { lead, activitiesOf, readLead } = await withEnrolledLead();
+    await runSequences();
+
+    expect(await activitiesOf(lead.id)).toContainEqual(
+      expect.objectContaining({ event: 'stepSent', summary: 'Welcome: First\nHello Kiran' }),
+    );
+    expect((await readLead(lead.id)).lastContactAt).toBeNull();
+  });
+
+  test('is followed by the next only after its delay, and the last ends the sequence', async () => {
+    const { lead, enrolment } = await withEnrolledLead();
+    await runSequences();
+    await runSequences(2 * DAY - HOUR);
+    expect(await subjectsTo(lead)).toEqual(['First']);
+
+    await runSequences(2 * DAY + HOUR);
+    expect(await subjectsTo(lead)).toEqual(['First', 'Second']);
+    expect(await enrolment()).toMatchObject({ status: 'done', stepIndex: 2 });
+  });
+
+  test('is sent once by runs that overlap', async () => {
+    const { mailCounts } = await withEnrolledLeads(30);
+    await Promise.all([runSequences(), runSequences()]);
+
+    expect(await mailCounts()).toEqual(Array(30).fill(1));
+  });
+
+  test('is not sent again after a crash, and the sequence goes on', async () => {
+    const { data, lead, enrolment, events } = await withEnrolledLead();
+    await claimSteps(services, data, [(await enrolment()).id], Date.now());
+    await runSequences(HOUR);
+    await runSequences(3 * DAY);
+
+    expect(await subjectsTo(lead)).toEqual(['Second']);
+    expect(await events()).toContain('stepFailed');
+  });
+
+  test('does not restart a sequence that was stopped while it was being sent', async () => {
+    const { admin, lead, sequence, enrolment } = await withEnrolledLead();
+    const stop = () => callAs(admin, stopEnrolment, { leadId: lead.id, sequenceId: sequence.id });
+    await runSequences(0, { mailer: { send: async ({ to }) => to === lead.email && stop() } });
+
+    expect(await enrolment()).toMatchObject({ status: 'stopped', nextRunAt: null });
+  });
+
+  test.each([
+    ['won', { wonAt: 1 }],
+    ['lost', { lostAt: 1 }],
+    ['lost', { status: 'lost' }],
+    ['optedOut', { optedOutAt: 1 }],
+    ['deleted', { deletedAt: 1 }],
+  ])('is not sent to a lead that is found to be %s, by %j', async (stopReason, changes) => {
+    const { data, lead, enrolment } = await withEnrolledLead();
+    await data.leads.doc(lead.id).update(leadUpdate(changes));
+    await runSequences();
+
+    expect(await subjectsTo(lead)).toEqual([]);
+    expect(await enrolment()).toMatchObject({ status: 'stopped', stopReason });
+  });
+
+  test('is skipped and logged if the lead has no address', async () => {
+    const { enrolment, events } = await withEnrolledLead({ email: null });
+    await runSequences();
+
+    expect(await events()).toContain('stepSkippedNoAddress');
+    expect(await enrolment()).toMatchObject({ status: 'active', stepIndex: 1 });
+  });
+
+  test('is skipped and logged if it needs WhatsApp, which is not connected', async () => {
+    const step = { id: 'one', channel: 'whatsapp', delayDays: 0, body: 'Hello' };
+    const { events } = await withEnrolledLead({ phone: '+919876543210' }, [step]);
+    await runSequences();
+
+    expect(await events()).toContain('stepSkippedNoWhatsApp');
+  });
+});
+
+describe('mail that is refused', () => {
+  test('for now is tried again only after a wait', async () => {
+    const { enrolment } = await withEnrolledLead({ email: uniqueEmail('defer') });
+    await runSequences();
+    await runSequences(5 * MINUTE);
+
+    expect(await enrolment()).toMatchObject({ status: 'active', stepIndex: 0, failures: 1 });
+  });
+
+  test('three times fails the enrolment and tells the owner', async () => {
+    const workspace = await withEnrolledLead({ email: uniqueEmail('defer') });
+    for (const wait of [0, HOUR, 4 * HOUR]) await runSequences(wait);
+
+    expect(await workspace.enrolment()).toMatchObject({ status: 'failed', failures: 3 });
+    expect(await alertsOf(workspace, workspace.admin)).toEqual(['sequenceFailed']);
+  });
+
+  test('for good fails the enrolment at once', async () => {
+    const { enrolment, events } = await withEnrolledLead({ email: uniqueEmail('bounce') });
+    await runSequences();
+
+    expect(await enrolment()).toMatchObject({ status: 'failed', failures: 1 });
+    expect(await events()).toEqual(['enrolled', 'sequenceFailed', 'stepFailed']);
+  });
+
+  test('as having no mailbox keeps later steps from going to that address', async () => {
+    const { admin, sequence, lead, events } = await withEnrolledLead({
+      email: uniqueEmail('bounce'),
+    });
+    await runSequences();
+    await enrol(admin, sequence, lead);
+    await runSequences();
+
+    expect(await events()).toContain('stepSkippedNoAddress');
+  });
+});
+
+describe('a workspace', () => {
+  const capOfTwo = { settings: { ...services.settings, dailyMailCap: 2 } };
+
+  test('sends up to its daily cap, and the rest on the next day', async () => {
+    const { mailCounts } = await withEnrolledLeads(3);
+    await runSequences(0, capOfTwo);
+    expect((await mailCounts()).sort()).toEqual([0, 1, 1]);
+
+    await runSequences(DAY, capOfTwo);
+    expect(await mailCounts()).toEqual([1, 1, 1]);
+  });
+
+  test('at its cap is told why its mail waits', async () => {
+    const noMail = { settings: { ...services.settings, dailyMailCap: 0 } };
+    const { admin, enrolment } = await withEnrolledLead();
+    await runSequences(0, noMail);
+
+    expect(await enrolment()).toMatchObject({ status: 'active', heldBy: 'mailCapReached' });
+    expect(await callAs(admin, readMailHold, {}, noMail)).toEqual({ hold: 'mailCapReached' });
+  });
+
+  test('sends nothing until an Admin has proved their address', async () => {
+    const { admin, lead, enrolment } = await withEnrolledLead();
+    await services.auth.updateUser(admin.id, { emailVerified: false });
+    await runSequences();
+    expect(await enrolment()).toMatchObject({ stepIndex: 0, heldBy: 'addressUnproved' });
+
+    await services.auth.updateUser(admin.id, { emailVerified: true });
+    await runSequences(HOUR);
+    expect(await subjectsTo(lead)).toEqual(['First']);
+  });
+
+  test('with many steps due does not hold up one that came after it', async () => {
+    const busy = await withEnrolledLeads(60);
+    const { lead } = await withEnrolledLead();
+    const order = [];
+    await runSequences(0, { mailer: { send: async ({ to }) => order.push(to) } });
+
+    const lastOfBusy = Math.max(...busy.leads.map(({ email }) => order.indexOf(email)));
+    expect(order.slice(0, lastOfBusy)).toContain(lead.email);
+  });
+});
