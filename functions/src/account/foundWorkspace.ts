@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { createWorkspace } from '../../../domain/account/calls';
+import { refuseAuth } from '../../../domain/account/credentials';
 import { FALLBACK_SOURCE } from '../../../domain/model/lead';
 import { newMember } from '../../../domain/model/member';
 import { STARTING_STAGES } from '../../../domain/model/workspace';
@@ -8,6 +9,8 @@ import type { SignedInUser } from '../core/handlers';
 import { knownTimeZone } from '../core/timeZones';
 import { usersIn, workspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
+import { readMembership } from './membership';
+import { findProof } from './proofs';
 
 const STARTING_SOURCES = [
   'Referral',
@@ -21,25 +24,25 @@ const STARTING_SOURCES = [
 ];
 
 export async function foundWorkspace(
-  { db, clock }: Services,
-  { uid, email }: SignedInUser,
+  services: Services,
+  user: SignedInUser,
   input: z.output<typeof createWorkspace.input>,
 ) {
+  const { db, clock } = services;
+  const { uid, email } = user;
   if (!email) throw refuse('notAllowed');
+  const minAuthTime = (await findProof(services, user))?.minAuthTime ?? 0;
+  if (user.auth_time < minAuthTime) throw refuseAuth('staleSignIn');
   const { name, currency, displayName, language } = input;
   const timeZone = knownTimeZone(input.timeZone);
-  const user = usersIn(db).doc(uid);
 
   return db.runTransaction(async transaction => {
-    const currentId = (await transaction.get(user)).data()?.workspaceId;
-    if (currentId) {
-      const current = await transaction.get(workspaceData(db, currentId).members.doc(uid));
-      if (current.data()?.active) return { workspaceId: currentId };
-    }
+    const current = await readMembership(db, transaction, uid);
+    if (current) return { workspaceId: current.data.id };
 
     const now = clock();
     const data = workspaceData(db, db.collection('workspaces').doc().id);
-    transaction.set(user, { id: uid, workspaceId: data.id });
+    transaction.set(usersIn(db).doc(uid), { id: uid, workspaceId: data.id });
     transaction.create(data.workspace, {
       id: data.id,
       name,
@@ -50,19 +53,17 @@ export async function foundWorkspace(
       quickMessages: [],
       createdAt: now,
     });
-    transaction.create(
-      data.members.doc(uid),
-      newMember({
-        id: uid,
-        displayName,
-        email,
-        role: 'admin',
-        managerId: null,
-        timeZone,
-        language,
-        joinedAt: now,
-      }),
-    );
+    const founder = newMember({
+      id: uid,
+      displayName,
+      email,
+      role: 'admin',
+      managerId: null,
+      timeZone,
+      language,
+      joinedAt: now,
+    });
+    transaction.create(data.members.doc(uid), { ...founder, minAuthTime });
     for (const stage of STARTING_STAGES) transaction.create(data.stages.doc(stage.id), stage);
     return { workspaceId: data.id };
   });

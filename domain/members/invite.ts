@@ -1,0 +1,33 @@
+import type { Member, Role } from '../model/member';
+import { readEmail } from '../readers/email';
+
+export const INVITE_DAYS = 7;
+export const MAX_INVITES_AT_ONCE = 50;
+
+/** A workspace holds at most one invite for an address. */
+export interface Invite extends Pick<Member, 'email' | 'role' | 'managerId'> {
+  id: string;
+  inviterName: string;
+  endsAt: number;
+}
+
+/** An invite as its invitee sees it. */
+export interface Invitation {
+  workspaceId: string;
+  workspaceName: string;
+  inviterName: string;
+  role: Role;
+}
+
+export function hasExpired(invite: Invite, now: number): boolean {
+  return invite.endsAt <= now;
+}
+
+/** Reads a typed or pasted list: each address once, and the entries that are not addresses. */
+export function readEmailList(text: string): { emails: string[]; unreadable: string[] } {
+  const entries = text.split(/[\s,;]+/).filter(entry => entry !== '');
+  return {
+    emails: [...new Set(entries.flatMap(entry => readEmail(entry) ?? []))],
+    unreadable: entries.filter(entry => readEmail(entry) === null),
+  };
+}

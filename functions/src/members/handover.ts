@@ -1,0 +1,99 @@
+import type { AlertContent } from '../../../domain/alerts/alert';
+import { departureOf } from '../../../domain/leads/lifecycle';
+import { byId, chunksOf } from '../../../domain/lists';
+import type { Leaver } from '../../../domain/members/roster';
+import type { Task } from '../../../domain/model/task';
+import { sendAlert } from '../alerts/sendAlert';
+import { derivedId } from '../core/ids';
+import { readAll, readExisting } from '../core/records';
+import { retryIfContended } from '../core/retry';
+import { rewriteLeads } from '../core/rewriteLeads';
+import type { WorkspaceData } from '../core/workspaceData';
+import type { Services } from '../services';
+
+const TASKS_PER_COMMIT = 500;
+
+export async function handOverLeads(
+  data: WorkspaceData,
+  leaver: Leaver,
+  heirIds: string[],
+  now: number,
+): Promise<void> {
+  // Deleted leads are dealt apart, so that they do not skew the shares that the heirs see.
+  const nextHeir = inTurn(heirIds);
+  const nextHeirOfDeleted = inTurn(heirIds);
+
+  await rewriteLeads(data, data.leads.where('ownerId', '==', leaver.id), (lead, batch) => {
+    if (lead.ownerId !== leaver.id) return null;
+    const isDeleted = lead.deletedAt !== null;
+    const ownerId = isDeleted ? nextHeirOfDeleted() : nextHeir();
+    const shareId = isDeleted ? null : shareIdOf(leaver, ownerId);
+    const departure = { ...departureOf(lead, now), shareId };
+    batch.set(data.departures.doc(departure.id), departure);
+    return { ownerId };
+  });
+}
+
+/** A task about a lead goes to that lead's owner, who can see it. Returns the tasks as they now stand. */
+export async function handOverTasks(
+  data: WorkspaceData,
+  leaver: Leaver,
+  heirIds: string[],
+): Promise<Task[]> {
+  const nextHeir = inTurn(heirIds);
+  const open = data.tasks.where('assigneeId', '==', leaver.id).where('done', '==', false);
+  const handed: Task[] = [];
+
+  await retryIfContended(async () => {
+    for (const tasks of chunksOf(await readAll(open), TASKS_PER_COMMIT)) {
+      const leadIds = tasks.flatMap(task => task.leadId ?? []);
+      const leads = byId(await readExisting(data.leads, leadIds));
+      const ownerOf = ({ leadId }: Task) => (leadId ? leads.get(leadId)?.data().ownerId : null);
+      const moved = tasks.map(task => ({ ...task, assigneeId: ownerOf(task) ?? nextHeir() }));
+
+      const batch = data.db.batch();
+      for (const { id, assigneeId } of moved) batch.update(data.tasks.doc(id), { assigneeId });
+      await batch.commit();
+      handed.push(...moved);
+    }
+  });
+  return handed;
+}
+
+/** Each heir gets one alert: of their leads, or of a task if they got no lead. */
+export async function alertHeirs(
+  services: Services,
+  data: WorkspaceData,
+  leaver: Required<Leaver>,
+  tasks: Task[],
+): Promise<void> {
+  const heirs = await readExisting(data.members, leaver.heirIds);
+  await Promise.all(
+    heirs.map(async heir => {
+      const id = shareIdOf(leaver, heir.id);
+      const share = await data.departures.where('shareId', '==', id).count().get();
+      const task = tasks.find(each => each.assigneeId === heir.id);
+      const content = alertAbout(share.data().count, task);
+      if (content) await sendAlert(services, data, heir.data(), { ...content, id, leadId: null });
+    }),
+  );
+}
+
+function alertAbout(count: number, task: Task | undefined): AlertContent | undefined {
+  if (count > 0) return { kind: 'leadsAssigned', params: { count } };
+  return task && { kind: 'taskAssigned', params: { title: task.title } };
+}
+
+/** Marks the departures of one heir's leads, so they can be counted however many runs it took. */
+function shareIdOf(leaver: Leaver, heirId: string): string {
+  return derivedId('handover', leaver.id, leaver.joinedAt, heirId);
+}
+
+function inTurn(heirIds: string[]): () => string {
+  let turn = 0;
+  return () => {
+    const heirId = heirIds[turn++ % heirIds.length];
+    if (!heirId) throw new Error('A handover needs an heir');
+    return heirId;
+  };
+}
