@@ -1,1 +1,35 @@
-export const onboarding = {};
+export const onboarding = {
+  title: 'Welcome to DealDori',
+  create: {
+    title: 'Create your workspace',
+    explanation: 'You are not in a workspace. Create one for yourself or your team, as its Admin.',
+    nameExample: 'Your business or team',
+    currency: 'Currency',
+    currencyHint: 'For deal values. It cannot be changed later.',
+    action: 'Create workspace',
+  },
+  waiting: {
+    title: 'Joining a team?',
+    advice: 'Ask its Admin to invite {{email}}.',
+    check: 'Check for an invite',
+    none: 'No invite has come yet',
+  },
+  invited: {
+    title: 'You have an invite',
+    proveFirst: 'To see it and join, prove that {{email}} is yours. Your password stays the same.',
+    by: '{{inviterName}} invited you. Your role: {{role}}.',
+    nameHint: 'As your colleagues will see it.',
+    join: 'Join',
+    createInstead: 'Create my own workspace instead',
+  },
+  currencies: {
+    INR: 'Indian rupee',
+    USD: 'US dollar',
+    AED: 'UAE dirham',
+    EUR: 'Euro',
+    GBP: 'British pound',
+    SGD: 'Singapore dollar',
+    AUD: 'Australian dollar',
+    CAD: 'Canadian dollar',
+  },
+};

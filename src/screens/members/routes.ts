@@ -1,7 +1,19 @@
 import type { ScreensOf } from '../../navigation/ScreensOf';
+import { HandoverScreen } from './HandoverScreen';
+import { InviteScreen } from './InviteScreen';
+import { MemberScreen } from './MemberScreen';
+import { MembersScreen } from './MembersScreen';
 
 export type MembersRoutes = {
   Members: undefined;
+  Member: { memberId: string };
+  Invite: { email: string } | undefined;
+  Handover: { memberId: string };
 };
 
-export const membersScreens: ScreensOf<MembersRoutes> = {};
+export const membersScreens: ScreensOf<MembersRoutes> = {
+  Members: MembersScreen,
+  Member: MemberScreen,
+  Invite: InviteScreen,
+  Handover: HandoverScreen,
+};

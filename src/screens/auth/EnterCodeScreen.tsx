@@ -1,0 +1,92 @@
+import type { RouteProp } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { UnprovedAccount } from '../../../domain/account/calls';
+import { CODE_MINUTES, codeSchema, newPasswordSchema } from '../../../domain/account/credentials';
+import { signInWithCode } from '../../api/auth';
+import { Banner, ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { useServices } from '../../context/services';
+import { useAction } from '../../hooks/useAction';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { AuthPage } from './AuthPage';
+import { CodeField, NewPasswordField } from './CredentialFields';
+import { ResendCodeButton } from './ResendCodeButton';
+import type { AuthRoutes } from './routes';
+
+export function EnterCodeScreen({ route }: { route: RouteProp<AuthRoutes, 'EnterCode'> }) {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const { email, purpose } = route.params;
+  const [unproved, setUnproved] = useState<UnprovedAccount | null>(null);
+  const setsPassword = purpose === 'resetPassword' || unproved !== null;
+
+  const { control, handleSubmit, getValues } = useSchemaForm(
+    z.object({ code: codeSchema, password: setsPassword ? newPasswordSchema : z.string() }),
+    { code: '', password: '' },
+  );
+  const signIn = useAction(
+    handleSubmit(async ({ code, password }) => {
+      const input = setsPassword ? { email, code, newPassword: password } : { email, code };
+      setUnproved(await signInWithCode(firebase, input));
+    }),
+  );
+  const disown = () =>
+    signInWithCode(firebase, { email, code: getValues('code'), disownsAccount: true });
+
+  return (
+    <AuthPage
+      title={t('auth.code.title')}
+      subtitle={t('auth.code.sentTo', { email, minutes: CODE_MINUTES })}
+    >
+      <CodeField control={control} name="code" autoFocus onSubmitEditing={() => signIn.run()} />
+      {unproved && <Banner text={t('auth.unproved.explanation')} />}
+      {setsPassword && (
+        <NewPasswordField control={control} name="password" label={t('auth.newPassword')} />
+      )}
+      <ErrorBanner error={signIn.error} />
+      <Button
+        label={t(setsPassword ? 'auth.savePasswordAndSignIn' : 'auth.continue')}
+        isBusy={signIn.isBusy}
+        onPress={signIn.run}
+      />
+      {unproved && <DisownButton account={unproved} onDisown={disown} />}
+      <ResendCodeButton email={email} />
+    </AuthPage>
+  );
+}
+
+interface DisownProps {
+  account: UnprovedAccount;
+  onDisown(): Promise<unknown>;
+}
+
+function DisownButton({ account: { workspaceName }, onDisown }: DisownProps) {
+  const { t } = useTranslation();
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label={t('auth.unproved.disown')}
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && (
+        <ConfirmSheet
+          isDestructive
+          title={t('auth.unproved.title')}
+          message={
+            workspaceName === null
+              ? t('auth.unproved.erasesAccount')
+              : t('auth.unproved.erasesWorkspace', { workspaceName })
+          }
+          confirmLabel={t('auth.unproved.confirm')}
+          onConfirm={onDisown}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}

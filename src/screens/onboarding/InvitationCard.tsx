@@ -1,0 +1,47 @@
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { joinWorkspace } from '../../../domain/account/calls';
+import type { Invitation } from '../../../domain/members/invite';
+import { callServer } from '../../api/callServer';
+import { ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { FormTextField } from '../../components/TextField';
+import { usePreferences } from '../../context/PreferencesProvider';
+import { useServices } from '../../context/services';
+import { useAction } from '../../hooks/useAction';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { phoneTimeZone } from '../account/timeZones';
+
+export function InvitationCard({ invitation }: { invitation: Invitation }) {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const { language } = usePreferences();
+  const { workspaceId, workspaceName, inviterName, role } = invitation;
+  const { control, handleSubmit } = useSchemaForm(joinWorkspace.input, {
+    workspaceId,
+    displayName: '',
+    timeZone: phoneTimeZone(),
+    language,
+  });
+  const join = useAction(handleSubmit(input => callServer(firebase, joinWorkspace, input)));
+
+  return (
+    <Card icon={Users} title={workspaceName}>
+      <Text color="muted">
+        {t('onboarding.invited.by', { inviterName, role: t(`common.roles.${role}`) })}
+      </Text>
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('account.yourName')}
+        hint={t('onboarding.invited.nameHint')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <ErrorBanner error={join.error} />
+      <Button label={t('onboarding.invited.join')} isBusy={join.isBusy} onPress={join.run} />
+    </Card>
+  );
+}
