@@ -1,0 +1,137 @@
+import { uniqueEmail } from '../../dev/sample/people';
+import { mailTo } from '../../dev/standIns/client';
+import { redeemCode, requestCode } from '../../domain/account/calls';
+import { MINUTE } from '../../domain/time';
+import { keyedHash } from '../../functions/src/core/ids';
+import { callAs, refusal, services } from '../support/server';
+import { askForCode, later, otherThan, provedUser } from './support';
+
+let email;
+beforeEach(() => {
+  email = uniqueEmail();
+});
+
+const redeem = (code, overrides) => callAs(null, redeemCode, { email, code }, overrides);
+const request = (to, language = 'en') => callAs(null, requestCode, { email: to, language });
+
+/** Makes the tries at once, and returns the code of each refusal. */
+async function tryWrongly(code, times, overrides) {
+  const tries = Array.from({ length: times }, () => redeem(otherThan(code), overrides));
+  return (await Promise.allSettled(tries)).map(result => result.reason.reason.code);
+}
+
+test('a code makes an account for a new address', async () => {
+  await redeem(await askForCode(email));
+
+  expect(await services.auth.getUserByEmail(email)).toMatchObject({ emailVerified: true });
+});
+
+test('a known and an unknown address get the same reply', async () => {
+  const known = await provedUser();
+
+  expect(await request(known.email)).toEqual(await request(email));
+});
+
+test('an address is the same however it is typed', async () => {
+  await request(` ${email.toUpperCase()} `);
+
+  expect(await mailTo(email)).toHaveLength(1);
+});
+
+test('the mail is in the language of the phone that asked', async () => {
+  await request(email, 'hi');
+
+  expect(await mailTo(email)).toMatchObject([{ subject: expect.stringContaining('आपका') }]);
+});
+
+test('neither the code nor the address is stored, only keyed hashes', async () => {
+  const code = await askForCode(email);
+
+  const { signingKey } = services.settings;
+  const id = keyedHash(signingKey, 'signInAddress', email);
+  const record = (await services.db.doc(`signInCodes/${id}`).get()).data();
+  const texts = Object.values(record).filter(value => typeof value === 'string');
+  expect(texts).toEqual([keyedHash(signingKey, 'signInCode', email, code)]);
+});
+
+test('a code works once, also when it is sent twice at once', async () => {
+  const code = await askForCode(email);
+
+  const results = await Promise.allSettled([redeem(code), redeem(code)]);
+
+  expect(results.map(result => result.status).sort()).toEqual(['fulfilled', 'rejected']);
+});
+
+test('a code stops working after ten minutes', async () => {
+  const code = await askForCode(email);
+
+  await expect(redeem(code, later(10 * MINUTE))).rejects.toMatchObject(refusal('codeExpired'));
+});
+
+test('a code does not open another address', async () => {
+  const code = await askForCode(uniqueEmail());
+
+  await expect(redeem(code)).rejects.toMatchObject(refusal('codeExpired'));
+});
+
+test('the right code still works after four wrong ones', async () => {
+  const code = await askForCode(email);
+  await tryWrongly(code, 4);
+
+  expect(await redeem(code)).toHaveProperty('token');
+});
+
+test('five wrong codes lock the address, even against the right one', async () => {
+  const code = await askForCode(email);
+  await tryWrongly(code, 5);
+
+  await expect(redeem(code)).rejects.toMatchObject(refusal('locked'));
+});
+
+test('of twenty wrong codes tried at once, the fifth locks out the rest', async () => {
+  const refusals = await tryWrongly(await askForCode(email), 20);
+
+  expect(refusals.sort()).toEqual([...Array(16).fill('locked'), ...Array(4).fill('wrongCode')]);
+});
+
+test('asking for a new code does not give back the wrong tries', async () => {
+  await tryWrongly(await askForCode(email), 4);
+  const code = await askForCode(email, later(MINUTE));
+
+  expect(await tryWrongly(code, 1, later(MINUTE))).toEqual(['locked']);
+});
+
+test('the lock lasts fifteen minutes', async () => {
+  await tryWrongly(await askForCode(email), 5);
+  await expect(askForCode(email, later(14 * MINUTE))).rejects.toMatchObject(refusal('locked'));
+
+  const code = await askForCode(email, later(15 * MINUTE));
+
+  expect(await redeem(code, later(15 * MINUTE))).toHaveProperty('token');
+});
+
+test('asking again at once mails no second code', async () => {
+  const now = Date.now();
+
+  await askForCode(email, { clock: () => now });
+  await askForCode(email, { clock: () => now });
+
+  expect(await mailTo(email)).toHaveLength(1);
+});
+
+test('an address gets at most five codes an hour', async () => {
+  for (const minutes of [0, 1, 2, 3, 4]) await askForCode(email, later(minutes * MINUTE));
+
+  await expect(askForCode(email, later(5 * MINUTE))).rejects.toMatchObject(refusal('tooManyCodes'));
+});
+
+test('a code that could not be mailed says so, and can be asked for again at once', async () => {
+  const mailer = { send: () => Promise.reject(new Error('The mail server is down')) };
+  await expect(askForCode(email, { mailer })).rejects.toMatchObject(refusal('mailFailed'));
+
+  expect(await redeem(await askForCode(email))).toHaveProperty('token');
+});
+
+test('text that is not an address is refused', async () => {
+  await expect(request('asha@')).rejects.toMatchObject(refusal('badInput'));
+});

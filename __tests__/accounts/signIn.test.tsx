@@ -1,0 +1,159 @@
+import { screen } from '@testing-library/react-native';
+import { SAMPLE_PASSWORD, uniqueEmail } from '../../dev/sample/people';
+import { signInWithPassword } from '../../src/api/auth';
+import { choose, openApp, tap, type } from '../support/app';
+import { createWorkspace } from '../support/server';
+import { codeMailedTo, invite, otherThan, provedUser, unprovedUser } from './support';
+
+let phone;
+beforeEach(async () => {
+  phone = await openApp();
+});
+
+async function signUp(email) {
+  await tap('Create an account');
+  await type('Email', email);
+  await type('Password', SAMPLE_PASSWORD);
+  await tap('Sign up');
+}
+
+async function getCode(email, opener = 'Email me a code') {
+  await type('Email', email);
+  await tap(opener);
+  await tap('Send code');
+  await screen.findByText('Check your email');
+  return codeMailedTo(email);
+}
+
+async function createOwnWorkspace() {
+  await type('Your name', 'Neha Joshi');
+  await type('Workspace name', 'Joshi Insurance');
+  await tap('Create workspace');
+}
+
+test('a new user signs up and creates a workspace, in rupees', async () => {
+  await signUp(uniqueEmail());
+  await createOwnWorkspace();
+
+  expect(await screen.findByLabelText('Pipeline value: ₹0')).toBeOnTheScreen();
+});
+
+test('a workspace can be created in another currency', async () => {
+  await signUp(uniqueEmail());
+  await choose('Currency', 'US dollar (USD)');
+  await createOwnWorkspace();
+
+  expect(await screen.findByLabelText('Pipeline value: $0')).toBeOnTheScreen();
+});
+
+test('the password checklist follows what is typed', async () => {
+  await tap('Create an account');
+
+  await type('Password', 'monsoon-rain');
+
+  expect(await screen.findByLabelText('At least 8 characters: done')).toBeOnTheScreen();
+  expect(screen.getByLabelText('A number: not yet')).toBeOnTheScreen();
+});
+
+test('a password is hidden until it is revealed', async () => {
+  expect(await screen.findByLabelText('Password')).toHaveProp('secureTextEntry', true);
+
+  await tap('Show password');
+
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+});
+
+test('signing up with a taken address says what to do', async () => {
+  await signUp((await unprovedUser()).email);
+
+  expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
+});
+
+test('a wrong password says so', async () => {
+  await type('Email', (await unprovedUser()).email);
+  await type('Password', 'not-the-one-1');
+  await tap('Sign in');
+
+  expect(await screen.findByText(/email and password do not match/)).toBeOnTheScreen();
+});
+
+test('Sign in can be switched to Hindi', async () => {
+  await tap('हिन्दी');
+
+  expect(await screen.findByRole('button', { name: 'साइन इन' })).toBeOnTheScreen();
+});
+
+test('an emailed code signs a new user up', async () => {
+  await type('Six-digit code', await getCode(uniqueEmail()));
+  await tap('Continue');
+
+  expect(await screen.findByText('Create your workspace')).toBeOnTheScreen();
+});
+
+test('a wrong code says so', async () => {
+  await type('Six-digit code', otherThan(await getCode(uniqueEmail())));
+  await tap('Continue');
+
+  expect(await screen.findByText(/That code is not right/)).toBeOnTheScreen();
+});
+
+test('with the server unreachable, asking for a code keeps the address and offers a retry', async () => {
+  await type('Email', uniqueEmail());
+  await tap('Email me a code');
+  phone.goOffline();
+  await tap('Send code');
+  await screen.findByText(/could not be reached/);
+
+  phone.goOnline();
+  await tap('Retry');
+
+  expect(await screen.findByText('Check your email')).toBeOnTheScreen();
+});
+
+test('a forgotten password is reset with a code', async () => {
+  const { email } = await provedUser();
+
+  await type('Six-digit code', await getCode(email, 'Forgot password?'));
+  await type('New password', 'monsoon-2027');
+  await tap('Save password and sign in');
+  await screen.findByText('Create your workspace');
+
+  await expect(signInWithPassword(phone.firebase, email, 'monsoon-2027')).resolves.toBeUndefined();
+});
+
+test('a code for an unproved account explains why its password must be set again', async () => {
+  await type('Six-digit code', await getCode((await unprovedUser()).email));
+  await tap('Continue');
+  await screen.findByText(/set before its address was proved/);
+
+  await type('New password', SAMPLE_PASSWORD);
+  await tap('Save password and sign in');
+
+  expect(await screen.findByText('Create your workspace')).toBeOnTheScreen();
+});
+
+describe('an invitee who signs up with a password', () => {
+  let email;
+
+  beforeEach(async () => {
+    email = uniqueEmail();
+    await invite((await createWorkspace()).admin, [email]);
+    await signUp(email);
+    await screen.findByText('You have an invite');
+  });
+
+  test('is not offered a new workspace', () => {
+    expect(screen.queryByText(/Create.*workspace/)).not.toBeOnTheScreen();
+  });
+
+  test('proves the address, then joins', async () => {
+    await tap('Email me a code');
+    await screen.findByText(/We sent a code/);
+    await type('Six-digit code', await codeMailedTo(email));
+    await tap('Prove my address');
+    await type('Your name', 'Neha Joshi');
+    await tap('Join');
+
+    expect(await screen.findByText('Total leads')).toBeOnTheScreen();
+  });
+});
