@@ -1,3 +1,4 @@
 import type { Feature } from '../core/feature';
+import { serveLegal } from './serveLegal';
 
-export const legal: Feature = {};
+export const legal: Feature = { routes: { legal: serveLegal } };
