@@ -1,9 +1,11 @@
+import { uniqueEmail } from '../../dev/sample/people';
 import { mailTo } from '../../dev/standIns/client';
+import { BLANK_FIELDS } from '../../domain/model/lead';
 import { checkOptOut, optOutLead } from '../../domain/sequences/calls';
 import { DAY } from '../../domain/time';
 import { leadUpdate } from '../../functions/src/core/workspaceData';
 import { recordConsent, recordOptOut } from '../../functions/src/sequences/optOuts';
-import { uniqueEmail } from '../../dev/sample/people';
+import { eventually } from '../support/eventually';
 import { callAs, refusal, services, takeTurnsOn } from '../support/server';
 import { enrol, runSequences, subjectsTo, withEnrolledLead } from './automation';
 
@@ -104,6 +106,19 @@ describe('an opt-out', () => {
     expect(await enrol(admin, sequence, await addLead({ email: lead.email }))).toEqual([
       'optedOut',
     ]);
+  });
+
+  test('is copied onto a lead that is added later with that address', async () => {
+    const { admin, change, readLead } = await withOptedOutLead();
+    const fields = { ...BLANK_FIELDS, name: 'Kiran again', phone: PHONE };
+    await change(admin, 'createLead', {
+      leadId: 'again',
+      fields,
+      stageId: 'contact',
+      ownerId: admin.id,
+    });
+
+    await eventually(async () => expect((await readLead('again')).optedOutAt).not.toBeNull());
   });
 
   test('stops the mail of an enrolled lead that is given that address', async () => {

@@ -64,6 +64,7 @@ export function TemplateField<Values extends FieldValues, Output>(
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
+        fadingEdgeLength={space.xxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >

@@ -8,7 +8,7 @@ import { readOne } from '../core/records';
 import type { Services } from '../services';
 import { changeEnrolments } from './changeEnrolments';
 import { enrolmentId } from './collections';
-import { markOptedOut, readOptOuts, recordOptOut } from './optOuts';
+import { inheritOptOut, recordOptOut } from './optOuts';
 import { stopping } from './stop';
 
 export async function stopForMember(
@@ -39,9 +39,7 @@ export async function copyOptOutToLead(
   caller: Caller,
   { leadId }: { leadId: string },
 ) {
-  const lead = await readOverseenLead(caller, leadId);
-  const hasOptedOut = await readOptOuts(caller.data, [lead]);
-  if (hasOptedOut(lead)) await markOptedOut(services, caller.data, lead.id);
+  await inheritOptOut(services, caller.data, await readOverseenLead(caller, leadId));
 }
 
 async function readOverseenLead({ data, member }: Caller, leadId: string): Promise<Lead> {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addressesOf } from '../../../domain/leads/duplicates';
-import type { Contact } from '../../../domain/model/lead';
+import type { Contact, Lead } from '../../../domain/model/lead';
 import { newActivity } from '../../../domain/model/timeline';
 import { inTransaction } from '../core/inTransaction';
 import { leadUpdate, type WorkspaceData } from '../core/workspaceData';
@@ -47,8 +47,14 @@ export async function recordConsent(
   }
 }
 
+/** Marks a lead that has come by an address which had already opted out. */
+export async function inheritOptOut(services: Services, data: WorkspaceData, lead: Lead) {
+  const hasOptedOut = await readOptOuts(data, [lead]);
+  if (hasOptedOut(lead)) await markOptedOut(services, data, lead.id);
+}
+
 /** Copies an opt-out onto a lead, where phones can see it, and stops the lead's sequences. */
-export async function markOptedOut(
+async function markOptedOut(
   services: Services,
   data: WorkspaceData,
   leadId: string,

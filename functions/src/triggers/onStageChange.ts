@@ -4,6 +4,7 @@ import type { Stage } from '../../../domain/model/workspace';
 import { fromDocument } from '../../../domain/stored';
 import { readOne } from '../core/records';
 import { workspaceAround, type WorkspaceData } from '../core/workspaceData';
+import { inheritOptOut } from '../sequences/optOuts';
 import { stopEnrolments } from '../sequences/stop';
 import type { Services } from '../services';
 import { webhooksIn } from '../webhooks/collections';
@@ -20,6 +21,7 @@ export async function onStageChange(services: Services, created: DocumentSnapsho
   const storedAt = created.createTime?.toMillis() ?? now;
 
   const isNewLead = change.fromStageId === null;
+  if (isNewLead) await checkForOptOut(services, data, change.leadId);
   const [stage, triggers, webhooks] = await Promise.all([
     readOne(data.stages.doc(change.toStageId)),
     thoseMadeBy(storedAt, triggersIn(data).where('onStageId', '==', change.toStageId)),
@@ -37,6 +39,11 @@ export async function onStageChange(services: Services, created: DocumentSnapsho
     ...webhooks.map(webhook => deliveryTo(webhook, 'lead.created', move)),
     ...(await Promise.all(triggers.map(trigger => effectOf(trigger, move)))),
   ]);
+}
+
+async function checkForOptOut(services: Services, data: WorkspaceData, leadId: string) {
+  const lead = await readOne(data.leads.doc(leadId));
+  if (lead) await inheritOptOut(services, data, lead);
 }
 
 async function thoseMadeBy<T>(time: number, query: Query<T>): Promise<T[]> {
