@@ -1,4 +1,12 @@
 import { createTransport } from 'nodemailer';
+import { SECOND } from '../../../domain/time';
+
+/** Nodemailer's own are minutes long, so a function would end before it learned of the failure. */
+const TIMEOUTS = {
+  connectionTimeout: 10 * SECOND,
+  greetingTimeout: 10 * SECOND,
+  socketTimeout: 60 * SECOND,
+};
 
 export interface Mail {
   to: string;
@@ -26,7 +34,7 @@ export interface SmtpAccount {
 }
 
 export function createSmtpMailer(fromAddress: string, account: SmtpAccount): Mailer {
-  const transport = createTransport({ ...account, pool: true });
+  const transport = createTransport({ ...account, ...TIMEOUTS, pool: true });
   return {
     async send({ to, fromName = 'DealDori', unsubscribeUrl, ...content }) {
       await transport.sendMail({

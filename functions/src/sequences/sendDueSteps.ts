@@ -15,10 +15,11 @@ import { sendStep } from './sendStep';
 
 /** Few, so that a lead is checked moments before its send, and a crash interrupts little. */
 const STEPS_PER_TURN = 25;
-const WORKSPACES_AT_ONCE = 4;
+const WORKSPACES_AT_ONCE = 3;
+const IDS_PER_PAGE = 5000;
 
 /** Leaves a turn time to finish before the function's own limit. The next run takes the rest. */
-const LAST_TURN_AFTER = 3 * MINUTE;
+const LAST_TURN_AFTER = 2 * MINUTE;
 
 /** Workspaces take turns, so that one with thousands of due steps holds up no other. */
 export async function sendDueSteps(services: Services, now: number): Promise<void> {
@@ -51,7 +52,7 @@ async function findDue({ db }: Services, now: number) {
     .select('nextRunAt');
 
   const idsByWorkspace = new Map<string, string[]>();
-  for await (const page of pagesOf(due, 5000)) {
+  for await (const page of pagesOf(due, IDS_PER_PAGE)) {
     for (const { ref } of page) {
       const workspaceId = workspaceAround(ref).id;
       const ids = idsByWorkspace.get(workspaceId) ?? [];
