@@ -40,17 +40,17 @@ describe('the unsubscribe link', () => {
     expect(await enrolment()).toMatchObject({ status: 'active' });
   });
 
-  test.each([URLSearchParams, FormData])(
-    'stops the mail when it is posted to with %p',
-    async Body => {
-      const { link, lead, readLead } = await withMailedLead();
-      expect((await oneClick(link, new Body())).status).toBe(200);
-      await runSequences(3 * DAY);
+  test.each([
+    ['URL-encoded', URLSearchParams],
+    ['multipart', FormData],
+  ])('stops the mail when it is posted to, %s', async (_, Body) => {
+    const { link, lead, readLead } = await withMailedLead();
+    expect((await oneClick(link, new Body())).status).toBe(200);
+    await runSequences(3 * DAY);
 
-      expect(await subjectsTo(lead)).toEqual(['First']);
-      expect((await readLead(lead.id)).optedOutAt).not.toBeNull();
-    },
-  );
+    expect(await subjectsTo(lead)).toEqual(['First']);
+    expect((await readLead(lead.id)).optedOutAt).not.toBeNull();
+  });
 
   test('is logged once, however often it is used', async () => {
     const { link, events } = await withMailedLead();

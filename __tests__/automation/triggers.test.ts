@@ -134,6 +134,15 @@ describe('a move into a trigger’s stage', () => {
     expect(await tasks()).toMatchObject([{ assigneeId: team.agent.id }]);
   });
 
+  test('does not alert an owner who has been deactivated', async () => {
+    const { team, lead } = await withAgentsLead();
+    await addTrigger(team, 'notify', { recipient: 'owner' });
+    await team.data.members.doc(team.agent.id).update({ active: false });
+    await move(team, lead);
+
+    expect(await alertsOf(team, team.agent)).toEqual([]);
+  });
+
   test('names the lead to nobody who may not see it', async () => {
     const { team, lead } = await withAgentsLead();
     await addTrigger(team, 'notify', { recipient: team.otherAgent.id });

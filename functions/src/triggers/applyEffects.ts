@@ -49,7 +49,9 @@ function gathered(effects: Effect[]) {
   return {
     tasks: effects.flatMap(({ task }) => task ?? []),
     notices: distinct(
-      effects.flatMap(({ notice }) => (notice ? { ...notice, id: notice.alert.id } : [])),
+      effects.flatMap(({ notice }) =>
+        notice?.member.active ? { ...notice, id: notice.alert.id } : [],
+      ),
     ),
     sequences: distinct(effects.flatMap(({ sequence }) => sequence ?? [])),
     deliveries: distinct(effects.flatMap(({ delivery }) => delivery ?? [])),

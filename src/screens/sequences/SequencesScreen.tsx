@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Mails from 'lucide-react-native/icons/mails';
 import { useCallback } from 'react';
@@ -17,6 +17,7 @@ import { useSequences } from './useSequences';
 export function SequencesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   return (
     <RemoteListScreen
       title={t('sequences.title')}
@@ -32,7 +33,7 @@ export function SequencesScreen() {
     >
       {sequences => (
         <>
-          <MailHoldBanner />
+          {isFocused && <MailHoldBanner />}
           <Card>
             {sequences.map(sequence => (
               <SequenceRow
@@ -51,12 +52,23 @@ export function SequencesScreen() {
   );
 }
 
+/** Asks the server each time it is mounted, so it clears once the Admin has proved their address. */
 function MailHoldBanner() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const backend = useBackend();
   const { data, error, reload } = useLoaded(
     useCallback(() => callServer(backend, readMailHold, {}), [backend]),
   );
   if (!data?.hold) return <ErrorBanner error={error} onRetry={reload} />;
-  return <Banner tone="warning" icon={Hourglass} text={t(`sequences.holds.${data.hold}`)} />;
+  return (
+    <Banner
+      tone="warning"
+      icon={Hourglass}
+      text={t(`sequences.holds.${data.hold}`)}
+      onPress={
+        data.hold === 'addressUnproved' ? () => navigation.navigate('ProveAddress') : undefined
+      }
+    />
+  );
 }
