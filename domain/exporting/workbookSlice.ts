@@ -1,22 +1,21 @@
 import { unzipSync, type Unzipped } from 'fflate';
 import type { CellObject } from 'xlsx';
 import XLSX from 'xlsx/dist/xlsx.mini.min';
+import { SPREADSHEET_DAYS_TO_1970 } from '../readers/date';
 import { DAY } from '../time';
 import type { Cell, ColumnKind, ExportColumn } from './columns';
 
+/** The two for dates name Excel's built-in ones, which it shows in the reader's own order. */
 const FORMATS: Record<ColumnKind, string> = {
   text: '@',
   number: 'General',
   amount: '#,##0.00',
-  day: 'd mmm yyyy',
-  time: 'd mmm yyyy h:mm',
+  day: 'm/d/yy',
+  time: 'm/d/yy h:mm',
 };
 
 /** In characters. */
 const WIDTHS: Record<ColumnKind, number> = { text: 22, number: 14, amount: 18, day: 20, time: 20 };
-
-/** Excel counts days from the end of 1899. */
-const EXCEL_DAYS_TO_1970 = 25_569;
 
 /** Excel reads `_x0041_` as a character's code unless its first mark is itself written so. */
 const CHARACTER_CODE = /_(?=x[\da-f]{4}_)/gi;
@@ -59,7 +58,9 @@ function cellOf(value: Cell, kind: ColumnKind): CellObject | undefined {
 
   // A date cell has no zone. xlsx's own conversion of a Date is some seconds off in India's.
   const time = Date.parse(kind === 'day' ? value : `${value.replace(' ', 'T')}Z`);
-  return Number.isNaN(time) ? textCell(value, kind) : cellOf(time / DAY + EXCEL_DAYS_TO_1970, kind);
+  return Number.isNaN(time)
+    ? textCell(value, kind)
+    : cellOf(time / DAY + SPREADSHEET_DAYS_TO_1970, kind);
 }
 
 function textCell(text: string, kind: ColumnKind): CellObject {

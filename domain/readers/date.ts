@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAY, SECOND } from '../time';
 import { tidyText, withLatinDigits } from './text';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -26,6 +27,12 @@ const MONTH_NAMES = [
   /^(nov|november|नवंबर|नवम्बर)$/,
   /^(dec|december|दिसंबर|दिसम्बर)$/,
 ];
+
+/** Spreadsheets count days from the end of 1899. */
+export const SPREADSHEET_DAYS_TO_1970 = 25_569;
+
+/** That count, as a date that lost its format shows it. These run from 2009 to 2064. */
+const DAY_COUNT = /^[45]\d{4}(?:\.\d+)?$/;
 
 const NUMERIC_DATE = /^\s*(\d{1,2})[./-](\d{1,2})[./-]/;
 const WEEKDAY = /^(?:sun|mon|tue|wed|thu|fri|sat)[a-z]*,? /;
@@ -69,8 +76,19 @@ export function withDayFirst(text: string): string {
   return withLatinDigits(text).replace(NUMERIC_DATE, '$2/$1/');
 }
 
+/** A spreadsheet's date, which has no zone and is held as if in UTC: its day, and any time to the second. */
+export function zonelessText(time: number): string {
+  const rounded = new Date(Math.round(time / SECOND) * SECOND);
+  return rounded
+    .toISOString()
+    .replace(/(?:T00:00:00)?\.000Z$/, '')
+    .replace('T', ' ');
+}
+
 function splitDate(text: string) {
-  const tidy = withLatinDigits(tidyText(text)).toLowerCase();
+  const tidy = withLatinDigits(tidyText(text))
+    .toLowerCase()
+    .replace(DAY_COUNT, days => zonelessText((Number(days) - SPREADSHEET_DAYS_TO_1970) * DAY));
   const time = TIME.exec(tidy);
   const date = tidy.slice(0, time?.index).replace(WEEKDAY, '').replace(ORDINAL, '$1');
   return { parts: date.split(/[ ,./'-]+/), time };

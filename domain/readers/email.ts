@@ -14,7 +14,8 @@ export function readEmail(text: string): string | null {
 /** The addresses in a text that may list several. */
 export function listedEmails(text: string): string[] {
   return text
-    .replace(/\bN\/A\b/gi, '')
+    .replace(/#?\bN\/A\b/gi, '')
+    .replace(/(@[^\s@]+) +(?=[^\s@]+@)/g, '$1,')
     .split(/:::|[,;/|\r\n]/)
     .map(filledText)
     .filter(Boolean);

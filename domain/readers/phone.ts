@@ -5,8 +5,9 @@ const E164 = /^\+\d{7,15}$/;
 const INDIAN_MOBILE = /^(?:\+91|0{0,2}91)?0?([6-9]\d{9})$/;
 
 /** Facebook leads a number with `p:`. Spreadsheets lead it with `'`, wrap it in `="…"` or add `.0`. */
-const WRAPPING = /^(?:p:|tel:|['’`]|=?")+|"$|\.0$/gi;
+const WRAPPING = /^(?:p:|tel:|['’`]|=?")+|"$|(?<=\d{10})\.00?$/gi;
 const SEPARATORS = /[\s().\u2010-\u2015\u2212-]|\u200c|\u200d/g;
+const GROUPED_AS_AN_AMOUNT = /^\d{1,3}(?:,\d{2,3})+$/;
 const SCIENTIFIC = /^(\d)[.,](\d+)e\+?(\d+)$/i;
 
 /** A phone number in E.164, or null if the text is not one. With no country code, India's is assumed. */
@@ -30,8 +31,11 @@ export function hasLostDigits(text: string): boolean {
 
 /** The numbers in a text that may list several. */
 export function listedPhones(text: string): string[] {
-  return filledText(text.replace(/\bN\/A\b/gi, '').replace(/[\r\n]+/g, ','))
-    .split(/:::|[,;/|&]| or | and /i)
+  return text
+    .replace(/#?\bN\/A\b/gi, '')
+    .replace(GROUPED_AS_AN_AMOUNT, digits => digits.replace(/,/g, ''))
+    .replace(/(\d{10}) +(?=\+?\d{10})/g, '$1,')
+    .split(/:::|[,;/|&\r\n]| or | and /i)
     .map(filledText)
     .filter(Boolean);
 }

@@ -5,7 +5,9 @@ import { sameText, tidyText, withLatinDigits } from './text';
 
 /** A status by its name in any of the app's languages, or null if the text names none. */
 export function readStatus(text: string): LeadStatus | null {
-  const name = tidyText(text);
+  const name = tidyText(text)
+    .normalize('NFKC')
+    .replace(/[.!।]$/, '');
   const isNamed = (status: LeadStatus) =>
     LANGUAGES.some(language => sameText(STATUS_LABELS[language][status], name));
   return LEAD_STATUSES.find(isNamed) ?? null;

@@ -1,15 +1,27 @@
-const DEVANAGARI_ZERO = 0x0966;
+const OTHER_DIGITS = '०१२३४५६७८९０１２３４５６７８９';
 
 /** Direction marks, zero-width spaces and the like. Joiners stay: Hindi and emoji need them. */
 const INVISIBLE_MARKS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
+/** Control codes, which no screen draws and no spreadsheet accepts. */
+const NOT_TEXT = /[^\s -~\u00a0-\ufffd]/g;
+
+/** Plain words with single spaces, as most cells of a large file are. */
+const ALREADY_TIDY = /^(?:[!-~]+(?: [!-~]+){0,9})?$/;
+
 /** One line of text as it is stored: no invisible marks, single spaces, one Unicode form. */
 export function tidyText(text: string): string {
-  return text.replace(INVISIBLE_MARKS, '').replace(/\s+/g, ' ').trim().normalize('NFC');
+  if (ALREADY_TIDY.test(text)) return text;
+  return text
+    .replace(INVISIBLE_MARKS, '')
+    .replace(NOT_TEXT, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize('NFC');
 }
 
 export function withLatinDigits(text: string): string {
-  return text.replace(/[०-९]/g, digit => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+  return text.replace(/[०-९０-９]/g, digit => String(OTHER_DIGITS.indexOf(digit) % 10));
 }
 
 export function sameText(a: string, b: string): boolean {

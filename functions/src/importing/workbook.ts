@@ -4,8 +4,8 @@ import type { FileContents } from '../../../domain/importing/calls';
 import { checkFileSize, WORKBOOK_LIMITS } from '../../../domain/importing/limits';
 import { refuseImport } from '../../../domain/importing/refusals';
 import { findTable, hasKnownHeader } from '../../../domain/importing/table';
+import { zonelessText } from '../../../domain/readers/date';
 import { Refusal } from '../../../domain/refusal';
-import { SECOND } from '../../../domain/time';
 import { repackWithinLimits } from './workbookLimits';
 
 /** The table on the first sheet that has leads, as text, just as a CSV file would give it. */
@@ -40,11 +40,5 @@ async function readSheets(bytes: Uint8Array) {
 
 function asText(value: CellValue | null): string {
   if (value === null) return '';
-  if (typeof value !== 'object') return String(value);
-  // A date cell is a fraction of a day with no zone. The reader gives it as UTC, a little off the second.
-  const rounded = new Date(Math.round(value.getTime() / SECOND) * SECOND);
-  return rounded
-    .toISOString()
-    .replace(/(?:T00:00:00)?\.000Z$/, '')
-    .replace('T', ' ');
+  return typeof value === 'object' ? zonelessText(value.getTime()) : String(value);
 }

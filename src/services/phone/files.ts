@@ -1,6 +1,7 @@
-import { readFile, unlink } from '@dr.pogodin/react-native-fs';
+import { readFile, stat, unlink } from '@dr.pogodin/react-native-fs';
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import { checkFileSize } from '../../../domain/importing/limits';
 import type { Files } from '../Services';
 
 export const files: Files = {
@@ -28,6 +29,8 @@ async function readPicked(uri: string): Promise<Uint8Array> {
   });
   if (copy.status === 'error') throw new Error(copy.copyError);
   try {
+    // Some apps do not tell the picker a file's size.
+    checkFileSize((await stat(copy.localUri)).size);
     return fromBase64(await readFile(copy.localUri, 'base64'));
   } finally {
     await unlink(copy.localUri);

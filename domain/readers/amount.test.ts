@@ -1,0 +1,30 @@
+import { readAmount } from './amount';
+
+test.each([
+  '150000',
+  '₹1,50,000',
+  'Rs. 1,50,000/-',
+  '150,000.00',
+  '1.5 L',
+  '1.5 लाख',
+  '150k',
+  '1.5E+05',
+  '150 000',
+  '150.000,00',
+  '150000,0',
+  '१५००००',
+  '１５００００',
+])('%s is a lakh and a half', text => {
+  expect(readAmount(text)).toBe(150_000);
+});
+
+test('a crore may have three decimals', () => {
+  expect(readAmount('1.125 Cr')).toBe(11_250_000);
+});
+
+test.each(['40-50 L', 'about 5000', '-5000', '150.000', '1,50', '#REF!', 'Infinity', '1e99'])(
+  '%s is not guessed at',
+  text => {
+    expect(readAmount(text)).toBeNull();
+  },
+);

@@ -1,0 +1,16 @@
+import { listedEmails, readEmail } from './email';
+
+test.each([' Asha@Example.IN ', 'mailto:asha@example.in', 'Asha D <asha@example.in>'])(
+  '%s is the same address',
+  text => {
+    expect(readEmail(text)).toBe('asha@example.in');
+  },
+);
+
+test.each(['asha@example', 'asha d@example.in', '@example.in'])('%s is not an address', text => {
+  expect(readEmail(text)).toBeNull();
+});
+
+test.each([', ', '; ', ' ::: ', ' '])('two addresses can be parted by %j', mark => {
+  expect(listedEmails(`a@example.in${mark}b@example.in`)).toEqual(['a@example.in', 'b@example.in']);
+});
