@@ -1,8 +1,8 @@
+import { FILE_LABELS } from '../importing/fields';
 import { STANDARD_PLACEHOLDERS } from '../leads/placeholders';
 import { upserted } from '../lists';
 import { MAX_CUSTOM_FIELDS, type CustomField } from '../model/workspace';
 import { sameText } from '../readers/text';
-import { FIELD_LABELS } from '../wording/leadFields';
 import { SETUP_LIMITS } from './limits';
 import { refuseSetup } from './refusal';
 
@@ -11,9 +11,7 @@ export const CUSTOM_FIELD_TYPES = ['text', 'number', 'date', 'choice'] as const;
 /** A label is also a placeholder and a spreadsheet's heading, so it may be none of these. */
 const STANDARD_LABELS = [
   ...STANDARD_PLACEHOLDERS,
-  ...Object.values(FIELD_LABELS).flatMap(labels => Object.values(labels)),
-  ...['Stage', 'Owner', 'Lost reason', 'Created', 'Notes'],
-  ...['चरण', 'ज़िम्मेदार', 'खोने का कारण'],
+  ...Object.values(FILE_LABELS).flatMap(labels => Object.values(labels)),
 ];
 
 export interface ChoiceDraft {

@@ -1,6 +1,7 @@
 import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
 import { inOrder, type Workspace } from '../../../domain/model/workspace';
 import { refuse } from '../../../domain/refusal';
+import { inTransaction } from '../core/inTransaction';
 import type { WorkspaceData } from '../core/workspaceData';
 
 // Both work in a transaction, so two Admins cannot together break a limit that each alone keeps.
@@ -9,7 +10,7 @@ export function editWorkspace(
   data: WorkspaceData,
   edit: (workspace: Workspace) => Partial<Pick<Workspace, 'sources' | 'customFields'>>,
 ): Promise<void> {
-  return data.db.runTransaction(async transaction => {
+  return inTransaction(data, async transaction => {
     const workspace = (await transaction.get(data.workspace)).data();
     if (!workspace) throw refuse('notMember');
     transaction.update(data.workspace, edit(workspace));
@@ -21,7 +22,7 @@ export function editList<T extends { id: string; order: number }>(
   collection: CollectionReference<T>,
   edit: (items: T[], transaction: Transaction) => (Omit<T, 'order'> & { id: string })[],
 ): Promise<void> {
-  return collection.firestore.runTransaction(async transaction => {
+  return inTransaction({ db: collection.firestore }, async transaction => {
     const before = (await transaction.get(collection)).docs.map(snapshot => snapshot.data());
     const after = edit(inOrder(before), transaction);
     for (const { id } of before) {

@@ -3,6 +3,7 @@ import { newActivity } from '../../../domain/model/timeline';
 import { DAYS_TO_RESTORE, restorableUntil } from '../../../domain/setup/deletedLeads';
 import { refuseSetup } from '../../../domain/setup/refusal';
 import type { Caller } from '../core/handlers';
+import { inTransaction } from '../core/inTransaction';
 import { leadUpdate } from '../core/workspaceData';
 import type { Services } from '../services';
 
@@ -12,7 +13,7 @@ export function undeleteLead(
   { data, member }: Caller,
   { leadId }: { leadId: string },
 ): Promise<void> {
-  return data.db.runTransaction(async transaction => {
+  return inTransaction(data, async transaction => {
     const now = clock();
     const lead = (await transaction.get(data.leads.doc(leadId))).data();
     if (lead?.deletedAt === null) return;

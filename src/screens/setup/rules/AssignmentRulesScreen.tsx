@@ -1,36 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
+import Split from 'lucide-react-native/icons/split';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SETUP_LIMITS } from '../../../../domain/setup/limits';
+import { longestServingAdmin } from '../../../../domain/leads/assignment';
 import { watchRules } from '../../../api/rules';
-import { RemoteView } from '../../../components/RemoteView';
-import { ScrollScreen } from '../../../components/Screen';
+import { RemoteListScreen } from '../../../components/RemoteListScreen';
+import { useTeam } from '../../../context/team';
 import { useBackend } from '../../../hooks/useBackend';
 import { useWatched } from '../../../hooks/useRemote';
-import { AddButton } from '../AddButton';
 import { RuleList } from './RuleList';
 
 export function AssignmentRulesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const backend = useBackend();
+  const { members } = useTeam();
   const remote = useWatched(useMemo(() => watchRules(backend), [backend]));
 
   return (
-    <ScrollScreen
+    <RemoteListScreen
       title={t('settings.links.AssignmentRules')}
-      footer={
-        remote.data && (
-          <AddButton
-            label={t('setup.rules.add')}
-            isFull={remote.data.length >= SETUP_LIMITS.rules}
-            fullText={t('setup.refusals.tooManyRules', { max: SETUP_LIMITS.rules })}
-            onPress={() => navigation.navigate('RuleForm')}
-          />
-        )
-      }
+      subtitle={t('setup.rules.fallback', { name: longestServingAdmin(members).displayName })}
+      remote={remote}
+      empty={{ icon: Split, title: t('setup.rules.none'), message: t('setup.rules.pitch') }}
+      addLabel={t('setup.rules.add')}
+      onAdd={() => navigation.navigate('RuleForm')}
     >
-      <RemoteView remote={remote}>{rules => <RuleList rules={rules} />}</RemoteView>
-    </ScrollScreen>
+      {rules => <RuleList rules={rules} />}
+    </RemoteListScreen>
   );
 }

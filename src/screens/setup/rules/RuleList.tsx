@@ -1,14 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Split from 'lucide-react-native/icons/split';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { longestServingAdmin } from '../../../../domain/leads/assignment';
 import type { AssignmentRule } from '../../../../domain/model/workspace';
 import { deleteRule, moveRule, type Move } from '../../../../domain/setup/calls';
 import { callServer } from '../../../api/callServer';
-import { Banner } from '../../../components/Banner';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useTeam } from '../../../context/team';
 import { useToastedAction } from '../../../hooks/useAction';
@@ -40,11 +36,7 @@ export function RuleList({ rules }: { rules: AssignmentRule[] }) {
 
   return (
     <>
-      {rules.length === 0 ? (
-        <EmptyState icon={Split} title={t('setup.rules.none')} message={t('setup.rules.pitch')} />
-      ) : (
-        <Text color="muted">{t('setup.rules.intro')}</Text>
-      )}
+      <Text color="muted">{t('setup.rules.intro')}</Text>
       {rules.map((rule, position) => (
         <ItemCard
           key={rule.id}
@@ -62,9 +54,6 @@ export function RuleList({ rules }: { rules: AssignmentRule[] }) {
           />
         </ItemCard>
       ))}
-      <Banner
-        text={t('setup.rules.fallback', { name: longestServingAdmin(members).displayName })}
-      />
       {removing && (
         <ConfirmSheet
           isDestructive

@@ -1,0 +1,34 @@
+import { isWithin, presetRange, rangeOfDays } from './range';
+
+const inIndia = time => Date.parse(`${time}+05:30`);
+const days = (first, next) => ({
+  from: inIndia(`${first}T00:00`),
+  until: inIndia(`${next}T00:00`),
+});
+
+test.each([
+  ['thisMonth', '2027-03-01', '2027-04-01'],
+  ['lastMonth', '2027-02-01', '2027-03-01'],
+  ['last7Days', '2027-03-25', '2027-04-01'],
+  ['last30Days', '2027-03-02', '2027-04-01'],
+  ['thisQuarter', '2027-01-01', '2027-04-01'],
+  ['financialYear', '2026-04-01', '2027-04-01'],
+  ['last12Months', '2026-04-01', '2027-04-01'],
+])('at 23:50 on 31 March, %s runs from %s until %s', (preset, first, next) => {
+  expect(presetRange(preset, inIndia('2027-03-31T23:50'))).toEqual(days(first, next));
+});
+
+test('at 00:10 on 1 April, a new financial year has begun', () => {
+  const range = presetRange('financialYear', inIndia('2027-04-01T00:10'));
+  expect(range).toEqual(days('2027-04-01', '2028-04-01'));
+});
+
+test('custom dates take in the whole of their first and last days', () => {
+  const range = rangeOfDays(inIndia('2027-01-05T15:00'), inIndia('2027-01-07T09:00'));
+  expect(range).toEqual(days('2027-01-05', '2027-01-08'));
+});
+
+test('a range holds its start and not its end', () => {
+  const held = [null, 9, 10, 19, 20].filter(at => isWithin({ from: 10, until: 20 }, at));
+  expect(held).toEqual([10, 19]);
+});
