@@ -1,3 +1,4 @@
+import { DAY } from '../time';
 import { trendOf } from './trend';
 
 const inIndia = time => Date.parse(`${time}+05:30`);
@@ -22,4 +23,13 @@ test('a deal counts in the month it was won, however old its lead', () => {
     created: 0,
     won: 1,
   });
+});
+
+test('a lead a day gives each month its number of days', () => {
+  const first = inIndia('2026-02-01T00:00');
+  const leads = Array.from({ length: 365 }, (_, day) => ({
+    createdAt: first + day * DAY,
+    wonAt: null,
+  }));
+  expect(createdByMonth(leads)).toEqual([28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31, 31]);
 });

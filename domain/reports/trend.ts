@@ -1,8 +1,10 @@
 import dayjs from 'dayjs';
 import type { Lead } from '../model/lead';
-import { isWithin, presetRange } from './range';
+import { DAY } from '../time';
+import { presetRange } from './range';
 
 const MONTHS = 12;
+const LONGER_THAN_A_MONTH = 32 * DAY;
 
 export interface TrendMonth {
   /** When the month starts, in this device's zone. */
@@ -13,20 +15,19 @@ export interface TrendMonth {
 
 /** Leads created and leads won in the month of `now` and the eleven before it, oldest first. */
 export function trendOf(leads: readonly Lead[], now: number): TrendMonth[] {
-  const year = presetRange('last12Months', now);
+  const { from, until } = presetRange('last12Months', now);
   const months = Array.from({ length: MONTHS }, (_, index) => ({
-    from: dayjs(year.from).add(index, 'month').valueOf(),
+    from: dayjs(from).add(index, 'month').valueOf(),
     created: 0,
     won: 0,
   }));
 
-  // Comparing numbers is many times quicker than making a date for each lead.
+  // Making a date for each lead is slow. Dividing finds the right month, or the one before it.
   function monthOf(at: number): TrendMonth | undefined {
-    if (!isWithin(year, at)) return undefined;
-    let index = MONTHS - 1;
-    let month = months[index];
-    while (month && month.from > at) month = months[--index];
-    return month;
+    if (at < from || at >= until) return undefined;
+    const index = Math.floor((at - from) / LONGER_THAN_A_MONTH);
+    const next = months[index + 1];
+    return next && at >= next.from ? next : months[index];
   }
 
   for (const { createdAt, wonAt } of leads) {

@@ -46,7 +46,7 @@ export const setup = {
     intro: 'A new lead with no owner follows the first rule that matches. Tap a rule to change it.',
     none: 'No rules yet',
     pitch: 'Share out new leads by city, source or area, to one person or to several in turn.',
-    fallback: 'A lead that matches no rule goes to {{name}}.',
+    fallback: 'Unmatched leads go to {{name}}',
     condition: '{{field}} is {{value}}',
     to_one: 'To {{names}}',
     to_other: 'In turn to {{names}}',

@@ -4,7 +4,8 @@ import { conversionRate, type SourceTally } from '../../../../domain/reports/sou
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { formatPercent } from '../formatPercent';
-import { FigureRow, ShortList } from './Rows';
+import { FigureRow } from './FigureRow';
+import { ShortList } from './ShortList';
 
 export function ConversionCard({ tallies }: { tallies: SourceTally[] }) {
   const { t } = useTranslation();

@@ -9,7 +9,8 @@ import { useTeam } from '../../../context/team';
 import { useFormat } from '../../../hooks/useFormat';
 import { useScreenSelector } from '../../../hooks/useStore';
 import { selectContactSpeeds } from '../../../store/selectors/reports';
-import { FigureRow, ShortList } from './Rows';
+import { FigureRow } from './FigureRow';
+import { ShortList } from './ShortList';
 
 export function FirstContactCard({ range }: { range: DateRange }) {
   const { t } = useTranslation();

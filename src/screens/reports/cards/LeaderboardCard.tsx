@@ -12,7 +12,8 @@ import { useBackend } from '../../../hooks/useBackend';
 import { useCarriedScope } from '../../../hooks/useCarriedScope';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLoaded } from '../../../hooks/useRemote';
-import { FigureRow, ShortList } from './Rows';
+import { FigureRow } from './FigureRow';
+import { ShortList } from './ShortList';
 
 export function LeaderboardCard({ range: { from, until } }: { range: DateRange }) {
   const { t } = useTranslation();

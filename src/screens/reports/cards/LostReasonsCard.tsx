@@ -7,7 +7,8 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { useScreenSelector } from '../../../hooks/useStore';
 import { selectLostReasons } from '../../../store/selectors/reports';
 import { useLostReasonText } from '../../pipeline/useLostReasonText';
-import { FigureRow, ShortList } from './Rows';
+import { FigureRow } from './FigureRow';
+import { ShortList } from './ShortList';
 
 export function LostReasonsCard({ range }: { range: DateRange }) {
   const { t } = useTranslation();

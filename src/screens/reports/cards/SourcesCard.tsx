@@ -65,7 +65,7 @@ function SourcePie({ tallies, range }: Props) {
             aria-label={`${name}: ${t('common.leadCount', { count })}, ${share}`}
             start={<Swatch color={color} />}
             title={name}
-            badge={<Text color="muted">{`${formatNumber(count)} · ${share}`}</Text>}
+            badge={<Text color="muted">{`${formatNumber(count)} (${share})`}</Text>}
             onPress={onPress}
           />
         ))}

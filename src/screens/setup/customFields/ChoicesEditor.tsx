@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
+import Trash from 'lucide-react-native/icons/trash';
 import { useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ChoiceDraft, FieldDraft } from '../../../../domain/setup/customFields';
@@ -29,7 +29,7 @@ export function ChoicesEditor({ control }: { control: Control<FieldDraft, unknow
             end={
               <IconButton
                 bare
-                icon={X}
+                icon={Trash}
                 color="muted"
                 label={t('setup.removeItem', { name: label })}
                 disabled={choices.length === 1}

@@ -1,5 +1,5 @@
 import type { RouteProp } from '@react-navigation/native';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { assignableMembers } from '../../../../domain/access';
 import { RULE_FIELDS } from '../../../../domain/model/workspace';
@@ -32,6 +32,7 @@ export function RuleFormScreen({ route }: { route: RouteProp<SetupRoutes, 'RuleF
   );
   const matchBy = useController({ control: form.control, name: 'field' }).field;
   const assignees = useController({ control: form.control, name: 'assigneeIds' });
+  const matched = useWatch({ control: form.control, name: 'value' });
   const save = useSaveForm(form, 'value', values => callServer(backend, saveRule, values));
 
   const pickSource = (source: string) =>
@@ -59,7 +60,12 @@ export function RuleFormScreen({ route }: { route: RouteProp<SetupRoutes, 'RuleF
       {matchBy.value === 'source' && (
         <ChipGroup>
           {workspace.sources.map(source => (
-            <Chip key={source} label={source} onPress={() => pickSource(source)} />
+            <Chip
+              key={source}
+              label={source}
+              isSelected={source === matched}
+              onPress={() => pickSource(source)}
+            />
           ))}
         </ChipGroup>
       )}
