@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { WriteBatch } from 'firebase-admin/firestore';
 import { deactivateMember, leaveWorkspace } from '../../domain/members/calls';
 import { isHandoverUnfinished } from '../../domain/members/roster';
 import { DAY } from '../../domain/time';
 import { readAll, readOne } from '../../functions/src/core/records';
 import { eventually } from '../support/eventually';
-import { callAs, createTeam, refusal, services } from '../support/server';
+import { callAs, createTeam, refusal } from '../support/server';
 import { syncedPhone } from '../support/SyncPhone';
 import { memberIn } from './support';
 
@@ -157,31 +158,26 @@ test('naming a former member as heir is refused, and changes nothing', async () 
 });
 
 describe('a handover that was cut off halfway', () => {
-  /** Lets the given number of batches commit, and fails the next once they have. */
-  function cutOffAfter(commits) {
-    const newBatch = services.db.batch.bind(services.db);
-    const allowed = [];
-    const batch = () => {
-      const real = newBatch();
-      const commit = real.commit.bind(real);
-      real.commit = async () => {
-        if (allowed.length < commits) return allowed[allowed.push(commit()) - 1];
-        await Promise.all(allowed);
+  /** Lets the first batches commit, and fails the next one once they have. */
+  function cutOffAfter(count) {
+    const { commit } = WriteBatch.prototype;
+    const commits = [];
+    return jest.spyOn(WriteBatch.prototype, 'commit').mockImplementation(async function () {
+      if (commits.length === count) {
+        await Promise.all(commits);
         throw new Error('Cut off');
-      };
-      return real;
-    };
-    return {
-      db: new Proxy(services.db, {
-        get: (db, name) => (name === 'batch' ? batch : db[name].bind(db)),
-      }),
-    };
+      }
+      commits.push(commit.call(this));
+      return commits.at(-1);
+    });
   }
 
   beforeEach(async () => {
     await giveLeads(300);
-    const input = { memberId: team.agent.id, heirIds: [team.otherAgent.id] };
-    await Promise.allSettled([callAs(team.admin, deactivateMember, input, cutOffAfter(2))]);
+    // One batch takes the member out of the rules, and the next moves 250 leads.
+    const cutOff = cutOffAfter(2);
+    await Promise.allSettled([deactivate(team.agent, team.otherAgent)]);
+    cutOff.mockRestore();
   });
 
   test('has ended the member’s access, and is marked as unfinished', async () => {

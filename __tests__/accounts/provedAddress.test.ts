@@ -71,8 +71,18 @@ test('a code alone reports the unproved account instead of opening it', async ()
   expect(await redeem({})).toEqual({ unproved: { workspaceName: 'Own' } });
 });
 
+test('a password reset reports it too, so that nobody lands unawares in a stranger’s workspace', async () => {
+  await found();
+
+  expect(await redeem({ newPassword: 'owners-own-1' })).toHaveProperty('unproved');
+});
+
+test('an unproved account cannot be kept without a new password', async () => {
+  await expect(redeem({ ifUnproved: 'keep' })).rejects.toMatchObject(refusal('badInput'));
+});
+
 describe('once the address’s owner has signed in by code with a new password', () => {
-  beforeEach(() => redeem({ newPassword: 'owners-own-1' }));
+  beforeEach(() => redeem({ newPassword: 'owners-own-1', ifUnproved: 'keep' }));
 
   test('the earlier password no longer signs in', async () => {
     await expect(signIn(SAMPLE_PASSWORD)).rejects.toMatchObject(refusal('wrongCredentials'));
@@ -96,6 +106,12 @@ describe('once the address’s owner has signed in by code with a new password',
     expect(await refusalOfEarlierCall(joinWorkspace, input)).toBe('proveFirst');
   });
 
+  test('the earlier token cannot create a workspace for them', async () => {
+    const input = { ...NEWCOMER, name: 'Planted', currency: 'INR' };
+
+    expect(await refusalOfEarlierCall(foundWorkspace, input)).toBe('staleSignIn');
+  });
+
   test('the earlier token cannot delete the account', async () => {
     expect(await refusalOfEarlierCall(deleteAccount, {})).toBe('staleSignIn');
   });
@@ -104,7 +120,7 @@ describe('once the address’s owner has signed in by code with a new password',
 test('a password reset shuts earlier tokens out of the present workspace at once', async () => {
   const { workspaceId } = await found();
 
-  await redeem({ newPassword: 'owners-own-1' });
+  await redeem({ newPassword: 'owners-own-1', ifUnproved: 'keep' });
 
   expect(await statusOfEarlierRead(workspaceId)).toBe(403);
 });
@@ -112,7 +128,7 @@ test('a password reset shuts earlier tokens out of the present workspace at once
 test('disowning an unproved account gives the address a new one', async () => {
   await found();
 
-  await redeem({ disownsAccount: true });
+  await redeem({ ifUnproved: 'disown' });
 
   expect((await services.auth.getUserByEmail(user.email)).uid).not.toBe(user.id);
 });
@@ -143,7 +159,7 @@ describe('once the signed-in user has proved their own address', () => {
   });
 
   test('the account cannot be disowned', async () => {
-    await redeem({ disownsAccount: true });
+    await redeem({ ifUnproved: 'disown' });
 
     expect((await services.auth.getUserByEmail(user.email)).uid).toBe(user.id);
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { SAMPLE_PASSWORD, uniqueEmail } from '../../dev/sample/people';
 import { signInWithPassword } from '../../src/api/auth';
 import { choose, openApp, tap, type } from '../support/app';
-import { createWorkspace } from '../support/server';
+import { createWorkspace, refusal } from '../support/server';
 import { codeMailedTo, invite, otherThan, provedUser, unprovedUser } from './support';
 
 let phone;
@@ -124,12 +124,26 @@ test('a forgotten password is reset with a code', async () => {
 test('a code for an unproved account explains why its password must be set again', async () => {
   await type('Six-digit code', await getCode((await unprovedUser()).email));
   await tap('Continue');
-  await screen.findByText(/set before its address was proved/);
+  await screen.findByText(/set before the address was proved/);
 
   await type('New password', SAMPLE_PASSWORD);
   await tap('Save password and sign in');
 
   expect(await screen.findByText('Create your workspace')).toBeOnTheScreen();
+});
+
+test('someone who did not make their address’s account starts afresh', async () => {
+  const { email } = await unprovedUser();
+  await type('Six-digit code', await getCode(email));
+  await tap('Continue');
+
+  await tap('I did not make this account');
+  await tap('Delete and start afresh');
+  await screen.findByText('Create your workspace');
+
+  await expect(signInWithPassword(phone.firebase, email, SAMPLE_PASSWORD)).rejects.toMatchObject(
+    refusal('wrongCredentials'),
+  );
 });
 
 describe('an invitee who signs up with a password', () => {

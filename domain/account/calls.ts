@@ -26,16 +26,18 @@ export interface UnprovedAccount {
 /**
  * Trades a code for a custom token, and makes the account if there is none. An
  * unproved account is only reported, and the code left unspent, until the caller
- * either gives it a new password or disowns it.
+ * either keeps it, with a new password, or disowns it.
  */
 export const redeemCode = call(
   'redeemCode',
-  z.object({
-    email: emailSchema,
-    code: codeSchema,
-    newPassword: newPasswordSchema.optional(),
-    disownsAccount: z.boolean().optional(),
-  }),
+  z
+    .object({
+      email: emailSchema,
+      code: codeSchema,
+      newPassword: newPasswordSchema.optional(),
+      ifUnproved: z.enum(['report', 'keep', 'disown']).default('report'),
+    })
+    .refine(input => input.ifUnproved !== 'keep' || input.newPassword, { path: ['newPassword'] }),
 ).returning<{ token: string } | { unproved: UnprovedAccount }>();
 
 /** Proves the signed-in caller's own address, and keeps their password. The token is a fresh sign-in. */

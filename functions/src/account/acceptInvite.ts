@@ -6,7 +6,7 @@ import { refuseMembers } from '../../../domain/members/refusals';
 import { isActiveManager } from '../../../domain/members/roster';
 import { newMember } from '../../../domain/model/member';
 import type { SignedInUser } from '../core/handlers';
-import { retryIfContended } from '../core/retry';
+import { inTransaction } from '../core/inTransaction';
 import { knownTimeZone } from '../core/timeZones';
 import { usersIn, workspaceData } from '../core/workspaceData';
 import { inviteFor } from '../members/invites';
@@ -25,33 +25,31 @@ export async function acceptInvite(
   const { id, email, minAuthTime } = proof;
   const data = workspaceData(db, workspaceId);
 
-  await retryIfContended(() =>
-    db.runTransaction(async transaction => {
-      const current = await readMembership(db, transaction, id);
-      if (current?.data.id === workspaceId) return;
-      if (current) throw refuseMembers('inAnotherWorkspace');
+  await inTransaction(data, async transaction => {
+    const current = await readMembership(db, transaction, id);
+    if (current?.data.id === workspaceId) return;
+    if (current) throw refuseMembers('inAnotherWorkspace');
 
-      const invite = (await transaction.get(inviteFor(data, email))).data();
-      if (!invite || hasExpired(invite, clock())) throw refuseMembers('inviteGone');
-      const manager = invite.managerId
-        ? await transaction.get(data.members.doc(invite.managerId))
-        : undefined;
-      const joinsTeam = manager !== undefined && isActiveManager(manager.data());
+    const invite = (await transaction.get(inviteFor(data, email))).data();
+    if (!invite || hasExpired(invite, clock())) throw refuseMembers('inviteGone');
+    const manager = invite.managerId
+      ? await transaction.get(data.members.doc(invite.managerId))
+      : undefined;
+    const joinsTeam = manager !== undefined && isActiveManager(manager.data());
 
-      const member = newMember({
-        id,
-        email,
-        displayName,
-        language,
-        timeZone: knownTimeZone(timeZone),
-        role: invite.role,
-        managerId: joinsTeam ? manager.id : null,
-        joinedAt: clock(),
-      });
-      transaction.set(data.members.doc(id), { ...member, minAuthTime });
-      transaction.set(usersIn(db).doc(id), { id, workspaceId });
-      transaction.delete(inviteFor(data, email));
-      if (joinsTeam) transaction.update(manager.ref, { teamIds: FieldValue.arrayUnion(id) });
-    }),
-  );
+    const member = newMember({
+      id,
+      email,
+      displayName,
+      language,
+      timeZone: knownTimeZone(timeZone),
+      role: invite.role,
+      managerId: joinsTeam ? manager.id : null,
+      joinedAt: clock(),
+    });
+    transaction.set(data.members.doc(id), { ...member, minAuthTime });
+    transaction.set(usersIn(db).doc(id), { id, workspaceId });
+    transaction.delete(inviteFor(data, email));
+    if (joinsTeam) transaction.update(manager.ref, { teamIds: FieldValue.arrayUnion(id) });
+  });
 }

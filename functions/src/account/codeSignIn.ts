@@ -14,16 +14,16 @@ import { findProof, recordProof } from './proofs';
 export async function signInByCode(
   services: Services,
   _: Visitor,
-  { email, code, newPassword, disownsAccount }: z.output<typeof redeemCode.input>,
+  { email, code, newPassword, ifUnproved }: z.output<typeof redeemCode.input>,
 ) {
   await checkCode(services, email, code, { spends: false });
   const [user] = (await services.auth.getUsers([{ email }])).users;
   const isUnproved = user !== undefined && !(await findProof(services, user));
-  if (isUnproved && !newPassword && !disownsAccount)
+  if (isUnproved && ifUnproved === 'report')
     return { unproved: await describeUnproved(services, user.uid) };
 
   await checkCode(services, email, code, { spends: true });
-  const isDisowned = isUnproved && disownsAccount;
+  const isDisowned = isUnproved && ifUnproved === 'disown';
   if (isDisowned) await eraseAccount(services, user);
   if (!user || isDisowned)
     return tokenFor(services, await createProvedUser(services, email, newPassword));

@@ -1,6 +1,7 @@
 import { CALL_TIMEOUT_SECONDS } from '../../../domain/call';
 import { SECOND } from '../../../domain/time';
 import { forEachDue } from '../core/forEachDue';
+import { inTransaction } from '../core/inTransaction';
 import { pagesOf, stored } from '../core/records';
 import { usersIn, type WorkspaceData } from '../core/workspaceData';
 import { invitesOf } from '../members/invites';
@@ -10,7 +11,7 @@ const TOKENS_PER_COMMIT = 500;
 
 /** Ends every member's access in one commit, then erases all that the workspace holds. */
 export async function closeWorkspace({ db, clock }: Services, data: WorkspaceData): Promise<void> {
-  await db.runTransaction(async transaction => {
+  await inTransaction(data, async transaction => {
     const members = await transaction.get(data.members);
     const users = await transaction.get(usersIn(db).where('workspaceId', '==', data.id));
     const invites = await transaction.get(invitesOf(data));

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { byId } from '../../../domain/lists';
 import type { changePosition } from '../../../domain/members/calls';
@@ -8,7 +7,7 @@ import { isActiveManager, rosterWith } from '../../../domain/members/roster';
 import type { Member } from '../../../domain/model/member';
 import { refuse } from '../../../domain/refusal';
 import type { Caller } from '../core/handlers';
-import { retryIfContended } from '../core/retry';
+import { inTransaction } from '../core/inTransaction';
 import type { WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
 
@@ -38,7 +37,7 @@ export function changeMember<Changed extends Member>(
   memberId: string,
   change: (member: Member, others: Member[]) => Changed,
 ): Promise<Changed> {
-  async function commit(transaction: Transaction) {
+  return inTransaction(data, async transaction => {
     const members = (await transaction.get(data.members)).docs.map(snapshot => snapshot.data());
     const before = byId(members);
     const member = before.get(memberId);
@@ -51,6 +50,5 @@ export function changeMember<Changed extends Member>(
         transaction.set(data.members.doc(after.id), after);
     }
     return changed;
-  }
-  return retryIfContended(() => data.db.runTransaction(commit));
+  });
 }

@@ -42,8 +42,10 @@ export const auth = {
     resent: 'A new code is on its way',
   },
   unproved: {
+    question: 'This address already has an account. Did you make it?',
+    workspace: 'Its workspace is “{{workspaceName}}”.',
     explanation:
-      'This account’s password was set before its address was proved. To keep the account yours alone, set it again now. The same one is fine. Other phones will have to sign in again.',
+      'Its password was set before the address was proved. To keep the account, save a password now: your old one is fine. Other phones will have to sign in again.',
     disown: 'I did not make this account',
     title: 'Start afresh?',
     erasesAccount: 'The account that was made with your address is deleted, and you get a new one.',

@@ -3,7 +3,7 @@ import { renameWorkspace } from '../../../domain/account/calls';
 import { callServer } from '../../api/callServer';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { DraftSheet } from '../../components/DraftSheet';
 import { FormTextField } from '../../components/TextField';
 import { useTeam } from '../../context/team';
 import { useAction } from '../../hooks/useAction';
@@ -12,29 +12,21 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 export function RenameWorkspaceSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
-  return (
-    <Sheet holdsInput title={t('account.rename')} onClose={onClose}>
-      <RenameForm onSaved={onClose} />
-    </Sheet>
-  );
-}
-
-function RenameForm({ onSaved }: { onSaved(): void }) {
-  const { t } = useTranslation();
   const backend = useBackend();
   const { name } = useTeam().workspace;
-  const { control, handleSubmit } = useSchemaForm(renameWorkspace.input, { name });
+  const { control, handleSubmit, formState } = useSchemaForm(renameWorkspace.input, { name });
   const save = useAction(
     handleSubmit(async input => {
       await callServer(backend, renameWorkspace, input);
-      onSaved();
+      onClose();
     }),
   );
+
   return (
-    <>
+    <DraftSheet title={t('account.rename')} hasChanges={formState.isDirty} onClose={onClose}>
       <FormTextField control={control} name="name" label={t('account.workspaceName')} />
       <ErrorBanner error={save.error} />
       <Button label={t('common.save')} isBusy={save.isBusy} onPress={save.run} />
-    </>
+    </DraftSheet>
   );
 }

@@ -8,6 +8,7 @@ import { signInWithCode } from '../../api/auth';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Text } from '../../components/Text';
 import { useServices } from '../../context/services';
 import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -30,11 +31,12 @@ export function EnterCodeScreen({ route }: { route: RouteProp<AuthRoutes, 'Enter
   const signIn = useAction(
     handleSubmit(async ({ code, password }) => {
       const input = setsPassword ? { email, code, newPassword: password } : { email, code };
-      setUnproved(await signInWithCode(firebase, input));
+      const ifUnproved = unproved ? 'keep' : 'report';
+      setUnproved(await signInWithCode(firebase, { ...input, ifUnproved }));
     }),
   );
   const disown = () =>
-    signInWithCode(firebase, { email, code: getValues('code'), disownsAccount: true });
+    signInWithCode(firebase, { email, code: getValues('code'), ifUnproved: 'disown' });
 
   return (
     <AuthPage
@@ -42,7 +44,7 @@ export function EnterCodeScreen({ route }: { route: RouteProp<AuthRoutes, 'Enter
       subtitle={t('auth.code.sentTo', { email, minutes: CODE_MINUTES })}
     >
       <CodeField control={control} name="code" autoFocus onSubmitEditing={() => signIn.run()} />
-      {unproved && <Banner text={t('auth.unproved.explanation')} />}
+      {unproved && <UnprovedBanner {...unproved} />}
       {setsPassword && (
         <NewPasswordField control={control} name="password" label={t('auth.newPassword')} />
       )}
@@ -55,6 +57,16 @@ export function EnterCodeScreen({ route }: { route: RouteProp<AuthRoutes, 'Enter
       {unproved && <DisownButton account={unproved} onDisown={disown} />}
       <ResendCodeButton email={email} />
     </AuthPage>
+  );
+}
+
+function UnprovedBanner({ workspaceName }: UnprovedAccount) {
+  const { t } = useTranslation();
+  return (
+    <Banner text={t('auth.unproved.question')}>
+      {workspaceName !== null && <Text>{t('auth.unproved.workspace', { workspaceName })}</Text>}
+      <Text>{t('auth.unproved.explanation')}</Text>
+    </Banner>
   );
 }
 
