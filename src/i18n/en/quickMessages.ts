@@ -15,8 +15,8 @@ export const quickMessages = {
   subject: 'Subject',
   body: 'Message',
   delete: {
-    action: 'Delete {{name}}',
-    title: 'Delete {{name}}?',
+    action: 'Delete message',
+    title: 'Delete this message?',
     message: 'Your team will no longer be offered it. What was sent stays on each timeline.',
   },
   choose: 'Choose a message',

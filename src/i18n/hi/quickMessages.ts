@@ -16,8 +16,8 @@ export const quickMessages: Translation<typeof english> = {
   subject: 'विषय',
   body: 'संदेश',
   delete: {
-    action: '{{name}} हटाएँ',
-    title: '{{name}} हटाएँ?',
+    action: 'संदेश हटाएँ',
+    title: 'यह संदेश हटाएँ?',
     message: 'यह आपकी टीम को फिर नहीं दिखेगा। भेजे गए संदेश टाइमलाइन में रहेंगे।',
   },
   choose: 'संदेश चुनें',

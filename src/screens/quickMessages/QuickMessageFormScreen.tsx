@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { toTypedTemplate } from '../../../domain/leads/placeholders';
 import {
+  deleteQuickMessage,
   MESSAGE_CHANNELS,
   QUICK_MESSAGE_LIMITS,
   quickMessageSchema,
@@ -12,8 +13,7 @@ import {
 } from '../../../domain/quickMessages/calls';
 import { callServer } from '../../api/callServer';
 import { Card } from '../../components/Card';
-import { FormFooter } from '../../components/FormFooter';
-import { ScrollScreen } from '../../components/Screen';
+import { EditorScreen } from '../../components/EditorScreen';
 import { Segmented } from '../../components/Segmented';
 import { TemplateField, useTemplateSchema } from '../../components/TemplateField';
 import { FormTextField } from '../../components/TextField';
@@ -52,11 +52,20 @@ export function QuickMessageFormScreen({ route }: Props) {
       navigation.goBack();
     })(),
   );
+  const removal = {
+    ...t('quickMessages.delete', { returnObjects: true }),
+    async run() {
+      await callServer(backend, deleteQuickMessage, { id });
+      navigation.goBack();
+    },
+  };
 
   return (
-    <ScrollScreen
+    <EditorScreen
       title={t(route.params ? 'quickMessages.edit' : 'quickMessages.add')}
-      footer={<FormFooter save={save} hasChanges={formState.isDirty} />}
+      save={save}
+      hasChanges={formState.isDirty}
+      removal={route.params && removal}
     >
       <Segmented
         options={MESSAGE_CHANNELS.map(value => ({ value, label: t(`leadDetail.types.${value}`) }))}
@@ -75,7 +84,7 @@ export function QuickMessageFormScreen({ route }: Props) {
         )}
         <TemplateField multiline control={control} name="body" label={t('quickMessages.body')} />
       </Card>
-    </ScrollScreen>
+    </EditorScreen>
   );
 }
 

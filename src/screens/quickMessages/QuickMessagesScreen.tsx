@@ -1,25 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toTypedTemplate } from '../../../domain/leads/placeholders';
 import type { QuickMessage } from '../../../domain/model/workspace';
-import { deleteQuickMessage, QUICK_MESSAGE_LIMITS } from '../../../domain/quickMessages/calls';
-import { callServer } from '../../api/callServer';
+import { QUICK_MESSAGE_LIMITS } from '../../../domain/quickMessages/calls';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { IconButton } from '../../components/IconButton';
-import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useTeam } from '../../context/team';
-import { useBackend } from '../../hooks/useBackend';
 import { ACTIVITY_ICONS } from '../leadDetail/activityIcons';
 
 export function QuickMessagesScreen() {
@@ -61,43 +54,17 @@ export function QuickMessagesScreen() {
 function MessageCard({ message: { id, name, channel, body } }: { message: QuickMessage }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const backend = useBackend();
   const { workspace } = useTeam();
-  const [isDeleting, setIsDeleting] = useState(false);
-
   return (
-    <Card>
-      <Row gap="xs">
-        <Column grow>
-          <ListRow
-            icon={ACTIVITY_ICONS[channel]}
-            title={name}
-            detail={t(`leadDetail.types.${channel}`)}
-            end={null}
-            onPress={() => navigation.navigate('QuickMessageForm', { messageId: id })}
-          />
-        </Column>
-        <IconButton
-          bare
-          icon={Trash}
-          color="danger"
-          label={t('quickMessages.delete.action', { name })}
-          onPress={() => setIsDeleting(true)}
-        />
-      </Row>
+    <Card onPress={() => navigation.navigate('QuickMessageForm', { messageId: id })}>
+      <ListRow
+        icon={ACTIVITY_ICONS[channel]}
+        title={name}
+        detail={t(`leadDetail.types.${channel}`)}
+      />
       <Text color="muted" numberOfLines={3}>
         {toTypedTemplate(body, workspace)}
       </Text>
-      {isDeleting && (
-        <ConfirmSheet
-          isDestructive
-          title={t('quickMessages.delete.title', { name })}
-          message={t('quickMessages.delete.message')}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => callServer(backend, deleteQuickMessage, { id })}
-          onClose={() => setIsDeleting(false)}
-        />
-      )}
     </Card>
   );
 }
