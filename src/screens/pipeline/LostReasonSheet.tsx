@@ -1,12 +1,12 @@
-import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LOST_REASONS } from '../../../domain/leads/lostReasons';
 import { LEAD_LIMITS } from '../../../domain/model/lead';
 import { tidyText } from '../../../domain/readers/text';
 import { Button } from '../../components/Button';
 import { Chip, ChipGroup } from '../../components/Chip';
-import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
+import { DraftSheet } from '../../components/DraftSheet';
+import { FormTextField } from '../../components/TextField';
 
 interface Props {
   /** Gets a code from LOST_REASONS, typed text, or null for no reason. The caller closes the sheet. */
@@ -17,9 +17,11 @@ interface Props {
 
 export function LostReasonSheet({ onDone, onClose }: Props) {
   const { t } = useTranslation();
-  const [holdsInput, setHoldsInput] = useState(false);
+  const { control, getValues, formState } = useForm({ defaultValues: { reason: '' } });
+  const hasTyped = formState.isDirty;
+
   return (
-    <Sheet title={t('pipeline.lost.title')} holdsInput={holdsInput} onClose={onClose}>
+    <DraftSheet title={t('pipeline.lost.title')} hasChanges={hasTyped} onClose={onClose}>
       <ChipGroup>
         {LOST_REASONS.map(code => (
           <Chip
@@ -29,34 +31,17 @@ export function LostReasonSheet({ onDone, onClose }: Props) {
           />
         ))}
       </ChipGroup>
-      <TypedReason onDone={onDone} onTyping={setHoldsInput} />
-    </Sheet>
-  );
-}
-
-function TypedReason({
-  onDone,
-  onTyping,
-}: Pick<Props, 'onDone'> & { onTyping(hasText: boolean): void }) {
-  const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
-  const reason = tidyText(typed) || null;
-  return (
-    <>
-      <TextField
+      <FormTextField
+        control={control}
+        name="reason"
         label={t('pipeline.lost.other')}
         maxLength={LEAD_LIMITS.lostReason}
-        value={typed}
-        onChangeText={text => {
-          setTyped(text);
-          onTyping(text !== '');
-        }}
       />
       <Button
-        variant={reason ? 'primary' : 'secondary'}
-        label={t(reason ? 'pipeline.lost.save' : 'pipeline.lost.skip')}
-        onPress={() => onDone(reason)}
+        variant={hasTyped ? 'primary' : 'secondary'}
+        label={t(hasTyped ? 'pipeline.lost.save' : 'pipeline.lost.skip')}
+        onPress={() => onDone(tidyText(getValues('reason')) || null)}
       />
-    </>
+    </DraftSheet>
   );
 }
