@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { newestFirst } from '../../../domain/leads/history';
 import type { Lead } from '../../../domain/model/lead';
 import { formatPhone } from '../../../domain/wording/format';
-import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Row } from '../../components/Layout';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
 import { FollowUpBadge, StageBadge, StatusBadge } from '../../components/LeadBadges';
-import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
 import { useTeam } from '../../context/team';
 import { useFormat } from '../../hooks/useFormat';
 import { useStoreSelector } from '../../hooks/useStore';
@@ -26,13 +27,18 @@ export function LeadBrief({ lead, now }: { lead: Lead; now: number }) {
   const names = useNames();
   const isMine = useTeam().me.id === lead.ownerId;
   return (
-    <Card>
-      <ListRow
-        start={<Avatar name={lead.name} />}
-        title={lead.name}
-        detail={[lead.phone && formatPhone(lead.phone), lead.city].filter(Boolean).join(' · ')}
-        onPress={() => navigation.navigate('Lead', { leadId: lead.id })}
-      />
+    <Card onPress={() => navigation.navigate('Lead', { leadId: lead.id })}>
+      <Row>
+        <Column grow>
+          <Text variant="header">{lead.name}</Text>
+          <Text color="muted">
+            {[lead.phone && formatPhone(lead.phone), lead.city ?? lead.source]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </Column>
+        <Icon icon={ChevronRight} color="muted" />
+      </Row>
       <Row wrap gap="xs">
         <FollowUpBadge lead={lead} now={now} />
         <StatusBadge status={lead.status} />
