@@ -1,7 +1,7 @@
-import { limit, orderBy, query, where } from 'firebase/firestore';
+import { limit, onSnapshot, orderBy, query, where, type Query } from 'firebase/firestore';
 import type { Task } from '../../domain/model/task';
 import type { Activity, StageChange } from '../../domain/model/timeline';
-import { readAll, recordsIn, watchAll, type Backend } from './records';
+import { readAll, recordsIn, watchAll, type Backend, type Watch } from './records';
 
 /** Each part of a lead's timeline, newest first, at most `count` entries of each. */
 function queriesOf(backend: Backend, leadId: string, count: number) {
@@ -25,7 +25,19 @@ export function watchTimeline(backend: Backend, leadId: string, count: number) {
     activities: watchAll(activities),
     stageChanges: watchAll(stageChanges),
     tasks: watchAll(tasks),
+    isReachable: watchReach(activities),
   };
+}
+
+/** Whether the server is answering a query. Its listeners share one stream, so this costs no reads. */
+function watchReach<T>(source: Query<T>): Watch<boolean> {
+  return ({ next, error }) =>
+    onSnapshot(
+      source,
+      { includeMetadataChanges: true },
+      ({ metadata }) => next(!metadata.fromCache),
+      error,
+    );
 }
 
 export async function readTimeline(backend: Backend, leadId: string, count: number) {

@@ -15,12 +15,16 @@ import type { Scope } from './Scope';
 /** Leaves room for the timelines of leads opened lately. */
 const MOST_FETCHED_AHEAD = TIMELINES_KEPT - 100;
 
-/** Keeps one lead's timeline in the store up to date, until the scope closes. */
+/**
+ * Keeps one lead's timeline in the store up to date, until the scope closes. A
+ * listener waits, and does not fail, while the server is out of reach: `onReach` hears of that.
+ */
 export function followTimeline(
   scope: Scope,
   store: AppStore,
   backend: Backend,
   leadId: string,
+  onReach?: (isReachable: boolean) => void,
 ): void {
   const watches = watchTimeline(backend, leadId, ENTRIES_KEPT);
   let first: Partial<TimelineEntries> = {};
@@ -38,6 +42,7 @@ export function followTimeline(
   scope.watch(watches.activities, activities => receive({ activities }));
   scope.watch(watches.stageChanges, stageChanges => receive({ stageChanges }));
   scope.watch(watches.tasks, tasks => receive({ tasks }));
+  if (onReach) scope.watch(watches.isReachable, onReach);
 }
 
 /** Reads the timelines of leads due today or overdue, the member's own first, for use offline. */

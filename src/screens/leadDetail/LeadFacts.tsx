@@ -63,5 +63,5 @@ export function LeadFacts({ lead }: { lead: Lead }) {
 const styles = StyleSheet.create({
   fact: { alignItems: 'flex-start' },
   label: { flex: 2 },
-  value: { flex: 3 },
+  value: { flex: 3, minWidth: 0 },
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Lead } from '../../../domain/model/lead';
 import { formatPhone } from '../../../domain/wording/format';
+import { ErrorBanner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ScrollScreen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
@@ -37,7 +38,7 @@ export function LeadScreen({ route }: { route: RouteProp<LeadDetailRoutes, 'Lead
 function OpenLead({ lead }: { lead: Lead }) {
   const { t } = useTranslation();
   const now = useNow();
-  const following = useFollowedTimeline(lead.id);
+  const { error, retry } = useFollowedTimeline(lead.id);
   const { logContact, sheet } = useLogContact(lead);
   const [tab, setTab] = useState<Tab>('timeline');
 
@@ -60,7 +61,8 @@ function OpenLead({ lead }: { lead: Lead }) {
         value={tab}
         onChange={setTab}
       />
-      {tab === 'timeline' && <Timeline leadId={lead.id} following={following} now={now} />}
+      {tab !== 'details' && <ErrorBanner error={error} onRetry={retry} />}
+      {tab === 'timeline' && <Timeline leadId={lead.id} hasFailed={error !== null} now={now} />}
       {tab === 'tasks' && <LeadTasks lead={lead} />}
       {tab === 'details' && (
         <>

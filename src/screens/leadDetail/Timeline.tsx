@@ -8,16 +8,16 @@ import { Card } from '../../components/Card';
 import { EmptyState, LoadingState } from '../../components/States';
 import { useIsOnline } from '../../hooks/useStore';
 import { TimelineEntry } from './TimelineEntry';
-import type { Following } from './useFollowedTimeline';
 import { useHistory } from './useHistory';
 
 interface Props {
   leadId: string;
-  following: Following;
+  /** The screen says why, above this. */
+  hasFailed: boolean;
   now: number;
 }
 
-export function Timeline({ leadId, following, now }: Props) {
+export function Timeline({ leadId, hasFailed, now }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { entries, isKnown, pendingIds, hasOlder, needsServer, showOlder } = useHistory(leadId);
@@ -25,7 +25,7 @@ export function Timeline({ leadId, following, now }: Props) {
   function whatIsMissing() {
     if (!isKnown && !isOnline)
       return <Banner tone="muted" icon={WifiOff} text={t('leadDetail.timeline.neverRead')} />;
-    if (!isKnown) return following.error === null && <LoadingState />;
+    if (!isKnown) return !hasFailed && <LoadingState />;
     if (!hasOlder) return null;
     if (needsServer && !isOnline)
       return <Banner tone="muted" icon={WifiOff} text={t('leadDetail.timeline.olderOffline')} />;
@@ -41,7 +41,6 @@ export function Timeline({ leadId, following, now }: Props) {
 
   return (
     <>
-      {isOnline && <ErrorBanner error={following.error} onRetry={following.retry} />}
       {entries.length > 0 && (
         <Card>
           {entries.map(entry => (

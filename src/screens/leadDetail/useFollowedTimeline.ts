@@ -1,45 +1,47 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { refuse } from '../../../domain/refusal';
+import { codeOf } from '../../api/failure';
 import type { Watch } from '../../api/records';
 import { useSession } from '../../context/session';
 import { useBackend } from '../../hooks/useBackend';
 import { useWatched } from '../../hooks/useRemote';
-import { useStoreSelector } from '../../hooks/useStore';
-import { selectSyncStatus } from '../../store/selectors/syncStatus';
+import { useIsOnline, useStoreSelector } from '../../hooks/useStore';
 import { findIn } from '../../store/shards';
 import { Scope } from '../../sync/Scope';
 import { followTimeline } from '../../sync/timelines';
 
-export interface Following {
-  /** Why the timeline cannot be read, though the phone is online. */
-  error: string | null;
-  retry(): void;
-}
-
-/** Keeps the store's copy of a lead's timeline and tasks up to date, for as long as it is mounted. */
-export function useFollowedTimeline(leadId: string): Following {
+/**
+ * Keeps the store's copy of a lead's timeline and tasks up to date, for as long
+ * as it is mounted. `error` says why it cannot, though the phone is online.
+ */
+export function useFollowedTimeline(leadId: string): { error: string | null; retry(): void } {
   const { t } = useTranslation();
   const { store, syncNow } = useSession();
   const backend = useBackend();
+  const isOnline = useIsOnline();
+  const hasCopy = useStoreSelector(state => leadId in state.timelines);
   // The rules deny the timeline of a lead that is still in the queue.
   const isOnServer = useStoreSelector(state => findIn(state.leads.shards, leadId) !== undefined);
-  // A listener that cannot reach the server says nothing, so the sync has to tell us.
-  const isOutOfReach = useStoreSelector(
-    state => !state.timelines[leadId] && selectSyncStatus(state).isStalled,
-  );
 
-  const watch = useCallback<Watch<'started'>>(
+  const watch = useCallback<Watch<boolean>>(
     observer => {
-      const scope = new Scope(observer.error);
-      observer.next('started');
-      if (isOnServer) followTimeline(scope, store, backend, leadId);
+      const scope = new Scope(failure => {
+        scope.close();
+        const isDenied = codeOf(failure) === 'permission-denied';
+        // A denial can be the first news that the lead has left. A sync then takes it off the phone.
+        if (isDenied) syncNow();
+        observer.error(isDenied ? refuse('leadReassigned') : failure);
+      });
+      if (isOnServer) followTimeline(scope, store, backend, leadId, observer.next);
       return scope.close;
     },
-    [store, backend, leadId, isOnServer],
+    [store, backend, leadId, isOnServer, syncNow],
   );
-  const { error, reload } = useWatched(watch);
+  const { data: isReachable, error, reload } = useWatched(watch);
 
-  return isOnServer && isOutOfReach
-    ? { error: t('common.failures.unreachable'), retry: syncNow }
-    : { error, retry: reload };
+  if (!isOnline) return { error: null, retry: reload };
+  if (isReachable === false && !hasCopy)
+    return { error: t('common.failures.unreachable'), retry: syncNow };
+  return { error, retry: reload };
 }
