@@ -1,0 +1,107 @@
+import { screen } from '@testing-library/react-native';
+import { openTab, tap } from '../support/app';
+import { eventually } from '../support/eventually';
+import { openLead } from '../support/leadScreens';
+import { at } from '../support/samples';
+import { createTeam, createWorkspace } from '../support/server';
+
+/** A lead of Priya's, whose Manager is Manoj. */
+async function agentsLead() {
+  const team = await createTeam();
+  const { id: leadId } = await team.addLead({ ownerId: team.agent.id });
+  return { ...team, leadId };
+}
+
+test('the header shows the status, the score and an opt-out', async () => {
+  const { admin, addLead } = await createWorkspace();
+  await addLead({ status: 'hot', score: 82, optedOutAt: Date.now() });
+
+  await openLead(admin);
+
+  expect(screen.getByText('Hot')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Score 82 out of 100')).toBeOnTheScreen();
+  expect(screen.getByText('Opted out')).toBeOnTheScreen();
+});
+
+test('Details shows the fields, where the lead came from, and its consent', async () => {
+  const { admin, addLead } = await createWorkspace();
+  await addLead({ dealValue: 450_000, origin: 'form', consentAt: at('2020-04-03 16:30') });
+  await openLead(admin);
+
+  await openTab('Details');
+
+  expect(screen.getByLabelText('Deal value: ₹4,50,000')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Origin: Web form')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Consent given: 3 Apr 2020, 4:30 pm')).toBeOnTheScreen();
+});
+
+test('Details shows the custom fields in use, and hides a removed one', async () => {
+  const { admin, addLead, data } = await createWorkspace();
+  const field = (id, label, removed) => ({ id, label, type: 'text', choices: [], removed });
+  await data.workspace.update({
+    customFields: [field('project', 'Project', false), field('floor', 'Floor', true)],
+  });
+  await addLead({ custom: { project: 'Palm Grove', floor: 'Third' } });
+  await openLead(admin);
+
+  await openTab('Details');
+
+  expect(screen.getByLabelText('Project: Palm Grove')).toBeOnTheScreen();
+  expect(screen.queryByText('Third')).not.toBeOnTheScreen();
+});
+
+test('a Manager reassigns a lead within the team', async () => {
+  const { manager, leadId, readLead } = await agentsLead();
+  await openLead(manager);
+
+  await tap('More');
+  await tap('Reassign');
+  expect(await screen.findAllByRole('radio')).toHaveLength(2);
+  await tap('Manoj Verma', 'radio');
+
+  await eventually(async () => expect((await readLead(leadId)).ownerId).toBe(manager.id));
+});
+
+test.each([
+  ['agent', 'Reassign'],
+  ['manager', 'Delete lead'],
+])('on an Agent’s lead, the %s is not offered “%s”', async (role, action) => {
+  const team = await agentsLead();
+  await openLead(team[role]);
+
+  await tap('More');
+  await screen.findByText('Enrol in a sequence');
+
+  expect(screen.queryByText(action)).not.toBeOnTheScreen();
+});
+
+test('its owner deletes a lead, and is taken back', async () => {
+  const { agent, leadId, readLead } = await agentsLead();
+  await openLead(agent);
+
+  await tap('More');
+  await tap('Delete lead');
+  await tap('Delete');
+
+  expect(await screen.findByText('No deals yet')).toBeOnTheScreen();
+  await eventually(async () => expect((await readLead(leadId)).deletedAt).not.toBeNull());
+});
+
+test('a lead deleted while it is open says so', async () => {
+  const { admin, agent, leadId, change } = await agentsLead();
+  await openLead(agent);
+
+  await change(admin, 'deleteLead', { leadId });
+
+  expect(await screen.findByText('This lead is no longer here')).toBeOnTheScreen();
+});
+
+test('a lead reassigned away while it is open leaves the screen', async () => {
+  const { admin, agent, otherAgent, leadId, change } = await agentsLead();
+  await openLead(agent);
+
+  await change(admin, 'reassignLead', { leadId, fromOwnerId: agent.id, toOwnerId: otherAgent.id });
+
+  expect(await screen.findByText('This lead is no longer here')).toBeOnTheScreen();
+  expect(screen.queryByText('Kiran Rao')).not.toBeOnTheScreen();
+});

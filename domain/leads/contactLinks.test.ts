@@ -1,0 +1,30 @@
+import { contactLink } from './contactLinks';
+
+const AWKWARD = 'नमस्ते 🙏 50% off & more? a+b=c #1';
+
+test('a call goes to the dialer', () => {
+  expect(contactLink('call', '+919876543210')).toBe('tel:+919876543210');
+});
+
+test('WhatsApp gets the number without its plus', () => {
+  expect(contactLink('whatsapp', '+919876543210')).toBe('https://wa.me/919876543210');
+});
+
+test('any text reaches WhatsApp as it was written', () => {
+  const link = new URL(contactLink('whatsapp', '+919876543210', { subject: null, body: AWKWARD }));
+
+  expect([...link.searchParams]).toEqual([['text', AWKWARD]]);
+});
+
+test('mail writes spaces as %20 and ends lines with CRLF', () => {
+  expect(contactLink('email', 'kiran@example.com', { subject: 'Your flat', body: 'a\nb' })).toBe(
+    'mailto:kiran@example.com?subject=Your%20flat&body=a%0D%0Ab',
+  );
+});
+
+test('neither an address nor a subject can add a recipient', () => {
+  const draft = { subject: 'Hi&bcc=other@example.com', body: 'Hi' };
+  const link = new URL(contactLink('email', 'kiran?cc=other&x=@example.com', draft));
+
+  expect([...link.searchParams.keys()]).toEqual(['subject', 'body']);
+});
