@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { openTab, tap } from '../support/app';
+import { act, screen } from '@testing-library/react-native';
+import { openApp, openTab, tap } from '../support/app';
 import { eventually } from '../support/eventually';
 import { openLead } from '../support/leadScreens';
 import { at } from '../support/samples';
@@ -104,4 +104,17 @@ test('a lead reassigned away while it is open leaves the screen', async () => {
 
   expect(await screen.findByText('This lead is no longer here')).toBeOnTheScreen();
   expect(screen.queryByText('Kiran Rao')).not.toBeOnTheScreen();
+});
+
+test('a lead that is not downloaded yet says so, and opens once it has come', async () => {
+  const { admin, addLead } = await createWorkspace();
+  const phone = await openApp(admin);
+  phone.goOffline();
+  const lead = await addLead();
+
+  act(() => phone.reminders.tap({ kind: 'followUpDue', leadId: lead.id }));
+  await screen.findByText('This lead is not on this phone yet');
+  phone.goOnline();
+
+  expect(await screen.findByRole('heading', { name: 'Kiran Rao' })).toBeOnTheScreen();
 });
