@@ -42,13 +42,10 @@ test('offline, a change is kept on screen until it can be saved', async () => {
   await expectSaved({ notify: { byEmail: false } });
 });
 
-test('a member who has moved takes the phone’s time zone', async () => {
-  const { expectSaved } = await openSettings({ timeZone: 'Asia/Dubai' });
+test('it shows the zone that the times are in', async () => {
+  await openSettings({ timeZone: 'Asia/Dubai' });
 
-  await tap('Use this phone’s: Asia/Kolkata');
-  await tap('Save');
-
-  await expectSaved({ timeZone: 'Asia/Kolkata' });
+  expect(await screen.findByText('Asia/Dubai')).toBeOnTheScreen();
 });
 
 test('a test reminder goes by alarm, like a real one', async () => {

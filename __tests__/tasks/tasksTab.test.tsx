@@ -61,6 +61,22 @@ test('a tick that reached the server can be undone after the signal drops', asyn
   await expectOnServer(data, [{ title, done: false, doneAt: null }, {}]);
 });
 
+test('two ticks in a row can both be undone', async () => {
+  const { data, admin } = await createWorkspace();
+  for (const title of ['Task A', 'Task B']) await addTask(data, admin, { title });
+  await openTasks(admin);
+  await tap('Task A', 'checkbox');
+  await screen.findByText('Done: Task A');
+  await tap('Task B', 'checkbox');
+  await screen.findByText('Done: Task B');
+
+  await tap('Undo');
+  await screen.findByText('Done: Task A');
+  await tap('Undo');
+
+  expect(await screen.findByText('Upcoming · 2')).toBeOnTheScreen();
+});
+
 test('a task added offline outlasts a restart and reaches the server', async () => {
   const { data, admin, addLead } = await createWorkspace();
   const lead = await addLead();

@@ -6,7 +6,7 @@ import { opSent } from './actions';
 import { allIn, withoutIds, withRecords, type Shards } from './shards';
 
 const TASKS_PER_SHARD = 500;
-const DONE_TASKS_KEPT = 5;
+const DONE_TASKS_KEPT = 20;
 
 /** The member's open tasks. It has no shard at all until the server has sent them. */
 export type TasksState = Shards<Task>;

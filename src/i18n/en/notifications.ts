@@ -59,5 +59,4 @@ export const notifications = {
     allDay: 'With the same time in both, nudges come at any hour.',
   },
   email: { title: 'Also by email', detail: 'New leads and the summary, to {{email}}' },
-  timeZone: { title: 'Time zone', usePhones: 'Use this phone’s: {{zone}}' },
 };

@@ -62,5 +62,4 @@ export const notifications: Translation<typeof english> = {
     allDay: 'दोनों में एक ही समय हो, तो अलर्ट किसी भी समय आएँगे।',
   },
   email: { title: 'ईमेल पर भी', detail: 'नई लीड और सारांश, {{email}} पर' },
-  timeZone: { title: 'टाइम ज़ोन', usePhones: 'इस फ़ोन का ज़ोन लें: {{zone}}' },
 };

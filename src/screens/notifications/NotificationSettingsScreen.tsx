@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import Globe from 'lucide-react-native/icons/globe';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Mail from 'lucide-react-native/icons/mail';
 import Sunrise from 'lucide-react-native/icons/sunrise';
@@ -11,6 +13,7 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { FormFooter } from '../../components/FormFooter';
+import { ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toasts';
@@ -21,25 +24,21 @@ import { useBackend } from '../../hooks/useBackend';
 import { useIsOnline } from '../../hooks/useStore';
 import { PhoneSettingsCard } from './PhoneSettingsCard';
 import { TimeOfDayField } from './TimeOfDayField';
-import { TimeZoneRow } from './TimeZoneRow';
-
-type Choices = NotificationTimes & { timeZone: string };
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { me } = useTeam();
   const backend = useBackend();
   const isOnline = useIsOnline();
-  const [edits, setEdits] = useState<Partial<Choices>>({});
+  const [edits, setEdits] = useState<Partial<NotificationTimes>>({});
 
-  const saved: Choices = { ...me.notify, timeZone: me.timeZone };
-  const choices = { ...saved, ...edits };
-  const hasChanges = !shallowEqual(choices, saved);
-  const edit = (changes: Partial<Choices>) => setEdits({ ...edits, ...changes });
+  const choices = { ...me.notify, ...edits };
+  const hasChanges = !shallowEqual(choices, me.notify);
+  const edit = (changes: Partial<NotificationTimes>) => setEdits({ ...edits, ...changes });
 
   const save = useAction(async () => {
-    const { timeZone, ...notify } = choices;
-    await updateProfile(backend, { timeZone, notify });
+    await updateProfile(backend, { notify: choices });
     showToast(t('common.saved'));
   });
 
@@ -88,7 +87,12 @@ export function NotificationSettingsScreen() {
           value={choices.byEmail}
           onChange={byEmail => edit({ byEmail })}
         />
-        <TimeZoneRow value={choices.timeZone} onChange={timeZone => edit({ timeZone })} />
+        <ListRow
+          icon={Globe}
+          title={t('account.profile.timeZone')}
+          detail={me.timeZone}
+          onPress={() => navigation.navigate('Profile')}
+        />
       </Card>
     </ScrollScreen>
   );

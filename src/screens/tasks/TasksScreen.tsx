@@ -25,8 +25,9 @@ export function TasksScreen() {
   const navigation = useNavigation();
   const { me, members } = useTeam();
   const [chosen, setChosen] = useState<List>('mine');
-  const [justDone, setJustDone] = useState<Task | null>(null);
-  useFocusEffect(useCallback(() => () => setJustDone(null), []));
+  // The latest first. A double tap also ticks the row that moves up, so each tick can be undone in turn.
+  const [justDone, setJustDone] = useState<Task[]>([]);
+  useFocusEffect(useCallback(() => () => setJustDone([]), []));
 
   const open = useScreenSelector(selectOpenTasks);
   const tasks = useMemo(
@@ -42,7 +43,15 @@ export function TasksScreen() {
   return (
     <Screen
       title={t('common.tabs.Tasks')}
-      footer={justDone && <UndoBar task={justDone} onClose={() => setJustDone(null)} />}
+      footer={
+        justDone[0] && (
+          <UndoBar
+            task={justDone[0]}
+            onUndone={() => setJustDone(done => done.slice(1))}
+            onClose={() => setJustDone([])}
+          />
+        )
+      }
     >
       {givesTasks && (
         <View style={styles.lists}>
@@ -54,7 +63,11 @@ export function TasksScreen() {
         </View>
       )}
       {tasks[list].length > 0 ? (
-        <TaskList key={list} tasks={tasks[list]} onDone={setJustDone} />
+        <TaskList
+          key={list}
+          tasks={tasks[list]}
+          onDone={task => setJustDone(done => [task, ...done])}
+        />
       ) : (
         <NoTasks list={list} />
       )}

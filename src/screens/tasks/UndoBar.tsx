@@ -10,13 +10,19 @@ import { Text } from '../../components/Text';
 import { useSession } from '../../context/session';
 import { useToastedAction } from '../../hooks/useAction';
 
+interface Props {
+  task: Task;
+  onUndone(): void;
+  onClose(): void;
+}
+
 /** Names the task that was just ticked off, and takes the tick back. */
-export function UndoBar({ task, onClose }: { task: Task; onClose(): void }) {
+export function UndoBar({ task, onUndone, onClose }: Props) {
   const { t } = useTranslation();
   const { save } = useSession();
   const undo = useToastedAction(async () => {
     await save(changeToTick(task, false));
-    onClose();
+    onUndone();
   });
   return (
     <Row gap="xs">
