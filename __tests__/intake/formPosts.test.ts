@@ -58,6 +58,14 @@ describe('a good post', () => {
     expect(await readLeads()).toMatchObject([{ dealValue: 4_500_000, custom: { flat: '2 BHK' } }]);
   });
 
+  test('keeps a second phone number on the timeline', async () => {
+    const { address, data } = await createForm();
+    await postForm(address, { ...MEERA, phone: '9876543210 / 9123456780' });
+    expect(await readAll(data.activities)).toMatchObject([
+      { summary: 'Phone: 9876543210 / 9123456780' },
+    ]);
+  });
+
   test('gets the same reply from a known person as from a new one', async () => {
     const { address, readLeads } = await createForm();
 
@@ -79,6 +87,16 @@ describe('a good post', () => {
       { summary: 'Message: Is parking included?' },
     ]);
   });
+});
+
+test('a failure on the server gives the visitor their input back', async () => {
+  const { address, data } = await createForm();
+  await data.db.recursiveDelete(data.stages);
+
+  const reply = await postForm(address, MEERA);
+
+  expect(reply.status).toBe(503);
+  expect(await reply.text()).toContain(`value="${MEERA.name}"`);
 });
 
 describe('consent', () => {

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openApp, openTab, tap } from '../support/app';
+import { urls } from '../../dev/ports';
+import { expectGone, openApp, openTab, tap } from '../support/app';
 import { createForm } from './posting';
 
 async function openWebForm() {
@@ -7,8 +8,9 @@ async function openWebForm() {
   const phone = await openApp(form.admin);
   await openTab('Settings');
   await tap('Web form');
-  await screen.findByText(form.address);
-  return { ...form, phone };
+  const address = form.address.replace(urls.functions, phone.firebase.functionsUrl);
+  await screen.findByText(address);
+  return { phone, address };
 }
 
 test('the Admin shares the form’s link', async () => {
@@ -29,8 +31,9 @@ test('replacing the link asks first, then shows one that works', async () => {
   await tap(/Replace the link/);
   await tap('Replace');
 
-  await waitFor(() => expect(screen.queryByText(address)).toBeNull());
-  expect((await fetch(screen.getByText(/\/form\//).props.children)).status).toBe(200);
+  await expectGone(address);
+  const shown = await screen.findByText(/\/form\//);
+  expect((await fetch(shown.props.children)).status).toBe(200);
 });
 
 test('a form with no way to reply is not saved', async () => {

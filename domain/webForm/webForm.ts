@@ -79,7 +79,7 @@ export function formAddress(functionsUrl: string, { token }: WebForm): string {
 
 /** A frame cannot size itself without a script, so it gets room for each field. */
 export function embedSnippet(functionsUrl: string, form: WebForm): string {
-  const height = 380 + 90 * form.fields.length;
+  const height = 490 + 90 * form.fields.length;
   const title = { en: 'Enquiry form', hi: 'पूछताछ फ़ॉर्म' }[form.language];
   return `<iframe src="${formAddress(functionsUrl, form)}" title="${title}" width="100%" height="${height}" style="max-width:576px;border:0;border-radius:20px"></iframe>`;
 }

@@ -12,11 +12,12 @@ export const PAGE_STYLE = `
 }
 * { box-sizing: border-box; }
 body {
-  margin: 0; padding: 16px; background: var(--page); color: var(--text);
+  display: flex; min-height: 100vh; margin: 0; padding: 16px;
+  background: var(--page); color: var(--text);
   font: 1rem/1.55 system-ui, sans-serif; overflow-wrap: anywhere;
 }
 main {
-  max-width: 34rem; margin: 0 auto; padding: 26px 20px 20px; border-radius: 16px;
+  width: 100%; max-width: 34rem; margin: auto; padding: 26px 20px 20px; border-radius: 16px;
   border: 1px solid var(--hairline);
   background: linear-gradient(90deg, #8C5A2E, #D9A441) top / 100% 5px no-repeat var(--card);
 }

@@ -1,7 +1,11 @@
 import type { Request } from 'firebase-functions/https';
 import { z } from 'zod';
+import type { Language } from '../../../domain/model/member';
 import type { Workspace } from '../../../domain/model/workspace';
+import { listedEmails } from '../../../domain/readers/email';
 import { readLeadFields, type FieldProblem } from '../../../domain/readers/leadFields';
+import { listedPhones } from '../../../domain/readers/phone';
+import { VISITOR_LABELS } from '../../../domain/webForm/webForm';
 
 /** Room for every field filled in Hindi, which form encoding makes nine bytes a letter. */
 export const MAX_POST_BYTES = 64 * 1024;
@@ -15,21 +19,28 @@ export interface PostProblem {
   cause: FieldProblem['cause'];
 }
 
+interface ReadingOptions {
+  /** The fields to read. Any other is ignored. */
+  names: readonly string[];
+  fallbackSource: string;
+  /** Of the labels in `answers`. */
+  language: Language;
+}
+
 const bodySchema = z.record(z.string(), z.unknown()).catch({});
 
 /** Why a request's body will not be read, if it will not. */
 export function bodyFault(request: Request): 'tooLarge' | 'wrongType' | undefined {
-  const type = request.is(['urlencoded', 'json']);
-  if (type === false) return 'wrongType';
-  return type && request.rawBody?.length > MAX_POST_BYTES ? 'tooLarge' : undefined;
+  if (request.is(['urlencoded', 'json']) === false) return 'wrongType';
+  // A request with no body has no `rawBody`.
+  return request.rawBody?.length > MAX_POST_BYTES ? 'tooLarge' : undefined;
 }
 
-/** Reads the named fields of a form-encoded or JSON body, and ignores the rest. Store nothing that has problems. */
+/** Reads a form-encoded or JSON body into an enquiry's `fields` and `answers`. Store nothing that has problems. */
 export function readPostedEnquiry(
   body: unknown,
-  names: readonly string[],
   workspace: Workspace,
-  fallbackSource: string,
+  { names, fallbackSource, language }: ReadingOptions,
 ) {
   const texts: PostedTexts = {};
   const problems: PostProblem[] = [];
@@ -43,7 +54,16 @@ export function readPostedEnquiry(
   const message = (texts.message ?? '').replaceAll('\r\n', '\n').trim();
   if (message.length > MAX_MESSAGE_LENGTH) problems.push({ field: 'message', cause: 'tooLong' });
 
+  const labels = VISITOR_LABELS[language];
+  const answers = message ? [{ label: labels.message, value: message }] : [];
+  // A lead has room for only the first of several.
+  const { phone = '', email = '' } = texts;
+  if (listedPhones(phone).length > 1) answers.push({ label: labels.phone, value: phone });
+  if (listedEmails(email).length > 1) answers.push({ label: labels.email, value: email });
+
   const lead = readLeadFields(texts, workspace, { fallbackSource });
   const others = lead.problems.filter(({ field }) => !problems.some(each => each.field === field));
-  return { texts, fields: lead.fields, message, problems: [...others, ...problems] };
+  return { texts, fields: lead.fields, answers, problems: [...others, ...problems] };
 }
+
+export type PostedEnquiry = ReturnType<typeof readPostedEnquiry>;

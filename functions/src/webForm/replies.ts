@@ -1,7 +1,9 @@
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/https';
 import type { Language } from '../../../domain/model/member';
+import { SECOND } from '../../../domain/time';
 import { html, sendPage, visitorLanguage, type Page } from '../core/page';
+import { FLOOD_WINDOW } from '../intake/floodLimit';
 import { formPage, problemText, type Attempt } from './formPage';
 import type { LiveForm } from './forms';
 import { FORM_WORDS, type FormFault } from './words';
@@ -13,6 +15,7 @@ const STATUSES: Record<FormFault, number> = {
   tooLarge: 413,
   wrongType: 415,
   flood: 429,
+  unavailable: 503,
 };
 
 /** Each answer is a page, or JSON for a caller that posts JSON or asks for it. */
@@ -41,6 +44,7 @@ export function repliesTo(request: Request, response: Response) {
         problems.map(problem => [problem.field, problemText(problem, language)]),
       );
       const json = { ...failure(fault, language), fields, input: texts };
+      if (fault === 'flood') response.set('Retry-After', String(FLOOD_WINDOW / SECOND));
       send(STATUSES[fault], formPage(live, attempt), json);
     },
 

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { SECOND } from '../../../domain/time';
-import { VISITOR_LABELS } from '../../../domain/webForm/webForm';
+import * as logger from 'firebase-functions/logger';
 import type { Route } from '../core/feature';
 import { derivedId } from '../core/ids';
 import type { Enquiry } from '../intake/enquiry';
-import { admitPost, FLOOD_WINDOW } from '../intake/floodLimit';
-import { bodyFault, readPostedEnquiry } from '../intake/postedEnquiry';
+import { admitPost } from '../intake/floodLimit';
+import { bodyFault, readPostedEnquiry, type PostedEnquiry } from '../intake/postedEnquiry';
 import { receiveEnquiry } from '../intake/receiveEnquiries';
 import { recordConsent } from '../sequences/optOuts';
+import type { Services } from '../services';
 import { HONEYPOT } from './formPage';
 import { findForm, type LiveForm } from './forms';
 import { repliesTo } from './replies';
-import { FORM_WORDS } from './words';
+import { FORM_WORDS, type FormFault } from './words';
 
 /**
  * Read whether or not the form shows them, since a website may post a form of
@@ -47,39 +47,50 @@ export const serveForm: Route = async (services, request, response) => {
   if (!isPost) return reply.showForm(live);
 
   const { data, workspace, form } = live;
-  const names = [...ALWAYS_READ, ...HIDDEN_FIELDS, ...form.fields];
-  const posted = readPostedEnquiry(request.body, names, workspace, form.defaultSource);
-  if (!(await admitPost(services, data, request.ip ?? ''))) {
-    response.set('Retry-After', String(FLOOD_WINDOW / SECOND));
-    return reply.askAgain(live, { fault: 'flood', texts: posted.texts, problems: [] });
-  }
+  const posted = readPostedEnquiry(request.body, workspace, {
+    names: [...ALWAYS_READ, ...HIDDEN_FIELDS, ...form.fields],
+    fallbackSource: form.defaultSource,
+    language: form.language,
+  });
+  const outcome = await takePost(services, live, posted, request.ip ?? '').catch(error => {
+    logger.error(`The form of workspace ${data.id} could not take an enquiry`, error);
+    return 'unavailable' as const;
+  });
+  if (outcome === 'taken') reply.thank(live);
+  else reply.askAgain(live, { ...posted, fault: outcome });
+};
+
+async function takePost(
+  services: Services,
+  live: LiveForm,
+  posted: PostedEnquiry,
+  senderAddress: string,
+): Promise<FormFault | 'taken'> {
+  if (!(await admitPost(services, live.data, senderAddress))) return 'flood';
   // A robot is thanked like anyone else, so that it learns nothing.
-  if (posted.texts[HONEYPOT]) return reply.thank(live);
-  if (posted.problems.length > 0) return reply.askAgain(live, { ...posted, fault: 'badFields' });
+  if (posted.texts[HONEYPOT]) return 'taken';
+  if (posted.problems.length > 0) return 'badFields';
 
   const enquiry = asEnquiry(posted, live);
   // First, so that a sequence which the new lead sets off does not meet the old opt-out.
-  if (enquiry.consented) await recordConsent(services, data, enquiry.fields);
-  await receiveEnquiry(services, data, enquiry);
-  reply.thank(live);
-};
+  if (enquiry.consented) await recordConsent(services, live.data, enquiry.fields);
+  await receiveEnquiry(services, live.data, enquiry);
+  return 'taken';
+}
 
 function asEnquiry(
-  { texts, fields, message }: ReturnType<typeof readPostedEnquiry>,
+  { texts, fields, answers }: PostedEnquiry,
   { workspace, form }: LiveForm,
 ): Enquiry {
   const words = FORM_WORDS[form.language];
+  const consent = { label: words.consentLabel, value: words.consent(workspace.name) };
   const consented = AGREEMENT.test(texts.consent ?? '');
-  const answers = [
-    { label: VISITOR_LABELS[form.language].message, value: message },
-    { label: words.consentLabel, value: consented ? words.consent(workspace.name) : '' },
-  ];
   return {
     // A double tap or a reload posts the same visit with the same texts, and so counts once.
     id: derivedId(texts.visit || randomUUID(), JSON.stringify(texts)),
     origin: 'form',
     fields,
-    answers: answers.filter(answer => answer.value !== ''),
+    answers: consented ? [...answers, consent] : answers,
     consented,
   };
 }

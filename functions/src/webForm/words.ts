@@ -18,6 +18,7 @@ const en = {
     tooLarge: 'That was too much to send. Go back and shorten it.',
     wrongType: 'Send the fields as application/x-www-form-urlencoded or application/json.',
     flood: 'Too many enquiries are arriving just now. Send yours again in ten minutes.',
+    unavailable: 'Something went wrong on our side. Send your enquiry again.',
   },
   causes: {
     missing: 'Enter your name.',
@@ -28,7 +29,7 @@ const en = {
   /** In place of `causes.invalid`, by field. */
   advice: {
     phone:
-      'Enter a phone number such as 98765 43210. Outside India, start with + and the country code.',
+      'Enter a phone number such as 9876543210. Outside India, start with + and the country code.',
     email: 'Enter an email address such as name@example.com.',
     dealValue: 'Enter an amount such as 50,000 or 45 lakh.',
   } as Partial<Record<string, string>>,
@@ -52,6 +53,7 @@ const hi: typeof en = {
     tooLarge: 'यह भेजने के लिए बहुत बड़ा है। वापस जाकर इसे छोटा करें।',
     wrongType: 'जानकारी application/x-www-form-urlencoded या application/json में भेजें।',
     flood: 'अभी बहुत ज़्यादा पूछताछ आ रही हैं। दस मिनट बाद फिर भेजें।',
+    unavailable: 'हमारी ओर से कुछ गड़बड़ हुई। अपनी पूछताछ फिर भेजें।',
   },
   causes: {
     missing: 'अपना नाम लिखें।',
@@ -60,7 +62,7 @@ const hi: typeof en = {
     invalid: 'यह सही नहीं लग रहा।',
   },
   advice: {
-    phone: 'फ़ोन नंबर लिखें, जैसे 98765 43210। भारत के बाहर का हो, तो + और देश के कोड से शुरू करें।',
+    phone: 'फ़ोन नंबर लिखें, जैसे 9876543210। भारत के बाहर का हो, तो + और देश के कोड से शुरू करें।',
     email: 'ईमेल पता लिखें, जैसे name@example.com।',
     dealValue: 'रकम लिखें, जैसे 50,000 या 45 लाख।',
   },
