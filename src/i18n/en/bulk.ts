@@ -20,9 +20,32 @@ export const bulk = {
   moveTitle_other: 'Move {{count, number}} leads to',
   tagTitle_one: 'Tag {{count, number}} lead',
   tagTitle_other: 'Tag {{count, number}} leads',
-  deleteTitle_one: 'Delete {{count, number}} lead?',
-  deleteTitle_other: 'Delete {{count, number}} leads?',
-  deleteMessage: 'An Admin can restore a deleted lead for 30 days. After that it is erased.',
+  confirm: {
+    reassign: {
+      title_one: 'Give {{count, number}} lead to {{name}}?',
+      title_other: 'Give {{count, number}} leads to {{name}}?',
+      message: 'A lead keeps its stage and history when its owner changes.',
+      action: 'Reassign',
+    },
+    move: {
+      title_one: 'Move {{count, number}} lead to {{name}}?',
+      title_other: 'Move {{count, number}} leads to {{name}}?',
+      message: 'Any triggers on that stage run for each lead.',
+      action: 'Move',
+    },
+    enrol: {
+      title_one: 'Enrol {{count, number}} lead in {{name}}?',
+      title_other: 'Enrol {{count, number}} leads in {{name}}?',
+      message: 'Each lead will be sent the messages of that sequence.',
+      action: 'Enrol',
+    },
+    delete: {
+      title_one: 'Delete {{count, number}} lead?',
+      title_other: 'Delete {{count, number}} leads?',
+      message: 'An Admin can restore a deleted lead for 30 days. After that it is erased.',
+      action: 'Delete',
+    },
+  },
   progress: '{{action}}: {{done, number}} of {{total, number}}',
   stop: 'Stop here',
   done: {

@@ -27,7 +27,6 @@ export const leadForm = {
     message_other: '{{count}} leads with this phone or email exist already.',
     hint: '{{name}} has the same phone or email.',
     hiddenHint: '{{name}} already has a lead with this phone or email.',
-    ownedBy: 'With {{name}}',
     hidden: 'You cannot see this lead. Ask them about it.',
     notCarried: 'This phone does not carry that lead, so it cannot be opened here.',
     open: 'Open existing',
@@ -37,9 +36,5 @@ export const leadForm = {
       'Merge fills the blanks of the existing lead and puts any differing values in a note. Its owner, stage and history stay.',
     merged: 'Merged into {{name}}',
     noteHeading: 'Merged from a duplicate entry:',
-  },
-  gone: {
-    title: 'This lead is not on your phone',
-    message: 'It was deleted, or given to someone else.',
   },
 };

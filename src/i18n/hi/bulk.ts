@@ -21,9 +21,32 @@ export const bulk: Translation<typeof english> = {
   moveTitle_other: '{{count, number}} लीड कहाँ ले जाएँ?',
   tagTitle_one: '{{count, number}} लीड पर टैग लगाएँ',
   tagTitle_other: '{{count, number}} लीड पर टैग लगाएँ',
-  deleteTitle_one: '{{count, number}} लीड हटाएँ?',
-  deleteTitle_other: '{{count, number}} लीड हटाएँ?',
-  deleteMessage: 'हटाई गई लीड को एडमिन 30 दिन तक वापस ला सकते हैं। उसके बाद वह मिट जाती है।',
+  confirm: {
+    reassign: {
+      title_one: '{{count, number}} लीड {{name}} को सौंपें?',
+      title_other: '{{count, number}} लीड {{name}} को सौंपें?',
+      message: 'ज़िम्मेदार बदलने पर लीड का चरण और इतिहास वही रहता है।',
+      action: 'सौंपें',
+    },
+    move: {
+      title_one: '{{count, number}} लीड {{name}} में ले जाएँ?',
+      title_other: '{{count, number}} लीड {{name}} में ले जाएँ?',
+      message: 'उस चरण के ट्रिगर हर लीड के लिए चलेंगे।',
+      action: 'ले जाएँ',
+    },
+    enrol: {
+      title_one: '{{count, number}} लीड {{name}} में जोड़ें?',
+      title_other: '{{count, number}} लीड {{name}} में जोड़ें?',
+      message: 'हर लीड को उस सीक्वेंस के संदेश भेजे जाएँगे।',
+      action: 'जोड़ें',
+    },
+    delete: {
+      title_one: '{{count, number}} लीड हटाएँ?',
+      title_other: '{{count, number}} लीड हटाएँ?',
+      message: 'हटाई गई लीड को एडमिन 30 दिन तक वापस ला सकते हैं। उसके बाद वह मिट जाती है।',
+      action: 'हटाएँ',
+    },
+  },
   progress: '{{action}}: {{total, number}} में से {{done, number}}',
   stop: 'यहीं रोकें',
   done: {

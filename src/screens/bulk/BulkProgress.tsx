@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Text } from '../../components/Text';
+import { ProgressNote } from '../../components/ProgressNote';
 import { RefusalReport } from './RefusalReport';
 import type { BulkRun } from './useBulkRun';
 
@@ -24,8 +23,7 @@ export function BulkProgress({ bulk: { run, error, retry, dismiss } }: { bulk: B
 
   return (
     <>
-      <Text variant="body">{progress}</Text>
-      <ProgressBar fraction={done / total} />
+      <ProgressNote text={progress} fraction={done / total} />
       <ErrorBanner error={error} />
       {error !== null && (
         <Row wrap>

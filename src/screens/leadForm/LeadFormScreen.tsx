@@ -1,15 +1,14 @@
 import type { RouteProp } from '@react-navigation/native';
-import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Lead } from '../../../domain/model/lead';
 import { fieldsInUse, firstOpenStage } from '../../../domain/model/workspace';
 import { FormFooter } from '../../components/FormFooter';
 import { ScrollScreen } from '../../components/Screen';
-import { EmptyState } from '../../components/States';
 import { useSession } from '../../context/session';
 import { useTeam } from '../../context/team';
 import { selectLead } from '../../store/selectors/leads';
+import { MissingLead } from '../leadDetail/MissingLead';
 import { ContactCard } from './ContactCard';
 import { CustomFieldsCard } from './CustomFieldsCard';
 import { DealCard } from './DealCard';
@@ -22,23 +21,12 @@ import { useLeadForm } from './useLeadForm';
 import { useSaveLead } from './useSaveLead';
 
 export function LeadFormScreen({ route }: { route: RouteProp<LeadFormRoutes, 'LeadForm'> }) {
-  const { t } = useTranslation();
   const { store } = useSession();
   const { leadId, stageId } = route.params ?? {};
   // Read once: an edit is measured against the lead that the member saw, not a later one.
   const [lead] = useState(() => (leadId ? selectLead(store.getState(), leadId) : undefined));
 
-  if (leadId && !lead) {
-    return (
-      <ScrollScreen title={t('leadForm.editTitle')}>
-        <EmptyState
-          icon={UserX}
-          title={t('leadForm.gone.title')}
-          message={t('leadForm.gone.message')}
-        />
-      </ScrollScreen>
-    );
-  }
+  if (leadId && !lead) return <MissingLead leadId={leadId} />;
   return <LeadForm lead={lead} stageId={stageId} />;
 }
 

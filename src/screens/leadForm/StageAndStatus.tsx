@@ -36,6 +36,7 @@ export function StageAndStatus({ form, lead }: { form: LeadFormState; lead?: Lea
   }
 
   function pickStage(id: string) {
+    setOfferedStage(undefined);
     const next = stagesById.get(id);
     if (!next || id === stageId.value) return;
     const isMove = lead !== undefined && lead.stageId !== next.id;

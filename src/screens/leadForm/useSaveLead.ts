@@ -50,8 +50,10 @@ export function useSaveLead(form: LeadFormState, lead: Lead | undefined) {
 
   const checkAndSave = form.handleSubmit(async entry => {
     const checked = { entry, ...(await duplicates.checkQuickly(entry.fields)) };
-    if (checked.matches.length > 0) setUndecided(checked);
-    else await saveEntry(checked);
+    if (checked.matches.length === 0) return saveEntry(checked);
+    if (navigation.isFocused()) return setUndecided(checked);
+    // The member saved and left before the answer came, so a notification tells them of the match.
+    return saveEntry({ ...checked, recheck: { seenLeadIds: [] } });
   });
 
   // The sheet's choices run as the footer's own action, so it shows their failure and lets them leave.

@@ -20,6 +20,7 @@ import { selectIsLeadPending } from '../../store/selectors/leads';
 import { tint } from '../../theme/palettes';
 import { radius, size, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { useNames } from '../leadDetail/useNames';
 
 /** The time goes by context, so a new minute redraws the follow-up badges and not their rows. */
 const [ListTimeContext, useListTime] = createRequiredContext<number>('ListTime');
@@ -73,13 +74,9 @@ export const LeadRow = memo(({ lead, isOverdue, isTicked, onPress, onLongPress }
 
 function Identity({ lead }: { lead: Lead }) {
   const { t } = useTranslation();
-  const { me, membersById } = useTeam();
-  const ownerName = membersById.get(lead.ownerId)?.displayName ?? t('common.formerMember');
-  const facts = [
-    lead.phone ? formatPhone(lead.phone) : lead.email,
-    lead.city,
-    lead.ownerId === me.id ? lead.source : ownerName,
-  ];
+  const { me } = useTeam();
+  const names = useNames();
+  const facts = [lead.phone ? formatPhone(lead.phone) : lead.email, lead.city ?? lead.source];
   return (
     <Column grow>
       <Text variant="cardTitle" numberOfLines={2} testID="lead-name">
@@ -88,6 +85,11 @@ function Identity({ lead }: { lead: Lead }) {
       <Text variant="caption" color="muted" numberOfLines={2}>
         {facts.filter(Boolean).join(' · ')}
       </Text>
+      {lead.ownerId !== me.id && (
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {t('leads.ownedBy', { name: names.member(lead.ownerId) })}
+        </Text>
+      )}
     </Column>
   );
 }

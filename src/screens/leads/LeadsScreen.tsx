@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AwaitLeads } from '../../components/AwaitLeads';
 import { FloatingButton } from '../../components/FloatingButton';
@@ -24,9 +23,7 @@ export function LeadsScreen() {
   const navigation = useNavigation();
   const now = useNow();
   const [query, setQuery] = useLeadQuery();
-  // The rows may lag behind a fast typist, so that the search box never does.
-  const listedQuery = useDeferredValue(query);
-  const leads = useScreenSelector(state => selectMatchingLeads(state, listedQuery, now));
+  const leads = useScreenSelector(state => selectMatchingLeads(state, query, now));
   const selection = useSelection(leads);
   const bulk = useBulkRun();
 
@@ -59,7 +56,7 @@ export function LeadsScreen() {
           leads={leads}
           now={now}
           selection={selection}
-          query={listedQuery}
+          query={query}
           onQueryChange={setQuery}
         />
       </AwaitLeads>

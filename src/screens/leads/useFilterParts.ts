@@ -10,6 +10,7 @@ import type { CustomField } from '../../../domain/model/workspace';
 import { formatNumber } from '../../../domain/wording/format';
 import { useTeam } from '../../context/team';
 import { useFormat } from '../../hooks/useFormat';
+import { useNames } from '../leadDetail/useNames';
 
 type StandardPartId = Exclude<keyof LeadFilter, 'custom'>;
 
@@ -28,7 +29,8 @@ export interface FilterPart {
 export function useFilterParts(filter: LeadFilter): FilterPart[] {
   const { t } = useTranslation();
   const format = useFormat();
-  const { me, workspace, membersById, stagesById } = useTeam();
+  const names = useNames();
+  const { me, workspace } = useTeam();
   const { statuses, stageIds, sources, ownerIds, cities, tags, score, followUp, created } = filter;
 
   function rangeText<T>({ min, max }: Range<T>, inWords: (end: T) => string): string {
@@ -47,17 +49,15 @@ export function useFilterParts(filter: LeadFilter): FilterPart[] {
     return { id, label: t(`leads.filters.${id}`), text, isOffered, filterWithout };
   }
 
-  const stageName = (id: string) => stagesById.get(id)?.name ?? t('common.deletedStage');
-  const ownerName = (id: string) => membersById.get(id)?.displayName ?? t('common.formerMember');
   const statusNames = statuses?.map(status => t(`common.statuses.${status}`));
   const createdDays = created && { min: created.from, max: created.until - 1 };
 
   return [
     standard('statuses', listText(statusNames)),
-    standard('stageIds', listText(stageIds?.map(stageName))),
+    standard('stageIds', listText(stageIds?.map(names.stage))),
     standard('followUp', followUp && t(`leads.followUps.${followUp}`)),
     standard('sources', listText(sources)),
-    standard('ownerIds', listText(ownerIds?.map(ownerName)), canAssign(me)),
+    standard('ownerIds', listText(ownerIds?.map(names.member)), canAssign(me)),
     standard('cities', listText(cities)),
     standard('score', score && rangeText(score, formatNumber)),
     standard('tags', listText(tags)),
