@@ -13,21 +13,36 @@ const CLAIM_LASTS = 10 * MINUTE;
 
 const PROOF_RECHECKED_AFTER = 30 * MINUTE;
 
+type Claimer = (enrolmentIds: string[], now: number) => Promise<ClaimedStep[]>;
+
+/** Makes one run's claims on a workspace one at a time, since they all spend from its mail counter. */
+export function createClaimer(services: Services, data: WorkspaceData): Claimer {
+  let isProved: boolean | undefined;
+  let latest = Promise.resolve<ClaimedStep[]>([]);
+  return (enrolmentIds, now) => {
+    async function claim() {
+      isProved ??= await hasProvedAdmin(services, data);
+      return claimSteps(services, data, enrolmentIds, { now, isProved });
+    }
+    latest = latest.then(claim, claim);
+    return latest;
+  };
+}
+
 /**
  * Takes the steps that are still due for this run alone to send. Mail that the
  * workspace may not send yet is put off instead, and says why.
  */
-export async function claimSteps(
+function claimSteps(
   services: Services,
   data: WorkspaceData,
   enrolmentIds: string[],
-  now: number,
+  { now, isProved }: { now: number; isProved: boolean },
 ): Promise<ClaimedStep[]> {
   return inTransaction(data, async transaction => {
-    const [enrolments, allowance, isProved] = await Promise.all([
+    const [enrolments, allowance] = await Promise.all([
       readEnrolments(transaction, data, enrolmentIds),
       readMailAllowance(services, data, transaction, now),
-      hasProvedAdmin(services, data),
     ]);
     const due = enrolments.filter(({ nextRunAt }) => nextRunAt !== null && nextRunAt <= now);
     const reviewed = await reviewDue(data, due, now);

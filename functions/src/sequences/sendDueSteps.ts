@@ -10,12 +10,12 @@ import type { Services } from '../services';
 import { afterStep } from './afterStep';
 import { changeEnrolments } from './changeEnrolments';
 import type { ClaimedStep, StepResult } from './channel';
-import { claimSteps } from './claimSteps';
+import { createClaimer } from './claimSteps';
 import { sendStep } from './sendStep';
 
 /** Few, so that a lead is checked moments before its send, and a crash interrupts little. */
 const STEPS_PER_TURN = 25;
-const WORKSPACES_AT_ONCE = 3;
+const TURNS_AT_ONCE = 3;
 const IDS_PER_PAGE = 5000;
 
 /** Leaves a turn time to finish before the function's own limit. The next run takes the rest. */
@@ -25,25 +25,38 @@ const LAST_TURN_AFTER = 2 * MINUTE;
 export async function sendDueSteps(services: Services, now: number): Promise<void> {
   const startedAt = services.clock();
   const elapsed = () => services.clock() - startedAt;
-  let queues = await findDue(services, now);
 
-  while (queues.length > 0) {
-    await pMap(
-      queues,
-      async ({ data, turns }) => {
-        const enrolmentIds = turns.shift();
-        if (!enrolmentIds || elapsed() > LAST_TURN_AFTER) return;
-        await takeTurn(services, data, enrolmentIds, now + elapsed()).catch(error =>
-          logger.error(`Sequence steps in the workspace ${data.id} failed`, error),
-        );
-      },
-      { concurrency: WORKSPACES_AT_ONCE },
-    );
-    queues = queues.filter(({ turns }) => turns.length > 0);
-  }
+  await pMap(
+    await findTurns(services, now),
+    async ({ data, claim, enrolmentIds }) => {
+      if (elapsed() > LAST_TURN_AFTER) return;
+      try {
+        const claimedSteps = await claim(enrolmentIds, now + elapsed());
+        await sendClaimed(services, data, claimedSteps, now + elapsed());
+      } catch (error) {
+        logger.error(`Sequence steps in the workspace ${data.id} failed`, error);
+      }
+    },
+    { concurrency: TURNS_AT_ONCE },
+  );
 }
 
-/** Each workspace's due enrolments, longest due first, cut into turns. */
+/** Every workspace's first turn, then every second turn, and so on. */
+async function findTurns(services: Services, now: number) {
+  const turns = [...(await findDue(services, now))].flatMap(([workspaceId, ids]) => {
+    const data = workspaceData(services.db, workspaceId);
+    const claim = createClaimer(services, data);
+    return chunksOf(ids, STEPS_PER_TURN).map((enrolmentIds, round) => ({
+      data,
+      claim,
+      enrolmentIds,
+      round,
+    }));
+  });
+  return turns.sort((a, b) => a.round - b.round);
+}
+
+/** The ids of each workspace's due enrolments, longest due first. */
 async function findDue({ db }: Services, now: number) {
   const due = db
     .collectionGroup('enrolments')
@@ -60,15 +73,15 @@ async function findDue({ db }: Services, now: number) {
       idsByWorkspace.set(workspaceId, ids);
     }
   }
-  return [...idsByWorkspace].map(([workspaceId, ids]) => ({
-    data: workspaceData(db, workspaceId),
-    turns: chunksOf(ids, STEPS_PER_TURN),
-  }));
+  return idsByWorkspace;
 }
 
-async function takeTurn(services: Services, data: WorkspaceData, ids: string[], now: number) {
-  const claimedSteps = await claimSteps(services, data, ids, now);
-
+async function sendClaimed(
+  services: Services,
+  data: WorkspaceData,
+  claimedSteps: ClaimedStep[],
+  now: number,
+) {
   const tried = new Map<string, { claimed: ClaimedStep; result: StepResult }>();
   await pMap(claimedSteps, async claimed => {
     try {
