@@ -15,6 +15,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useIsOnline } from '../../hooks/useStore';
+import { OwnNameField } from './OwnNameField';
 import { timeZoneOptions } from './timeZones';
 
 export function ProfileScreen() {
@@ -45,13 +46,7 @@ export function ProfileScreen() {
       footer={<FormFooter save={save} hasChanges={formState.isDirty} />}
     >
       <Card>
-        <FormTextField
-          control={control}
-          name="displayName"
-          label={t('account.yourName')}
-          autoComplete="name"
-          autoCapitalize="words"
-        />
+        <OwnNameField control={control} name="displayName" />
         <FormTextField
           control={control}
           name="phone"

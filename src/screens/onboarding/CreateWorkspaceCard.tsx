@@ -13,6 +13,7 @@ import { usePreferences } from '../../context/PreferencesProvider';
 import { useServices } from '../../context/services';
 import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { OwnNameField } from '../account/OwnNameField';
 import { phoneTimeZone } from '../account/timeZones';
 
 export function CreateWorkspaceCard() {
@@ -32,13 +33,7 @@ export function CreateWorkspaceCard() {
   return (
     <Card icon={Building} title={t('onboarding.create.title')}>
       <Text color="muted">{t('onboarding.create.explanation')}</Text>
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('account.yourName')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <OwnNameField control={control} name="displayName" />
       <FormTextField
         control={control}
         name="name"

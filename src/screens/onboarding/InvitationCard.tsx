@@ -7,11 +7,11 @@ import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { FormTextField } from '../../components/TextField';
 import { usePreferences } from '../../context/PreferencesProvider';
 import { useServices } from '../../context/services';
 import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { OwnNameField } from '../account/OwnNameField';
 import { phoneTimeZone } from '../account/timeZones';
 
 export function InvitationCard({ invitation }: { invitation: Invitation }) {
@@ -32,14 +32,7 @@ export function InvitationCard({ invitation }: { invitation: Invitation }) {
       <Text color="muted">
         {t('onboarding.invited.by', { inviterName, role: t(`common.roles.${role}`) })}
       </Text>
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('account.yourName')}
-        hint={t('onboarding.invited.nameHint')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <OwnNameField control={control} name="displayName" hint={t('onboarding.invited.nameHint')} />
       <ErrorBanner error={join.error} />
       <Button label={t('onboarding.invited.join')} isBusy={join.isBusy} onPress={join.run} />
     </Card>
