@@ -17,12 +17,12 @@ const members = [
   { id: 'mohit', displayName: 'मोहित', email: 'mohit@example.in' },
 ];
 
-// Three of these labels are also headings of standard fields.
+// These labels are also headings of standard fields.
 const customFields = [
   { id: 'project', label: 'City', type: 'text', choices: [] },
   { id: 'budget', label: 'Budget', type: 'number', choices: [] },
   { id: 'visit', label: 'तारीख', type: 'date', choices: [] },
-  { id: 'size', label: '+ Size', type: 'choice', choices: ['2 BHK', 'N/A'] },
+  { id: 'size', label: 'Notes', type: 'choice', choices: ['2 BHK', 'N/A'] },
 ];
 const team = {
   workspace: { ...EMPTY_WORKSPACE.workspace, customFields },

@@ -18,8 +18,10 @@ export function suggestMapping(table: Table, { workspace, stages, owners }: Dest
   const columns = new FreeColumns(table);
   const mapping: Mapping = {};
 
-  // A custom field called "Budget" comes before our guess at that word, but not before our own labels.
-  const ours = FILE_FIELDS.map(field => columnLabelled(field, table));
+  // A custom field called "Budget" comes before our guess at that word, but not before an export's own columns.
+  const ours = FILE_FIELDS.filter(field => field !== 'notes').map(field =>
+    columnLabelled(field, table),
+  );
   for (const { id, label } of fieldsInUse(workspace)) {
     const named = columns.headed(heading =>
       sameText(heading.replace(/_/g, ' '), tidyText(label).replace(/_/g, ' ')),

@@ -13,7 +13,7 @@ test.each([
   '150.000,00',
   '150000,0',
   '१५००००',
-  '１５００００',
+  '１５００００．０',
 ])('%s is a lakh and a half', text => {
   expect(readAmount(text)).toBe(150_000);
 });

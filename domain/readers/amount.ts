@@ -21,7 +21,10 @@ const POINT_OR_GROUP = /^[1-9]\d{0,2}\.\d{3}$/;
 
 /** An amount of money, such as `₹1,50,000` or `1.2 Cr`, or null if the text is not one. */
 export function readAmount(text: string): number | null {
-  const bare = withLatinDigits(tidyText(text)).toLowerCase().replace(CURRENCY_MARKS, '').trim();
+  const bare = withLatinDigits(tidyText(text).normalize('NFKC'))
+    .toLowerCase()
+    .replace(CURRENCY_MARKS, '')
+    .trim();
   if (POINT_OR_GROUP.test(bare)) return null;
 
   const [, digits, unit = ''] = NUMBER_AND_UNIT.exec(withDecimalPoint(bare)) ?? [];
