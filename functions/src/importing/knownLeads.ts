@@ -9,15 +9,23 @@ import { findMatches, VALUES_PER_QUERY } from '../intake/findMatches';
 /** A scan is one request but is billed for every lead, so it must not read many more than the file has. */
 const MOST_SCANNED_PER_ROW = 100;
 
+/** So many rows are small only beside a quarter of a million leads, which is not worth the wait for a count. */
+const ALWAYS_LARGE = 2500;
+
 /** The live leads that share a phone or an email with any of these contacts. */
 export async function findKnownLeads(
   data: WorkspaceData,
   contacts: readonly Contact[],
 ): Promise<KnownLead[]> {
-  const isSmall =
-    contacts.length <= VALUES_PER_QUERY ||
-    contacts.length * MOST_SCANNED_PER_ROW < (await data.leads.count().get()).data().count;
+  const isSmall = await isSmallBeside(data, contacts.length);
   return isSmall ? findMatches(data, contacts) : scanForMatches(data, contacts);
+}
+
+async function isSmallBeside(data: WorkspaceData, rows: number): Promise<boolean> {
+  if (rows <= VALUES_PER_QUERY) return true;
+  if (rows >= ALWAYS_LARGE) return false;
+  const { count } = (await data.leads.count().get()).data();
+  return rows * MOST_SCANNED_PER_ROW < count;
 }
 
 /** Streams, so that only the matches are held in memory. */
