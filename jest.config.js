@@ -9,6 +9,7 @@ const UNCOMPILED = [
   '@react-native[^/]*',
   '@react-navigation',
   '@gorhom',
+  '@notifee',
   '@shopify',
   '@exodus',
   'lucide-react-native',

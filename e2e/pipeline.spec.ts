@@ -14,7 +14,6 @@ test.beforeEach(async ({ phone, demo, page }) => {
   heading = (name, gained = 0) =>
     page.getByLabel(`${name}: ${inStage(name.toLowerCase()).length + gained} leads`);
 
-  await page.addScriptTag({ type: 'module', url: '/boardDrag.ts' });
   await phone.signIn(demo.admin);
   await phone.openTab('Pipeline');
   await heading('Contact').waitFor();

@@ -23,7 +23,16 @@ const READERS = {
   'counters/one': NOBODY,
   'optOuts/one': NOBODY,
   'secrets/one': NOBODY,
+  'bounces/one': NOBODY,
+  'bulkReceipts/one': NOBODY,
+  'firings/one': NOBODY,
+  'heldNudges/one': NOBODY,
+  'recentPosts/one': NOBODY,
+  'stageSweeps/one': NOBODY,
+  '/jobs/one': NOBODY,
   '/signInCodes/one': NOBODY,
+  '/tokens/one': NOBODY,
+  '/proofs/owner': NOBODY,
 };
 
 describe.each(Object.entries(READERS))('%s', (path, readers) => {

@@ -13,9 +13,12 @@ jest.mock(
 setUpTests();
 configure({ asyncUtilTimeout: 40_000 });
 
+function hide(level, noise) {
+  const log = console[level];
+  console[level] = (...details) => noise.test(String(details[0])) || log(...details);
+}
+
 // The emulators answer in their own time, outside `act`, and React would warn of each answer.
-const logError = console.error;
-console.error = (...details) => {
-  if (!/not wrapped in act|not configured to support act/.test(String(details[0])))
-    logError(...details);
-};
+hide('error', /not wrapped in act|not configured to support act/);
+// The bottom sheet passes Reanimated the dependency lists that only browsers need.
+hide('warn', /Dependencies should only be used on the web/);

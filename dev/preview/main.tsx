@@ -7,6 +7,7 @@ import type { Services } from '../../src/services/Services';
 import { emulatedFirebase } from '../emulatedFirebase';
 import { FakePushGateway } from '../FakePushGateway';
 import type { Ports } from '../project';
+import './boardDrag';
 import { files, links, network, sharing } from './browserServices';
 import { DatePicker } from './DatePicker';
 import { reminders } from './reminders';

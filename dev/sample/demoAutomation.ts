@@ -1,3 +1,4 @@
+import type { QuickMessage } from '../../domain/model/workspace';
 import type { Sequence } from '../../domain/sequences/sequence';
 import type { Trigger } from '../../domain/triggers/trigger';
 import type { WorkspaceData } from '../../functions/src/core/workspaceData';
@@ -33,10 +34,19 @@ const COST_SHEET: Trigger = {
   params: { title: 'Send the final cost sheet', dueInDays: 1, recipient: 'owner' },
 };
 
+const MISSED_CALL: QuickMessage = {
+  id: 'missed-call',
+  name: 'Tried to call',
+  channel: 'whatsapp',
+  subject: null,
+  body: 'Hello {firstName}, this is {owner} from {company}. I tried to call you. When is a good time to talk?',
+};
+
 export async function addDemoAutomation({ db }: Services, data: WorkspaceData): Promise<void> {
   await db
     .batch()
     .set(sequencesIn(data).doc(WELCOME.id), WELCOME)
     .set(triggersIn(data).doc(COST_SHEET.id), COST_SHEET)
+    .update(data.workspace, { quickMessages: [MISSED_CALL] })
     .commit();
 }

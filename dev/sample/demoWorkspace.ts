@@ -10,6 +10,7 @@ import {
   type WorkspaceData,
 } from '../../functions/src/core/workspaceData';
 import type { Services } from '../../functions/src/services';
+import { addDemoAutomation } from './demoAutomation';
 import { addSampleMember, createSampleWorkspace } from './people';
 import { createRandom } from './random';
 import { sampleLeads } from './sampleLeads';
@@ -39,7 +40,11 @@ const TASK_TITLES = [
 /** The demo workspace, made on the first run. Null if its Admin has since left it. */
 export async function ensureDemoWorkspace(services: Services): Promise<WorkspaceData | null> {
   const { users } = await services.auth.getUsers(DEMO_PEOPLE.map(({ email }) => ({ email })));
-  if (users.length === 0) return (await createDemoWorkspace(services)).data;
+  if (users.length === 0) {
+    const { data } = await createDemoWorkspace(services);
+    await addDemoAutomation(services, data);
+    return data;
+  }
   const admin = users.find(user => user.email === DEMO_PEOPLE[0].email);
   const workspaceId = admin && (await workspaceIdOf(services.db, admin.uid));
   return workspaceId ? workspaceData(services.db, workspaceId) : null;

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { newLead, stageFields } from '../../domain/leads/lifecycle';
+import { LOST_REASONS } from '../../domain/leads/lostReasons';
 import type { Lead, LeadFields } from '../../domain/model/lead';
 import { firstOpenStage, type Stage } from '../../domain/model/workspace';
 import { DAY, HOUR, MINUTE } from '../../domain/time';
@@ -69,7 +70,7 @@ export function sampleLeads({ count, seed, now, ownerIds, stages }: Recipe): Lea
     });
     return {
       ...lead,
-      ...stageFields(lead, stage, updatedAt),
+      ...stageFields({ ...lead, lostReason: random.pick(LOST_REASONS) }, stage, updatedAt),
       firstContactAt,
       lastContactAt: updatedAt,
       updatedAt,

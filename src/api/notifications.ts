@@ -2,7 +2,7 @@ import { doc, limit, orderBy, query, writeBatch } from 'firebase/firestore';
 import type { Notification } from '../../domain/alerts/alert';
 import { recordsIn, stored, watchAll, type Backend } from './records';
 
-export const INBOX_SIZE = 40;
+export const INBOX_SIZE = 30;
 
 export function watchNotifications(backend: Backend) {
   return watchAll(query(inboxOf(backend), orderBy('createdAt', 'desc'), limit(INBOX_SIZE)));

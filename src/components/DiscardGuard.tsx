@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 interface Props {
   hasChanges: boolean;
@@ -11,7 +10,6 @@ interface Props {
 
 /** Asks before a form with unsaved changes is left. */
 export function DiscardGuard({ hasChanges, isSaving }: Props) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) =>
@@ -20,14 +18,6 @@ export function DiscardGuard({ hasChanges, isSaving }: Props) {
 
   if (!leaving) return null;
   return (
-    <ConfirmSheet
-      isDestructive
-      title={t('common.unsaved.title')}
-      message={t('common.unsaved.message')}
-      confirmLabel={t('common.discard')}
-      cancelLabel={t('common.unsaved.keepEditing')}
-      onConfirm={() => navigation.dispatch(leaving)}
-      onClose={() => setLeaving(null)}
-    />
+    <DiscardSheet onDiscard={() => navigation.dispatch(leaving)} onClose={() => setLeaving(null)} />
   );
 }

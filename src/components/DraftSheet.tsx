@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 import { Sheet } from './Sheet';
 
 interface Props {
@@ -12,7 +11,6 @@ interface Props {
 
 /** A sheet with a form in it, which asks before typed text is lost. */
 export function DraftSheet({ title, hasChanges, onClose, children }: Props) {
-  const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
   return (
     <>
@@ -23,17 +21,7 @@ export function DraftSheet({ title, hasChanges, onClose, children }: Props) {
       >
         {children}
       </Sheet>
-      {isAsking && (
-        <ConfirmSheet
-          isDestructive
-          title={t('common.unsaved.title')}
-          message={t('common.unsaved.message')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.unsaved.keepEditing')}
-          onConfirm={onClose}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
+      {isAsking && <DiscardSheet onDiscard={onClose} onClose={() => setIsAsking(false)} />}
     </>
   );
 }

@@ -1,7 +1,11 @@
+import { usePreferences } from '../context/PreferencesProvider';
 import { useServices } from '../context/services';
 import { useToastedAction } from './useAction';
 
 export function useOpenPrivacyNotice(): () => void {
   const { links, firebase } = useServices();
-  return useToastedAction(() => links.open(`${firebase.functionsUrl}/legal/privacy`)).run;
+  const { language } = usePreferences();
+  return useToastedAction(() =>
+    links.open(`${firebase.functionsUrl}/legal/privacy?lang=${language}`),
+  ).run;
 }

@@ -4,17 +4,23 @@ import { DAYS_TO_RESTORE, restorableUntil } from '../../../domain/setup/deletedL
 import { refuseSetup } from '../../../domain/setup/refusal';
 import type { Caller } from '../core/handlers';
 import { inTransaction } from '../core/inTransaction';
+import { readOne } from '../core/records';
 import { leadUpdate } from '../core/workspaceData';
+import { stopEnrolments } from '../sequences/stop';
 import type { Services } from '../services';
 
 /** A lead that is live already is left as it is, so a retry restores it once. */
-export function undeleteLead(
-  { clock }: Services,
+export async function undeleteLead(
+  services: Services,
   { data, member }: Caller,
   { leadId }: { leadId: string },
 ): Promise<void> {
-  return inTransaction(data, async transaction => {
-    const now = clock();
+  // Its sequences ended with the deletion, even if no step has come due since to find that out.
+  const deletedAt = (await readOne(data.leads.doc(leadId)))?.deletedAt;
+  if (deletedAt) await stopEnrolments(services, data, leadId, 'deleted');
+
+  await inTransaction(data, async transaction => {
+    const now = services.clock();
     const lead = (await transaction.get(data.leads.doc(leadId))).data();
     if (lead?.deletedAt === null) return;
     if (!lead || now >= restorableUntil(lead.deletedAt))

@@ -6,11 +6,13 @@ import { describeFields } from '../../../domain/wording/leadFields';
 import { usePreferences } from '../../context/PreferencesProvider';
 import { useStoreSelector } from '../../hooks/useStore';
 import { selectTeam } from '../../store/selectors/account';
+import { useLostReasonText } from '../pipeline/useLostReasonText';
 
 /** Words for any field that an op can carry. It also works for a user who has left the workspace. */
 export function useFieldWords() {
   const { t } = useTranslation();
   const { language } = usePreferences();
+  const lostReasonText = useLostReasonText();
   const team = useStoreSelector(selectTeam);
   const customField = (field: string) =>
     team?.workspace.customFields.find(each => field === `custom.${each.id}`);
@@ -34,6 +36,8 @@ export function useFieldWords() {
     if (field === 'stageId') return team?.stagesById.get(text)?.name ?? t('common.deletedStage');
     if (field === 'ownerId')
       return team?.membersById.get(text)?.displayName ?? t('common.formerMember');
+    if (field === 'lostReason') return lostReasonText(text);
+    if (field === 'outcome') return t(`leadDetail.outcomes.${text}`, { defaultValue: text });
     const custom = customField(field);
     if (custom) return formatCustomValue(custom, text, language);
     return (team && describeFields({ [field]: given }, team.workspace, language)[0]?.value) ?? text;
