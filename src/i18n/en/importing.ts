@@ -67,7 +67,6 @@ export const importing = {
   history: {
     title: 'Past imports',
     none: 'Imports of the last {{days}} days show here, and can be undone.',
-    offline: 'Past imports show when you are online.',
     counts: '{{created, number}} created, {{updated, number}} updated',
     unfinished: 'Not finished. If it has stopped, import the file again for the rest.',
     undone: 'Undone: {{removed, number}} removed, {{kept, number}} kept',

@@ -67,7 +67,6 @@ export const importing: Translation<typeof english> = {
   history: {
     title: 'पिछले इंपोर्ट',
     none: 'पिछले {{days}} दिनों के इंपोर्ट यहाँ दिखते हैं, और वापस लिए जा सकते हैं।',
-    offline: 'पिछले इंपोर्ट इंटरनेट आने पर दिखेंगे।',
     counts: '{{created, number}} नई, {{updated, number}} अपडेट',
     unfinished: 'पूरा नहीं हुआ। अगर यह रुक गया है, तो बाकी के लिए फ़ाइल फिर इंपोर्ट करें।',
     undone: 'वापस लिया: {{removed, number}} हटाईं, {{kept, number}} रखीं',
