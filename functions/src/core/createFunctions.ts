@@ -5,7 +5,18 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { CALL_TIMEOUT_SECONDS, FUNCTIONS_REGION } from '../../../domain/call';
 import type { Services } from '../services';
 import { answerCall } from './answerCall';
-import type { Feature } from './feature';
+import type { Feature, Job } from './feature';
+
+/** Cloud Run's own number of requests that share one instance, and so its memory. */
+const USUAL_CONCURRENCY = 80;
+
+/** A call of these groups can hold hundreds or thousands of leads in memory. */
+const LOWER_CONCURRENCY: Partial<Record<string, number>> = {
+  importing: 1,
+  members: 4,
+  setup: 4,
+  bulk: 20,
+};
 
 /** Turns features into Cloud Functions, by deployed name. */
 export function createFunctions(
@@ -28,7 +39,8 @@ export function createFunctions(
   const handlers = features.flatMap(feature => feature.calls ?? []);
   for (const group of new Set(handlers.map(handler => handler.group))) {
     const inGroup = handlers.filter(handler => handler.group === group);
-    functions[group] = onCall(request => answerCall(services(), inGroup, request));
+    const concurrency = LOWER_CONCURRENCY[group] ?? USUAL_CONCURRENCY;
+    functions[group] = onCall({ concurrency }, request => answerCall(services(), inGroup, request));
   }
 
   for (const { routes = {}, jobs = {}, watchers = {} } of features) {
@@ -36,9 +48,7 @@ export function createFunctions(
       functions[name] = onRequest((request, response) => route(services(), request, response));
     }
     for (const [name, job] of Object.entries(jobs)) {
-      functions[name] = onSchedule(`*/${job.everyMinutes} * * * *`, () =>
-        job.run(services(), services().clock()),
-      );
+      functions[name] = onSchedule(cronOf(job), () => job.run(services(), services().clock()));
     }
     for (const [name, { document, run }] of Object.entries(watchers)) {
       functions[name] = onDocumentCreated(
@@ -48,4 +58,9 @@ export function createFunctions(
     }
   }
   return functions;
+}
+
+/** Cron's minutes end at 59. */
+function cronOf({ everyMinutes }: Job): string {
+  return everyMinutes === 60 ? '0 * * * *' : `*/${everyMinutes} * * * *`;
 }
