@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { uniqueEmail } from '../../dev/sample/people';
 import { mailTo } from '../../dev/standIns/client';
 import { redeemCode, requestCode } from '../../domain/account/calls';
 import { MINUTE } from '../../domain/time';
+import { CODE_LIMITS, mailCode } from '../../functions/src/account/codes';
 import { keyedHash } from '../../functions/src/core/ids';
 import { callAs, refusal, services } from '../support/server';
 import { askForCode, later, otherThan, provedUser } from './support';
@@ -123,6 +125,23 @@ test('an address gets at most five codes an hour', async () => {
   for (const minutes of [0, 1, 2, 3, 4]) await askForCode(email, later(minutes * MINUTE));
 
   await expect(askForCode(email, later(5 * MINUTE))).rejects.toMatchObject(refusal('tooManyCodes'));
+});
+
+describe('a sender who has asked for codes to many addresses', () => {
+  const flooder = randomUUID();
+  const now = Date.now();
+  const stopped = { ...services, clock: () => now, mailer: { send: async () => {} } };
+  const askFrom = ip => mailCode(stopped, { ip }, { email: uniqueEmail(), language: 'en' });
+
+  beforeAll(() => Promise.all(Array.from({ length: CODE_LIMITS.sender }, () => askFrom(flooder))));
+
+  test('is refused one more', async () => {
+    await expect(askFrom(flooder)).rejects.toMatchObject(refusal('tooManyCodes'));
+  });
+
+  test('does not shut out another sender', async () => {
+    await expect(askFrom(randomUUID())).resolves.toBeUndefined();
+  });
 });
 
 test('a code that could not be mailed says so, and can be asked for again at once', async () => {

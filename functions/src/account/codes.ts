@@ -13,12 +13,23 @@ import type { Visitor } from '../core/handlers';
 import { isSameSecret, keyedHash } from '../core/ids';
 import { recordsIn, stored } from '../core/records';
 import { retryIfContended } from '../core/retry';
+import { workspaceData } from '../core/workspaceData';
+import { admitPost, FLOOD_WINDOW } from '../intake/floodLimit';
 import type { Services } from '../services';
 import { CODE_MAIL } from './codeMail';
 
 const MAX_WRONG_TRIES = 5;
 const LOCK_TIME = 15 * MINUTE;
 const MAX_CODES_AN_HOUR = 5;
+
+/**
+ * Codes in one flood window. A whole team may join from one office's network.
+ * A sender can forge their IP address, so all senders together have a limit too.
+ */
+export const CODE_LIMITS = { sender: 50, workspace: 500 };
+
+/** Whoever asks for a code is in no workspace yet, so all are counted under this id, which none has. */
+const NO_WORKSPACE = 'signed-out';
 
 /** All that is kept about one address. Neither it nor its code can be read from this. */
 interface CodeRecord {
@@ -46,9 +57,13 @@ const UNUSED: Omit<CodeRecord, 'id'> = {
 
 export async function mailCode(
   services: Services,
-  _: Visitor,
+  { ip }: Visitor,
   { email, language }: z.output<typeof requestCode.input>,
 ): Promise<void> {
+  const everyone = workspaceData(services.db, NO_WORKSPACE);
+  if (ip && !(await admitPost(services, everyone, ip, CODE_LIMITS)))
+    throw refuseAuth('tooManyCodes', { minutes: inMinutes(FLOOD_WINDOW) });
+
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const codeHash = hashOf(services, email, code);
 
