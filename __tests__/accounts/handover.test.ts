@@ -83,6 +83,15 @@ test('a task about no lead goes to an heir, who is told', async () => {
   expect(await alertsOf(team.otherAgent)).toMatchObject([{ kind: 'taskAssigned' }]);
 });
 
+test('a task about a colleague’s lead goes to that colleague, who is told', async () => {
+  const lead = await team.addLead({ ownerId: team.manager.id });
+  await giveTask({ leadId: lead.id });
+
+  await deactivate(team.agent, team.otherAgent);
+
+  expect(await alertsOf(team.manager)).toMatchObject([{ kind: 'taskAssigned' }]);
+});
+
 test('a finished task stays with whoever did it', async () => {
   const task = await giveTask({ done: true, doneAt: Date.now() });
 
@@ -174,8 +183,8 @@ describe('a handover that was cut off halfway', () => {
 
   beforeEach(async () => {
     await giveLeads(300);
-    // One batch takes the member out of the rules, and the next moves 250 leads.
-    const cutOff = cutOffAfter(2);
+    // One commit schedules the sweep, one takes the member out of the rules, one moves 250 leads.
+    const cutOff = cutOffAfter(3);
     await Promise.allSettled([deactivate(team.agent, team.otherAgent)]);
     cutOff.mockRestore();
   });

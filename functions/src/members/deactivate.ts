@@ -7,7 +7,8 @@ import type { Caller } from '../core/handlers';
 import { readAll, stored } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
-import { alertHeirs, handOverLeads, handOverTasks } from './handover';
+import { handOver } from './handover';
+import { scheduleHandoverSweep } from './handoverSweeps';
 import { changeMember } from './positions';
 
 /** These hold a member's own connections, such as their mailbox. */
@@ -21,10 +22,9 @@ export async function deactivate(
 ): Promise<void> {
   const heirIds = [...new Set(input.heirIds)];
   const leaver = await endAccess(data, input.memberId, heirIds);
+  await scheduleHandoverSweep(data, leaver, services.clock());
   await detach(data, leaver.id);
-  await handOverLeads(data, leaver, heirIds, services.clock());
-  const tasks = await handOverTasks(data, leaver, heirIds);
-  await alertHeirs(services, data, leaver, tasks);
+  await handOver(services, data, leaver, heirIds);
   await data.members.doc(leaver.id).update(stored<Leaver>({ heirIds: [] }));
 }
 

@@ -13,9 +13,24 @@ import type { Services } from '../services';
 
 const TASKS_PER_COMMIT = 500;
 
-export async function handOverLeads(
+/** What a handover needs to know of its leaver. `heirIds` includes the heirs of earlier runs. */
+export type Giver = Pick<Required<Leaver>, 'id' | 'joinedAt' | 'heirIds'>;
+
+/** Shares what the leaver still has among the heirs, and tells them. */
+export async function handOver(
+  services: Services,
   data: WorkspaceData,
-  leaver: Leaver,
+  leaver: Giver,
+  heirIds: string[],
+): Promise<void> {
+  await handOverLeads(data, leaver, heirIds, services.clock());
+  const tasks = await handOverTasks(data, leaver, heirIds);
+  await alertHeirs(services, data, leaver, tasks);
+}
+
+async function handOverLeads(
+  data: WorkspaceData,
+  leaver: Giver,
   heirIds: string[],
   now: number,
 ): Promise<void> {
@@ -35,9 +50,9 @@ export async function handOverLeads(
 }
 
 /** A task about a lead goes to that lead's owner, who can see it. Returns the tasks as they now stand. */
-export async function handOverTasks(
+async function handOverTasks(
   data: WorkspaceData,
-  leaver: Leaver,
+  leaver: Giver,
   heirIds: string[],
 ): Promise<Task[]> {
   const nextHeir = inTurn(heirIds);
@@ -61,13 +76,14 @@ export async function handOverTasks(
 }
 
 /** Each heir gets one alert: of their leads, or of a task if they got no lead. */
-export async function alertHeirs(
+async function alertHeirs(
   services: Services,
   data: WorkspaceData,
-  leaver: Required<Leaver>,
+  leaver: Giver,
   tasks: Task[],
 ): Promise<void> {
-  const heirs = await readExisting(data.members, leaver.heirIds);
+  const assigneeIds = tasks.map(task => task.assigneeId);
+  const heirs = await readExisting(data.members, [...leaver.heirIds, ...assigneeIds]);
   await Promise.all(
     heirs.map(async heir => {
       const id = shareIdOf(leaver, heir.id);
@@ -85,7 +101,7 @@ function alertAbout(count: number, task: Task | undefined): AlertContent | undef
 }
 
 /** Marks the departures of one heir's leads, so they can be counted however many runs it took. */
-function shareIdOf(leaver: Leaver, heirId: string): string {
+function shareIdOf(leaver: Giver, heirId: string): string {
   return derivedId('handover', leaver.id, leaver.joinedAt, heirId);
 }
 

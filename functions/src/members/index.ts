@@ -12,6 +12,7 @@ import type { Feature } from '../core/feature';
 import { forMember } from '../core/handlers';
 import { hasProvedAdmin } from '../mail/allowance';
 import { deactivate, leave } from './deactivate';
+import { sweepHandovers } from './handoverSweeps';
 import { inviteAgain, inviteAll, invitesOf } from './invites';
 import { setPosition } from './positions';
 
@@ -27,4 +28,5 @@ export const members: Feature = {
     forMember(deactivateMember, ['admin'], deactivate),
     forMember(leaveWorkspace, ROLES, leave),
   ],
+  jobs: { sweepHandovers: { everyMinutes: 5, run: sweepHandovers } },
 };
