@@ -47,6 +47,17 @@ describe('deleting an account', () => {
     expect(await memberIn(team, team.agent)).toBeUndefined();
   });
 
+  test('finishes a handover that was cut off, and then removes the profile', async () => {
+    const lead = await team.addLead({ ownerId: team.agent.id });
+    const cutOff = { active: false, heirIds: [team.otherAgent.id] };
+    await team.data.members.doc(team.agent.id).update(cutOff);
+
+    await callAs(team.agent, deleteAccount, {});
+
+    expect(await team.readLead(lead.id)).toMatchObject({ ownerId: team.otherAgent.id });
+    expect(await memberIn(team, team.agent)).toBeUndefined();
+  });
+
   test('removes the proof of its address', async () => {
     const user = await provedUser();
 
@@ -108,10 +119,11 @@ describe('deleting a workspace', () => {
     expect(await hasSignIn(team.agent)).toBe(true);
   });
 
-  test('is finished by a job if it was cut off', async () => {
-    await team.data.workspace.update({ closedAt: new Date(Date.now() - HOUR) });
+  test('is followed by a job, which erases what a running import still wrote', async () => {
+    await erase();
+    await team.addLead();
 
-    await eraseClosedWorkspaces(services, Date.now());
+    await eraseClosedWorkspaces(services, Date.now() + HOUR);
 
     expect(await team.data.workspace.listCollections()).toEqual([]);
   });

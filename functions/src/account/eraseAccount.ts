@@ -1,9 +1,13 @@
-import { colleaguesOf, isHandoverUnfinished } from '../../../domain/members/roster';
+import {
+  colleaguesOf,
+  isHandoverUnfinished,
+  suggestedHeirIds,
+} from '../../../domain/members/roster';
 import type { Member } from '../../../domain/model/member';
 import type { SignedInUser } from '../core/handlers';
 import { asRecords, readAll } from '../core/records';
-import { usersIn } from '../core/workspaceData';
-import { leave } from '../members/deactivate';
+import { usersIn, workspaceAround } from '../core/workspaceData';
+import { deactivate, leave } from '../members/deactivate';
 import type { Services } from '../services';
 import { closeWorkspace } from './eraseWorkspace';
 import { findMembership, type Membership } from './membership';
@@ -27,15 +31,21 @@ async function leaveOrClose(services: Services, { member, data }: Membership) {
   await (isAlone ? closeWorkspace(services, data) : leave(services, { member, data }));
 }
 
-/** A record whose handover is unfinished stays, or an Admin could not find the leads that it owns. */
-async function eraseMemberRecords({ db }: Services, uid: string, email: string) {
-  const records = await db
+async function eraseMemberRecords(services: Services, uid: string, email: string) {
+  const records = await services.db
     .collectionGroup('members')
     .withConverter(asRecords<Member>())
     .where('email', '==', email)
     .get();
-  for (const record of records.docs) {
-    if (record.id === uid && !isHandoverUnfinished(record.data()))
-      await db.recursiveDelete(record.ref);
+  for (const record of records.docs.filter(({ id }) => id === uid)) {
+    await finishHandover(services, { member: record.data(), data: workspaceAround(record.ref) });
+    await services.db.recursiveDelete(record.ref);
   }
+}
+
+/** Once a member's record has gone, no Admin could finish a handover that was cut off. */
+async function finishHandover(services: Services, { member, data }: Membership) {
+  if (!isHandoverUnfinished(member)) return;
+  const heirIds = suggestedHeirIds(member, await readAll(data.members));
+  await deactivate(services, { data }, { memberId: member.id, heirIds });
 }

@@ -1,13 +1,17 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import pMap from 'p-map';
 import { CALL_TIMEOUT_SECONDS } from '../../../domain/call';
 import { SECOND } from '../../../domain/time';
-import { forEachDue } from '../core/forEachDue';
 import { inTransaction } from '../core/inTransaction';
-import { pagesOf, stored } from '../core/records';
-import { usersIn, type WorkspaceData } from '../core/workspaceData';
+import { deleteAll, recordsIn } from '../core/records';
+import { usersIn, workspaceData, type WorkspaceData } from '../core/workspaceData';
 import { invitesOf } from '../members/invites';
 import type { Services } from '../services';
 
-const TOKENS_PER_COMMIT = 500;
+/** Each has its workspace's id, and is kept outside the workspace so as to outlast it. */
+function closuresIn(db: Firestore) {
+  return recordsIn<{ id: string; closedAt: number }>(db, 'closures');
+}
 
 /** Ends every member's access in one commit, then erases all that the workspace holds. */
 export async function closeWorkspace({ db, clock }: Services, data: WorkspaceData): Promise<void> {
@@ -18,27 +22,29 @@ export async function closeWorkspace({ db, clock }: Services, data: WorkspaceDat
     members.forEach(member => transaction.update(member.ref, { active: false }));
     users.forEach(user => transaction.delete(user.ref));
     invites.forEach(invite => transaction.delete(invite.ref));
-    transaction.update(data.workspace, stored({ closedAt: clock() }));
+    transaction.set(closuresIn(db).doc(data.id), { id: data.id, closedAt: clock() });
   });
   await eraseWorkspace(data);
 }
 
-/** A closed workspace has no Admin left to try again, so a job finishes what a call could not. */
-export function eraseClosedWorkspaces({ db }: Services, now: number): Promise<void> {
-  const abandonedBy = new Date(now - CALL_TIMEOUT_SECONDS * SECOND);
-  return forEachDue(db.collection('workspaces').where('closedAt', '<=', abandonedBy), (_, data) =>
-    eraseWorkspace(data),
+/**
+ * Erases each closed workspace again once every call that was running must have
+ * ended. The first erasure may have been cut off, or an import may have written after it.
+ */
+export async function eraseClosedWorkspaces({ db }: Services, now: number): Promise<void> {
+  const settledBy = new Date(now - CALL_TIMEOUT_SECONDS * SECOND);
+  const closures = await closuresIn(db).where('closedAt', '<=', settledBy).get();
+  await pMap(
+    closures.docs,
+    async closure => {
+      await eraseWorkspace(workspaceData(db, closure.id));
+      await closure.ref.delete();
+    },
+    { concurrency: 4, stopOnError: false },
   );
 }
 
 async function eraseWorkspace({ db, id, workspace }: WorkspaceData) {
-  const tokens = db.collection('tokens').where('workspaceId', '==', id);
-  for await (const page of pagesOf(tokens, TOKENS_PER_COMMIT)) {
-    const batch = db.batch();
-    for (const token of page) batch.delete(token.ref);
-    await batch.commit();
-  }
-  // Given the workspace itself, `recursiveDelete` would remove `closedAt` even after a failure.
-  for (const collection of await workspace.listCollections()) await db.recursiveDelete(collection);
-  await workspace.delete();
+  await deleteAll(db.collection('tokens').where('workspaceId', '==', id));
+  await db.recursiveDelete(workspace);
 }

@@ -52,3 +52,13 @@ export async function* pagesOf<T>(query: Query<T>, pageSize: number) {
     page = (await query.startAfter(page.at(-1)).limit(pageSize).get()).docs;
   }
 }
+
+const DELETES_PER_COMMIT = 500;
+
+export async function deleteAll(query: Query): Promise<void> {
+  for await (const page of pagesOf(query.select(), DELETES_PER_COMMIT)) {
+    const batch = query.firestore.batch();
+    for (const { ref } of page) batch.delete(ref);
+    await batch.commit();
+  }
+}
