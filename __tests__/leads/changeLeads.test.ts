@@ -1,8 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { pushesTo } from '../../dev/standIns/client';
 import { changeLeads, LEADS_PER_PART } from '../../domain/bulk/calls';
+import { DAY, HOUR } from '../../domain/time';
+import { alertAbandonedReassignments } from '../../functions/src/bulk/owedAlerts';
 import { readAll } from '../../functions/src/core/records';
-import { callAs, createTeam, createWorkspace, refusal } from '../support/server';
+import {
+  callAs,
+  createTeam,
+  createWorkspace,
+  refusal,
+  services,
+  takeTurnsOn,
+} from '../support/server';
+
+takeTurnsOn('alertAbandonedReassignments');
 
 const reassignTo = member => ({ kind: 'reassign', ownerId: member.id });
 const moveTo = (stageId, lostReason = null) => ({ kind: 'move', stageId, lostReason });
@@ -10,9 +21,9 @@ const tagWith = (...tags) => ({ kind: 'tag', tags });
 const DELETE = { kind: 'delete' };
 
 /** Sends one part, by default a whole run. Answers with each refused lead's code, by lead id. */
-async function send(member, action, leads, part = {}) {
+async function send(member, action, leads, part = {}, overrides = {}) {
   const input = { runId: randomUUID(), index: 0, isLast: true, action, leads, ...part };
-  const { refused } = await callAs(member, changeLeads, input);
+  const { refused } = await callAs(member, changeLeads, input, overrides);
   return Object.fromEntries(refused.map(({ leadId, reason }) => [leadId, reason.code]));
 }
 
@@ -40,6 +51,18 @@ test('the recipient gets one alert, which counts the leads of every part', async
     { kind: 'leadsAssigned', params: { count: 3 } },
   ]);
   expect(await pushesTo(agent.id)).toHaveLength(1);
+});
+
+test('a job alerts the recipient, once, of a reassignment that was abandoned midway', async () => {
+  const { admin, agent, addLeads } = await createTeam();
+  const yesterday = Date.now() - DAY;
+  const leads = await addLeads([{}, {}]);
+  await send(admin, reassignTo(agent), leads, { isLast: false }, { clock: () => yesterday });
+
+  await alertAbandonedReassignments(services, yesterday + HOUR);
+  await alertAbandonedReassignments(services, yesterday + HOUR);
+
+  expect(await pushesTo(agent.id)).toMatchObject([{ title: '2 leads assigned to you' }]);
 });
 
 test('a move to a lost stage records each stage change, and the reason', async () => {

@@ -9,15 +9,17 @@ import type { Caller } from '../core/handlers';
 import { derivedId } from '../core/ids';
 import { readExisting, readOne, stored } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
+import { addToOwedAlert } from './owedAlerts';
 import { RECEIPT_LIFETIME, receiptId, receiptsIn, type BulkReceipt } from './receipts';
 
 /** Writes a part's leads and its receipt in one commit, which fails if any of them changed since it was read. */
 export async function commitPart(
-  { data, member }: Caller,
+  caller: Caller,
   { runId, index, action, leads }: BulkPart,
   destination: OpDocuments,
   now: number,
 ): Promise<BulkReceipt> {
+  const { data, member } = caller;
   const id = receiptId(member.id, runId, index);
   const seenLeads = byId(leads);
   const [earlier, snapshots] = await Promise.all([
@@ -58,6 +60,8 @@ export async function commitPart(
     }
   }
 
+  if (action.kind === 'reassign' && action.ownerId !== member.id && receipt.changedCount > 0)
+    addToOwedAlert(batch, caller, { runId, recipientId: action.ownerId }, receipt, now);
   batch.create(receiptsIn(data).doc(id), receipt);
   await batch.commit();
   return receipt;

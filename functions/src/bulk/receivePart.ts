@@ -1,25 +1,20 @@
 import type { BulkAction, BulkPart } from '../../../domain/bulk/calls';
-import type { Member } from '../../../domain/model/member';
 import type { OpDocuments } from '../../../domain/ops/outcome';
-import { sendAlert } from '../alerts/sendAlert';
 import type { Caller } from '../core/handlers';
-import { derivedId } from '../core/ids';
-import { readExisting, readOne } from '../core/records';
+import { readOne } from '../core/records';
 import { retryIfContended } from '../core/retry';
 import type { WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
 import { commitPart } from './commitPart';
-import { receiptId, receiptsIn } from './receipts';
+import { owedAlertOf, sendOwedAlert } from './owedAlerts';
 
 export async function receivePart(services: Services, caller: Caller, part: BulkPart) {
   const destination = await readDestination(caller.data, part.action);
   const { refused } = await retryIfContended(() =>
     commitPart(caller, part, destination, services.clock()),
   );
-
-  const { recipient } = destination;
-  if (part.isLast && recipient && recipient.id !== caller.member.id)
-    await alertRecipient(services, caller, part, recipient);
+  if (part.isLast)
+    await sendOwedAlert(services, caller.data, await owedAlertOf(caller, part.runId).get());
   return { refused };
 }
 
@@ -33,25 +28,4 @@ async function readDestination(data: WorkspaceData, action: BulkAction): Promise
     default:
       return {};
   }
-}
-
-/** One alert counts the leads of every part. */
-async function alertRecipient(
-  services: Services,
-  { data, member }: Caller,
-  lastPart: BulkPart,
-  recipient: Member,
-) {
-  const ids = Array.from({ length: lastPart.index + 1 }, (_, index) =>
-    receiptId(member.id, lastPart.runId, index),
-  );
-  const receipts = await readExisting(receiptsIn(data), ids);
-  const count = receipts.reduce((sum, receipt) => sum + receipt.data().changedCount, 0);
-  if (count === 0) return;
-  await sendAlert(services, data, recipient, {
-    id: derivedId('bulk', member.id, lastPart.runId),
-    kind: 'leadsAssigned',
-    params: { count },
-    leadId: null,
-  });
 }
