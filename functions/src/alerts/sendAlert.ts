@@ -1,20 +1,13 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import type { Alert, AlertKind, Notification } from '../../../domain/alerts/alert';
+import type { Alert, Notification } from '../../../domain/alerts/alert';
 import { alertText } from '../../../domain/alerts/wording';
-import type { Language, Member } from '../../../domain/model/member';
+import type { Member } from '../../../domain/model/member';
 import { DAY } from '../../../domain/time';
 import { hasStatus } from '../core/retry';
 import type { WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
-
-/** These also go by email, because a closed app gets no push until a provider is chosen. */
-const MAILED_KINDS: AlertKind[] = ['newLead', 'repeatEnquiry', 'leadsAssigned', 'overdueSummary'];
-
-const HOW_TO_STOP_MAIL: Record<Language, string> = {
-  en: 'To stop these emails, open DealDori, go to Settings, then Reminders and alerts, and switch off “Also by email”.',
-  hi: 'ये ईमेल बंद करने के लिए DealDori की सेटिंग में “रिमाइंडर और अलर्ट” खोलें और “ईमेल पर भी” बंद कर दें।',
-};
+import { mailAlert } from './mailAlert';
 
 const KEPT_FOR = 30 * DAY;
 
@@ -44,16 +37,18 @@ export function asNotification(alert: Alert, now: number): Notification {
 
 /** Pushes and mails an alert that is in the inbox. A failure is logged: the inbox still has it. */
 export async function deliverAlert(
-  { push, mailer }: Services,
+  services: Services,
   member: Member,
   alert: Alert,
 ): Promise<void> {
   const { title, body } = alertText(alert, member.language);
-  const isMailed = member.notify.byEmail && MAILED_KINDS.includes(alert.kind);
-  const text = `${body}\n\n${HOW_TO_STOP_MAIL[member.language]}`;
   const deliveries = await Promise.allSettled([
-    push?.send(member.id, title, body, { id: alert.id, kind: alert.kind, leadId: alert.leadId }),
-    isMailed && mailer.send({ to: member.email, subject: title, text }),
+    services.push?.send(member.id, title, body, {
+      id: alert.id,
+      kind: alert.kind,
+      leadId: alert.leadId,
+    }),
+    mailAlert(services, member, alert),
   ]);
   for (const delivery of deliveries) {
     if (delivery.status === 'rejected')
