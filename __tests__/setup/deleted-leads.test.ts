@@ -1,6 +1,7 @@
 import { restoreLead } from '../../domain/setup/calls';
 import { DAY } from '../../domain/time';
 import { readAll } from '../../functions/src/core/records';
+import { recordOptOut } from '../../functions/src/sequences/optOuts';
 import { eraseDeletedLeads } from '../../functions/src/setup/eraseDeletedLeads';
 import { readDeletedLeads } from '../../src/api/deletedLeads';
 import { eventually } from '../support/eventually';
@@ -54,6 +55,13 @@ describe('restoring', () => {
     await restore(lead);
     expect(await team.readLead(lead.id)).toMatchObject({ ownerId: team.admin.id, deletedAt: null });
     expect(await readAll(team.data.departures)).toMatchObject([{ ownerId: team.agent.id }]);
+  });
+
+  test('shows an opt-out that came while the lead was deleted', async () => {
+    const lead = await team.addLead({ email: 'kiran@example.com', deletedAt: Date.now() });
+    await recordOptOut(services, team.data, lead);
+    await restore(lead);
+    expect(await team.readLead(lead.id)).toMatchObject({ optedOutAt: expect.any(Number) });
   });
 
   test('is refused after 30 days', async () => {

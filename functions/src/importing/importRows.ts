@@ -16,6 +16,7 @@ import { readWorkspace, type WorkspaceData } from '../core/workspaceData';
 import { loadRotation } from '../intake/rotation';
 import type { Services } from '../services';
 import { findKnownLeads } from './knownLeads';
+import { readAllOptOuts } from './optOuts';
 import { writeRows, type Creation } from './writeRows';
 import { offsetsOf } from './zoneOffsets';
 
@@ -38,10 +39,11 @@ export async function importRows(
   const earlier = byId(
     isResumed ? await readAll(data.leads.where('importId', '==', importId)) : [],
   );
-  const known = await findKnownLeads(
-    data,
-    rows.map(row => row.fields),
-  );
+  const contacts = rows.map(row => row.fields);
+  const [known, hasOptedOut] = await Promise.all([
+    findKnownLeads(data, contacts),
+    readAllOptOuts(data),
+  ]);
   const plan = planImport(
     rows,
     known.filter(lead => !earlier.has(lead.id)),
@@ -50,7 +52,13 @@ export async function importRows(
 
   const unwritten = plan.creates.filter(row => !earlier.has(leadIdOf(importId, row)));
   const creations = await assignOwners(data, members, request, unwritten, now);
-  const missed = await writeRows(caller, { importId, creations, updates: plan.updates, now });
+  const missed = await writeRows(caller, {
+    importId,
+    creations,
+    updates: plan.updates,
+    hasOptedOut,
+    now,
+  });
 
   const created = [...earlier.values(), ...creations.map(creation => creation.lead)];
   const colleagues = members.filter(other => other.id !== member.id);

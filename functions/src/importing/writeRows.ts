@@ -11,6 +11,7 @@ import { derivedId } from '../core/ids';
 import { readExisting } from '../core/records';
 import { retryIfContended } from '../core/retry';
 import { leadUpdate } from '../core/workspaceData';
+import type { OptOutTest } from './optOuts';
 import { importsIn } from './records';
 
 /** A row writes a lead and at most one note. */
@@ -26,19 +27,18 @@ interface Writes {
   importId: string;
   creations: Creation[];
   updates: PlannedUpdate[];
+  hasOptedOut: OptOutTest;
   now: number;
 }
 
 /** Writes an import's leads and records its progress. Returns the updates that could no longer be made. */
-export async function writeRows(
-  caller: Caller,
-  { importId, creations, updates, now }: Writes,
-): Promise<Rejection[]> {
+export async function writeRows(caller: Caller, writes: Writes): Promise<Rejection[]> {
+  const { importId, creations, updates } = writes;
   const missed: Rejection[] = [];
   const commits = [
-    ...chunksOf(creations, ROWS_PER_COMMIT).map(chunk => () => createLeads(caller, chunk, now)),
+    ...chunksOf(creations, ROWS_PER_COMMIT).map(chunk => () => createLeads(caller, chunk, writes)),
     ...chunksOf(updates, ROWS_PER_COMMIT).map(chunk => async () => {
-      missed.push(...(await updateLeads(caller, chunk, now)));
+      missed.push(...(await updateLeads(caller, chunk, writes)));
     }),
   ];
 
@@ -71,7 +71,11 @@ function addNote(
   );
 }
 
-function createLeads(caller: Caller, creations: Creation[], now: number): Promise<void> {
+function createLeads(
+  caller: Caller,
+  creations: Creation[],
+  { hasOptedOut, now }: Writes,
+): Promise<void> {
   const { data } = caller;
   return retryIfContended(async ({ isFirst }) => {
     // A commit whose reply was lost may have landed.
@@ -85,14 +89,21 @@ function createLeads(caller: Caller, creations: Creation[], now: number): Promis
 
     const batch = data.db.batch();
     for (const { lead, note } of creations) {
-      batch.create(data.leads.doc(lead.id), lead);
+      batch.create(
+        data.leads.doc(lead.id),
+        hasOptedOut(lead) ? { ...lead, optedOutAt: now } : lead,
+      );
       if (note) addNote(batch, caller, lead.id, note, now);
     }
     await batch.commit();
   });
 }
 
-function updateLeads(caller: Caller, updates: PlannedUpdate[], now: number): Promise<Rejection[]> {
+function updateLeads(
+  caller: Caller,
+  updates: PlannedUpdate[],
+  { hasOptedOut, now }: Writes,
+): Promise<Rejection[]> {
   const { data, member } = caller;
   const noteIds = updates
     .filter(({ row }) => row.note)
@@ -115,7 +126,9 @@ function updateLeads(caller: Caller, updates: PlannedUpdate[], now: number): Pro
         missed.push({ row: row.number, cause: 'duplicate' });
         continue;
       }
-      const changes = changesFrom(row, lead);
+      const changes: Partial<Lead> = changesFrom(row, lead);
+      if (lead.optedOutAt === null && hasOptedOut({ ...lead, ...changes }))
+        changes.optedOutAt = now;
       const hasNewNote = row.note !== '' && !notes.has(noteIdOf(leadId, row.note));
       if (hasNewNote) addNote(batch, caller, leadId, row.note, now);
       if (hasNewNote || Object.keys(changes).length > 0)

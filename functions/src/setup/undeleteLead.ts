@@ -6,6 +6,7 @@ import type { Caller } from '../core/handlers';
 import { inTransaction } from '../core/inTransaction';
 import { readOne } from '../core/records';
 import { leadUpdate } from '../core/workspaceData';
+import { inheritOptOut } from '../sequences/optOuts';
 import { stopEnrolments } from '../sequences/stop';
 import type { Services } from '../services';
 
@@ -15,9 +16,12 @@ export async function undeleteLead(
   { data, member }: Caller,
   { leadId }: { leadId: string },
 ): Promise<void> {
-  // Its sequences ended with the deletion, even if no step has come due since to find that out.
-  const deletedAt = (await readOne(data.leads.doc(leadId)))?.deletedAt;
-  if (deletedAt) await stopEnrolments(services, data, leadId, 'deleted');
+  const before = await readOne(data.leads.doc(leadId));
+  if (before?.deletedAt) {
+    // Its sequences ended with the deletion, even if no step has come due since to find that out.
+    await stopEnrolments(services, data, leadId, 'deleted');
+    await inheritOptOut(services, data, before);
+  }
 
   await inTransaction(data, async transaction => {
     const now = services.clock();

@@ -1,0 +1,13 @@
+import { addressesOf } from '../../../domain/leads/duplicates';
+import type { Contact } from '../../../domain/model/lead';
+import { derivedId } from '../core/ids';
+import type { WorkspaceData } from '../core/workspaceData';
+
+export type OptOutTest = (contact: Contact) => boolean;
+
+/** Reads the whole list in one query. Asking for a large file's addresses would take 10,000 reads. */
+export async function readAllOptOuts(data: WorkspaceData): Promise<OptOutTest> {
+  const { docs } = await data.workspace.collection('optOuts').select().get();
+  const hashes = new Set(docs.map(optOut => optOut.id));
+  return contact => addressesOf(contact).some(address => hashes.has(derivedId(address)));
+}
