@@ -1,6 +1,8 @@
 import { importLeads, undoImport } from '../../domain/importing/calls';
+import { deleteStage } from '../../domain/setup/calls';
 import { DAY } from '../../domain/time';
 import { callAs, createTeam, refusal } from '../support/server';
+import { syncedPhone } from '../support/SyncPhone';
 import { importCsv, leadsIn, peopleCsv } from './support';
 
 let team, imported, leadId;
@@ -42,6 +44,29 @@ test('a lead that was given a task since is kept', async () => {
   });
 
   expect(await undo()).toEqual({ removed: 2, kept: 1 });
+});
+
+describe('after an Admin has deleted the stage that the leads were in', () => {
+  beforeEach(() => callAs(team.admin, deleteStage, { id: 'contact', toStageId: 'demo' }));
+
+  test('they are still removed', async () => {
+    expect(await undo()).toEqual({ removed: 3, kept: 0 });
+  });
+
+  test('one that its owner then called is kept', async () => {
+    const phone = await syncedPhone(team.agent);
+    await phone.save('logActivity', { leadId, type: 'call' });
+    await phone.synced();
+
+    expect(await undo()).toEqual({ removed: 2, kept: 1 });
+  });
+});
+
+test('a Manager’s undo keeps the leads of an Agent who has left their team', async () => {
+  imported = await importCsv(team, team.manager, peopleCsv(2, 10), { ownerId: team.agent.id });
+  await team.data.members.doc(team.manager.id).update({ teamIds: [] });
+
+  expect(await undo(team.manager)).toEqual({ removed: 0, kept: 2 });
 });
 
 test('an undo that is sent again gives the same answer', async () => {

@@ -1,4 +1,9 @@
-import type { Query, QueryDocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type Query,
+  type QueryDocumentSnapshot,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { chunksOf } from '../../../domain/lists';
 import type { Lead } from '../../../domain/model/lead';
@@ -14,6 +19,16 @@ const LEADS_PER_COMMIT = 250;
  * the batch. It is asked again, with the new copy, about a lead that changed meanwhile.
  */
 export type LeadRewrite = (lead: Lead, batch: WriteBatch) => Partial<Lead> | null;
+
+interface ImportedLead extends Lead {
+  /** How many of its revisions `rewriteLeads` made, as for a renamed source or a handover. */
+  rewrites?: number;
+}
+
+/** Whether anyone has changed this very lead since it was imported. */
+export function isWorkedOnSinceImport({ revision, rewrites = 0 }: ImportedLead): boolean {
+  return revision > 1 + rewrites;
+}
 
 /** Changes every lead that a query finds, never over a newer write. Returns how many changed. */
 export async function rewriteLeads(
@@ -48,9 +63,14 @@ function rewriteChunk(
     const batch = data.db.batch();
     let changed = 0;
     for (const snapshot of snapshots) {
-      const changes = rewrite(snapshot.data(), batch);
+      const lead = snapshot.data();
+      const changes = rewrite(lead, batch);
       if (!changes) continue;
-      batch.update(snapshot.ref, leadUpdate(changes), { lastUpdateTime: snapshot.updateTime });
+      const update = {
+        ...leadUpdate(changes),
+        ...(lead.importId !== null && { rewrites: FieldValue.increment(1) }),
+      };
+      batch.update(snapshot.ref, update, { lastUpdateTime: snapshot.updateTime });
       changed++;
     }
     await batch.commit();

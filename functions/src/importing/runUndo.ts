@@ -1,12 +1,14 @@
 import pMap from 'p-map';
+import { oversees } from '../../../domain/access';
 import type { Undoing } from '../../../domain/importing/calls';
 import { IMPORT_LIMITS } from '../../../domain/importing/limits';
 import { refuseImport } from '../../../domain/importing/refusals';
 import { chunksOf } from '../../../domain/lists';
+import type { Member } from '../../../domain/model/member';
 import { refuse } from '../../../domain/refusal';
 import type { Caller } from '../core/handlers';
 import { readOne } from '../core/records';
-import { rewriteLeads } from '../core/rewriteLeads';
+import { isWorkedOnSinceImport, rewriteLeads } from '../core/rewriteLeads';
 import type { WorkspaceData } from '../core/workspaceData';
 import { VALUES_PER_QUERY } from '../intake/findMatches';
 import type { Services } from '../services';
@@ -15,7 +17,7 @@ import { importsIn, withImportLock } from './records';
 /** Work on a lead that does not raise its revision. */
 const RELATED_WORK = ['tasks', 'enrolments'];
 
-/** Deletes the leads that an import created, except those worked on since. */
+/** Deletes the leads that an import created, except those worked on since or out of the member's reach. */
 export function runUndo(
   services: Services,
   { data, member }: Caller,
@@ -30,7 +32,7 @@ export function runUndo(
     if (record.byMemberId !== member.id && member.role !== 'admin') throw refuse('notAllowed');
     if (record.undoing) return record.undoing;
 
-    const undoing = await deleteUntouched(data, importId, now);
+    const undoing = await deleteUntouched(data, member, importId, now);
     await recordRef.update({ undoing });
     return undoing;
   });
@@ -38,6 +40,7 @@ export function runUndo(
 
 async function deleteUntouched(
   data: WorkspaceData,
+  member: Member,
   importId: string,
   now: number,
 ): Promise<Undoing> {
@@ -48,7 +51,8 @@ async function deleteUntouched(
   const kept = new Set<string>();
   await rewriteLeads(data, imported, lead => {
     if (lead.deletedAt !== null) return null;
-    if (lead.revision === 1 && !withWork.has(lead.id)) return { deletedAt: now };
+    const isUntouched = !isWorkedOnSinceImport(lead) && !withWork.has(lead.id);
+    if (isUntouched && oversees(member, lead.ownerId)) return { deletedAt: now };
     kept.add(lead.id);
     return null;
   });
