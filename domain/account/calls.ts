@@ -8,7 +8,7 @@ import { codeSchema, emailSchema, newPasswordSchema } from './credentials';
 export const CURRENCIES = ['INR', 'USD', 'AED', 'EUR', 'GBP', 'SGD', 'AUD', 'CAD'] as const;
 
 /** firestore.rules holds a member's name to the same limit. */
-export const MAX_NAME = 80;
+const MAX_NAME = 80;
 
 const call = callsOf('account');
 

@@ -1,5 +1,6 @@
 import type { AlertContent } from '../../../domain/alerts/alert';
 import { minutesUntilWelcome } from '../../../domain/alerts/times';
+import { longestServingAdmin } from '../../../domain/leads/assignment';
 import { isAwaitingContact } from '../../../domain/leads/followUp';
 import type { Lead, LeadOrigin } from '../../../domain/model/lead';
 import type { Member } from '../../../domain/model/member';
@@ -101,6 +102,5 @@ async function nudgeOrHold(
 async function managerOf(data: WorkspaceData, owner: Member): Promise<Member | undefined> {
   if (owner.managerId !== null) return readOne(data.members.doc(owner.managerId));
   if (owner.role !== 'agent') return undefined;
-  const admins = data.members.where('role', '==', 'admin').where('active', '==', true);
-  return (await readAll(admins.orderBy('joinedAt').limit(1)))[0];
+  return longestServingAdmin(await readAll(data.members.where('role', '==', 'admin')));
 }

@@ -74,10 +74,7 @@ export function forMember<Schema extends z.ZodType, Result>(
 }
 
 /** The user as a member, or undefined if they are active in no workspace. */
-export async function findCaller(
-  { db }: Services,
-  user: SignedInUser,
-): Promise<Caller | undefined> {
+async function findCaller({ db }: Services, user: SignedInUser): Promise<Caller | undefined> {
   const workspaceId = await workspaceIdOf(db, user.uid);
   if (!workspaceId) return undefined;
   const data = workspaceData(db, workspaceId);

@@ -4,11 +4,13 @@ import { refuse } from '../../../domain/refusal';
 import { inTransaction } from '../core/inTransaction';
 import type { WorkspaceData } from '../core/workspaceData';
 
+type WorkspaceLists = Pick<Workspace, 'sources' | 'customFields' | 'quickMessages'>;
+
 // Both work in a transaction, so two Admins cannot together break a limit that each alone keeps.
 
 export function editWorkspace(
   data: WorkspaceData,
-  edit: (workspace: Workspace) => Partial<Pick<Workspace, 'sources' | 'customFields'>>,
+  edit: (workspace: Workspace) => Partial<WorkspaceLists>,
 ): Promise<void> {
   return inTransaction(data, async transaction => {
     const workspace = (await transaction.get(data.workspace)).data();
