@@ -15,9 +15,9 @@ import { ListRow } from '../../components/ListRow';
 import { RemoteView } from '../../components/RemoteView';
 import { ScrollScreen } from '../../components/Screen';
 import { useTeam } from '../../context/team';
+import { useAccount } from '../../hooks/useAccount';
 import { LeaveSheet } from './LeaveSheet';
 import { RenameWorkspaceSheet } from './RenameWorkspaceSheet';
-import { useAccount } from './useAccount';
 
 export function AccountScreen() {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { CODE_MINUTES } from '../../../domain/account/credentials';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { CodeField, PasswordField } from '../auth/CredentialFields';
-import { ResendCodeButton } from '../auth/ResendCodeButton';
+import { CodeField, PasswordField } from '../../components/CredentialFields';
+import { ResendCodeButton } from '../../components/ResendCodeButton';
 import type { IdentityCheck } from './useIdentityCheck';
 
 export function IdentityFields({ check }: { check: IdentityCheck }) {

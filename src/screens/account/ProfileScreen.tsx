@@ -6,6 +6,7 @@ import { formatPhone } from '../../../domain/wording/format';
 import { updateProfile } from '../../api/workspace';
 import { Card } from '../../components/Card';
 import { FormFooter } from '../../components/FormFooter';
+import { OwnNameField } from '../../components/OwnNameField';
 import { ScrollScreen } from '../../components/Screen';
 import { SelectField } from '../../components/SelectField';
 import { FormTextField } from '../../components/TextField';
@@ -15,8 +16,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useIsOnline } from '../../hooks/useStore';
-import { OwnNameField } from './OwnNameField';
-import { timeZoneOptions } from './timeZones';
+import { timeZoneOptions } from '../../utils/timeZones';
 
 export function ProfileScreen() {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { codeSchema } from '../../../domain/account/credentials';
 import { confirmWithCode, confirmWithPassword } from '../../api/auth';
 import { useServices } from '../../context/services';
 import { useAction } from '../../hooks/useAction';
+import { useRequestCode } from '../../hooks/useRequestCode';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useRequestCode } from '../auth/useRequestCode';
 
 export type Identity = Pick<Account, 'email' | 'hasPassword'>;
 

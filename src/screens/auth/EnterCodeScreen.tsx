@@ -8,13 +8,13 @@ import { signInWithCode } from '../../api/auth';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { CodeField, NewPasswordField } from '../../components/CredentialFields';
+import { ResendCodeButton } from '../../components/ResendCodeButton';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/services';
 import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { AuthPage } from './AuthPage';
-import { CodeField, NewPasswordField } from './CredentialFields';
-import { ResendCodeButton } from './ResendCodeButton';
 import type { AuthRoutes } from './routes';
 
 export function EnterCodeScreen({ route }: { route: RouteProp<AuthRoutes, 'EnterCode'> }) {

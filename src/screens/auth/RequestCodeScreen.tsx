@@ -4,12 +4,12 @@ import { z } from 'zod';
 import { emailSchema } from '../../../domain/account/credentials';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { EmailField } from '../../components/CredentialFields';
 import { useAction } from '../../hooks/useAction';
+import { useRequestCode } from '../../hooks/useRequestCode';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { AuthPage } from './AuthPage';
-import { EmailField } from './CredentialFields';
 import type { AuthRoutes } from './routes';
-import { useRequestCode } from './useRequestCode';
 
 const schema = z.object({ email: emailSchema });
 

@@ -6,12 +6,12 @@ import { emailSchema } from '../../../domain/account/credentials';
 import { signInWithPassword } from '../../api/auth';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { EmailField, PasswordField } from '../../components/CredentialFields';
 import { Row } from '../../components/Layout';
 import { useServices } from '../../context/services';
 import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { AuthPage } from './AuthPage';
-import { EmailField, PasswordField } from './CredentialFields';
 import type { AuthRoutes } from './routes';
 
 const schema = z.object({ email: emailSchema, password: z.string().min(1) });

@@ -6,11 +6,11 @@ import { emailSchema, newPasswordSchema } from '../../../domain/account/credenti
 import { signUpWithPassword } from '../../api/auth';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { EmailField, NewPasswordField } from '../../components/CredentialFields';
 import { useServices } from '../../context/services';
 import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { AuthPage } from './AuthPage';
-import { EmailField, NewPasswordField } from './CredentialFields';
 import type { AuthRoutes } from './routes';
 
 const schema = z.object({ email: emailSchema, password: newPasswordSchema });

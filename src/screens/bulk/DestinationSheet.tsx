@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { assignableMembers } from '../../../domain/access';
 import type { Stage } from '../../../domain/model/workspace';
 import { ListRow } from '../../components/ListRow';
+import { LostReasonSheet } from '../../components/LostReasonSheet';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Sheet } from '../../components/Sheet';
 import { useTeam } from '../../context/team';
-import { useNames } from '../leadDetail/useNames';
-import { LostReasonSheet } from '../pipeline/LostReasonSheet';
+import { useNames } from '../../hooks/useNames';
 import { SequencePicker } from '../sequences/SequencePicker';
 import type { BulkChoice } from './useBulkRun';
 

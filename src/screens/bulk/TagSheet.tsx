@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { FormTextField } from '../../components/TextField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { readBy } from '../leadForm/readBy';
+import { readBy } from '../../utils/readBy';
 
 interface Props {
   count: number;

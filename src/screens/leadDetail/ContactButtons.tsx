@@ -4,16 +4,16 @@ import { StyleSheet } from 'react-native';
 import { addressOn, CHANNELS, type Channel, type Draft } from '../../../domain/leads/contactLinks';
 import type { Lead } from '../../../domain/model/lead';
 import { ACTIVITY_LIMITS } from '../../../domain/model/timeline';
+import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Row } from '../../components/Layout';
 import { useServices } from '../../context/services';
 import { useTeam } from '../../context/team';
+import { useOpenContactApp } from '../../hooks/useOpenContactApp';
 import { space } from '../../theme/tokens';
 import { QuickMessageSheet } from '../quickMessages/QuickMessageSheet';
-import { ACTIVITY_ICONS } from './activityIcons';
 import type { LogContact } from './useLogContact';
-import { useOpenContactApp } from './useOpenContactApp';
 
 /** A visit to another app, which may or may not have reached the lead. */
 interface Attempt {

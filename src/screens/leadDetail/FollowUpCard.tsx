@@ -10,12 +10,12 @@ import type { Lead } from '../../../domain/model/lead';
 import { ErrorBanner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { NextDateChips } from '../../components/NextDateChips';
 import { Sheet } from '../../components/Sheet';
 import { useSession } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { space } from '../../theme/tokens';
-import { NextDateChips } from './NextDateChips';
 
 export function FollowUpCard({ lead, now }: { lead: Lead; now: number }) {
   const { t } = useTranslation();

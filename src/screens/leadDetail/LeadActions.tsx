@@ -16,8 +16,8 @@ import { showToast } from '../../components/Toasts';
 import { useSession } from '../../context/session';
 import { useTeam } from '../../context/team';
 import { useToastedAction } from '../../hooks/useAction';
+import { useNames } from '../../hooks/useNames';
 import { EnrolSheet } from '../sequences/EnrolSheet';
-import { useNames } from './useNames';
 
 /** The top bar's buttons, and the sheets that they lead to. */
 export function LeadActions({ lead }: { lead: Lead }) {

@@ -10,8 +10,8 @@ import { Text } from '../../components/Text';
 import { usePreferences } from '../../context/PreferencesProvider';
 import { useTeam } from '../../context/team';
 import { useFormat } from '../../hooks/useFormat';
-import { useLostReasonText } from '../pipeline/useLostReasonText';
-import { useNames } from './useNames';
+import { useLostReasonText } from '../../hooks/useLostReasonText';
+import { useNames } from '../../hooks/useNames';
 
 /** Each field of the lead that has a value. */
 export function LeadFacts({ lead }: { lead: Lead }) {

@@ -7,8 +7,8 @@ import { StatusBadge } from '../../components/LeadBadges';
 import { Text } from '../../components/Text';
 import { useTeam } from '../../context/team';
 import { useFormat } from '../../hooks/useFormat';
+import { useNames } from '../../hooks/useNames';
 import { ScoreRing } from './ScoreRing';
-import { useNames } from './useNames';
 
 /** What the deal is worth, how warm it is, and whose it is. */
 export function LeadStanding({ lead }: { lead: Lead }) {

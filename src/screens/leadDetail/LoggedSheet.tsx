@@ -13,13 +13,13 @@ import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DraftSheet } from '../../components/DraftSheet';
 import { Row } from '../../components/Layout';
+import { NextDateChips } from '../../components/NextDateChips';
+import { OutcomeChips } from '../../components/OutcomeChips';
 import { FormTextField } from '../../components/TextField';
 import { useSession } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { NextDateChips } from './NextDateChips';
-import { OutcomeChips } from './OutcomeChips';
 
 export interface LoggedContact {
   activityId: string;

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Lead } from '../../../domain/model/lead';
+import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -9,7 +10,6 @@ import { Touchable } from '../../components/Touchable';
 import { useToastedAction } from '../../hooks/useAction';
 import { radius, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { ACTIVITY_ICONS } from './activityIcons';
 import { NoteSheet } from './NoteSheet';
 import type { LogContact } from './useLogContact';
 

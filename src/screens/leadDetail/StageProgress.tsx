@@ -9,9 +9,9 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useTeam } from '../../context/team';
+import { useMoveLead } from '../../hooks/useMoveLead';
+import { useNames } from '../../hooks/useNames';
 import { size, space } from '../../theme/tokens';
-import { useMoveLead } from '../pipeline/useMoveLead';
-import { useNames } from './useNames';
 
 /** A segment for each open stage and one for the close. A tap moves the lead. */
 export function StageProgress({ lead }: { lead: Lead }) {

@@ -6,8 +6,8 @@ import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState, LoadingState } from '../../components/States';
+import { TimelineEntry } from '../../components/TimelineEntry';
 import { useIsOnline } from '../../hooks/useStore';
-import { TimelineEntry } from './TimelineEntry';
 import { useHistory } from './useHistory';
 
 interface Props {

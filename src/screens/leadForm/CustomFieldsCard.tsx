@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { LeadFields } from '../../../domain/model/lead';
 import type { CustomField } from '../../../domain/model/workspace';
 import { Card } from '../../components/Card';
+import { DayField } from '../../components/DayField';
 import { SelectField } from '../../components/SelectField';
 import { FormTextField } from '../../components/TextField';
 import { choicesWith } from './choicesWith';
-import { DayField } from './DayField';
 import type { LeadControl } from './useLeadForm';
 
 interface Props {

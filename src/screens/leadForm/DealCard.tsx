@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import type { Lead } from '../../../domain/model/lead';
 import { readAmount } from '../../../domain/readers/amount';
 import { Card } from '../../components/Card';
+import { DayField } from '../../components/DayField';
 import { Field } from '../../components/Field';
 import { Row } from '../../components/Layout';
 import { scoreTone } from '../../components/LeadBadges';
@@ -15,7 +16,6 @@ import { FormTextField } from '../../components/TextField';
 import { useFormat } from '../../hooks/useFormat';
 import { size } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { DayField } from './DayField';
 import { StageAndStatus } from './StageAndStatus';
 import type { LeadControl, LeadFormState } from './useLeadForm';
 

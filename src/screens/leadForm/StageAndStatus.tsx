@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { LEAD_STATUSES, type Lead, type LeadStatus } from '../../../domain/model/lead';
 import type { Stage } from '../../../domain/model/workspace';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { LostReasonSheet } from '../../components/LostReasonSheet';
 import { SelectField } from '../../components/SelectField';
 import { useTeam } from '../../context/team';
-import { LostReasonSheet } from '../pipeline/LostReasonSheet';
 import type { LeadFormState } from './useLeadForm';
 
 /** The two go together: a lost stage makes the status Lost, and the status Lost offers that stage. */

@@ -12,8 +12,8 @@ import { readTags } from '../../../domain/readers/tags';
 import { tidyText } from '../../../domain/readers/text';
 import { formatPhone } from '../../../domain/wording/format';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { readBy } from '../../utils/readBy';
 import type { LeadEntry } from './entry';
-import { readBy } from './readBy';
 
 /** A form that starts from an entry, and gives one back when it is submitted. */
 export function useLeadForm(opening: LeadEntry, customFields: readonly CustomField[]) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Range } from '../../../domain/leads/filter';
 import { Button } from '../../components/Button';
+import { DayField } from '../../components/DayField';
 import { Sheet } from '../../components/Sheet';
-import { DayField } from '../leadForm/DayField';
 
 interface Props {
   title: string;

@@ -15,12 +15,12 @@ import { Touchable } from '../../components/Touchable';
 import { createRequiredContext } from '../../context/createRequiredContext';
 import { useTeam } from '../../context/team';
 import { useFormat } from '../../hooks/useFormat';
+import { useNames } from '../../hooks/useNames';
 import { useScreenSelector } from '../../hooks/useStore';
 import { selectIsLeadPending } from '../../store/selectors/leads';
 import { tint } from '../../theme/palettes';
 import { radius, size, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { useNames } from '../leadDetail/useNames';
 
 /** The time goes by context, so a new minute redraws the follow-up badges and not their rows. */
 const [ListTimeContext, useListTime] = createRequiredContext<number>('ListTime');

@@ -10,7 +10,7 @@ import type { CustomField } from '../../../domain/model/workspace';
 import { formatNumber } from '../../../domain/wording/format';
 import { useTeam } from '../../context/team';
 import { useFormat } from '../../hooks/useFormat';
-import { useNames } from '../leadDetail/useNames';
+import { useNames } from '../../hooks/useNames';
 
 type StandardPartId = Exclude<keyof LeadFilter, 'custom'>;
 

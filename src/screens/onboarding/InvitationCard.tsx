@@ -6,13 +6,13 @@ import { callServer } from '../../api/callServer';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { OwnNameField } from '../../components/OwnNameField';
 import { Text } from '../../components/Text';
 import { usePreferences } from '../../context/PreferencesProvider';
 import { useServices } from '../../context/services';
 import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { OwnNameField } from '../account/OwnNameField';
-import { phoneTimeZone } from '../account/timeZones';
+import { phoneTimeZone } from '../../utils/timeZones';
 
 export function InvitationCard({ invitation }: { invitation: Invitation }) {
   const { t } = useTranslation();

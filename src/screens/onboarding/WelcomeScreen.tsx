@@ -12,9 +12,9 @@ import { SignOutButton } from '../../components/SignOut';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toasts';
 import { useServices } from '../../context/services';
+import { useAccount } from '../../hooks/useAccount';
 import { useToastedAction } from '../../hooks/useAction';
 import { ProveAddressCard } from '../account/ProveAddressCard';
-import { useAccount } from '../account/useAccount';
 import { CreateWorkspaceCard } from './CreateWorkspaceCard';
 import { InvitationCard } from './InvitationCard';
 

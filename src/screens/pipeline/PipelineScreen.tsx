@@ -14,12 +14,12 @@ import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useMoveLead } from '../../hooks/useMoveLead';
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../theme/tokens';
 import { Board } from './Board';
 import { OwnerFilter } from './OwnerFilter';
 import { StageList } from './StageList';
-import { useMoveLead } from './useMoveLead';
 import { useOwnersBoard } from './useOwnersBoard';
 
 export function PipelineScreen() {

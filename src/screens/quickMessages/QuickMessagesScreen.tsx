@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { toTypedTemplate } from '../../../domain/leads/placeholders';
 import type { QuickMessage } from '../../../domain/model/workspace';
 import { QUICK_MESSAGE_LIMITS } from '../../../domain/quickMessages/calls';
+import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -13,7 +14,6 @@ import { ScrollScreen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useTeam } from '../../context/team';
-import { ACTIVITY_ICONS } from '../leadDetail/activityIcons';
 
 export function QuickMessagesScreen() {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import type { FieldValue } from '../../../domain/ops/conflicts';
 import { formatCustomValue } from '../../../domain/wording/format';
 import { describeFields } from '../../../domain/wording/leadFields';
 import { usePreferences } from '../../context/PreferencesProvider';
+import { useLostReasonText } from '../../hooks/useLostReasonText';
 import { useStoreSelector } from '../../hooks/useStore';
 import { selectTeam } from '../../store/selectors/account';
-import { useLostReasonText } from '../pipeline/useLostReasonText';
 
 /** Words for any field that an op can carry. It also works for a user who has left the workspace. */
 export function useFieldWords() {

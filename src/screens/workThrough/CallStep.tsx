@@ -8,13 +8,13 @@ import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
+import { NextDateChips } from '../../components/NextDateChips';
+import { OutcomeChips } from '../../components/OutcomeChips';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ScrollScreen } from '../../components/Screen';
 import { useSession } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
-import { NextDateChips } from '../leadDetail/NextDateChips';
-import { OutcomeChips } from '../leadDetail/OutcomeChips';
-import { useOpenContactApp } from '../leadDetail/useOpenContactApp';
+import { useOpenContactApp } from '../../hooks/useOpenContactApp';
 import { LeadBrief, RecentHistory } from './LeadBrief';
 import type { Ending } from './useCallRound';
 

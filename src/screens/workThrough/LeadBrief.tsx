@@ -10,12 +10,12 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { FollowUpBadge, StageBadge, StatusBadge } from '../../components/LeadBadges';
 import { Text } from '../../components/Text';
+import { TimelineEntry } from '../../components/TimelineEntry';
 import { useTeam } from '../../context/team';
 import { useFormat } from '../../hooks/useFormat';
+import { useNames } from '../../hooks/useNames';
 import { useStoreSelector } from '../../hooks/useStore';
 import { selectTimeline } from '../../store/selectors/timeline';
-import { TimelineEntry } from '../leadDetail/TimelineEntry';
-import { useNames } from '../leadDetail/useNames';
 
 const ENTRIES_SHOWN = 3;
 

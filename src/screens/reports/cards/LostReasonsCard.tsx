@@ -4,9 +4,9 @@ import type { DateRange } from '../../../../domain/reports/range';
 import { formatNumber } from '../../../../domain/wording/format';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { useLostReasonText } from '../../../hooks/useLostReasonText';
 import { useScreenSelector } from '../../../hooks/useStore';
 import { selectLostReasons } from '../../../store/selectors/reports';
-import { useLostReasonText } from '../../pipeline/useLostReasonText';
 import { FigureRow } from './FigureRow';
 import { ShortList } from './ShortList';
 

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useTranslation } from 'react-i18next';
 import { fieldsInUse, MAX_CUSTOM_FIELDS } from '../../../../domain/model/workspace';
+import { AddButton } from '../../../components/AddButton';
 import { ScrollScreen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useTeam } from '../../../context/team';
-import { AddButton } from '../AddButton';
 import { FieldCard } from './FieldCard';
 
 export function CustomFieldsScreen() {

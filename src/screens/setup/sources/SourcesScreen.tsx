@@ -5,12 +5,12 @@ import { FALLBACK_SOURCE } from '../../../../domain/model/lead';
 import { removeSource } from '../../../../domain/setup/calls';
 import { SETUP_LIMITS } from '../../../../domain/setup/limits';
 import { callServer } from '../../../api/callServer';
+import { AddButton } from '../../../components/AddButton';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ScrollScreen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useTeam } from '../../../context/team';
 import { useBackend } from '../../../hooks/useBackend';
-import { AddButton } from '../AddButton';
 import { ItemCard } from '../ItemCard';
 
 export function SourcesScreen() {

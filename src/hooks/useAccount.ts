@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { readAccount, type Account } from '../../../domain/account/calls';
-import { callServer } from '../../api/callServer';
-import { useServices } from '../../context/services';
-import { useLoaded, type Remote } from '../../hooks/useRemote';
+import { readAccount, type Account } from '../../domain/account/calls';
+import { callServer } from '../api/callServer';
+import { useServices } from '../context/services';
+import { useLoaded, type Remote } from './useRemote';
 
 /** The user's account, read again on coming back from a screen that may have changed it. */
 export function useAccount(): Remote<Account> {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { OUTCOMES, type Outcome } from '../../../domain/leads/outcomes';
-import type { ContactType } from '../../../domain/model/timeline';
-import { Chip, ChipGroup } from '../../components/Chip';
-import { Field } from '../../components/Field';
+import { OUTCOMES, type Outcome } from '../../domain/leads/outcomes';
+import type { ContactType } from '../../domain/model/timeline';
+import { Chip, ChipGroup } from './Chip';
+import { Field } from './Field';
 
 interface Props {
   type: ContactType;

@@ -1,11 +1,11 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NEXT_DATES, timeOfNextDate } from '../../../domain/leads/nextDates';
-import type { Lead } from '../../../domain/model/lead';
-import { Chip, ChipGroup } from '../../components/Chip';
-import { DatePrompt } from '../../components/DateField';
-import { Field } from '../../components/Field';
+import { NEXT_DATES, timeOfNextDate } from '../../domain/leads/nextDates';
+import type { Lead } from '../../domain/model/lead';
+import { Chip, ChipGroup } from './Chip';
+import { DatePrompt } from './DateField';
+import { Field } from './Field';
 
 interface Props {
   lead: Lead;

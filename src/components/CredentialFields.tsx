@@ -5,13 +5,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PASSWORD_RULES } from '../../../domain/account/credentials';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { Column, Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { FormTextField, type FormTextFieldProps } from '../../components/TextField';
-import { size } from '../../theme/tokens';
+import { PASSWORD_RULES } from '../../domain/account/credentials';
+import { size } from '../theme/tokens';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { FormTextField, type FormTextFieldProps } from './TextField';
 
 type Unlabelled<Values extends FieldValues, Output> = Omit<
   FormTextFieldProps<Values, Output>,

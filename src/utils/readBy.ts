@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { tidyText } from '../../../domain/readers/text';
+import { tidyText } from '../../domain/readers/text';
 
 /** A form's optional text, as one of `domain/readers` reads it. Blank text is null. */
 export function readBy<T>(read: (text: string) => T | null, message: string) {

@@ -1,13 +1,13 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Lead } from '../../../domain/model/lead';
-import type { Stage } from '../../../domain/model/workspace';
-import { OptionSheet } from '../../components/OptionSheet';
-import { showToast } from '../../components/Toasts';
-import { useSession } from '../../context/session';
-import { useTeam } from '../../context/team';
-import { useErrorText } from '../../hooks/useErrorText';
-import { LostReasonSheet } from './LostReasonSheet';
+import type { Lead } from '../../domain/model/lead';
+import type { Stage } from '../../domain/model/workspace';
+import { LostReasonSheet } from '../components/LostReasonSheet';
+import { OptionSheet } from '../components/OptionSheet';
+import { showToast } from '../components/Toasts';
+import { useSession } from '../context/session';
+import { useTeam } from '../context/team';
+import { useErrorText } from './useErrorText';
 
 /**
  * Moves leads between stages, asking why when the stage is a lost one. The caller

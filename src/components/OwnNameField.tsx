@@ -1,6 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, type FormTextFieldProps } from '../../components/TextField';
+import { FormTextField, type FormTextFieldProps } from './TextField';
 
 export function OwnNameField<Values extends FieldValues, Output>(
   props: Omit<FormTextFieldProps<Values, Output>, 'label'>,

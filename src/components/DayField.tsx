@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
-import { DateField } from '../../components/DateField';
-import type { FieldProps } from '../../components/Field';
+import { DateField } from './DateField';
+import type { FieldProps } from './Field';
 
 interface Props extends FieldProps {
   value: string | null;

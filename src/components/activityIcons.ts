@@ -5,7 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Zap from 'lucide-react-native/icons/zap';
-import type { ActivityType } from '../../../domain/model/timeline';
+import type { ActivityType } from '../../domain/model/timeline';
 
 export const ACTIVITY_ICONS: Record<ActivityType, LucideIcon> = {
   call: Phone,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useTeam } from '../../context/team';
+import { useTeam } from '../context/team';
 
 /** Names for the ids in a lead's history, which outlives members and stages. */
 export function useNames() {

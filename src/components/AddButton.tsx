@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { Banner } from './Banner';
+import { Button } from './Button';
 
 interface Props {
   label: string;

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RESEND_SECONDS } from '../../../domain/account/credentials';
-import { SECOND } from '../../../domain/time';
-import { Button } from '../../components/Button';
-import { showToast } from '../../components/Toasts';
-import { useToastedAction } from '../../hooks/useAction';
-import { useRequestCode } from './useRequestCode';
+import { RESEND_SECONDS } from '../../domain/account/credentials';
+import { SECOND } from '../../domain/time';
+import { useToastedAction } from '../hooks/useAction';
+import { useRequestCode } from '../hooks/useRequestCode';
+import { Button } from './Button';
+import { showToast } from './Toasts';
 
 /** Mount it as a code is sent: it counts down to when another may be asked for. */
 export function ResendCodeButton({ email }: { email: string }) {

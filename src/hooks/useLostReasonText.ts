@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LOST_REASONS } from '../../../domain/leads/lostReasons';
+import { LOST_REASONS } from '../../domain/leads/lostReasons';
 
 /** A stored lost reason in words: a common one in the member's language, a typed one as it is. */
 export function useLostReasonText(): (reason: string) => string {

@@ -1,13 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import {
-  addressOn,
-  contactLink,
-  type Channel,
-  type Draft,
-} from '../../../domain/leads/contactLinks';
-import type { Contact } from '../../../domain/model/lead';
-import { showToast } from '../../components/Toasts';
-import { useServices } from '../../context/services';
+import { addressOn, contactLink, type Channel, type Draft } from '../../domain/leads/contactLinks';
+import type { Contact } from '../../domain/model/lead';
+import { showToast } from '../components/Toasts';
+import { useServices } from '../context/services';
 
 /** Opens the dialer, WhatsApp or the mail app on a lead. If it cannot, it says why and resolves to false. */
 export function useOpenContactApp(contact: Contact) {

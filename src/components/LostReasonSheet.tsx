@@ -1,12 +1,12 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { LOST_REASONS } from '../../../domain/leads/lostReasons';
-import { LEAD_LIMITS } from '../../../domain/model/lead';
-import { tidyText } from '../../../domain/readers/text';
-import { Button } from '../../components/Button';
-import { Chip, ChipGroup } from '../../components/Chip';
-import { DraftSheet } from '../../components/DraftSheet';
-import { FormTextField } from '../../components/TextField';
+import { LOST_REASONS } from '../../domain/leads/lostReasons';
+import { LEAD_LIMITS } from '../../domain/model/lead';
+import { tidyText } from '../../domain/readers/text';
+import { Button } from './Button';
+import { Chip, ChipGroup } from './Chip';
+import { DraftSheet } from './DraftSheet';
+import { FormTextField } from './TextField';
 
 interface Props {
   /** Gets a code from LOST_REASONS, typed text, or null for no reason. The caller closes the sheet. */

@@ -4,16 +4,16 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { isStageChange, type HistoryEntry } from '../../../domain/leads/history';
-import type { Activity, ActivityEvent, StageChange } from '../../../domain/model/timeline';
-import { Badge } from '../../components/Badge';
-import { IconTile } from '../../components/Icon';
-import { Column, Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { useFormat } from '../../hooks/useFormat';
-import type { Tone } from '../../theme/palettes';
+import { isStageChange, type HistoryEntry } from '../../domain/leads/history';
+import type { Activity, ActivityEvent, StageChange } from '../../domain/model/timeline';
+import { useFormat } from '../hooks/useFormat';
+import { useNames } from '../hooks/useNames';
+import type { Tone } from '../theme/palettes';
 import { ACTIVITY_ICONS } from './activityIcons';
-import { useNames } from './useNames';
+import { Badge } from './Badge';
+import { IconTile } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
 
 interface Props {
   entry: HistoryEntry;
