@@ -82,7 +82,7 @@ describe('the erasing job', () => {
     expect(new Set(await readAll(team.data.leads))).toEqual(new Set([recent, live]));
   });
 
-  test.each(['activities', 'stageChanges', 'tasks', 'enrolments'])(
+  test.each(['activities', 'stageChanges', 'tasks', 'enrolments', 'whatsAppSenders'])(
     'erases a lead’s %s, and no other lead’s',
     async name => {
       const lead = await deletedDaysAgo(31);

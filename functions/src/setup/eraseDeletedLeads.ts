@@ -10,7 +10,7 @@ import type { WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
 
 /** Its alerts and webhook deliveries are older than its deletion, so their own 30 days have run out. */
-const HISTORY = ['activities', 'stageChanges', 'tasks', 'enrolments'];
+const HISTORY = ['activities', 'stageChanges', 'tasks', 'enrolments', 'whatsAppSenders'];
 
 export function eraseDeletedLeads({ db }: Services, now: number): Promise<void> {
   // A restore that began in its last moment has ended by this time.
