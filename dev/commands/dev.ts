@@ -8,6 +8,7 @@ import { startPreview } from '../preview/startPreview';
 import { ensureDemoIntake } from '../sample/demoIntake';
 import { DEMO_PEOPLE, ensureDemoWorkspace } from '../sample/demoWorkspace';
 import { SAMPLE_PASSWORD } from '../sample/people';
+import { BY_HAND_URL } from '../standIns/outside/settings';
 
 runCommand(async () => {
   console.log('Starting the emulators…');
@@ -29,6 +30,7 @@ Preview: ${urls.preview}
 Web form: ${webForm ?? 'none, as the demo workspace is gone. Delete .dev-data to start afresh.'}
 Metro: http://localhost:${ports.metro}
 Mail, pushes and webhooks: ${urls.standIns}
+Try the integrations: ${BY_HAND_URL}
 Emulators: Auth ${ports.auth}, Firestore ${ports.firestore}, Functions ${ports.functions} (log in ${EMULATOR_LOG})
 
 Logins, all with the password ${SAMPLE_PASSWORD}

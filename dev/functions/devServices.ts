@@ -7,6 +7,7 @@ import type { Services } from '../../functions/src/services';
 import { LOOPBACK, ports, urls } from '../ports';
 import { PROJECT_ID } from '../project';
 import { forwardedOutbound, forwardedPush } from '../standIns/client';
+import { DEV_OUTSIDE } from '../standIns/outside/settings';
 
 // Otherwise firebase-admin looks for a cloud metadata server.
 process.env.METADATA_SERVER_DETECTION = 'none';
@@ -30,6 +31,7 @@ export function createDevServices(): Services & { close(): Promise<void> } {
     clock: () => Date.now(),
     mailer,
     outbound: forwardedOutbound,
+    outside: DEV_OUTSIDE,
     push: forwardedPush,
     settings: {
       publicUrl: urls.functions,

@@ -3,6 +3,7 @@ import express from 'express';
 import { LOOPBACK, ports } from '../ports';
 import { createMailStandIn } from './mail';
 import { outboxPage } from './outboxPage';
+import { outsideRouter } from './outside/router';
 import { createPushStandIn } from './pushes';
 import { createWebhookStandIn } from './webhooks';
 
@@ -16,6 +17,7 @@ export async function startStandIns(log: (line: string) => void): Promise<void> 
   app.use('/mail', mail.router);
   app.use('/pushes', pushes.router);
   app.use('/webhooks', webhooks.router);
+  app.use(outsideRouter);
   app.get('/', (_, response) => {
     response.send(
       outboxPage({

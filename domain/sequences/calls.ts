@@ -8,6 +8,7 @@ import { sequenceSchema } from './sequence';
 export type SequenceRefusal =
   | Exclude<Bar, 'deleted'>
   | 'alreadyEnrolled'
+  | 'needsTemplate'
   | 'noAddress'
   | 'sequenceGone'
   | 'tooMany'

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { chosenTemplateSchema } from '../integrations/whatsAppTemplate';
 import { idSchema, textSchema } from '../schemas';
 
 export const CHANNELS = ['email', 'whatsapp'] as const;
@@ -23,7 +24,14 @@ const anyStep = z.object({
 /** Its subject and body are stored templates. */
 const stepSchema = z.discriminatedUnion('channel', [
   anyStep.extend({ channel: z.literal('email'), subject: textSchema(SEQUENCE_LIMITS.subject) }),
-  anyStep.extend({ channel: z.literal('whatsapp') }),
+  anyStep
+    .extend({
+      channel: z.literal('whatsapp'),
+      template: chosenTemplateSchema.nullable().default(null),
+      /** A draft, written before WhatsApp was connected. Only a template is ever sent. */
+      body: anyStep.shape.body.or(z.literal('')),
+    })
+    .refine(step => step.template !== null || step.body !== ''),
 ]);
 export type Step = z.infer<typeof stepSchema>;
 
@@ -39,7 +47,8 @@ export const sequenceSchema = z.object({
 export type Sequence = z.infer<typeof sequenceSchema>;
 
 export function templatesOf(step: Step): string[] {
-  return step.channel === 'email' ? [step.subject, step.body] : [step.body];
+  if (step.channel === 'email') return [step.subject, step.body];
+  return step.template?.variables.map(variable => variable.value) ?? [step.body];
 }
 
 export function lengthInDays({ steps }: Sequence): number {

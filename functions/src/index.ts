@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
 import { createFunctions } from './core/createFunctions';
 import { FEATURES } from './features';
+import { liveOutside, vendorSecrets } from './integrations/liveOutside';
 import { createSmtpMailer } from './mail/mailer';
 import { createOutboundSender } from './outbound/sender';
 import type { Services } from './services';
@@ -35,6 +36,7 @@ function buildServices(): Services {
       auth: { user: smtpUser.value(), pass: smtpPassword.value() },
     }),
     outbound: createOutboundSender(),
+    outside: liveOutside(process.env),
     settings: {
       publicUrl: publicUrl.value(),
       signingKey: signingKey.value(),
@@ -44,4 +46,8 @@ function buildServices(): Services {
   };
 }
 
-export = createFunctions(FEATURES, buildServices, [smtpPassword, signingKey]);
+export = createFunctions(FEATURES, buildServices, [
+  smtpPassword,
+  signingKey,
+  ...vendorSecrets(process.cwd(), process.env.GCLOUD_PROJECT),
+]);

@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { PushGateway } from '../../domain/alerts/PushGateway';
+import type { Outside } from './integrations/outside';
 import type { Mailer } from './mail/mailer';
 import type { OutboundSender } from './outbound/sender';
 
@@ -12,6 +13,7 @@ export interface Services {
   clock: () => number;
   mailer: Mailer;
   outbound: OutboundSender;
+  outside: Outside;
   /** Absent until a push provider is chosen. */
   push?: Pick<PushGateway, 'send'>;
   settings: {

@@ -25,7 +25,7 @@ const privacy = (operator: string): LegalPage => ({
       heading: 'If a service is connected',
       points: [
         'Gmail or Outlook: we check the mailbox for mail to or from that member’s own leads, and put its subject, time and a short preview on the lead’s timeline. No other mail is stored.',
-        'WhatsApp Business, Facebook or Instagram: we store the messages exchanged with leads, and the answers given on lead ads.',
+        'WhatsApp Business, Facebook or Instagram: we store the messages exchanged with leads, a sender’s WhatsApp name, number and id, and the answers given on lead ads.',
         'Google Sheets: we write the leads that a member exports into a new spreadsheet, and can open none of their other files.',
         'The access token stays on our server, and disconnecting deletes it. Our use of information from Google APIs adheres to the Google API Services User Data Policy, including its Limited Use requirements.',
       ],

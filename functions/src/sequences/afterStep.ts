@@ -2,7 +2,7 @@ import { ended, type Enrolment } from '../../../domain/sequences/enrolment';
 import { SEQUENCE_WORDING } from '../../../domain/sequences/wording';
 import { HOUR, MINUTE } from '../../../domain/time';
 import { entryAbout, type EnrolmentChange } from './changeEnrolments';
-import type { ClaimedStep, StepResult } from './channel';
+import type { ClaimedStep, StepFailure, StepResult } from './channel';
 import { scheduled } from './schedule';
 
 /** The waits after a step's first and second failure. The third is the last. */
@@ -24,12 +24,24 @@ export function afterStep(
     return { enrolment: passed({ ...claimed, enrolment: latest }, claimed.step.id, now), entries };
   }
 
-  const failed = { ...latest, failures: latest.failures + 1, claimedStepId: null };
-  const wait = result.isFinal ? undefined : BACKOFF[latest.failures];
-  if (wait) return { enrolment: { ...failed, nextRunAt: now + wait }, entries };
+  const failed = afterFailure(latest, result, now);
+  return { ...failed, entries: [...entries, ...failed.entries] };
+}
+
+/** Counts a failure against an enrolment's next step, which is then tried again or given up. */
+export function afterFailure(
+  enrolment: Enrolment,
+  { isFinal, leastWait = 0 }: StepFailure,
+  now: number,
+): EnrolmentChange {
+  const failed = { ...enrolment, failures: enrolment.failures + 1, claimedStepId: null };
+  const wait = isFinal ? undefined : BACKOFF[enrolment.failures];
+  if (wait) {
+    return { enrolment: { ...failed, nextRunAt: now + Math.max(wait, leastWait) }, entries: [] };
+  }
   return {
     enrolment: ended(failed, 'failed'),
-    entries: [...entries, entryAbout(latest, 'sequenceFailed', now)],
+    entries: [entryAbout(enrolment, 'sequenceFailed', now)],
   };
 }
 

@@ -19,10 +19,18 @@ export interface ClaimedStep {
   address: string | null;
 }
 
+export interface StepFailure {
+  kind: 'failed';
+  detail: string;
+  isFinal: boolean;
+  /** How long the service wants to be left before the next try. */
+  leastWait?: number;
+}
+
 export type StepResult =
   | { kind: 'sent'; text: string }
   | { kind: 'skipped'; event: 'stepSkippedNoAddress' | 'stepSkippedNoWhatsApp' }
-  | { kind: 'failed'; detail: string; isFinal: boolean };
+  | StepFailure;
 
 /** Sends one step. If it rejects, nobody knows whether the step went, so it is not sent again. */
 export type Channel = (

@@ -6,6 +6,7 @@ import type { Caller } from '../core/handlers';
 import { hasRoomFor } from '../core/hasRoomFor';
 import { readAll } from '../core/records';
 import { readWorkspace } from '../core/workspaceData';
+import { readWhatsApp } from '../integrations/whatsapp/setup';
 import type { Services } from '../services';
 import { changeEnrolments } from './changeEnrolments';
 import { activeEnrolments, sequencesIn } from './collections';
@@ -17,6 +18,10 @@ export async function writeSequence(_: Services, { data }: Caller, sequence: Seq
   const templates = sequence.steps.flatMap(templatesOf);
   const [name] = templates.flatMap(template => unknownPlaceholders(template, workspace));
   if (name) throw refuseSequence('unknownPlaceholder', { name });
+  const draft = sequence.steps.findIndex(step => step.channel === 'whatsapp' && !step.template);
+  if (draft >= 0 && (await readWhatsApp(data))) {
+    throw refuseSequence('needsTemplate', { number: draft + 1 });
+  }
   const max = SEQUENCE_LIMITS.sequences;
   if (!(await hasRoomFor(sequencesIn(data), sequence.id, max))) {
     throw refuseSequence('tooMany', { max });

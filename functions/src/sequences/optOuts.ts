@@ -54,7 +54,7 @@ export async function inheritOptOut(services: Services, data: WorkspaceData, lea
 }
 
 /** Copies an opt-out onto a lead, where phones can see it, and stops the lead's sequences. */
-async function markOptedOut(
+export async function markOptedOut(
   services: Services,
   data: WorkspaceData,
   leadId: string,

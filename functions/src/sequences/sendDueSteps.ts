@@ -2,12 +2,11 @@ import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 import { chunksOf } from '../../../domain/lists';
 import { MINUTE } from '../../../domain/time';
-import { sendAlert } from '../alerts/sendAlert';
-import { derivedId } from '../core/ids';
 import { pagesOf } from '../core/records';
 import { workspaceAround, workspaceData, type WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
 import { afterStep } from './afterStep';
+import { alertOfFailure } from './alertOfFailure';
 import { changeEnrolments } from './changeEnrolments';
 import type { ClaimedStep, StepResult } from './channel';
 import { createClaimer } from './claimSteps';
@@ -97,19 +96,8 @@ async function sendClaimed(
     return attempt ? afterStep(latest, attempt.claimed, attempt.result, now) : null;
   });
 
-  for (const { id, status } of settled) {
-    const attempt = tried.get(id);
-    if (attempt && status === 'failed') await alertOwner(services, data, attempt.claimed);
+  for (const enrolment of settled.filter(({ status }) => status === 'failed')) {
+    const attempt = tried.get(enrolment.id);
+    if (attempt) await alertOfFailure(services, data, enrolment, attempt.claimed);
   }
-}
-
-async function alertOwner(services: Services, data: WorkspaceData, claimed: ClaimedStep) {
-  const { enrolment, sequence, lead, owner } = claimed;
-  if (!owner) return;
-  await sendAlert(services, data, owner, {
-    id: derivedId('sequenceFailed', enrolment.id, enrolment.enrolledAt),
-    kind: 'sequenceFailed',
-    params: { leadName: lead.name, sequenceName: sequence.name },
-    leadId: lead.id,
-  });
 }

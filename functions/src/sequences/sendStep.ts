@@ -1,19 +1,24 @@
 import type { Step } from '../../../domain/sequences/sequence';
 import type { WorkspaceData } from '../core/workspaceData';
+import { sendByWhatsApp } from '../integrations/whatsapp/channel';
+import { userIdOf } from '../integrations/whatsapp/people';
 import type { Services } from '../services';
 import type { Channel, ClaimedStep, StepResult } from './channel';
 import { sendByEmail } from './emailChannel';
 
 const CHANNELS: Record<Step['channel'], Channel> = {
   email: sendByEmail,
-  whatsapp: async () => ({ kind: 'skipped', event: 'stepSkippedNoWhatsApp' }),
+  whatsapp: sendByWhatsApp,
 };
 
 export async function sendStep(
   services: Services,
   data: WorkspaceData,
-  { address, ...claimed }: ClaimedStep,
+  claimed: ClaimedStep,
 ): Promise<StepResult> {
+  const { step, lead } = claimed;
+  const address =
+    claimed.address ?? (step.channel === 'whatsapp' ? await userIdOf(data, lead.id) : null);
   if (address === null) return { kind: 'skipped', event: 'stepSkippedNoAddress' };
-  return CHANNELS[claimed.step.channel](services, data, { ...claimed, address });
+  return CHANNELS[step.channel](services, data, { ...claimed, address });
 }

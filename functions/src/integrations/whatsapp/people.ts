@@ -1,0 +1,73 @@
+import type { Lead } from '../../../../domain/model/lead';
+import { derivedId } from '../../core/ids';
+import { readAll, readOne, recordsIn } from '../../core/records';
+import type { WorkspaceData } from '../../core/workspaceData';
+import { findMatches } from '../../intake/findMatches';
+import { optOutsIn } from '../../sequences/addressLists';
+import { markOptedOut, recordOptOut } from '../../sequences/optOuts';
+import type { Services } from '../../services';
+
+/** Someone on WhatsApp. One who has a username may come with no phone, and only a business-scoped id. */
+export interface Person {
+  phone: string | null;
+  userId: string | null;
+}
+
+/** The lead that a person's messages last went to. */
+interface Sender {
+  id: string;
+  userId: string | null;
+  /** Absent while their first lead is being made. */
+  leadId?: string;
+  at: number;
+}
+
+const sendersIn = (data: WorkspaceData) => recordsIn<Sender>(data.workspace, 'whatsAppSenders');
+
+function idOf({ userId, phone }: Person): string {
+  return derivedId(userId ?? phone ?? '');
+}
+
+export async function lastLeadIdOf(data: WorkspaceData, person: Person) {
+  return (await readOne(sendersIn(data).doc(idOf(person))))?.leadId;
+}
+
+export async function remember(data: WorkspaceData, person: Person, leadId: string, at: number) {
+  const id = idOf(person);
+  await sendersIn(data).doc(id).set({ id, userId: person.userId, leadId, at });
+}
+
+/** The same for a person's first few messages, so that they make one lead, and never that of an earlier lead. */
+export async function enquiryIdOf(data: WorkspaceData, person: Person, deletedLeadId = '') {
+  const sender = sendersIn(data).doc(idOf(person));
+  await sender.set({ userId: person.userId }, { merge: true });
+  const { createTime } = await sender.get();
+  return derivedId(sender.id, createTime?.toMillis() ?? 0, deletedLeadId);
+}
+
+/** The live leads with the person's phone or, failing that, the one that they last wrote to. */
+export async function leadsOf(data: WorkspaceData, person: Person): Promise<Lead[]> {
+  const matches = await findMatches(data, [{ phone: person.phone, email: null }]);
+  if (matches.length > 0) return matches;
+  const leadId = await lastLeadIdOf(data, person);
+  const lead = leadId ? await readOne(data.leads.doc(leadId)) : undefined;
+  return lead?.deletedAt === null ? [lead] : [];
+}
+
+/** How to address a lead that has no phone. Null unless it has written to us. */
+export async function userIdOf(data: WorkspaceData, leadId: string): Promise<string | null> {
+  const senders = await readAll(sendersIn(data).where('leadId', '==', leadId));
+  return senders.sort((a, b) => b.at - a.at)[0]?.userId ?? null;
+}
+
+export async function optOut(services: Services, data: WorkspaceData, person: Person) {
+  const { phone, userId } = person;
+  if (phone) await recordOptOut(services, data, { phone, email: null });
+  else if (userId) await optOutsIn(data).add([userId], services.clock());
+  for (const lead of await leadsOf(data, person)) await markOptedOut(services, data, lead.id);
+}
+
+/** A lead carries no business-scoped id, so a new one must be told of an opt-out made under it. */
+export async function hasOptedOutById(data: WorkspaceData, { userId }: Person): Promise<boolean> {
+  return userId !== null && (await optOutsIn(data).among([userId])).has(userId);
+}
