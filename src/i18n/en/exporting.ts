@@ -7,6 +7,7 @@ export const exporting = {
   formats: {
     xlsx: { title: 'Excel (.xlsx)', detail: 'Amounts and dates are ready to sort and add up.' },
     csv: { title: 'CSV', detail: 'Plain text that other apps and CRMs can import.' },
+    sheets: { title: 'Google Sheets', detail: 'A new spreadsheet in your own Google Drive.' },
   },
   contents: 'The file has each lead’s fields, custom ones too. Notes and timelines are not in it.',
   downloading: 'Waiting for all your leads to reach this phone…',

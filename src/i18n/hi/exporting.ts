@@ -10,6 +10,7 @@ export const exporting: Translation<typeof english> = {
   formats: {
     xlsx: { title: 'Excel (.xlsx)', detail: 'रकम और तारीखें छाँटने व जोड़ने के लिए तैयार मिलेंगी।' },
     csv: { title: 'CSV', detail: 'सादा टेक्स्ट, जिसे दूसरे ऐप और CRM इंपोर्ट कर सकते हैं।' },
+    sheets: { title: 'Google Sheets', detail: 'आपकी अपनी Google Drive में एक नई स्प्रेडशीट।' },
   },
   contents: 'फ़ाइल में हर लीड के सभी फ़ील्ड होंगे, कस्टम भी। नोट और टाइमलाइन इसमें नहीं होंगे।',
   downloading: 'आपकी सभी लीड के इस फ़ोन पर आने का इंतज़ार है…',

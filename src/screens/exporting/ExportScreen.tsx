@@ -17,11 +17,14 @@ import { useNow } from '../../hooks/useNow';
 import { useIsOnline, useScreenSelector, useStoreSelector } from '../../hooks/useStore';
 import { selectDownload, selectLeads, type DownloadProgress } from '../../store/selectors/leads';
 import { selectMatchingLeads } from '../../store/selectors/views';
+import { AwaitSheets } from '../integrations/AwaitSheets';
 import { ChoiceCard } from './ChoiceCard';
 import type { ExportingRoutes } from './routes';
 import { useFileExport } from './useFileExport';
+import { useSheetsExport } from './useSheetsExport';
 
-const FORMATS: FileFormat[] = ['xlsx', 'csv'];
+type Format = FileFormat | 'sheets';
+const FORMATS: Format[] = ['xlsx', 'csv', 'sheets'];
 
 type Scope = 'filtered' | 'all';
 
@@ -33,8 +36,10 @@ export function ExportScreen({ route }: { route: RouteProp<ExportingRoutes, 'Exp
   const all = useScreenSelector(selectLeads);
   const filtered = useScreenSelector(state => selectMatchingLeads(state, route.params.query, now));
   const file = useFileExport();
+  const sheets = useSheetsExport();
   const [chosenScope, setScope] = useState<Scope>('filtered');
-  const [format, setFormat] = useState<FileFormat>('xlsx');
+  const [format, setFormat] = useState<Format>('xlsx');
+  const writing = format === 'sheets' ? sheets : file;
 
   const scopes: Scope[] = filtered.length < all.length ? ['filtered', 'all'] : ['all'];
   const scope = scopes.includes(chosenScope) ? chosenScope : 'all';
@@ -42,24 +47,39 @@ export function ExportScreen({ route }: { route: RouteProp<ExportingRoutes, 'Exp
   const total = leadsIn[scope].length;
 
   function footer() {
-    if (file.isBusy) {
-      const done = Math.round(file.fraction * total);
+    if (writing.isBusy) {
+      const done = Math.round(writing.fraction * total);
       return (
         <>
-          <ProgressNote text={t('exporting.writing', { done, total })} fraction={file.fraction} />
-          <Button variant="secondary" label={t('common.cancel')} onPress={file.stop} />
+          <ProgressNote
+            text={t('exporting.writing', { done, total })}
+            fraction={writing.fraction}
+          />
+          <Button variant="secondary" label={t('common.cancel')} onPress={writing.stop} />
         </>
       );
     }
     if (download) return <DownloadWait download={download} />;
     const fileScope = `${t(`exporting.fileScopes.${scope}`)} ${carried ?? ''}`;
+    const start = { label: t('exporting.start', { count: total }), disabled: total === 0 };
+    if (format === 'sheets') {
+      return (
+        <AwaitSheets>
+          <ErrorBanner error={sheets.error} />
+          <Button
+            {...start}
+            icon={FileSpreadsheet}
+            onPress={() => sheets.run(leadsIn[scope], fileScope)}
+          />
+        </AwaitSheets>
+      );
+    }
     return (
       <>
         <ErrorBanner error={file.error} />
         <Button
+          {...start}
           icon={Share2}
-          label={t('exporting.start', { count: total })}
-          disabled={total === 0}
           onPress={() => file.run(leadsIn[scope], format, fileScope)}
         />
       </>
@@ -86,7 +106,7 @@ export function ExportScreen({ route }: { route: RouteProp<ExportingRoutes, 'Exp
                 detail: t('common.leadCount', { count: leadsIn[value].length }),
               }))}
               value={scope}
-              disabled={file.isBusy}
+              disabled={writing.isBusy}
               onChange={setScope}
             />
             <ChoiceCard
@@ -97,7 +117,7 @@ export function ExportScreen({ route }: { route: RouteProp<ExportingRoutes, 'Exp
                 detail: t(`exporting.formats.${value}.detail`),
               }))}
               value={format}
-              disabled={file.isBusy}
+              disabled={writing.isBusy}
               onChange={setFormat}
             />
             <Text variant="caption" color="muted">

@@ -1,7 +1,9 @@
 import { useNavigation, type RouteProp } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { useCallback } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { listWhatsAppTemplates } from '../../../domain/integrations/calls';
 import { deleteSequence, saveSequence } from '../../../domain/sequences/calls';
 import { SEQUENCE_LIMITS } from '../../../domain/sequences/sequence';
 import { callServer } from '../../api/callServer';
@@ -12,6 +14,7 @@ import { EditorScreen } from '../../components/EditorScreen';
 import { FormTextField } from '../../components/TextField';
 import { useAction } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
+import { useLoaded } from '../../hooks/useRemote';
 import type { SequencesRoutes } from './routes';
 import { StepCard } from './StepCard';
 import { blankStep, useSequenceForm } from './useSequenceForm';
@@ -29,6 +32,9 @@ export function SequenceFormScreen({
   const { sequence } = route.params;
   const { control, handleSubmit, formState } = useSequenceForm(sequence);
   const steps = useFieldArray({ control, name: 'steps' });
+  const whatsApp = useLoaded(
+    useCallback(() => callServer(backend, listWhatsAppTemplates, {}), [backend]),
+  );
 
   const save = useAction(
     handleSubmit(async edited => {
@@ -60,6 +66,7 @@ export function SequenceFormScreen({
           key={step.id}
           control={control}
           index={index}
+          whatsApp={whatsApp}
           onMoveUp={index > 0 ? () => steps.swap(index, index - 1) : undefined}
           onRemove={steps.fields.length > 1 ? () => steps.remove(index) : undefined}
         />

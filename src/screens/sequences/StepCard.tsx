@@ -4,24 +4,28 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import X from 'lucide-react-native/icons/x';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { WhatsAppTemplate } from '../../../domain/integrations/whatsAppTemplate';
 import { CHANNELS } from '../../../domain/sequences/sequence';
-import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
+import { RemoteView } from '../../components/RemoteView';
 import { Segmented } from '../../components/Segmented';
 import { TemplateField } from '../../components/TemplateField';
 import { FormTextField } from '../../components/TextField';
+import type { Remote } from '../../hooks/useRemote';
 import type { SequenceForm } from './useSequenceForm';
+import { WhatsAppFields } from './WhatsAppFields';
 
 interface Props {
   control: SequenceForm['control'];
   index: number;
+  whatsApp: Remote<{ templates: WhatsAppTemplate[] | null }>;
   onMoveUp?(): void;
   onRemove?(): void;
 }
 
-export function StepCard({ control, index, onMoveUp, onRemove }: Props) {
+export function StepCard({ control, index, whatsApp, onMoveUp, onRemove }: Props) {
   const { t } = useTranslation();
   const { field: channel } = useController({ control, name: `steps.${index}.channel` });
   const isEmail = channel.value === 'email';
@@ -59,7 +63,6 @@ export function StepCard({ control, index, onMoveUp, onRemove }: Props) {
         value={channel.value}
         onChange={channel.onChange}
       />
-      {!isEmail && <Banner tone="warning" text={t('sequences.step.needsWhatsApp')} />}
       <FormTextField
         control={control}
         name={`steps.${index}.delayDays`}
@@ -67,19 +70,27 @@ export function StepCard({ control, index, onMoveUp, onRemove }: Props) {
         hint={t('sequences.step.delayHint')}
         inputMode="numeric"
       />
-      {isEmail && (
-        <TemplateField
-          control={control}
-          name={`steps.${index}.subject`}
-          label={t('sequences.step.subject')}
-        />
+      {isEmail ? (
+        <>
+          <TemplateField
+            control={control}
+            name={`steps.${index}.subject`}
+            label={t('sequences.step.subject')}
+          />
+          <TemplateField
+            multiline
+            control={control}
+            name={`steps.${index}.body`}
+            label={t('sequences.step.body')}
+          />
+        </>
+      ) : (
+        <RemoteView remote={whatsApp}>
+          {({ templates }) => (
+            <WhatsAppFields control={control} index={index} templates={templates} />
+          )}
+        </RemoteView>
       )}
-      <TemplateField
-        multiline
-        control={control}
-        name={`steps.${index}.body`}
-        label={t('sequences.step.body')}
-      />
     </Card>
   );
 }

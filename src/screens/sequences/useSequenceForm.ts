@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import {
+  chosenTemplateSchema,
+  TEMPLATE_LIMITS,
+  variableSchema,
+} from '../../../domain/integrations/whatsAppTemplate';
 import { toTypedTemplate } from '../../../domain/leads/placeholders';
 import type { Workspace } from '../../../domain/model/workspace';
 import { withLatinDigits } from '../../../domain/readers/text';
@@ -35,15 +40,22 @@ export function blankStep(delayDays: number) {
     channel: 'email' as const,
     subject: '',
     body: '',
+    template: null,
   };
 }
 
 function asTyped(step: Step, workspace: Workspace) {
+  const typed = (stored: string) => toTypedTemplate(stored, workspace);
+  const template = step.channel === 'whatsapp' ? step.template : null;
   return {
     ...step,
     delayDays: String(step.delayDays),
-    subject: step.channel === 'email' ? toTypedTemplate(step.subject, workspace) : '',
-    body: toTypedTemplate(step.body, workspace),
+    subject: step.channel === 'email' ? typed(step.subject) : '',
+    body: typed(step.body),
+    template: template && {
+      ...template,
+      variables: template.variables.map(each => ({ ...each, value: typed(each.value) })),
+    },
   };
 }
 
@@ -62,9 +74,19 @@ function useStepSchema() {
     body: useTemplateSchema(SEQUENCE_LIMITS.body),
   });
   const subject = useTemplateSchema(SEQUENCE_LIMITS.subject);
+  const variable = variableSchema.extend({ value: useTemplateSchema(TEMPLATE_LIMITS.value) });
 
   return z.discriminatedUnion('channel', [
     anyStep.extend({ channel: z.literal('email'), subject }),
-    anyStep.extend({ channel: z.literal('whatsapp') }),
+    anyStep
+      .extend({
+        channel: z.literal('whatsapp'),
+        template: chosenTemplateSchema.extend({ variables: z.array(variable) }).nullable(),
+        body: anyStep.shape.body.or(z.literal('')),
+      })
+      .refine(step => step.template !== null || step.body !== '', {
+        path: ['body'],
+        error: t('common.required'),
+      }),
   ]);
 }
