@@ -1,0 +1,155 @@
+import { uniqueEmail } from '../../dev/sample/people';
+import { setMailSync } from '../../domain/integrations/calls';
+import { readAll } from '../../functions/src/core/records';
+import { syncMailboxes } from '../../functions/src/integrations/polling';
+import { addSequence, alertsOf, emailStep, enrol, enrolmentOf } from '../automation/automation';
+import { callAs, createTeam, refusal, services, takeTurnsOn } from '../support/server';
+import { connect, messagesOf, secretsOf } from './support';
+
+takeTurnsOn('syncMailboxes');
+
+/** An Agent who has a lead, and a mailbox that has been synced once. */
+async function withMailbox(service) {
+  const team = await createTeam();
+  await callAs(team.admin, setMailSync, { isOn: true });
+  const lead = await team.addLead({ email: uniqueEmail(), ownerId: team.agent.id });
+  const mailbox = await connect(team.agent, service);
+  await mailbox.sync();
+  return {
+    ...mailbox,
+    team,
+    lead,
+    addMail: values => mailbox.happen('mail', { correspondent: lead.email, ...values }),
+    timeline: () => messagesOf(team, lead),
+  };
+}
+
+describe.each(['gmail', 'outlook'])('%s', service => {
+  let box;
+  beforeEach(async () => {
+    box = await withMailbox(service);
+  });
+
+  test('an empty mailbox shows its address and its last sync', async () => {
+    expect(await box.status()).toMatchObject({
+      accountName: box.account,
+      status: 'connected',
+      lastSyncAt: expect.any(Number),
+    });
+  });
+
+  test('mail from a lead appears on its timeline', async () => {
+    await box.addMail({ subject: 'Visit', text: "Tom & I can't" });
+    await box.sync();
+
+    expect(await box.timeline()).toMatchObject([
+      { type: 'email', event: 'messageReceived', summary: "Visit\nTom & I can't" },
+    ]);
+  });
+
+  test('mail to a lead appears on its timeline, whatever the case of the address', async () => {
+    await box.addMail({ folder: 'sentitems', correspondent: box.lead.email.toUpperCase() });
+    await box.sync();
+
+    expect(await box.timeline()).toMatchObject([{ event: 'messageSent' }]);
+  });
+
+  test('drafts, and mail with strangers or a colleague’s leads, are not stored', async () => {
+    const others = await box.team.addLead({ email: uniqueEmail() });
+    await box.addMail({ folder: 'drafts' });
+    await box.addMail({ correspondent: uniqueEmail() });
+    await box.addMail({ correspondent: others.email });
+    await box.sync();
+
+    expect(await readAll(box.team.data.activities)).toEqual([]);
+  });
+
+  test('a reply stops the sequence and alerts the owner', async () => {
+    const { team, lead } = box;
+    await enrol(team.agent, await addSequence(team, [emailStep('Much later', 365)]), lead);
+    await box.addMail();
+    await box.sync();
+
+    expect(await enrolmentOf(team, lead)).toMatchObject({ stopReason: 'replied' });
+    expect(await alertsOf(team, team.agent)).toEqual(['leadReplied']);
+  });
+
+  test('a second page is read', async () => {
+    await box.addMail({ correspondent: uniqueEmail(), copies: 50 });
+    await box.addMail();
+    await box.sync();
+
+    expect(await box.timeline()).toHaveLength(1);
+  });
+
+  test('an expired cursor loses no mail and repeats none', async () => {
+    await box.addMail();
+    await box.sync();
+    await box.addMail();
+    await box.addMail({ correspondent: uniqueEmail(), copies: 50 });
+    await box.happen('expireCursors');
+    await box.sync();
+
+    expect(await box.timeline()).toHaveLength(2);
+  });
+
+  test('a 429 shows on the status, and the next sync carries on', async () => {
+    await box.addMail({ copies: 3 });
+    await box.happen('trouble', { fault: 'rateLimited', after: 1 });
+    await expect(box.sync()).rejects.toMatchObject(refusal('rateLimited'));
+    expect(await box.status()).toMatchObject({ status: 'connected', problem: 'rateLimited' });
+
+    await box.happen('trouble', { fault: 'none' });
+    await box.sync();
+    expect(await box.timeline()).toHaveLength(3);
+    expect(await box.status()).toMatchObject({ problem: null });
+  });
+
+  test('a revoked token sets the status to error and tells its member once', async () => {
+    await box.happen('revoke');
+    await expect(box.sync()).rejects.toMatchObject(refusal('revoked'));
+    await expect(box.sync()).rejects.toMatchObject(refusal('revoked'));
+
+    expect(await box.status()).toMatchObject({ status: 'error', problem: 'revoked' });
+    expect(await alertsOf(box.team, box.team.agent)).toEqual(['integrationError']);
+  });
+
+  test('reconnecting brings the mail that came meanwhile', async () => {
+    await box.happen('revoke');
+    await box.addMail();
+    await connect(box.team.agent, service, box.account);
+    await box.sync();
+
+    expect(await box.timeline()).toHaveLength(1);
+  });
+});
+
+test('a mail that is in both of a member’s mailboxes appears once', async () => {
+  const gmail = await withMailbox('gmail');
+  const outlook = await connect(gmail.team.agent, 'outlook', gmail.account);
+  await gmail.addMail();
+  await gmail.sync();
+  await outlook.sync();
+
+  expect(await gmail.timeline()).toHaveLength(1);
+});
+
+test('the refresh token that Microsoft replaces is saved', async () => {
+  const box = await withMailbox('outlook');
+  const [before] = await secretsOf(box.team);
+  await box.sync();
+
+  const [after] = await secretsOf(box.team);
+  expect(after.token).not.toBe(before.token);
+});
+
+test('the job syncs one workspace’s mailbox though another’s fails', async () => {
+  const failing = await withMailbox('gmail');
+  const working = await withMailbox('gmail');
+  await failing.happen('trouble', { fault: 'down' });
+  await working.addMail();
+  await syncMailboxes(services, Date.now());
+
+  expect(await failing.status()).toMatchObject({ problem: 'unreachable' });
+  expect(await working.timeline()).toHaveLength(1);
+});

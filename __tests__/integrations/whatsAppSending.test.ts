@@ -1,0 +1,217 @@
+import { connectWhatsApp, listWhatsAppTemplates } from '../../domain/integrations/calls';
+import { DAY, HOUR } from '../../domain/time';
+import {
+  addSequence,
+  alertsOf,
+  emailStep,
+  enrol,
+  runSequences,
+  withEnrolledLead,
+} from '../automation/automation';
+import { callAs, createTeam, createWorkspace, refusal, takeTurnsOn } from '../support/server';
+import { connectNumber, leadsOf, secretsOf, templateStep, whatsAppCredentials } from './support';
+
+takeTurnsOn('sendDueSteps');
+
+const KIRAN = { phone: '+919876543210', city: 'Pune' };
+const DRAFT_STEP = { id: 'first', channel: 'whatsapp', delayDays: 0, body: 'Hello' };
+
+async function withDueStep(steps = [templateStep()], values = KIRAN) {
+  const workspace = await withEnrolledLead(values, steps);
+  const number = await connectNumber(workspace.admin);
+  return { ...workspace, ...number, sent: async () => (await number.read()).whatsAppSent };
+}
+
+async function withSentStep(steps) {
+  const workspace = await withDueStep(steps);
+  await runSequences();
+  return workspace;
+}
+
+describe('connecting', () => {
+  test('shows the number', async () => {
+    const number = await connectNumber((await createWorkspace()).admin);
+    expect(await number.status()).toMatchObject({ accountName: '+91 55555 00000' });
+  });
+
+  test.each([
+    ['accessToken', 'badCredentials'],
+    ['appSecret', 'badCredentials'],
+    ['businessAccountId', 'badCredentials'],
+    ['phoneNumberId', 'unknownNumber'],
+  ])('with a wrong %s is refused, and stores nothing', async (field, code) => {
+    const workspace = await createWorkspace();
+    const credentials = { ...(await whatsAppCredentials()), [field]: '123' };
+
+    const attempt = callAs(workspace.admin, connectWhatsApp, credentials);
+    await expect(attempt).rejects.toMatchObject(refusal(code));
+    expect(await secretsOf(workspace)).toEqual([]);
+  });
+
+  test('is for Admins alone', async () => {
+    const attempt = callAs(
+      (await createTeam()).manager,
+      connectWhatsApp,
+      await whatsAppCredentials(),
+    );
+    await expect(attempt).rejects.toMatchObject(refusal('notAllowed'));
+  });
+});
+
+test('the templates offered are the approved ones, from every page, that need only text', async () => {
+  const { admin } = await createWorkspace();
+  await connectNumber(admin);
+
+  const { templates } = await callAs(admin, listWhatsAppTemplates, {});
+  expect(templates.map(({ name }) => name)).toEqual(['welcome', 'site_visit']);
+});
+
+test('a step with no template cannot be saved once WhatsApp is connected', async () => {
+  const workspace = await createWorkspace();
+  await connectNumber(workspace.admin);
+
+  await expect(addSequence(workspace, [DRAFT_STEP])).rejects.toMatchObject(
+    refusal('needsTemplate'),
+  );
+});
+
+describe('a step', () => {
+  test('goes as its template, with the lead’s values', async () => {
+    const { sent } = await withSentStep();
+    const components = [{ type: 'body', parameters: [{ text: 'Kiran' }, { text: 'Pune' }] }];
+
+    expect(await sent()).toMatchObject([
+      { to: KIRAN.phone, template: { name: 'welcome', language: { code: 'en' }, components } },
+    ]);
+  });
+
+  test('shows on the timeline as the lead reads it', async () => {
+    const { activitiesOf, lead } = await withSentStep();
+
+    const summaries = (await activitiesOf(lead.id)).map(entry => entry.summary);
+    expect(summaries).toContain('Welcome: Hi Kiran of Pune.');
+  });
+
+  test('names its variables if its template does', async () => {
+    const step = templateStep([], 'site_visit');
+    step.template.variables = [
+      { part: 'header', name: 'company', value: '{company}' },
+      { part: 'body', name: 'name', value: '{name}' },
+    ];
+    const [message] = await (await withSentStep([step])).sent();
+
+    expect(message.template.components).toMatchObject([
+      { type: 'header', parameters: [{ parameter_name: 'company', text: 'Sahyadri Realty' }] },
+      { type: 'body', parameters: [{ parameter_name: 'name', text: 'Kiran Rao' }] },
+    ]);
+  });
+
+  test('still goes if the lead has nothing for a variable', async () => {
+    const { sent } = await withSentStep([templateStep(['{firstName}', '{area}'])]);
+    expect(await sent()).toHaveLength(1);
+  });
+
+  test('reaches a lead with no phone by its business-scoped id', async () => {
+    const workspace = await createWorkspace();
+    const number = await connectNumber(workspace.admin);
+    await number.happen('whatsAppMessage', { waId: '', userId: 'IN.42' });
+    const [lead] = await leadsOf(workspace);
+    await enrol(workspace.admin, await addSequence(workspace, [templateStep()]), lead);
+    await runSequences();
+
+    expect((await number.read()).whatsAppSent).toMatchObject([{ recipient: 'IN.42' }]);
+  });
+
+  test('is tried again after a 429', async () => {
+    const { happen, sent, enrolment } = await withDueStep();
+    await happen('trouble', { fault: 'rateLimited' });
+    await runSequences();
+    expect(await enrolment()).toMatchObject({ status: 'active', failures: 1 });
+
+    await happen('trouble', { fault: 'none' });
+    await runSequences(HOUR);
+    expect(await sent()).toHaveLength(1);
+  });
+
+  test('fails at once if its template is not approved', async () => {
+    const { enrolment } = await withSentStep([templateStep([], 'diwali_offer')]);
+    expect(await enrolment()).toMatchObject({ status: 'failed' });
+  });
+
+  test('that was drafted before connecting is not sent, and says that it needs a template', async () => {
+    const { sent, activitiesOf, lead } = await withSentStep([DRAFT_STEP]);
+
+    const failure = (await activitiesOf(lead.id)).find(({ event }) => event === 'stepFailed');
+    expect(failure.summary).toContain('no WhatsApp template');
+    expect(await sent()).toEqual([]);
+  });
+
+  test('that meets a revoked token sets the status to error and tells the Admin', async () => {
+    const workspace = await withDueStep();
+    await workspace.happen('revoke');
+    await runSequences();
+
+    expect(await workspace.status()).toMatchObject({ status: 'error', problem: 'revoked' });
+    expect(await alertsOf(workspace, workspace.admin)).toEqual(['integrationError']);
+  });
+});
+
+describe('a failure that is reported later', () => {
+  const UNDELIVERABLE = { code: 131026 };
+  const OUTAGE = { code: 131016 };
+
+  test('fails a sequence that had seemed finished, and alerts the owner', async () => {
+    const workspace = await withSentStep();
+    await workspace.happen('whatsAppFailure', UNDELIVERABLE);
+
+    expect(await workspace.enrolment()).toMatchObject({ status: 'failed', stepIndex: 0 });
+    expect(await alertsOf(workspace, workspace.admin)).toEqual(['sequenceFailed']);
+  });
+
+  test('has the step tried three times in all, if it may pass', async () => {
+    const { happen, sent, enrolment } = await withSentStep();
+    for (let tries = 0; tries < 3; tries++) {
+      await happen('whatsAppFailure', OUTAGE);
+      await runSequences(3 * HOUR);
+    }
+
+    expect(await sent()).toHaveLength(3);
+    expect(await enrolment()).toMatchObject({ status: 'failed', failures: 3 });
+  });
+
+  test('counts once if it is repeated after the step went again', async () => {
+    const { happen, enrolment } = await withSentStep();
+    await happen('whatsAppFailure', OUTAGE);
+    await runSequences(HOUR);
+    await happen('repeat');
+
+    expect(await enrolment()).toMatchObject({ status: 'done' });
+  });
+
+  test('waits a day if the person has had too much marketing', async () => {
+    const { happen, enrolment } = await withSentStep();
+    const before = Date.now();
+    await happen('whatsAppFailure', { code: 131049 });
+
+    expect((await enrolment()).nextRunAt).toBeGreaterThanOrEqual(before + DAY);
+  });
+
+  test('opts out a person who has stopped marketing messages', async () => {
+    const { happen, readLead, lead } = await withSentStep();
+    await happen('whatsAppFailure', { code: 131050 });
+
+    expect((await readLead(lead.id)).optedOutAt).not.toBeNull();
+  });
+
+  test('does not restart a sequence that a reply has stopped', async () => {
+    const { happen, enrolment, events } = await withSentStep([
+      templateStep(),
+      emailStep('Later', 9),
+    ]);
+    await happen('whatsAppMessage', { waId: '919876543210' });
+    await happen('whatsAppFailure', OUTAGE);
+
+    expect(await enrolment()).toMatchObject({ status: 'stopped' });
+    expect(await events()).toContain('stepFailed');
+  });
+});
