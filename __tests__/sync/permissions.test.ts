@@ -129,3 +129,24 @@ test('sending an applied op’s id again with a colleague’s lead reveals nothi
 
   expect(await logOn(hidden.id)).toEqual({ conflicts: [] });
 });
+
+test.each([
+  ['logActivity', { type: 'note' }, { type: 'call' }],
+  [
+    'moveLead',
+    { fromStageId: 'contact', toStageId: 'demo' },
+    { fromStageId: 'demo', toStageId: 'won' },
+  ],
+])('%s cannot write over a colleague’s entry by taking its id', async (op, first, second) => {
+  const send = (member, payload) =>
+    callAs(member, submitOp, {
+      id: 'taken',
+      workspaceId: team.data.id,
+      createdAt: Date.now(),
+      op,
+      payload: { leadId: lead.id, ...payload },
+    });
+  await send(team.manager, first);
+
+  await expect(send(team.agent, second)).rejects.toMatchObject(refusal('badInput'));
+});

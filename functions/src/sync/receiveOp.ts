@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { oversees } from '../../../domain/access';
 import { departureId } from '../../../domain/leads/lifecycle';
 import type { Member } from '../../../domain/model/member';
@@ -33,6 +33,8 @@ export async function receiveOp(services: Services, caller: Caller, op: Op): Pro
 
 async function decide(transaction: Transaction, caller: Caller, op: Op, documents: OpDocuments) {
   checkPermission(op, caller.member, documents, await isFormerOwner(caller, documents));
+  const entry = entryAddedBy(op, caller.data);
+  if (entry && (await transaction.get(entry)).exists) throw refuse('badInput');
   if (op.op !== 'createLead') return applyOp(op, caller.member.id, documents);
 
   // A new lead is kept even if its stage or its owner went while the phone was offline.
@@ -41,6 +43,21 @@ async function decide(transaction: Transaction, caller: Caller, op: Op, document
     ? documents.recipient
     : await assignOwner(transaction, caller.data, op);
   return applyOp(op, caller.member.id, { ...documents, stage, recipient });
+}
+
+/** The sender chooses this id, so it must be checked: a taken one would rewrite a lead's history. */
+function entryAddedBy({ id, op, payload }: Op, data: WorkspaceData): DocumentReference | undefined {
+  switch (op) {
+    case 'createLead':
+      return data.stageChanges.doc(payload.leadId);
+    case 'moveLead':
+      return data.stageChanges.doc(id);
+    case 'logActivity':
+    case 'reassignLead':
+      return data.activities.doc(id);
+    default:
+      return undefined;
+  }
 }
 
 async function isFormerOwner({ data, member }: Caller, { lead }: OpDocuments) {
