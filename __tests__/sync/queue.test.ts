@@ -135,6 +135,16 @@ test('with a signal but no server, an op keeps its place and counts its tries', 
   expect(await team.activitiesOf(lead.id)).toHaveLength(1);
 });
 
+test('a transaction that is never answered does not hold up the queue', async () => {
+  const { sockets, ports } = phone.line;
+  for (const socket of sockets) if (socket.localPort === ports.firestore) socket.unpipe();
+
+  await logCall();
+  await phone.synced();
+
+  expect(await team.activitiesOf(lead.id)).toHaveLength(1);
+});
+
 test.each(['agent', 'manager'])(
   'an op of the %s whose reply was lost is not applied again',
   async role => {

@@ -8,27 +8,31 @@ import type { OpOutcome } from '../../domain/ops/outcome';
 import { Refusal } from '../../domain/refusal';
 import { SECOND } from '../../domain/time';
 import { callServer } from './callServer';
+import { withDeadline } from './deadline';
 import { codeOf } from './failure';
 import { recordsIn, type Backend } from './records';
 
 const TIMEOUT = 45 * SECOND;
+const LEFT_TO_SERVER = ['permission-denied', 'deadline-exceeded'];
 
 /**
- * Writes an op on the member's own documents. If that is denied, the server has
- * the last word: it checks the receipt again, and knows what changed meanwhile.
+ * Writes an op on the member's own documents. If that is denied or goes unanswered, the
+ * server has the last word: it checks the receipt again, and knows what changed meanwhile.
  */
 export async function writeOwnOp(backend: Backend, op: Op): Promise<OpOutcome> {
   try {
-    return await runTransaction(
-      backend.db,
-      transaction =>
-        commitOp(asOpTransaction(transaction, backend), op, backend.uid, documents =>
-          applyOp(op, backend.uid, documents),
-        ),
-      { maxAttempts: 1 },
+    return await withDeadline(
+      runTransaction(
+        backend.db,
+        transaction =>
+          commitOp(asOpTransaction(transaction, backend), op, backend.uid, documents =>
+            applyOp(op, backend.uid, documents),
+          ),
+        { maxAttempts: 1 },
+      ),
     );
   } catch (error) {
-    if (error instanceof Refusal || codeOf(error) === 'permission-denied')
+    if (error instanceof Refusal || LEFT_TO_SERVER.includes(codeOf(error)))
       return sendOpToServer(backend, op);
     throw error;
   }
