@@ -71,13 +71,13 @@ export class Scope {
     onFailure: (error: unknown) => void,
     failures = 0,
   ): void {
+    const startedAt = Date.now();
     const scope = this.inner(error => {
       scope.close();
       onFailure(error);
-      const timer = setTimeout(
-        () => this.keepTrying(work, onFailure, failures + 1),
-        backOff(failures + 1),
-      );
+      const hadRecovered = Date.now() - startedAt > LONGEST_WAIT;
+      const inARow = hadRecovered ? 1 : failures + 1;
+      const timer = setTimeout(() => this.keepTrying(work, onFailure, inARow), backOff(inARow));
       this.onClose(() => clearTimeout(timer));
     });
     work(scope);
