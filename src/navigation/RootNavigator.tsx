@@ -13,7 +13,7 @@ import { Upkeep } from '../screens/sync/Upkeep';
 import { selectTeam } from '../store/selectors/account';
 import { reportError } from '../utils/reportError';
 import { ScreenStack } from './ScreenStack';
-import { workspaceScreens } from './workspaceScreens';
+import { dailyScreens, workspaceScreens } from './workspaceScreens';
 
 /** Each state has a stack of its own, so no screen outlives the access that it needs. */
 export function RootNavigator({ status }: { status: SessionStatus }) {
@@ -51,16 +51,18 @@ function SignedInNavigator() {
       />
     );
   if (!team) return <ScreenStack key="connecting" screens={syncScreens} first="Connecting" />;
+
+  const access = `${team.me.role} ${isOverLimit}`;
   return (
     <TeamContext value={team}>
-      {isOverLimit ? (
-        <ScreenStack key="overLimit" screens={syncScreens} first="CarriedLeads" />
-      ) : (
-        <ScreenStack key={team.me.role} screens={workspaceScreens} first="Tabs">
-          <Upkeep />
-          <AlertWatcher />
-        </ScreenStack>
-      )}
+      <ScreenStack
+        screens={workspaceScreens}
+        first="Tabs"
+        keyOf={name => (name in dailyScreens ? undefined : access)}
+      >
+        <Upkeep />
+        <AlertWatcher />
+      </ScreenStack>
     </TeamContext>
   );
 }

@@ -12,11 +12,13 @@ interface Props {
   screens: Partial<ScreensOf<Routes>>;
   first: keyof Routes;
   firstParams?: object;
+  /** A screen closes when its key changes. */
+  keyOf?(name: string): string | undefined;
   /** Mounted beside the screens, once they can be navigated to. */
   children?: ReactNode;
 }
 
-export function ScreenStack({ screens, first, firstParams, children }: Props) {
+export function ScreenStack({ screens, first, firstParams, keyOf, children }: Props) {
   const { colors, isDark } = useTheme();
   const [isReady, setIsReady] = useState(false);
   const theme = useMemo(() => {
@@ -33,6 +35,7 @@ export function ScreenStack({ screens, first, firstParams, children }: Props) {
             <Stack.Screen
               key={name}
               name={name}
+              navigationKey={keyOf?.(name)}
               component={screen as ComponentType}
               initialParams={name === first ? firstParams : undefined}
             />

@@ -9,10 +9,13 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useTeam } from '../context/team';
+import { useStoreSelector } from '../hooks/useStore';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LeadsScreen } from '../screens/leads/LeadsScreen';
 import { PipelineScreen } from '../screens/pipeline/PipelineScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { CarriedLeadsScreen } from '../screens/sync/CarriedLeadsScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
 import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -31,10 +34,14 @@ const TABS = [
 const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function Tabs() {
+  const { role } = useTeam().me;
+  const isOverLimit = useStoreSelector(state => state.feeds.isOverLimit);
+  // Until the member chooses whose leads to carry, every list and figure would be partial.
+  if (isOverLimit) return <CarriedLeadsScreen />;
   return (
     <Tab.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
       {TABS.map(({ name, screen }) => (
-        <Tab.Screen key={name} name={name} component={screen} />
+        <Tab.Screen key={name} name={name} navigationKey={role} component={screen} />
       ))}
     </Tab.Navigator>
   );

@@ -18,14 +18,21 @@ import { webhooksScreens } from '../screens/webhooks/routes';
 import { workThroughScreens } from '../screens/workThrough/routes';
 import { Tabs } from './Tabs';
 
-export const workspaceScreens = {
+/** These stay open, with whatever is typed in them, when the role changes or the phone fills up. */
+export const dailyScreens = {
   Tabs,
+  ...leadDetailScreens,
+  ...leadFormScreens,
+  ...tasksScreens,
+  ...workThroughScreens,
+};
+
+export const workspaceScreens = {
+  ...dailyScreens,
   ...accountScreens,
   ...exportingScreens,
   ...importingScreens,
   ...integrationsScreens,
-  ...leadDetailScreens,
-  ...leadFormScreens,
   ...membersScreens,
   ...notificationsScreens,
   ...quickMessagesScreens,
@@ -33,9 +40,7 @@ export const workspaceScreens = {
   ...sequencesScreens,
   ...setupScreens,
   ...syncScreens,
-  ...tasksScreens,
   ...triggersScreens,
   ...webFormScreens,
   ...webhooksScreens,
-  ...workThroughScreens,
 };
