@@ -1,6 +1,11 @@
+import { MOST_LEADS_CARRIED } from '../../domain/leads/carrying';
+import { departureOf } from '../../domain/leads/lifecycle';
 import { DAY, MINUTE } from '../../domain/time';
-import { ownersChosen } from '../../src/store/feeds';
+import { accountReceived } from '../../src/store/account';
+import { limitExceeded, ownersChosen } from '../../src/store/feeds';
+import { leadsReceived } from '../../src/store/leads';
 import { selectDownload } from '../../src/store/selectors/leads';
+import { selectSyncStatus } from '../../src/store/selectors/syncStatus';
 import { eventually } from '../support/eventually';
 import { createTeam } from '../support/server';
 import { syncedPhone, SyncPhone } from '../support/SyncPhone';
@@ -175,22 +180,106 @@ test('a download that was cut off goes on from where it stopped', async () => {
   expect(phone.leads()).toHaveLength(703);
 });
 
-test.each([5, 50])('a write that landed late, behind %i newer ones, is not missed', async count => {
-  const lastSync = Date.now() - DAY;
-  await team.addLeads(Array.from({ length: count }, () => ({ updatedAt: lastSync - MINUTE })));
+test('a download that is moving again no longer says that the server is not answering', async () => {
+  await team.addLeads(Array.from({ length: 500 }, () => ({ updatedAt: Date.now() - DAY })));
   const phone = await syncedPhone(team.admin);
+  const { store } = phone.session;
+  phone.line.cut();
+  store.dispatch(ownersChosen([team.agent.id]));
+  store.dispatch(ownersChosen(null));
+  await eventually(() => expect(selectSyncStatus(phone.state()).isStalled).toBe(true));
+  const statuses = [];
+  store.subscribe(() => statuses.push(selectSyncStatus(store.getState())));
+
+  phone.line.mend();
+  await phone.synced();
+
+  expect(statuses.find(status => status.download?.received > 0).isStalled).toBe(false);
+});
+
+/** A phone that is off, and holds `count` leads that changed just before its last sync. */
+async function phoneLastSyncedAt(lastSync, member, count) {
+  await team.addLeads(
+    Array.from({ length: count }, () => ({ ownerId: member.id, updatedAt: lastSync - MINUTE })),
+  );
+  const phone = await syncedPhone(member);
   await phone.quit();
-  const feedsKey = `user/${team.admin.id}/feeds`;
+  const feedsKey = `user/${member.id}/feeds`;
   phone.storage.values.set(
     feedsKey,
     phone.storage.values.get(feedsKey).replace(/"syncedAt":\d+/, `"syncedAt":${lastSync}`),
   );
+  return phone;
+}
+
+test.each([5, 50])('a write that landed late, behind %i newer ones, is not missed', async count => {
+  const lastSync = Date.now() - DAY;
+  const phone = await phoneLastSyncedAt(lastSync, team.admin, count);
   const late = await team.addLead({ updatedAt: lastSync - 2 * MINUTE });
 
   await phone.start();
   await phone.synced();
 
   expect(phone.lead(late.id)).toBeDefined();
+});
+
+test.each(['agent', 'admin'])(
+  'a deletion behind many changes that the %s’s phone holds is not missed',
+  async role => {
+    const lastSync = Date.now() - DAY;
+    const old = await team.addLead({ ownerId: team[role].id, updatedAt: lastSync - DAY });
+    const phone = await phoneLastSyncedAt(lastSync, team[role], 50);
+    const at = new Date(lastSync - 2 * MINUTE);
+    await team.data.leads.doc(old.id).update({ deletedAt: at, updatedAt: at, revision: 2 });
+
+    await phone.start();
+    await phone.synced();
+
+    expect(phone.lead(old.id)).toBeUndefined();
+  },
+);
+
+test('a lead erased while the phone was off leaves it, though its member was promoted', async () => {
+  const lastSync = Date.now() - DAY;
+  const phone = await phoneLastSyncedAt(lastSync, team.agent, 0);
+  await team.data.leads.doc(lead.id).delete();
+  const departure = departureOf(lead, lastSync);
+  await team.data.departures.doc(departure.id).set({ ...departure, updatedAt: new Date(lastSync) });
+  await team.data.members.doc(team.agent.id).update({ role: 'admin' });
+  phone.goOffline();
+  await phone.start();
+  phone.session.store.dispatch(accountReceived({ me: { ...team.agent, role: 'admin' } }));
+
+  phone.goOnline();
+  await phone.synced();
+
+  expect(phone.leadNames()).toEqual(['Of Manoj', 'Of Rohan']);
+});
+
+test('leads that would take a phone past its limit are not downloaded', async () => {
+  const phone = await syncedPhone(team.admin);
+  const { dispatch } = phone.session.store;
+  dispatch(ownersChosen([team.agent.id]));
+  dispatch(
+    leadsReceived(
+      Array.from({ length: MOST_LEADS_CARRIED - 1 }, (_, n) => ({ ...lead, id: `lead-${n}` })),
+    ),
+  );
+
+  dispatch(ownersChosen([team.agent.id, team.otherAgent.id]));
+
+  await eventually(() => expect(phone.state().feeds.isOverLimit).toBe(true));
+  expect(phone.leads().length).toBe(MOST_LEADS_CARRIED);
+});
+
+test('an Admin with too many leads who is made an Agent has nothing to choose', async () => {
+  const phone = await syncedPhone(team.admin);
+  phone.session.store.dispatch(limitExceeded());
+
+  await team.data.members.doc(team.admin.id).update({ role: 'agent' });
+  await eventually(() => expect(phone.state().account.me.role).toBe('agent'));
+
+  expect(phone.state().feeds.isOverLimit).toBe(false);
 });
 
 test('storage that cannot be read is not written over', async () => {

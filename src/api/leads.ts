@@ -15,7 +15,8 @@ import {
 } from 'firebase/firestore';
 import { EVERYONE, type PageCursor } from '../../domain/leads/carrying';
 import type { Departure, Lead } from '../../domain/model/lead';
-import { recordsIn, type Backend, type Watch } from './records';
+import { withDeadline } from './deadline';
+import { readAll, recordsIn, type Backend, type Watch } from './records';
 
 /** `owner` is a member's id, or EVERYONE. */
 function ownedBy<T extends Lead | Departure>(
@@ -32,7 +33,7 @@ function liveLeads(backend: Backend, owner: string) {
 }
 
 export async function countLeads(backend: Backend, owner: string): Promise<number> {
-  return (await getCountFromServer(liveLeads(backend, owner))).data().count;
+  return (await withDeadline(getCountFromServer(liveLeads(backend, owner)))).data().count;
 }
 
 /** The sum of the revisions of the live leads last changed from `from` until before `until`. */
@@ -47,7 +48,18 @@ export async function sumRevisions(
     where('updatedAt', '>=', new Date(from)),
     where('updatedAt', '<', new Date(until)),
   );
-  return (await getAggregateFromServer(changed, { total: sum('revision') })).data().total;
+  const sums = await withDeadline(getAggregateFromServer(changed, { total: sum('revision') }));
+  return sums.data().total;
+}
+
+export function readDeletedBetween(backend: Backend, owner: string, from: number, until: number) {
+  return readAll(
+    query(
+      ownedBy<Lead>(backend, 'leads', owner),
+      where('deletedAt', '>=', new Date(from)),
+      where('deletedAt', '<', new Date(until)),
+    ),
+  );
 }
 
 /** `next` is null after the last page. */

@@ -12,7 +12,7 @@ export interface Feed {
 export interface FeedsState {
   /** Member ids, or EVERYONE. */
   owners: string[];
-  /** An owner has no entry until their download begins. */
+  /** An owner has no entry while the phone can hold none of their leads. */
   byOwner: Partial<Record<string, Feed>>;
   /** Whose leads the member chose to carry, or null for all that they may see. */
   chosenOwnerIds: string[] | null;
@@ -32,12 +32,10 @@ export const feedsSlice = createSlice({
   initialState,
   reducers: {
     ownersChanged(state, { payload: owners }: PayloadAction<string[]>) {
-      // Each owner's leads are among everyone's, so narrowing down downloads nothing again.
-      const everyone = state.byOwner[EVERYONE];
-      const inherited = everyone?.download ? undefined : everyone;
       state.owners = owners;
+      state.isOverLimit = false;
       state.byOwner = Object.fromEntries(
-        owners.map(owner => [owner, state.byOwner[owner] ?? inherited]),
+        owners.map(owner => [owner, state.byOwner[owner] ?? inheritedFeed(state.byOwner, owner)]),
       );
     },
     feedAdvanced(state, { payload }: PayloadAction<{ owner: string; feed: Feed }>) {
@@ -54,6 +52,21 @@ export const feedsSlice = createSlice({
 });
 
 export const { ownersChanged, feedAdvanced, limitExceeded, ownersChosen } = feedsSlice.actions;
+
+/**
+ * Leads that stay on the phone through a change of owners are followed on from
+ * their last sync, or one that left in between would stay for ever.
+ */
+function inheritedFeed(byOwner: FeedsState['byOwner'], owner: string): Feed | undefined {
+  const everyone = byOwner[EVERYONE];
+  // Each owner's leads are among everyone's, so narrowing down downloads nothing again.
+  if (everyone?.download === null) return everyone;
+
+  const overlapping = owner === EVERYONE ? Object.values(byOwner) : [everyone];
+  const times = overlapping.flatMap(feed => feed?.syncedAt ?? []);
+  if (times.length === 0) return undefined;
+  return { syncedAt: Math.min(...times), download: { after: null, received: 0, total: 0 } };
+}
 
 export function carries(owners: readonly string[], ownerId: string): boolean {
   return owners[0] === EVERYONE || owners.includes(ownerId);

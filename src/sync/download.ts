@@ -1,7 +1,8 @@
 import { isTooManyToCarry } from '../../domain/leads/carrying';
 import { countLeads, readLeadPage } from '../api/leads';
 import type { Backend } from '../api/records';
-import { feedAdvanced, limitExceeded } from '../store/feeds';
+import { connectionChanged } from '../store/connection';
+import { carries, feedAdvanced, limitExceeded } from '../store/feeds';
 import { leadsReceived } from '../store/leads';
 import type { AppStore } from '../store/rootReducer';
 import type { Scope } from './Scope';
@@ -18,13 +19,17 @@ export async function downloadMissing(
   serverTime: number,
 ): Promise<void> {
   const { owners, byOwner } = store.getState().feeds;
-  const unstarted = owners.filter(owner => !byOwner[owner]);
+  const unstarted = owners.filter(
+    owner => !byOwner[owner] || byOwner[owner].download?.after === null,
+  );
   const counted = await Promise.all(
     unstarted.map(async owner => ({ owner, total: await countLeads(backend, owner) })),
   );
   if (!scope.isOpen()) return;
 
-  const held = store.getState().leads.newestFirst.filter(lead => byOwner[lead.ownerId]).length;
+  const held = store
+    .getState()
+    .leads.newestFirst.filter(lead => !carries(unstarted, lead.ownerId)).length;
   if (
     isTooManyToCarry(
       owners,
@@ -35,10 +40,11 @@ export async function downloadMissing(
     return;
   }
   for (const { owner, total } of counted) {
+    const syncedAt = byOwner[owner]?.syncedAt ?? serverTime;
     store.dispatch(
       feedAdvanced({
         owner,
-        feed: { syncedAt: serverTime, download: { after: null, received: 0, total } },
+        feed: { syncedAt, download: { after: null, received: 0, total } },
       }),
     );
   }
@@ -57,6 +63,7 @@ async function downloadPages(scope: Scope, store: AppStore, backend: Backend, ow
     );
     if (!scope.isOpen()) return;
     feed = { ...feed, download: next && { after: next, received: received + leads.length, total } };
+    store.dispatch(connectionChanged({ leads: 'catchingUp' }));
     store.dispatch(leadsReceived(leads));
     store.dispatch(feedAdvanced({ owner, feed }));
   }

@@ -2,7 +2,13 @@ import { isTooManyToCarry } from '../../domain/leads/carrying';
 import { readServerTime } from '../../domain/ops/calls';
 import { MINUTE, SECOND } from '../../domain/time';
 import { callServer } from '../api/callServer';
-import { sumRevisions, watchChangedLeads, watchDepartures, type Changes } from '../api/leads';
+import {
+  readDeletedBetween,
+  sumRevisions,
+  watchChangedLeads,
+  watchDepartures,
+  type Changes,
+} from '../api/leads';
 import type { Backend, Watch } from '../api/records';
 import { carries, feedAdvanced, limitExceeded } from '../store/feeds';
 import { departuresReceived, leadsReceived } from '../store/leads';
@@ -56,6 +62,10 @@ async function followOwner(
   );
 
   if (start > from) {
+    // A deleted lead is in neither sum, so the sums cannot show that its deletion was missed.
+    const deleted = await readDeletedBetween(backend, owner, from, start);
+    if (!scope.isOpen()) return;
+    store.dispatch(leadsReceived(deleted));
     // Revisions only rise, so the sums agree only if the phone missed nothing in the skipped span.
     const serverSum = await sumRevisions(backend, owner, from, start);
     if (serverSum !== heldUntil(start).reduce((sum, lead) => sum + lead.revision, 0)) {
