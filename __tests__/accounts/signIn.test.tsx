@@ -38,6 +38,17 @@ test('a new user signs up and creates a workspace, in rupees', async () => {
   expect(await screen.findByLabelText('Pipeline value: ₹0')).toBeOnTheScreen();
 });
 
+test('coming back to a server that does not answer keeps the workspace’s typed name', async () => {
+  await signUp(uniqueEmail());
+  await type('Workspace name', 'Joshi Insurance');
+
+  phone.line.cut();
+  phone.comeBack();
+
+  await screen.findByText(/^The server could not be reached/);
+  expect(screen.getByLabelText('Workspace name')).toHaveDisplayValue('Joshi Insurance');
+});
+
 test('a workspace can be created in another currency', async () => {
   await signUp(uniqueEmail());
   await choose('Currency', 'US dollar (USD)');

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { openApp, openTab, tap } from '../support/app';
+import { openApp, openTab, tap, type } from '../support/app';
 import { eventually } from '../support/eventually';
 import { openLead } from '../support/leadScreens';
 import { at } from '../support/samples';
@@ -11,6 +11,9 @@ async function agentsLead() {
   const { id: leadId } = await team.addLead({ ownerId: team.agent.id });
   return { ...team, leadId };
 }
+
+const leadGoesBehindSheet = () =>
+  screen.findByText('This lead is no longer here', { includeHiddenElements: true });
 
 test('the header shows the status, the score and an opt-out', async () => {
   const { admin, addLead } = await createWorkspace();
@@ -104,6 +107,55 @@ test('a lead reassigned away while it is open leaves the screen', async () => {
 
   expect(await screen.findByText('This lead is no longer here')).toBeOnTheScreen();
   expect(screen.queryByText('Kiran Rao')).not.toBeOnTheScreen();
+});
+
+test('a note begun before its lead was reassigned away still reaches the timeline', async () => {
+  const { admin, agent, otherAgent, leadId, change, activitiesOf } = await agentsLead();
+  await openLead(agent);
+  await tap('Add note');
+  await type('Note', 'Wants a corner flat');
+
+  await change(admin, 'reassignLead', { leadId, fromOwnerId: agent.id, toOwnerId: otherAgent.id });
+  await leadGoesBehindSheet();
+  await tap('Save note');
+
+  await eventually(async () =>
+    expect(await activitiesOf(leadId)).toContainEqual(
+      expect.objectContaining({ summary: 'Wants a corner flat' }),
+    ),
+  );
+});
+
+test('a note begun before its lead was deleted is refused, and its text is shown', async () => {
+  const { admin, agent, leadId, change } = await agentsLead();
+  await openLead(agent);
+  await tap('Add note');
+  await type('Note', 'Wants a corner flat');
+
+  await change(admin, 'deleteLead', { leadId });
+  await leadGoesBehindSheet();
+  await tap('Save note');
+
+  expect(await screen.findByText('This lead was deleted.')).toBeOnTheScreen();
+  expect(screen.getByText('Note: Wants a corner flat')).toBeOnTheScreen();
+});
+
+test('the details of a call can still be saved after its lead was reassigned away', async () => {
+  const { admin, agent, otherAgent, leadId, change, activitiesOf } = await agentsLead();
+  await openLead(agent);
+  await tap('Log call');
+  await tap('Add details');
+  await type('Note', 'Will visit on Sunday');
+
+  await change(admin, 'reassignLead', { leadId, fromOwnerId: agent.id, toOwnerId: otherAgent.id });
+  await leadGoesBehindSheet();
+  await tap('Done');
+
+  await eventually(async () =>
+    expect(await activitiesOf(leadId)).toContainEqual(
+      expect.objectContaining({ summary: 'Will visit on Sunday' }),
+    ),
+  );
 });
 
 test('a lead that is not downloaded yet says so, and opens once it has come', async () => {

@@ -59,6 +59,17 @@ test('holding one lead and tapping another tags just those two', async () => {
   );
 });
 
+test('closing the sheet asks before typed tags are lost', async () => {
+  await openThreeLeads();
+  await selectAll();
+  await chooseAction('Add tags');
+  await type('Tags', 'Diwali offer');
+
+  await tap('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('a ticked lead that a search then hides is not deleted', async () => {
   await openThreeLeads();
   await selectAll();

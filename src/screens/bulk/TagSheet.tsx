@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LEAD_LIMITS, leadFieldsSchema } from '../../../domain/model/lead';
 import { readTags } from '../../../domain/readers/tags';
 import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { DraftSheet } from '../../components/DraftSheet';
 import { FormTextField } from '../../components/TextField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { readBy } from '../../utils/readBy';
@@ -16,23 +16,18 @@ interface Props {
 
 export function TagSheet({ count, onDone, onClose }: Props) {
   const { t } = useTranslation();
-  return (
-    <Sheet holdsInput title={t('bulk.tagTitle', { count })} onClose={onClose}>
-      <TagForm onDone={onDone} />
-    </Sheet>
-  );
-}
-
-function TagForm({ onDone }: Pick<Props, 'onDone'>) {
-  const { t } = useTranslation();
   const tooMany = t('leadForm.errors.tags', { most: LEAD_LIMITS.tags, longest: LEAD_LIMITS.tag });
   const schema = z.object({
     tags: readBy(readTags, tooMany).pipe(leadFieldsSchema.shape.tags.min(1)),
   });
-  const { control, handleSubmit } = useSchemaForm(schema, { tags: '' });
+  const { control, handleSubmit, formState } = useSchemaForm(schema, { tags: '' });
   const submit = handleSubmit(({ tags }) => onDone(tags));
   return (
-    <>
+    <DraftSheet
+      title={t('bulk.tagTitle', { count })}
+      hasChanges={formState.isDirty}
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="tags"
@@ -41,6 +36,6 @@ function TagForm({ onDone }: Pick<Props, 'onDone'>) {
         onSubmitEditing={() => submit()}
       />
       <Button label={t('common.add')} onPress={submit} />
-    </>
+    </DraftSheet>
   );
 }

@@ -19,27 +19,51 @@ import { LeadActions } from './LeadActions';
 import { LeadFacts } from './LeadFacts';
 import { LeadStanding } from './LeadStanding';
 import { MissingLead } from './MissingLead';
+import { NoteSheet } from './NoteSheet';
 import { QuickLogBar } from './QuickLogBar';
 import type { LeadDetailRoutes } from './routes';
 import { StageProgress } from './StageProgress';
 import { Timeline } from './Timeline';
 import { useFollowedTimeline } from './useFollowedTimeline';
-import { useLogContact } from './useLogContact';
+import { useLogContact, type LogContact } from './useLogContact';
 
 const TABS = ['timeline', 'tasks', 'details'] as const;
 type Tab = (typeof TABS)[number];
 
 export function LeadScreen({ route }: { route: RouteProp<LeadDetailRoutes, 'Lead'> }) {
   const { leadId } = route.params;
-  const lead = useStoreSelector(state => selectLead(state, leadId));
-  return lead ? <OpenLead key={leadId} lead={lead} /> : <MissingLead leadId={leadId} />;
+  return <LeadAndDrafts key={leadId} leadId={leadId} />;
 }
 
-function OpenLead({ lead }: { lead: Lead }) {
+/** The sheets that take text stay open if the lead is deleted or given away, so it can still be saved. */
+function LeadAndDrafts({ leadId }: { leadId: string }) {
+  const lead = useStoreSelector(state => selectLead(state, leadId));
+  const { logContact, sheet } = useLogContact(leadId);
+  const [isWritingNote, setIsWritingNote] = useState(false);
+
+  return (
+    <>
+      {lead ? (
+        <OpenLead lead={lead} onLog={logContact} onNote={() => setIsWritingNote(true)} />
+      ) : (
+        <MissingLead leadId={leadId} />
+      )}
+      {sheet}
+      {isWritingNote && <NoteSheet leadId={leadId} onClose={() => setIsWritingNote(false)} />}
+    </>
+  );
+}
+
+interface OpenLeadProps {
+  lead: Lead;
+  onLog: LogContact;
+  onNote(): void;
+}
+
+function OpenLead({ lead, onLog, onNote }: OpenLeadProps) {
   const { t } = useTranslation();
   const now = useNow();
   const { error, retry } = useFollowedTimeline(lead.id);
-  const { logContact, sheet } = useLogContact(lead);
   const [tab, setTab] = useState<Tab>('timeline');
 
   return (
@@ -47,13 +71,13 @@ function OpenLead({ lead }: { lead: Lead }) {
       title={lead.name}
       subtitle={lead.phone ? formatPhone(lead.phone) : (lead.email ?? undefined)}
       actions={<LeadActions lead={lead} />}
-      footer={<QuickLogBar lead={lead} onLog={logContact} />}
+      footer={<QuickLogBar onLog={onLog} onNote={onNote} />}
     >
       <SyncProblems leadId={lead.id} />
       <Card>
         <LeadStanding lead={lead} />
         <StageProgress lead={lead} />
-        <ContactButtons lead={lead} onLog={logContact} />
+        <ContactButtons lead={lead} onLog={onLog} />
       </Card>
       <FollowUpCard lead={lead} now={now} />
       <Segmented<Tab>
@@ -63,14 +87,13 @@ function OpenLead({ lead }: { lead: Lead }) {
       />
       {tab !== 'details' && <ErrorBanner error={error} onRetry={retry} />}
       {tab === 'timeline' && <Timeline leadId={lead.id} hasFailed={error !== null} now={now} />}
-      {tab === 'tasks' && <LeadTasks lead={lead} />}
+      {tab === 'tasks' && <LeadTasks lead={lead} hasFailed={error !== null} />}
       {tab === 'details' && (
         <>
           <LeadFacts lead={lead} />
           <LeadSequences lead={lead} />
         </>
       )}
-      {sheet}
     </ScrollScreen>
   );
 }

@@ -5,7 +5,6 @@ import { z } from 'zod';
 import { openFollowUpAt } from '../../../domain/leads/followUp';
 import { followUpChanges } from '../../../domain/leads/nextDates';
 import type { Outcome } from '../../../domain/leads/outcomes';
-import type { Lead } from '../../../domain/model/lead';
 import { ACTIVITY_LIMITS, type ContactType } from '../../../domain/model/timeline';
 import type { Change } from '../../../domain/ops/op';
 import { withLatinDigits } from '../../../domain/readers/text';
@@ -20,6 +19,8 @@ import { useSession } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useStoreSelector } from '../../hooks/useStore';
+import { selectLead } from '../../store/selectors/leads';
 
 export interface LoggedContact {
   activityId: string;
@@ -28,7 +29,7 @@ export interface LoggedContact {
 }
 
 interface Props extends LoggedContact {
-  lead: Lead;
+  leadId: string;
   onClose(): void;
 }
 
@@ -45,19 +46,20 @@ function detailsSchema(badMinutes: string) {
 }
 
 /** The contact is saved already. All that this sheet adds to it is optional. */
-export function LoggedSheet({ lead, activityId, type, summary, onClose }: Props) {
+export function LoggedSheet({ leadId, activityId, type, summary, onClose }: Props) {
   const { t } = useTranslation();
   const { save } = useSession();
   const format = useFormat();
+  const lead = useStoreSelector(state => selectLead(state, leadId));
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const [showsDetails, setShowsDetails] = useState(false);
   const { control, handleSubmit, formState } = useSchemaForm(
     detailsSchema(t('leadDetail.badMinutes', { max: ACTIVITY_LIMITS.durationMin })),
     { summary, durationMin: '' },
   );
-  const activity = { leadId: lead.id, activityId };
+  const activity = { leadId, activityId };
   // A contact made before a follow-up's time does not meet it.
-  const standingAt = openFollowUpAt(lead);
+  const standingAt = lead ? openFollowUpAt(lead) : null;
 
   const saveOutcome = useAction(async (picked: Outcome) => {
     const next = picked === outcome ? null : picked;
@@ -99,7 +101,7 @@ export function LoggedSheet({ lead, activityId, type, summary, onClose }: Props)
       {standingAt !== null && (
         <Banner text={t('leadDetail.followUp.stillSet', { when: format.dayAndTime(standingAt) })} />
       )}
-      <NextDateChips lead={lead} onPick={at => finish.run(followUpChanges(lead, at))} />
+      {lead && <NextDateChips lead={lead} onPick={at => finish.run(followUpChanges(lead, at))} />}
       <ErrorBanner error={finish.error ?? saveOutcome.error} />
       <Row wrap>
         {!showsDetails && (

@@ -17,12 +17,12 @@ export function NoteSheet({ leadId, onClose }: { leadId: string; onClose(): void
   const { t } = useTranslation();
   const { save } = useSession();
   const { control, handleSubmit, formState } = useSchemaForm(noteSchema, { summary: '' });
-  const saveNote = useAction(() =>
+  const saveNote = useAction(
     handleSubmit(async ({ summary }) => {
       await save({ op: 'logActivity', payload: { leadId, type: 'note', summary } });
       showToast(t('leadDetail.note.saved'));
       onClose();
-    })(),
+    }),
   );
 
   return (

@@ -1,7 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Lead } from '../../../domain/model/lead';
 import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
@@ -10,15 +8,13 @@ import { Touchable } from '../../components/Touchable';
 import { useToastedAction } from '../../hooks/useAction';
 import { radius, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { NoteSheet } from './NoteSheet';
 import type { LogContact } from './useLogContact';
 
 const TYPES = ['call', 'meeting', 'email', 'note'] as const;
 
-export function QuickLogBar({ lead, onLog }: { lead: Lead; onLog: LogContact }) {
+export function QuickLogBar({ onLog, onNote }: { onLog: LogContact; onNote(): void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [isWritingNote, setIsWritingNote] = useState(false);
   const log = useToastedAction(onLog);
 
   return (
@@ -26,7 +22,7 @@ export function QuickLogBar({ lead, onLog }: { lead: Lead; onLog: LogContact }) 
       {TYPES.map(type => (
         <Touchable
           key={type}
-          onPress={() => (type === 'note' ? setIsWritingNote(true) : log.run(type))}
+          onPress={() => (type === 'note' ? onNote() : log.run(type))}
           style={[styles.button, { backgroundColor: colors.card, borderColor: colors.hairline }]}
         >
           <Icon icon={ACTIVITY_ICONS[type]} color="accent" />
@@ -35,7 +31,6 @@ export function QuickLogBar({ lead, onLog }: { lead: Lead; onLog: LogContact }) 
           </Text>
         </Touchable>
       ))}
-      {isWritingNote && <NoteSheet leadId={lead.id} onClose={() => setIsWritingNote(false)} />}
     </Row>
   );
 }

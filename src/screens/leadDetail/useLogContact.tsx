@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import type { Lead } from '../../../domain/model/lead';
 import type { ContactType } from '../../../domain/model/timeline';
 import { useSession } from '../../context/session';
 import { LoggedSheet, type LoggedContact } from './LoggedSheet';
@@ -7,20 +6,25 @@ import { LoggedSheet, type LoggedContact } from './LoggedSheet';
 export type LogContact = (type: ContactType, summary?: string) => Promise<void>;
 
 /** Saves a contact at once, then offers to add to it. The caller mounts `sheet`. */
-export function useLogContact(lead: Lead) {
+export function useLogContact(leadId: string) {
   const { save } = useSession();
   const [logged, setLogged] = useState<LoggedContact | null>(null);
 
   const logContact: LogContact = async (type, summary = '') => {
     const [activityId] = await save({
       op: 'logActivity',
-      payload: { leadId: lead.id, type, summary },
+      payload: { leadId, type, summary },
     });
     if (activityId) setLogged({ activityId, type, summary });
   };
 
   const sheet = logged && (
-    <LoggedSheet {...logged} key={logged.activityId} lead={lead} onClose={() => setLogged(null)} />
+    <LoggedSheet
+      {...logged}
+      key={logged.activityId}
+      leadId={leadId}
+      onClose={() => setLogged(null)}
+    />
   );
   return { logContact, sheet };
 }

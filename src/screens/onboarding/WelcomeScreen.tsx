@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readAccount, type Account } from '../../../domain/account/calls';
 import { callServer } from '../../api/callServer';
+import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
@@ -24,12 +25,17 @@ export function WelcomeScreen() {
   const navigation = useNavigation();
   const { links } = useServices();
   const remote = useAccount();
-  const { data: account, reload } = remote;
+  const { reload } = remote;
   useEffect(() => links.onReturn(reload), [links, reload]);
+
+  // A reload that fails keeps the last account, or its form would go with all that was typed.
+  const [account, setAccount] = useState<Account>();
+  if (remote.data && remote.data !== account) setAccount(remote.data);
 
   return (
     <ScrollScreen title={t('onboarding.title')} subtitle={account?.email}>
-      <RemoteView remote={remote}>
+      {account && <ErrorBanner error={remote.error} onRetry={reload} />}
+      <RemoteView remote={{ ...remote, data: account }}>
         {loaded => <NextStep account={loaded} onChanged={reload} />}
       </RemoteView>
       <Row wrap spread>

@@ -13,8 +13,14 @@ import { useIsOnline, useScreenSelector } from '../../hooks/useStore';
 import { selectLeadTasks, selectTimeline } from '../../store/selectors/timeline';
 import { TaskRow } from './TaskRow';
 
+interface Props {
+  lead: Lead;
+  /** The screen says why, above this. */
+  hasFailed: boolean;
+}
+
 /** A lead's tasks, open and done. It does not scroll, since it sits in the lead's own scroll view. */
-export function LeadTasks({ lead }: { lead: Lead }) {
+export function LeadTasks({ lead, hasFailed }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
@@ -32,7 +38,7 @@ export function LeadTasks({ lead }: { lead: Lead }) {
       {tasks.map(task => (
         <TaskRow key={task.id} task={task} now={now} />
       ))}
-      {!isKnown && <NotYetRead />}
+      {!isKnown && !hasFailed && <NotYetRead />}
       {isKnown && tasks.length === 0 && (
         <EmptyState
           icon={ListChecks}
