@@ -164,11 +164,11 @@ test('a lead added offline is marked as pending until it is sent', async () => {
   await tap('Add lead');
   await type('Name', 'Kiran Rao');
   await tap('Save');
-  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  expect(await screen.findByText('Waiting to sync')).toBeOnTheScreen();
 
   phone.goOnline();
 
-  await expectGone('Pending');
+  await expectGone('Waiting to sync');
   await expectListed('Kiran Rao');
 });
 

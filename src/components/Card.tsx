@@ -17,19 +17,9 @@ interface Props extends Pick<
   /** Sits at the right of the title. */
   action?: ReactNode;
   onPress?(): void;
-  onLongPress?(): void;
 }
 
-export function Card({
-  title,
-  icon,
-  action,
-  onPress,
-  onLongPress,
-  style,
-  children,
-  ...rest
-}: Props) {
+export function Card({ title, icon, action, onPress, style, children, ...rest }: Props) {
   const { colors } = useTheme();
   const surface = [
     styles.card,
@@ -52,7 +42,7 @@ export function Card({
   );
 
   return onPress ? (
-    <Touchable {...rest} onPress={onPress} onLongPress={onLongPress} style={surface}>
+    <Touchable {...rest} onPress={onPress} style={surface}>
       {content}
     </Touchable>
   ) : (

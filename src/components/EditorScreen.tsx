@@ -17,6 +17,7 @@ interface Removal {
 
 interface Props {
   title: string;
+  subtitle?: string;
   save: Action<[]>;
   hasChanges: boolean;
   /** Left out for a record that is new. */
@@ -25,7 +26,7 @@ interface Props {
 }
 
 /** A form for one record, with Save at its foot and Delete in its top bar. */
-export function EditorScreen({ title, save, hasChanges, removal, children }: Props) {
+export function EditorScreen({ save, hasChanges, removal, children, ...bar }: Props) {
   const { t } = useTranslation();
   const [isDeleting, setIsDeleting] = useState(false);
   const deleteButton = removal && (
@@ -39,7 +40,7 @@ export function EditorScreen({ title, save, hasChanges, removal, children }: Pro
 
   return (
     <ScrollScreen
-      title={title}
+      {...bar}
       actions={deleteButton}
       footer={<FormFooter save={save} hasChanges={hasChanges && !isDeleting} />}
     >

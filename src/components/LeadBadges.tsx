@@ -1,5 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { openFollowUpAt } from '../../domain/leads/followUp';
 import type { Lead, LeadStatus } from '../../domain/model/lead';
@@ -38,12 +39,20 @@ export function StageBadge({ stageId }: { stageId: string }) {
   return stage ? <Badge label={stage.name} tone={STAGE_TONES[stage.kind]} /> : null;
 }
 
+export function PendingBadge() {
+  const { t } = useTranslation();
+  return <Badge icon={CloudUpload} label={t('common.pending')} />;
+}
+
 /** Shows nothing for a lead with no open follow-up. */
 export function FollowUpBadge({ lead, now }: { lead: Lead; now: number }) {
+  const dueAt = openFollowUpAt(lead);
+  return dueAt === null ? null : <DueBadge dueAt={dueAt} now={now} />;
+}
+
+export function DueBadge({ dueAt, now }: { dueAt: number; now: number }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const dueAt = openFollowUpAt(lead);
-  if (dueAt === null) return null;
   if (dueAt > now)
     return <Badge icon={CalendarClock} tone="info" label={format.dayAndTime(dueAt, now)} />;
   return (

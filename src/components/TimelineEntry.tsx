@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,9 +9,9 @@ import { useFormat } from '../hooks/useFormat';
 import { useNames } from '../hooks/useNames';
 import type { Tone } from '../theme/palettes';
 import { ACTIVITY_ICONS } from './activityIcons';
-import { Badge } from './Badge';
 import { IconTile } from './Icon';
 import { Column, Row } from './Layout';
+import { PendingBadge } from './LeadBadges';
 import { Text } from './Text';
 
 interface Props {
@@ -77,7 +76,7 @@ export const TimelineEntry = memo(function TimelineEntryView({ entry, isPending,
           <Text variant="caption" color="muted">
             {[format.dayAndTime(entry.at, now), author].filter(Boolean).join(' · ')}
           </Text>
-          {isPending && <Badge icon={CloudUpload} label={t('leadDetail.timeline.pending')} />}
+          {isPending && <PendingBadge />}
         </Row>
       </Column>
     </Row>

@@ -20,7 +20,7 @@ test('counts are written with Indian grouping', () => {
 });
 
 test('a name that looks like a placeholder stays text', () => {
-  expect(createTranslator('en').t('home.ownedBy', { name: '$t(common.save) {{name}}' })).toBe(
+  expect(createTranslator('en').t('common.ownedBy', { name: '$t(common.save) {{name}}' })).toBe(
     'With $t(common.save) {{name}}',
   );
 });

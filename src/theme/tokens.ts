@@ -17,7 +17,6 @@ export const size = {
 
 /** Line heights leave room for Devanagari's marks above and below. */
 export const typography = {
-  display: { fontSize: 40, lineHeight: 54, fontWeight: '800' },
   title: { fontSize: 24, lineHeight: 34, fontWeight: '800' },
   figure: { fontSize: 21, lineHeight: 30, fontWeight: '800' },
   header: { fontSize: 20, lineHeight: 29, fontWeight: '700' },

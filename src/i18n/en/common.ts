@@ -38,6 +38,8 @@ export const common = {
   andMore: 'and {{count, number}} more',
   leadCount_one: '{{count, number}} lead',
   leadCount_other: '{{count, number}} leads',
+  ownedBy: 'With {{name}}',
+  pending: 'Waiting to sync',
   deletedStage: 'A deleted stage',
   formerMember: 'A former member',
   inbox: 'Notifications',

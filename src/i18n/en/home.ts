@@ -9,7 +9,6 @@ export const home = {
   workThrough: 'Work through today',
   awaitingContact: 'New, not contacted',
   today: "Today's follow-ups",
-  ownedBy: 'With {{name}}',
   viewAll: 'View all {{count, number}}',
   nothingToday: 'No follow-ups today',
   setFollowUps: 'A lead shows here on the day of its next follow-up.',

@@ -72,7 +72,6 @@ export const leadDetail = {
   timeline: {
     added: 'Added to {{to}}',
     moved: 'Moved from {{from}} to {{to}}',
-    pending: 'Waiting to sync',
     showOlder: 'Show older',
     olderOffline: 'Older entries need a connection.',
     neverRead: 'Earlier history is not on this phone. It will load when you are online.',

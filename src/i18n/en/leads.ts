@@ -1,7 +1,5 @@
 export const leads = {
   search: 'Search leads',
-  pending: 'Pending',
-  ownedBy: 'With {{name}}',
   menu: {
     select: 'Select leads',
     selectHint: 'Change many at once. Holding a lead does this too.',

@@ -33,6 +33,8 @@ export const common: Translation<typeof english> = {
   andMore: 'और {{count, number}}',
   leadCount_one: '{{count, number}} लीड',
   leadCount_other: '{{count, number}} लीड',
+  ownedBy: '{{name}} के पास',
+  pending: 'सिंक बाकी',
   deletedStage: 'हटाया गया चरण',
   formerMember: 'पूर्व सदस्य',
   inbox: 'सूचनाएँ',

@@ -12,7 +12,6 @@ export const home: Translation<typeof english> = {
   workThrough: 'आज का काम निपटाएँ',
   awaitingContact: 'नई, संपर्क बाकी',
   today: 'आज के फ़ॉलो-अप',
-  ownedBy: '{{name}} के पास',
   viewAll: 'सभी {{count, number}} देखें',
   nothingToday: 'आज कोई फ़ॉलो-अप नहीं',
   setFollowUps: 'लीड अपने अगले फ़ॉलो-अप के दिन यहाँ दिखती है।',

@@ -70,7 +70,6 @@ export const leadDetail: Translation<typeof english> = {
   timeline: {
     added: '{{to}} में जोड़ी गई',
     moved: '{{from}} से {{to}} में भेजी गई',
-    pending: 'सिंक बाकी',
     showOlder: 'और पुराना देखें',
     olderOffline: 'इससे पुराना देखने के लिए इंटरनेट चाहिए।',
     neverRead: 'पहले की गतिविधि इस फ़ोन पर नहीं है। इंटरनेट आते ही लोड होगी।',

@@ -3,8 +3,6 @@ import type { Translation } from '../Translation';
 
 export const leads: Translation<typeof english> = {
   search: 'लीड खोजें',
-  pending: 'भेजना बाकी',
-  ownedBy: '{{name}} के पास',
   menu: {
     select: 'लीड चुनें',
     selectHint: 'कई लीड एक साथ बदलें। लीड को दबाए रखकर भी चुन सकते हैं।',

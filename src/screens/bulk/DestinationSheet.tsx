@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { assignableMembers } from '../../../domain/access';
 import type { Stage } from '../../../domain/model/workspace';
 import { ListRow } from '../../components/ListRow';
 import { LostReasonSheet } from '../../components/LostReasonSheet';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Sheet } from '../../components/Sheet';
 import { useTeam } from '../../context/team';
+import { useAssigneeOptions } from '../../hooks/useAssigneeOptions';
 import { useNames } from '../../hooks/useNames';
 import { SequencePicker } from '../sequences/SequencePicker';
 import type { BulkChoice } from './useBulkRun';
@@ -30,7 +30,7 @@ interface Props {
 export function DestinationSheet({ kind, ...props }: Props & { kind: DestinationKind }) {
   const { t } = useTranslation();
   const names = useNames();
-  const { me, members } = useTeam();
+  const recipients = useAssigneeOptions();
   const { count, onPick, onClose } = props;
 
   switch (kind) {
@@ -38,11 +38,7 @@ export function DestinationSheet({ kind, ...props }: Props & { kind: Destination
       return (
         <OptionSheet
           title={t('bulk.reassignTitle', { count })}
-          options={assignableMembers(me, members).map(member => ({
-            value: member.id,
-            label: member.displayName,
-            detail: t(`common.roles.${member.role}`),
-          }))}
+          options={recipients}
           onPick={ownerId => onPick({ choice: { kind, ownerId }, name: names.member(ownerId) })}
           onClose={onClose}
         />

@@ -17,6 +17,7 @@ import { ListRow } from '../../components/ListRow';
 import { EmptyState } from '../../components/States';
 import { useTeam } from '../../context/team';
 import { useFormat } from '../../hooks/useFormat';
+import { useNames } from '../../hooks/useNames';
 import { useShowLeads } from '../../hooks/useShowLeads';
 import { useStoreSelector } from '../../hooks/useStore';
 
@@ -75,9 +76,10 @@ function LeadRows({ leads, mostShown, filter, badgeOf }: RowsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showLeads = useShowLeads();
-  const { me, membersById } = useTeam();
+  const { me } = useTeam();
+  const names = useNames();
   const detailOf = ({ ownerId, source }: Lead) =>
-    ownerId === me.id ? source : t('home.ownedBy', { name: membersById.get(ownerId)?.displayName });
+    ownerId === me.id ? source : t('common.ownedBy', { name: names.member(ownerId) });
 
   return (
     <>

@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { useTeam } from '../../context/team';
 import { useBackend } from '../../hooks/useBackend';
 import { useFormat } from '../../hooks/useFormat';
+import { useNames } from '../../hooks/useNames';
 import { useWatched } from '../../hooks/useRemote';
 
 export function PastImports() {
@@ -45,7 +46,8 @@ function PastImport({ record }: { record: ImportRecord }) {
   const { t } = useTranslation();
   const backend = useBackend();
   const format = useFormat();
-  const { me, membersById } = useTeam();
+  const { me } = useTeam();
+  const names = useNames();
   const [isConfirming, setIsConfirming] = useState(false);
   const { id, fileName: name, byMemberId, counts, undoing } = record;
 
@@ -57,7 +59,7 @@ function PastImport({ record }: { record: ImportRecord }) {
   }
 
   const when = format.dayAndTime(record.createdAt);
-  const author = membersById.get(byMemberId)?.displayName ?? t('common.formerMember');
+  const author = names.member(byMemberId);
   const canUndo = !undoing && counts?.created !== 0;
   return (
     <>

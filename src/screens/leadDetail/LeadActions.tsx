@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { assignableMembers, canDelete } from '../../../domain/access';
+import { canDelete } from '../../../domain/access';
 import type { Lead } from '../../../domain/model/lead';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
@@ -16,6 +16,7 @@ import { showToast } from '../../components/Toasts';
 import { useSession } from '../../context/session';
 import { useTeam } from '../../context/team';
 import { useToastedAction } from '../../hooks/useAction';
+import { useAssigneeOptions } from '../../hooks/useAssigneeOptions';
 import { useNames } from '../../hooks/useNames';
 import { EnrolSheet } from '../sequences/EnrolSheet';
 
@@ -24,11 +25,11 @@ export function LeadActions({ lead }: { lead: Lead }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { save } = useSession();
-  const { me, members } = useTeam();
+  const { me } = useTeam();
   const names = useNames();
   const [sheet, setSheet] = useState<'menu' | 'reassign' | 'enrol' | 'delete' | null>(null);
   const close = () => setSheet(null);
-  const recipients = assignableMembers(me, members);
+  const recipients = useAssigneeOptions();
   const leadId = lead.id;
 
   // Either change can take the lead, and these sheets, off the screen, so a failure goes in a toast.
@@ -60,7 +61,7 @@ export function LeadActions({ lead }: { lead: Lead }) {
           title={lead.name}
           onClose={close}
           items={[
-            recipients.some(member => member.id !== lead.ownerId) && {
+            recipients.some(({ value }) => value !== lead.ownerId) && {
               icon: UserRoundPen,
               title: t('leadDetail.reassign.action'),
               onPress: () => setSheet('reassign'),
@@ -78,7 +79,7 @@ export function LeadActions({ lead }: { lead: Lead }) {
       {sheet === 'reassign' && (
         <OptionSheet
           title={t('leadDetail.reassign.title')}
-          options={recipients.map(member => ({ value: member.id, label: member.displayName }))}
+          options={recipients}
           value={lead.ownerId}
           onPick={reassign.run}
           onClose={close}

@@ -16,7 +16,7 @@ export function LeadStanding({ lead }: { lead: Lead }) {
   const format = useFormat();
   const names = useNames();
   const isMine = useTeam().me.id === lead.ownerId;
-  const owner = isMine ? null : t('home.ownedBy', { name: names.member(lead.ownerId) });
+  const owner = isMine ? null : t('common.ownedBy', { name: names.member(lead.ownerId) });
 
   return (
     <Row gap="md">

@@ -26,7 +26,7 @@ export function DuplicateSheet({ matches, onMerge, onSaveAnyway, onClose }: Dupl
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canMerge = onMerge !== undefined && matches.some(match => match.lead);
-  const ownedBy = (name: string) => t('leads.ownedBy', { name: name || t('common.formerMember') });
+  const ownedBy = (name: string) => t('common.ownedBy', { name: name || t('common.formerMember') });
 
   /** The form stays underneath, with all that was typed. */
   function open(lead: Lead) {

@@ -1,13 +1,17 @@
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Lead } from '../../../domain/model/lead';
 import { formatPhone } from '../../../domain/wording/format';
 import { Avatar } from '../../components/Avatar';
-import { Badge } from '../../components/Badge';
 import { Column, Row } from '../../components/Layout';
-import { FollowUpBadge, scoreTone, StageBadge, StatusBadge } from '../../components/LeadBadges';
+import {
+  FollowUpBadge,
+  PendingBadge,
+  scoreTone,
+  StageBadge,
+  StatusBadge,
+} from '../../components/LeadBadges';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { Tick } from '../../components/Toggles';
@@ -87,7 +91,7 @@ function Identity({ lead }: { lead: Lead }) {
       </Text>
       {lead.ownerId !== me.id && (
         <Text variant="caption" color="muted" numberOfLines={1}>
-          {t('leads.ownedBy', { name: names.member(lead.ownerId) })}
+          {t('common.ownedBy', { name: names.member(lead.ownerId) })}
         </Text>
       )}
     </Column>
@@ -117,9 +121,8 @@ function FollowUp({ lead }: { lead: Lead }) {
 }
 
 function PendingMark({ leadId }: { leadId: string }) {
-  const { t } = useTranslation();
   const isPending = useScreenSelector(state => selectIsLeadPending(state, leadId));
-  return isPending ? <Badge icon={CloudUpload} label={t('leads.pending')} /> : null;
+  return isPending ? <PendingBadge /> : null;
 }
 
 const styles = StyleSheet.create({

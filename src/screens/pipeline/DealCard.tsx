@@ -15,6 +15,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useTeam } from '../../context/team';
 import { useFormat } from '../../hooks/useFormat';
+import { useNames } from '../../hooks/useNames';
 import { radius, size, space } from '../../theme/tokens';
 
 export interface DealCardProps {
@@ -29,12 +30,10 @@ export const DealCard = memo(function DealCardView({ lead, now, isLifted, onMove
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const { me, membersById } = useTeam();
+  const { me } = useTeam();
+  const names = useNames();
   const days = quietDays(lead, now);
-  const detail =
-    lead.ownerId === me.id
-      ? (lead.city ?? lead.source)
-      : membersById.get(lead.ownerId)?.displayName;
+  const detail = lead.ownerId === me.id ? (lead.city ?? lead.source) : names.member(lead.ownerId);
 
   return (
     <Card style={styles.card}>

@@ -45,12 +45,12 @@ export function QuickMessageFormScreen({ route }: Props) {
     body: toTypedTemplate(saved?.body ?? '', workspace),
   });
   const { field: channel } = useController({ control, name: 'channel' });
-  const save = useAction(() =>
+  const save = useAction(
     handleSubmit(async message => {
       await callServer(backend, saveQuickMessage, { ...message, id });
       showToast(t('common.saved'));
       navigation.goBack();
-    })(),
+    }),
   );
   const removal = {
     ...t('quickMessages.delete', { returnObjects: true }),

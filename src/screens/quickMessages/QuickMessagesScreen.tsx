@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { toTypedTemplate } from '../../../domain/leads/placeholders';
 import type { QuickMessage } from '../../../domain/model/workspace';
 import { QUICK_MESSAGE_LIMITS } from '../../../domain/quickMessages/calls';
 import { ACTIVITY_ICONS } from '../../components/activityIcons';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { AddButton } from '../../components/AddButton';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
@@ -26,15 +24,12 @@ export function QuickMessagesScreen() {
       title={t('quickMessages.title')}
       subtitle={t('quickMessages.subtitle')}
       footer={
-        quickMessages.length < max ? (
-          <Button
-            icon={Plus}
-            label={t('quickMessages.add')}
-            onPress={() => navigation.navigate('QuickMessageForm')}
-          />
-        ) : (
-          <Banner text={t('quickMessages.refusals.tooMany', { max })} />
-        )
+        <AddButton
+          label={t('quickMessages.add')}
+          isFull={quickMessages.length >= max}
+          fullText={t('quickMessages.refusals.tooMany', { max })}
+          onPress={() => navigation.navigate('QuickMessageForm')}
+        />
       }
     >
       {quickMessages.map(message => (

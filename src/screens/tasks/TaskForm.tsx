@@ -1,18 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
-import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { assignableMembers, oversees } from '../../../domain/access';
 import type { Task } from '../../../domain/model/task';
 import { changesToSave, changeToDelete, taskDraftSchema } from '../../../domain/tasks/draft';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { DateField } from '../../components/DateField';
-import { FormFooter } from '../../components/FormFooter';
-import { ScrollScreen } from '../../components/Screen';
+import { EditorScreen } from '../../components/EditorScreen';
 import { SelectField } from '../../components/SelectField';
 import { FormTextField } from '../../components/TextField';
 import { showToast } from '../../components/Toasts';
@@ -31,7 +26,6 @@ export function TaskForm({ task, leadId }: { task?: Task; leadId?: string }) {
   const navigation = useNavigation();
   const session = useSession();
   const { me, members, membersById } = useTeam();
-  const [isDeleted, setIsDeleted] = useState(false);
 
   const { control, handleSubmit, formState } = useSchemaForm(taskDraftSchema, {
     title: task?.title ?? '',
@@ -62,16 +56,23 @@ export function TaskForm({ task, leadId }: { task?: Task; leadId?: string }) {
     }),
   );
 
-  // Leaves after the render that lifts the guard on unsaved changes.
-  useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
+  const removal = task && {
+    action: t('tasks.form.delete'),
+    title: t('tasks.form.deleteQuestion'),
+    message: t('tasks.form.deleteWarning', { title: task.title }),
+    async run() {
+      await session.save(changeToDelete(task));
+      navigation.goBack();
+    },
+  };
 
   return (
-    <ScrollScreen
+    <EditorScreen
       title={t(task ? 'tasks.form.editTitle' : 'tasks.form.addTitle')}
       subtitle={lead?.name}
-      footer={<FormFooter save={save} hasChanges={formState.isDirty && !isDeleted} />}
+      save={save}
+      hasChanges={formState.isDirty}
+      removal={removal}
     >
       <Card>
         <FormTextField
@@ -99,33 +100,6 @@ export function TaskForm({ task, leadId }: { task?: Task; leadId?: string }) {
           />
         )}
       </Card>
-      {task && <DeleteTask task={task} onDeleted={() => setIsDeleted(true)} />}
-    </ScrollScreen>
-  );
-}
-
-function DeleteTask({ task, onDeleted }: { task: Task; onDeleted(): void }) {
-  const { t } = useTranslation();
-  const { save } = useSession();
-  const [isAsking, setIsAsking] = useState(false);
-  return (
-    <>
-      <Button
-        variant="danger"
-        icon={Trash}
-        label={t('tasks.form.delete')}
-        onPress={() => setIsAsking(true)}
-      />
-      {isAsking && (
-        <ConfirmSheet
-          isDestructive
-          title={t('tasks.form.deleteQuestion')}
-          message={t('tasks.form.deleteWarning', { title: task.title })}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => save(changeToDelete(task)).then(onDeleted)}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
-    </>
+    </EditorScreen>
   );
 }

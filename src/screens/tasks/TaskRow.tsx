@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,6 +10,7 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
+import { DueBadge } from '../../components/LeadBadges';
 import { Text } from '../../components/Text';
 import { Tick } from '../../components/Toggles';
 import { Touchable } from '../../components/Touchable';
@@ -19,6 +18,7 @@ import { useSession } from '../../context/session';
 import { useTeam } from '../../context/team';
 import { useToastedAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
+import { useNames } from '../../hooks/useNames';
 import { space } from '../../theme/tokens';
 
 interface Props {
@@ -73,8 +73,8 @@ export function TaskRow({ task, now, lead, onDone }: Props) {
 
 function TaskWords({ task, now, lead }: Props) {
   const { t } = useTranslation();
-  const { me, membersById } = useTeam();
-  const name = membersById.get(task.assigneeId)?.displayName ?? t('common.formerMember');
+  const { me } = useTeam();
+  const name = useNames().member(task.assigneeId);
   const detail = [lead?.name, task.assigneeId !== me.id && t('tasks.givenTo', { name })]
     .filter(Boolean)
     .join(' · ');
@@ -100,10 +100,7 @@ function WhenBadge({ task: { dueAt, doneAt }, now }: Props) {
   const format = useFormat();
   if (doneAt !== null)
     return <Badge tone="success" label={t('tasks.doneOn', { day: format.nearDay(doneAt, now) })} />;
-  if (dueAt > now)
-    return <Badge icon={CalendarClock} tone="info" label={format.dayAndTime(dueAt, now)} />;
-  const span = format.span(now - dueAt);
-  return <Badge icon={AlarmClock} tone="danger" label={t('common.overdueBy', { span })} />;
+  return <DueBadge dueAt={dueAt} now={now} />;
 }
 
 const styles = StyleSheet.create({

@@ -44,7 +44,7 @@ export function LeadBrief({ lead, now }: { lead: Lead; now: number }) {
         <StatusBadge status={lead.status} />
         <StageBadge stageId={lead.stageId} />
         {lead.dealValue !== null && <Badge label={format.money(lead.dealValue)} />}
-        {!isMine && <Badge label={t('home.ownedBy', { name: names.member(lead.ownerId) })} />}
+        {!isMine && <Badge label={t('common.ownedBy', { name: names.member(lead.ownerId) })} />}
       </Row>
     </Card>
   );

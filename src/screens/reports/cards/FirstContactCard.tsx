@@ -5,8 +5,8 @@ import type { DateRange } from '../../../../domain/reports/range';
 import { DAY, HOUR, MINUTE } from '../../../../domain/time';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
-import { useTeam } from '../../../context/team';
 import { useFormat } from '../../../hooks/useFormat';
+import { useNames } from '../../../hooks/useNames';
 import { useScreenSelector } from '../../../hooks/useStore';
 import { selectContactSpeeds } from '../../../store/selectors/reports';
 import { FigureRow } from './FigureRow';
@@ -29,7 +29,7 @@ function SpeedRow({ speed }: { speed: ContactSpeed }) {
   const { t } = useTranslation();
   const { span } = useFormat();
   const { ownerId, medianWait, contacted, waiting } = speed;
-  const owner = useTeam().membersById.get(ownerId);
+  const names = useNames();
 
   /** Hours keep their minutes, or most of a team would show the same figure. */
   function inWords(wait: number) {
@@ -39,7 +39,7 @@ function SpeedRow({ speed }: { speed: ContactSpeed }) {
 
   return (
     <FigureRow
-      title={owner?.displayName ?? t('common.formerMember')}
+      title={names.member(ownerId)}
       detail={t('reports.firstContact.counts', { contacted, waiting })}
       figure={medianWait === null ? '–' : inWords(medianWait)}
     />

@@ -6,7 +6,7 @@ import { useTheme } from '../../../theme/useTheme';
 const OUTER = 100;
 const INNER = 54;
 
-export interface PieSlice {
+interface PieSlice {
   /** Its share of the whole, from 0 to 1. */
   fraction: number;
   color: string | undefined;

@@ -1,7 +1,6 @@
 import type { RouteProp } from '@react-navigation/native';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { assignableMembers } from '../../../../domain/access';
 import { RULE_FIELDS } from '../../../../domain/model/workspace';
 import { saveRule } from '../../../../domain/setup/calls';
 import { callServer } from '../../../api/callServer';
@@ -13,6 +12,7 @@ import { Segmented } from '../../../components/Segmented';
 import { MultiSelectField } from '../../../components/SelectField';
 import { FormTextField } from '../../../components/TextField';
 import { useTeam } from '../../../context/team';
+import { useAssigneeOptions } from '../../../hooks/useAssigneeOptions';
 import { useBackend } from '../../../hooks/useBackend';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { newId } from '../../../utils/newId';
@@ -22,7 +22,8 @@ import { useSaveForm } from '../useSaveForm';
 export function RuleFormScreen({ route }: { route: RouteProp<SetupRoutes, 'RuleForm'> }) {
   const { t } = useTranslation();
   const backend = useBackend();
-  const { me, members, membersById, workspace } = useTeam();
+  const { membersById, workspace } = useTeam();
+  const assigneeOptions = useAssigneeOptions();
   const rule = route.params?.rule;
   const form = useSchemaForm(
     saveRule.input,
@@ -73,11 +74,7 @@ export function RuleFormScreen({ route }: { route: RouteProp<SetupRoutes, 'RuleF
         label={t('setup.rules.assignees')}
         hint={t('setup.rules.assigneesHint')}
         error={assignees.fieldState.error?.message}
-        options={assignableMembers(me, members).map(({ id, displayName, role }) => ({
-          value: id,
-          label: displayName,
-          detail: t(`common.roles.${role}`),
-        }))}
+        options={assigneeOptions}
         values={assignees.field.value}
         onChange={assignees.field.onChange}
       />
