@@ -74,7 +74,7 @@ test('a move to Won calls a webhook, and its log shows the delivery', async ({
   await phone.signIn(demo.admin);
   await phone.openTab('Settings');
   await phone.tap('Webhooks');
-  await phone.tap('New webhook');
+  await phone.tap('Add webhook');
   await phone.type('Webhook name', 'Accounts');
   await phone.type('Address', 'https://hooks.example.com/accounts');
   await phone.photograph('webhook-form');
@@ -83,7 +83,7 @@ test('a move to Won calls a webhook, and its log shows the delivery', async ({
   await phone.tap('Back');
 
   await phone.tap('Stage triggers');
-  await phone.tap('New trigger');
+  await phone.tap('Add trigger');
   await phone.choose('When a lead reaches', 'Won');
   await phone.photograph('trigger-form');
   await phone.choose('Then', 'Call a webhook');

@@ -36,7 +36,7 @@ test('an Admin writes a quick message and sends it to a lead', async ({ phone, d
   await phone.signIn(demo.admin);
   await phone.openTab('Settings');
   await phone.tap('Quick messages');
-  await phone.tap('New message');
+  await phone.tap('Add message');
   await phone.type('Message name', 'Sunday visit');
   await phone.type('Message', 'Namaste {name}, shall we meet at the site on Sunday?');
   await phone.photograph('quick-message-form');

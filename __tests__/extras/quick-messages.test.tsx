@@ -79,7 +79,7 @@ describe('the editor', () => {
   });
 
   test('an Admin adds an email', async () => {
-    await tap('New message');
+    await tap('Add message');
     await openTab('Email');
     await type('Message name', 'Brochure');
     await type('Subject', 'Homes in {city}');

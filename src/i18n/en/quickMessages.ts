@@ -3,7 +3,7 @@ import type { QuickMessageRefusal } from '../../../domain/quickMessages/calls';
 export const quickMessages = {
   title: 'Quick messages',
   subtitle: 'Ready-made text for WhatsApp and email',
-  add: 'New message',
+  add: 'Add message',
   edit: 'Edit message',
   empty: {
     title: 'No quick messages yet',

@@ -27,7 +27,7 @@ export const tasks = {
     addTitle: 'New task',
     editTitle: 'Edit task',
     title: 'Task',
-    titleExample: 'Send the cost sheet',
+    titleExample: 'Such as Send the cost sheet',
     dueAt: 'Due',
     lead: 'Lead',
     assignee: 'Assign to',

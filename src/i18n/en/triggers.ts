@@ -3,7 +3,7 @@ import type { TriggerRefusal } from '../../../domain/triggers/calls';
 export const triggers = {
   title: 'Stage triggers',
   subtitle: 'What happens when a lead reaches a stage',
-  add: 'New trigger',
+  add: 'Add trigger',
   edit: 'Edit trigger',
   empty: {
     title: 'No triggers yet',

@@ -3,7 +3,7 @@ import type { WebhookRefusal } from '../../../domain/webhooks/calls';
 export const webhooks = {
   title: 'Webhooks',
   subtitle: 'Send leads to your other apps',
-  add: 'New webhook',
+  add: 'Add webhook',
   edit: 'Edit webhook',
   empty: {
     title: 'No webhooks yet',

@@ -16,5 +16,5 @@ export const home: Translation<typeof english> = {
   nothingToday: 'आज कोई फ़ॉलो-अप नहीं',
   setFollowUps: 'लीड अपने अगले फ़ॉलो-अप के दिन यहाँ दिखती है।',
   getStarted: 'अपनी पहली लीड जोड़ें, या स्प्रेडशीट से सारी लीड ले आएँ।',
-  importLeads: 'स्प्रेडशीट इम्पोर्ट करें',
+  importLeads: 'स्प्रेडशीट इंपोर्ट करें',
 };

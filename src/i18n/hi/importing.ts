@@ -26,7 +26,7 @@ export const importing: Translation<typeof english> = {
     defaults: 'जहाँ पंक्ति में न लिखा हो',
     fallbackSource: 'लीड का स्रोत',
     owner: 'लीड किसे दें',
-    automatic: 'अपने आप सौंपें',
+    automatic: 'अपने-आप सौंपें',
     checking: 'पंक्तियाँ जाँची जा रही हैं…',
     otherFile: 'दूसरी फ़ाइल',
     preview: 'झलक देखें',

@@ -104,7 +104,7 @@ export const leadDetail: Translation<typeof english> = {
   },
   origins: {
     hand: 'हाथ से जोड़ी गई',
-    import: 'फ़ाइल से इम्पोर्ट हुई',
+    import: 'फ़ाइल से इंपोर्ट हुई',
     form: 'वेब फ़ॉर्म',
     ad: 'Facebook या Instagram विज्ञापन',
     webhook: 'वेबहुक',

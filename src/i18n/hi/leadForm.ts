@@ -8,8 +8,8 @@ export const leadForm: Translation<typeof english> = {
   cards: { contact: 'व्यक्ति', deal: 'डील', followUp: 'फ़ॉलो-अप', custom: 'और जानकारी' },
   nameHint: 'सिर्फ़ नाम ज़रूरी है।',
   tagsHint: 'बीच में कॉमा लगाएँ: निवेशक, लोन चाहिए',
-  assignAutomatically: 'अपने आप सौंपें',
-  automaticHint: 'लीड सौंपने के नियम ज़िम्मेदार चुनेंगे। कोई नियम न लगे, तो लीड एडमिन को मिलेगी।',
+  assignAutomatically: 'अपने-आप सौंपें',
+  automaticHint: 'लीड बाँटने के नियम ज़िम्मेदार चुनेंगे। कोई नियम न लगे, तो लीड एडमिन को मिलेगी।',
   errors: {
     phone: '10 अंकों का नंबर लिखें, या + और देश के कोड से शुरू करें।',
     email: 'name@example.com जैसा पता लिखें।',

@@ -6,7 +6,7 @@ export const leads: Translation<typeof english> = {
   menu: {
     select: 'लीड चुनें',
     selectHint: 'कई लीड एक साथ बदलें। लीड को दबाए रखकर भी चुन सकते हैं।',
-    import: 'CSV इम्पोर्ट करें',
+    import: 'CSV इंपोर्ट करें',
     export: 'एक्सपोर्ट करें',
   },
   sortBy: 'क्रम',

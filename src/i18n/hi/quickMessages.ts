@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const quickMessages: Translation<typeof english> = {
   title: 'झटपट संदेश',
   subtitle: 'WhatsApp और ईमेल के लिए तैयार संदेश',
-  add: 'नया संदेश',
+  add: 'संदेश जोड़ें',
   edit: 'संदेश बदलें',
   empty: {
     title: 'अभी कोई झटपट संदेश नहीं',

@@ -27,7 +27,7 @@ export const tasks: Translation<typeof english> = {
     addTitle: 'नया काम',
     editTitle: 'काम बदलें',
     title: 'काम',
-    titleExample: 'कॉस्ट शीट भेजें',
+    titleExample: 'जैसे कॉस्ट शीट भेजें',
     dueAt: 'कब तक',
     lead: 'लीड',
     assignee: 'किसे सौंपें',

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const triggers: Translation<typeof english> = {
   title: 'चरण ट्रिगर',
   subtitle: 'लीड के किसी चरण में पहुँचने पर क्या हो',
-  add: 'नया ट्रिगर',
+  add: 'ट्रिगर जोड़ें',
   edit: 'ट्रिगर बदलें',
   empty: {
     title: 'अभी कोई ट्रिगर नहीं',
@@ -37,7 +37,7 @@ export const triggers: Translation<typeof english> = {
     message: 'इसके बनाए काम और शुरू किए सीक्वेंस वैसे ही रहेंगे।',
   },
   refusals: {
-    closedStage: 'लीड जीतने या खोने पर सीक्वेंस रुक जाते हैं। कोई खुला चरण चुनें।',
+    closedStage: 'लीड जीतने या खोने पर सीक्वेंस रुक जाते हैं। कोई चालू चरण चुनें।',
     tooMany: 'एक वर्कस्पेस में {{max}} ट्रिगर हो सकते हैं। पहले कोई एक हटाएँ।',
   },
 };

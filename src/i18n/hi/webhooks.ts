@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const webhooks: Translation<typeof english> = {
   title: 'वेबहुक',
   subtitle: 'लीड अपने दूसरे ऐप में भेजें',
-  add: 'नया वेबहुक',
+  add: 'वेबहुक जोड़ें',
   edit: 'वेबहुक बदलें',
   empty: {
     title: 'अभी कोई वेबहुक नहीं',

@@ -2,7 +2,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Mails from 'lucide-react-native/icons/mails';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
-import UserCheck from 'lucide-react-native/icons/user-check';
+import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canAssign, canDelete } from '../../../domain/access';
@@ -73,7 +73,7 @@ export function SelectionBar({ selection, bulk }: { selection: Selection; bulk: 
           title={t('common.leadCount', { count })}
           onClose={close}
           items={[
-            canAssign(me) && item('reassign', UserCheck),
+            canAssign(me) && item('reassign', UserRoundPen),
             item('move', ArrowRightLeft),
             item('tag', Tag),
             item('enrol', Mails),

@@ -6,6 +6,7 @@ import { TRIGGER_ACTIONS, triggerSchema } from '../../../domain/triggers/trigger
 import { callServer } from '../../api/callServer';
 import { Card } from '../../components/Card';
 import { EditorScreen } from '../../components/EditorScreen';
+import { showToast } from '../../components/Toasts';
 import { useTeam } from '../../context/team';
 import { useAction } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
@@ -33,6 +34,7 @@ export function TriggerFormScreen({ route }: { route: RouteProp<TriggersRoutes, 
   const save = useAction(
     handleSubmit(async edited => {
       await callServer(backend, saveTrigger, edited);
+      showToast(t('common.saved'));
       navigation.goBack();
     }),
   );

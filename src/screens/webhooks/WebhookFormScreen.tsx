@@ -8,6 +8,7 @@ import { callServer } from '../../api/callServer';
 import { Card } from '../../components/Card';
 import { EditorScreen } from '../../components/EditorScreen';
 import { FormTextField } from '../../components/TextField';
+import { showToast } from '../../components/Toasts';
 import { SwitchRow } from '../../components/Toggles';
 import { useAction } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
@@ -37,6 +38,7 @@ export function WebhookFormScreen({ route }: { route: RouteProp<WebhooksRoutes, 
   const save = useAction(
     handleSubmit(async edited => {
       await callServer(backend, saveWebhook, edited);
+      showToast(t('common.saved'));
       navigation.goBack();
     }),
   );

@@ -5,9 +5,9 @@ import type { CustomFieldType } from '../../../../domain/model/workspace';
 import { saveCustomField } from '../../../../domain/setup/calls';
 import { CUSTOM_FIELD_TYPES } from '../../../../domain/setup/customFields';
 import { callServer } from '../../../api/callServer';
+import { Card } from '../../../components/Card';
+import { EditorScreen } from '../../../components/EditorScreen';
 import { Field } from '../../../components/Field';
-import { FormFooter } from '../../../components/FormFooter';
-import { ScrollScreen } from '../../../components/Screen';
 import { Segmented } from '../../../components/Segmented';
 import { Text } from '../../../components/Text';
 import { FormTextField } from '../../../components/TextField';
@@ -46,29 +46,32 @@ export function CustomFieldFormScreen({ route }: Props) {
   }
 
   return (
-    <ScrollScreen
+    <EditorScreen
       title={t(saved ? 'setup.fields.edit' : 'setup.fields.add')}
-      footer={<FormFooter save={save} hasChanges={form.formState.isDirty} />}
+      save={save}
+      hasChanges={form.formState.isDirty}
     >
-      <FormTextField
-        control={form.control}
-        name="label"
-        label={t('setup.fields.name')}
-        placeholder={t('setup.fields.example')}
-        autoFocus={!saved}
-      />
-      <Field label={t('setup.fields.type')} hint={t('setup.refusals.typeIsFixed')}>
-        {saved ? (
-          <Text variant="input">{nameOf(saved.type)}</Text>
-        ) : (
-          <Segmented
-            options={CUSTOM_FIELD_TYPES.map(value => ({ value, label: nameOf(value) }))}
-            value={type.value}
-            onChange={changeType}
-          />
-        )}
-      </Field>
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="label"
+          label={t('setup.fields.name')}
+          placeholder={t('setup.fields.example')}
+          autoFocus={!saved}
+        />
+        <Field label={t('setup.fields.type')} hint={t('setup.refusals.typeIsFixed')}>
+          {saved ? (
+            <Text variant="input">{nameOf(saved.type)}</Text>
+          ) : (
+            <Segmented
+              options={CUSTOM_FIELD_TYPES.map(value => ({ value, label: nameOf(value) }))}
+              value={type.value}
+              onChange={changeType}
+            />
+          )}
+        </Field>
+      </Card>
       {type.value === 'choice' && <ChoicesEditor control={form.control} />}
-    </ScrollScreen>
+    </EditorScreen>
   );
 }

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { RULE_FIELDS } from '../../../../domain/model/workspace';
 import { saveRule } from '../../../../domain/setup/calls';
 import { callServer } from '../../../api/callServer';
+import { Card } from '../../../components/Card';
 import { Chip, ChipGroup } from '../../../components/Chip';
+import { EditorScreen } from '../../../components/EditorScreen';
 import { Field } from '../../../components/Field';
-import { FormFooter } from '../../../components/FormFooter';
-import { ScrollScreen } from '../../../components/Screen';
 import { Segmented } from '../../../components/Segmented';
 import { MultiSelectField } from '../../../components/SelectField';
 import { FormTextField } from '../../../components/TextField';
@@ -40,44 +40,47 @@ export function RuleFormScreen({ route }: { route: RouteProp<SetupRoutes, 'RuleF
     form.setValue('value', source, { shouldDirty: true, shouldValidate: true });
 
   return (
-    <ScrollScreen
+    <EditorScreen
       title={t(rule ? 'setup.rules.edit' : 'setup.rules.add')}
-      footer={<FormFooter save={save} hasChanges={form.formState.isDirty} />}
+      save={save}
+      hasChanges={form.formState.isDirty}
     >
-      <Field label={t('setup.rules.matchBy')}>
-        <Segmented
-          options={RULE_FIELDS.map(value => ({ value, label: t(`common.fields.${value}`) }))}
-          value={matchBy.value}
-          onChange={matchBy.onChange}
+      <Card>
+        <Field label={t('setup.rules.matchBy')}>
+          <Segmented
+            options={RULE_FIELDS.map(value => ({ value, label: t(`common.fields.${value}`) }))}
+            value={matchBy.value}
+            onChange={matchBy.onChange}
+          />
+        </Field>
+        <FormTextField
+          control={form.control}
+          name="value"
+          label={t(`common.fields.${matchBy.value}`)}
+          hint={t('setup.rules.valueHint')}
+          autoCapitalize="words"
         />
-      </Field>
-      <FormTextField
-        control={form.control}
-        name="value"
-        label={t(`common.fields.${matchBy.value}`)}
-        hint={t('setup.rules.valueHint')}
-        autoCapitalize="words"
-      />
-      {matchBy.value === 'source' && (
-        <ChipGroup>
-          {workspace.sources.map(source => (
-            <Chip
-              key={source}
-              label={source}
-              isSelected={source === matched}
-              onPress={() => pickSource(source)}
-            />
-          ))}
-        </ChipGroup>
-      )}
-      <MultiSelectField
-        label={t('setup.rules.assignees')}
-        hint={t('setup.rules.assigneesHint')}
-        error={assignees.fieldState.error?.message}
-        options={assigneeOptions}
-        values={assignees.field.value}
-        onChange={assignees.field.onChange}
-      />
-    </ScrollScreen>
+        {matchBy.value === 'source' && (
+          <ChipGroup>
+            {workspace.sources.map(source => (
+              <Chip
+                key={source}
+                label={source}
+                isSelected={source === matched}
+                onPress={() => pickSource(source)}
+              />
+            ))}
+          </ChipGroup>
+        )}
+        <MultiSelectField
+          label={t('setup.rules.assignees')}
+          hint={t('setup.rules.assigneesHint')}
+          error={assignees.fieldState.error?.message}
+          options={assigneeOptions}
+          values={assignees.field.value}
+          onChange={assignees.field.onChange}
+        />
+      </Card>
+    </EditorScreen>
   );
 }

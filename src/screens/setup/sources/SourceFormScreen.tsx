@@ -2,8 +2,8 @@ import type { RouteProp } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { addSource, renameSource } from '../../../../domain/setup/calls';
 import { callServer } from '../../../api/callServer';
-import { FormFooter } from '../../../components/FormFooter';
-import { ScrollScreen } from '../../../components/Screen';
+import { Card } from '../../../components/Card';
+import { EditorScreen } from '../../../components/EditorScreen';
 import { FormTextField } from '../../../components/TextField';
 import { useBackend } from '../../../hooks/useBackend';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -22,18 +22,21 @@ export function SourceFormScreen({ route }: { route: RouteProp<SetupRoutes, 'Sou
   );
 
   return (
-    <ScrollScreen
+    <EditorScreen
       title={t(source ? 'setup.sources.rename' : 'setup.sources.add')}
-      footer={<FormFooter save={save} hasChanges={form.formState.isDirty} />}
+      save={save}
+      hasChanges={form.formState.isDirty}
     >
-      <FormTextField
-        autoFocus
-        control={form.control}
-        name="name"
-        label={t('setup.sources.name')}
-        placeholder={t('setup.sources.example')}
-        hint={source && t('setup.sources.renameHint')}
-      />
-    </ScrollScreen>
+      <Card>
+        <FormTextField
+          autoFocus
+          control={form.control}
+          name="name"
+          label={t('setup.sources.name')}
+          placeholder={t('setup.sources.example')}
+          hint={source && t('setup.sources.renameHint')}
+        />
+      </Card>
+    </EditorScreen>
   );
 }

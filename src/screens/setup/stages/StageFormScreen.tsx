@@ -5,9 +5,9 @@ import { STAGE_KINDS } from '../../../../domain/model/workspace';
 import { saveStage } from '../../../../domain/setup/calls';
 import { callServer } from '../../../api/callServer';
 import { Banner } from '../../../components/Banner';
+import { Card } from '../../../components/Card';
+import { EditorScreen } from '../../../components/EditorScreen';
 import { Field } from '../../../components/Field';
-import { FormFooter } from '../../../components/FormFooter';
-import { ScrollScreen } from '../../../components/Screen';
 import { Segmented } from '../../../components/Segmented';
 import { FormTextField } from '../../../components/TextField';
 import { useBackend } from '../../../hooks/useBackend';
@@ -25,27 +25,30 @@ export function StageFormScreen({ route }: { route: RouteProp<SetupRoutes, 'Stag
   const save = useSaveForm(form, 'name', values => callServer(backend, saveStage, values));
 
   return (
-    <ScrollScreen
+    <EditorScreen
       title={t(stage ? 'setup.stages.edit' : 'setup.stages.add')}
-      footer={<FormFooter save={save} hasChanges={form.formState.isDirty} />}
+      save={save}
+      hasChanges={form.formState.isDirty}
     >
-      <FormTextField
-        control={form.control}
-        name="name"
-        label={t('setup.stages.name')}
-        placeholder={t('setup.stages.example')}
-        autoFocus={!stage}
-      />
-      <Field label={t('setup.stages.kind')} hint={t(`setup.stages.kindHints.${kind.value}`)}>
-        <Segmented
-          options={STAGE_KINDS.map(value => ({ value, label: t(`setup.stages.kinds.${value}`) }))}
-          value={kind.value}
-          onChange={kind.onChange}
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('setup.stages.name')}
+          placeholder={t('setup.stages.example')}
+          autoFocus={!stage}
         />
-      </Field>
-      {stage && kind.value !== stage.kind && (
-        <Banner tone="warning" text={t(`setup.stages.leadsBecome.${kind.value}`)} />
-      )}
-    </ScrollScreen>
+        <Field label={t('setup.stages.kind')} hint={t(`setup.stages.kindHints.${kind.value}`)}>
+          <Segmented
+            options={STAGE_KINDS.map(value => ({ value, label: t(`setup.stages.kinds.${value}`) }))}
+            value={kind.value}
+            onChange={kind.onChange}
+          />
+        </Field>
+        {stage && kind.value !== stage.kind && (
+          <Banner tone="warning" text={t(`setup.stages.leadsBecome.${kind.value}`)} />
+        )}
+      </Card>
+    </EditorScreen>
   );
 }
