@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { sendAlert } from '../../functions/src/alerts/sendAlert';
 import { readAll } from '../../functions/src/core/records';
-import { openApp, tap } from '../support/app';
+import { openApp, openTab, tap, type } from '../support/app';
 import { createTeam, createWorkspace, services } from '../support/server';
 
 const newLeadAlert = ({ id, name, source }) => ({
@@ -82,4 +82,17 @@ test('a push for someone who used this phone before is not shown', async () => {
   });
 
   expect(phone.reminders.shown).toEqual([]);
+});
+
+test('an alert about assigned leads opens the list without its old search', async () => {
+  const { admin, addLead } = await createWorkspace();
+  await addLead();
+  const phone = await openApp(admin);
+  await openTab('Leads');
+  await type('Search leads', 'Meera');
+  await screen.findByText('No leads match');
+
+  act(() => phone.reminders.tap({ kind: 'leadsAssigned', leadId: null }));
+
+  expect(await screen.findByText('Kiran Rao')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { choose, expectGone, tap } from '../support/app';
+import { choose, expectGone, tap, type } from '../support/app';
 import { eventually } from '../support/eventually';
 import { dragCard, openBoard } from '../support/leadScreens';
 import { createTeam, createWorkspace } from '../support/server';
@@ -67,4 +67,16 @@ test('the list view groups leads under stages that fold away', async () => {
 
   await expectGone('Meera Iyer');
   expect(screen.getByText('Dev Anand')).toBeOnTheScreen();
+});
+
+test('a lead added from the board joins its first column', async () => {
+  const { admin, addLead } = await createWorkspace();
+  await addLead();
+  await openBoard(admin);
+
+  await tap('Add lead');
+  await type('Name', 'Meera Shah');
+  await tap('Save');
+
+  expect(await screen.findByLabelText(/^Contact: 2 leads/)).toBeOnTheScreen();
 });

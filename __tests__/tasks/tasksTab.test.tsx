@@ -97,6 +97,18 @@ test('a task added offline outlasts a restart and reaches the server', async () 
   await expectOnServer(data, [{ title: 'Collect KYC papers', dueAt, leadId: lead.id }]);
 });
 
+test('a task’s lead is found by its phone, however that is typed', async () => {
+  const { admin, addLeads } = await createWorkspace();
+  await addLeads([{ phone: '+919876500101' }, { name: 'Meera Shah', phone: '+919876500102' }]);
+  await openTasks(admin);
+  await tap('Add task');
+  await tap(/^Lead:/);
+
+  await type('Search leads', '098765 00102');
+
+  expect(screen.getByRole('radio')).toHaveTextContent(/Meera Shah/);
+});
+
 test('a task with no title is not saved', async () => {
   const { admin } = await createWorkspace();
   await openTasks(admin);

@@ -25,6 +25,8 @@ export const STAGE_TONES: Record<StageKind, Tone> = {
 };
 
 export function scoreTone(score: number): Tone {
+  // Every lead starts at 0, which says only that nobody has scored it.
+  if (score === 0) return 'muted';
   if (score >= 70) return 'success';
   return score >= 40 ? 'warning' : 'danger';
 }

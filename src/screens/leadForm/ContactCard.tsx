@@ -7,21 +7,25 @@ import { SelectField } from '../../components/SelectField';
 import { FormTextField } from '../../components/TextField';
 import { useTeam } from '../../context/team';
 import { choicesWith } from './choicesWith';
-import type { LeadControl } from './useLeadForm';
+import type { LeadFormState } from './useLeadForm';
+
+type TextName = 'name' | 'phone' | 'email' | 'city' | 'area';
 
 interface Props {
-  control: LeadControl;
+  form: LeadFormState;
+  isNew: boolean;
   openingSource: string;
   duplicateHint: ReactNode;
 }
 
-export function ContactCard({ control, openingSource, duplicateHint }: Props) {
+export function ContactCard({ form, isNew, openingSource, duplicateHint }: Props) {
   const { t } = useTranslation();
   const { workspace } = useTeam();
+  const { control, setFocus } = form;
   const { field: source } = useController({ control, name: 'source' });
 
   // Autofill would offer the member's own details, and autocorrect spoils Indian names.
-  const textField = (name: 'name' | 'phone' | 'email' | 'city' | 'area') =>
+  const textField = (name: TextName) =>
     ({
       control,
       name,
@@ -29,11 +33,23 @@ export function ContactCard({ control, openingSource, duplicateHint }: Props) {
       autoComplete: 'off',
       autoCorrect: false,
     }) as const;
+  const goesOnTo = (next: TextName) =>
+    ({
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => setFocus(next),
+    }) as const;
 
   return (
     <Card icon={User} title={t('leadForm.cards.contact')}>
-      <FormTextField {...textField('name')} autoCapitalize="words" hint={t('leadForm.nameHint')} />
-      <FormTextField {...textField('phone')} inputMode="tel" />
+      <FormTextField
+        {...textField('name')}
+        {...goesOnTo('phone')}
+        autoFocus={isNew}
+        autoCapitalize="words"
+        hint={t('leadForm.nameHint')}
+      />
+      <FormTextField {...textField('phone')} {...goesOnTo('email')} inputMode="tel" />
       <FormTextField {...textField('email')} inputMode="email" autoCapitalize="none" />
       {duplicateHint}
       <SelectField
@@ -42,7 +58,7 @@ export function ContactCard({ control, openingSource, duplicateHint }: Props) {
         value={source.value}
         onChange={source.onChange}
       />
-      <FormTextField {...textField('city')} autoCapitalize="words" />
+      <FormTextField {...textField('city')} {...goesOnTo('area')} autoCapitalize="words" />
       <FormTextField {...textField('area')} autoCapitalize="words" />
     </Card>
   );

@@ -48,7 +48,8 @@ function LeadForm({ lead, stageId = '' }: { lead?: Lead; stageId?: string }) {
       footer={<FormFooter save={save} hasChanges={form.formState.isDirty} />}
     >
       <ContactCard
-        control={control}
+        form={form}
+        isNew={!lead}
         openingSource={opening.fields.source}
         duplicateHint={<DuplicateHint control={control} duplicates={duplicates} />}
       />

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AwaitLeads } from '../../components/AwaitLeads';
 import { Button } from '../../components/Button';
+import { FloatingButton } from '../../components/FloatingButton';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { ScopeNote } from '../../components/ScopeNote';
@@ -49,6 +50,7 @@ export function PipelineScreen() {
 
 function Deals({ isList }: { isList: boolean }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const now = useNow();
   const { columns, hasLeads, owners, owner, chooseOwner } = useOwnersBoard();
@@ -71,6 +73,11 @@ function Deals({ isList }: { isList: boolean }) {
       ) : (
         <Board columns={columns} now={now} onMove={chooseStage} onDrop={moveTo} />
       )}
+      <FloatingButton
+        icon={Plus}
+        label={t('common.addLead')}
+        onPress={() => navigation.navigate('LeadForm')}
+      />
       {sheets}
     </>
   );

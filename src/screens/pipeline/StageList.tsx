@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BoardColumn } from '../../../domain/leads/board';
 import type { Lead } from '../../../domain/model/lead';
+import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingButton';
 import { Icon } from '../../components/Icon';
 import { ListGap } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
@@ -58,6 +59,6 @@ export function StageList({ columns, ...card }: Props) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  list: { paddingHorizontal: space.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });
