@@ -1,5 +1,6 @@
 import { connectWhatsApp, listWhatsAppTemplates } from '../../domain/integrations/calls';
 import { DAY, HOUR } from '../../domain/time';
+import { enrolmentsIn } from '../../functions/src/sequences/collections';
 import {
   addSequence,
   alertsOf,
@@ -186,6 +187,25 @@ describe('a failure that is reported later', () => {
     await happen('repeat');
 
     expect(await enrolment()).toMatchObject({ status: 'done' });
+  });
+
+  test('counts though it comes before the run has recorded the send', async () => {
+    const { data, happen, enrolment } = await withSentStep();
+    const onItsWay = { status: 'active', passedStepIds: [], claimedStepId: 'first' };
+    await enrolmentsIn(data)
+      .doc((await enrolment()).id)
+      .update(onItsWay);
+    await happen('whatsAppFailure', OUTAGE);
+
+    expect(await enrolment()).toMatchObject({ failures: 1, claimedStepId: null });
+  });
+
+  test('sets the status to error if Meta has restricted the account', async () => {
+    const { admin, happen, status } = await withSentStep();
+    await happen('whatsAppFailure', { code: 131042 });
+    await callAs(admin, listWhatsAppTemplates, {});
+
+    expect(await status()).toMatchObject({ status: 'error', problem: 'restricted' });
   });
 
   test('waits a day if the person has had too much marketing', async () => {

@@ -5,7 +5,7 @@ const MAILBOX =
 
 export const integrations = {
   title: 'Integrations',
-  subtitle: 'Other services that work with DealDori',
+  subtitle: 'Connect other services',
   forWorkspace: 'For the workspace',
   forYou: 'Your own accounts',
   services: {
@@ -15,8 +15,8 @@ export const integrations = {
         'Sequences send your approved templates. Replies land on the timeline, and a new sender becomes a lead.',
     },
     leadAds: {
-      title: 'Facebook and Instagram Lead Ads',
-      detail: 'Everyone who fills in an ad’s form becomes a lead, and is assigned at once.',
+      title: 'Lead Ads',
+      detail: 'Everyone who fills in the form of a Facebook or Instagram ad becomes a lead.',
     },
     inbound: {
       title: 'Zapier and lead portals',

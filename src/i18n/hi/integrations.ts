@@ -6,7 +6,7 @@ const MAILBOX =
 
 export const integrations: Translation<typeof english> = {
   title: 'इंटीग्रेशन',
-  subtitle: 'DealDori के साथ चलने वाली सेवाएँ',
+  subtitle: 'दूसरी सेवाएँ जोड़ें',
   forWorkspace: 'वर्कस्पेस के लिए',
   forYou: 'आपके अपने खाते',
   services: {
@@ -15,8 +15,8 @@ export const integrations: Translation<typeof english> = {
       detail: 'सीक्वेंस आपके मंज़ूर टेम्पलेट भेजते हैं। जवाब टाइमलाइन में आते हैं, और नया व्यक्ति लिखे तो लीड बन जाती है।',
     },
     leadAds: {
-      title: 'Facebook और Instagram Lead Ads',
-      detail: 'विज्ञापन का फ़ॉर्म भरते ही लीड बनती है और किसी को सौंप दी जाती है।',
+      title: 'Lead Ads',
+      detail: 'Facebook या Instagram के विज्ञापन का फ़ॉर्म भरते ही लीड बन जाती है।',
     },
     inbound: {
       title: 'Zapier और लीड पोर्टल',

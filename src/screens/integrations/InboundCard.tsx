@@ -38,7 +38,7 @@ export function InboundCard(props: CardProps) {
       <Divider />
       <ListRow {...words.out} onPress={() => navigation.navigate('Webhooks')} />
       {issued && (
-        <Sheet title={words.title} onClose={close}>
+        <Sheet holdsInput title={words.title} onClose={close}>
           <Banner tone="warning" text={words.shownOnce} />
           <Text color="muted">{words.howTo}</Text>
           <ShareableValue label={words.url} value={`${issued.url}/${issued.key}`} />
