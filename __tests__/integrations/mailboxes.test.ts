@@ -1,5 +1,6 @@
 import { uniqueEmail } from '../../dev/sample/people';
 import { setMailSync } from '../../domain/integrations/calls';
+import { MINUTE } from '../../domain/time';
 import { readAll } from '../../functions/src/core/records';
 import { syncMailboxes } from '../../functions/src/integrations/polling';
 import { addSequence, alertsOf, emailStep, enrol, enrolmentOf } from '../automation/automation';
@@ -93,14 +94,14 @@ describe.each(['gmail', 'outlook'])('%s', service => {
     expect(await box.timeline()).toHaveLength(2);
   });
 
-  test('a 429 shows on the status, and the next sync carries on', async () => {
+  test('a 429 shows on the status, and a later sync carries on', async () => {
     await box.addMail({ copies: 3 });
     await box.happen('trouble', { fault: 'rateLimited', after: 1 });
     await expect(box.sync()).rejects.toMatchObject(refusal('rateLimited'));
     expect(await box.status()).toMatchObject({ status: 'connected', problem: 'rateLimited' });
 
     await box.happen('trouble', { fault: 'none' });
-    await box.sync();
+    await box.sync({ clock: () => Date.now() + MINUTE });
     expect(await box.timeline()).toHaveLength(3);
     expect(await box.status()).toMatchObject({ problem: null });
   });
@@ -141,6 +142,29 @@ test('the refresh token that Microsoft replaces is saved', async () => {
 
   const [after] = await secretsOf(box.team);
   expect(after.token).not.toBe(before.token);
+});
+
+describe('until its Retry-After has passed, Outlook is not read', () => {
+  let box;
+  let clock;
+  beforeEach(async () => {
+    box = await withMailbox('outlook');
+    const now = Date.now();
+    clock = () => now;
+    await box.happen('trouble', { fault: 'rateLimited' });
+    await Promise.allSettled([box.sync({ clock })]);
+    await box.happen('trouble', { fault: 'none' });
+    await box.addMail();
+  });
+
+  test('by Sync now', async () => {
+    await expect(box.sync({ clock })).rejects.toMatchObject(refusal('rateLimited'));
+  });
+
+  test('by the job', async () => {
+    await syncMailboxes({ ...services, clock }, Date.now());
+    expect(await box.timeline()).toEqual([]);
+  });
 });
 
 test('the job syncs one workspace’s mailbox though another’s fails', async () => {

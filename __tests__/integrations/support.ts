@@ -49,7 +49,8 @@ function handleOn(member, service, account) {
     status,
     happen: (what, input) => happen(account, what, input),
     read: () => readAccount(account),
-    sync: async () => callAs(member, syncNow, { connectionId: (await status()).id }),
+    sync: async overrides =>
+      callAs(member, syncNow, { connectionId: (await status()).id }, overrides),
   };
 }
 

@@ -9,12 +9,15 @@ export class ServiceFailure extends Refusal {
   readonly status?: number;
   /** The service's own name or number for the error. */
   readonly code?: string | number;
+  /** How long the service asked to be left alone. */
+  readonly wait?: number;
 
-  constructor(problem: Problem, answer: { status?: number; code?: string | number } = {}) {
+  constructor(problem: Problem, answer: Pick<ServiceFailure, 'status' | 'code' | 'wait'> = {}) {
     super(refuseIntegration(problem).reason);
     this.problem = problem;
     this.status = answer.status;
     this.code = answer.code;
+    this.wait = answer.wait;
   }
 
   /** Whether the same request may work later, with nobody doing anything. */

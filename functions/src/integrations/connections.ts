@@ -15,6 +15,8 @@ export interface Secret {
   caughtUpAt: number;
   /** Where a mailbox's reader left off, in that reader's own terms. */
   cursor: Record<string, string>;
+  /** A polled service asked not to be called before this time. */
+  retryAt?: number;
   whatsApp?: { businessAccountId: string; appSecret: string };
 }
 

@@ -1,3 +1,4 @@
+import { refuseIntegration } from '../../../domain/integrations/calls';
 import {
   isMailService,
   MAIL_SERVICES,
@@ -8,7 +9,8 @@ import type { Services } from '../services';
 import { connectionsEverywhere, readConnected, type Connected } from './connections';
 import { catchUpPage } from './leadAds/catchUp';
 import { syncMailbox } from './mailboxes/syncMailbox';
-import { changeStatus, withStatus } from './status';
+import { ServiceFailure } from './ServiceFailure';
+import { changeSecret, changeStatus, withStatus } from './status';
 
 export function syncMailboxes(services: Services, now: number): Promise<void> {
   return pollAll(services, MAIL_SERVICES, now);
@@ -28,17 +30,29 @@ function pollAll(services: Services, polled: readonly Service[], now: number) {
 
   return forEachDue(due, async ({ id }, data) => {
     const connected = await readConnected(data, id);
-    if (!connected) return;
+    if (!connected || mustWait(services, connected)) return;
     await changeStatus(connected, { lastTryAt: now });
     await poll(services, connected);
   });
 }
 
-export function poll(services: Services, connected: Connected): Promise<void> {
+export async function poll(services: Services, connected: Connected): Promise<void> {
+  if (mustWait(services, connected)) throw refuseIntegration('rateLimited');
   const { service } = connected.connection;
-  return withStatus(services, connected, () =>
-    isMailService(service)
-      ? syncMailbox(services, connected, service)
-      : catchUpPage(services, connected),
-  );
+  try {
+    await withStatus(services, connected, () =>
+      isMailService(service)
+        ? syncMailbox(services, connected, service)
+        : catchUpPage(services, connected),
+    );
+  } catch (error) {
+    if (error instanceof ServiceFailure && error.wait) {
+      await changeSecret(connected, { retryAt: services.clock() + error.wait });
+    }
+    throw error;
+  }
+}
+
+function mustWait({ clock }: Services, { secret }: Connected): boolean {
+  return clock() < (secret.retryAt ?? 0);
 }

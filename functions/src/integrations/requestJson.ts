@@ -9,7 +9,7 @@ export async function requestJson<T>(
   url: string,
   init: RequestInit,
   replySchema: z.ZodType<T>,
-  failureOf: (status: number, body: unknown) => ServiceFailure,
+  failureOf: (status: number, body: unknown, headers: Headers) => ServiceFailure,
 ): Promise<T> {
   let response: Response;
   try {
@@ -17,6 +17,6 @@ export async function requestJson<T>(
   } catch (cause) {
     throw Object.assign(new ServiceFailure('unreachable'), { cause });
   }
-  if (!response.ok) throw failureOf(response.status, await response.json().catch(() => undefined));
-  return replySchema.parse(await response.json());
+  if (response.ok) return replySchema.parse(await response.json());
+  throw failureOf(response.status, await response.json().catch(() => undefined), response.headers);
 }

@@ -1,5 +1,6 @@
 import type { Message } from '@microsoft/microsoft-graph-types';
 import { z } from 'zod';
+import { SECOND } from '../../../../domain/time';
 import { requestJson } from '../requestJson';
 import { problemOfStatus, ServiceFailure } from '../ServiceFailure';
 import { MAILS_PER_PAGE, type Mail, type MailPage, type MailReader } from './MailReader';
@@ -80,8 +81,9 @@ function get<T>(url: string, accessToken: string, schema: z.ZodType<T>): Promise
     authorization: `Bearer ${accessToken}`,
     prefer: `IdType="ImmutableId", odata.maxpagesize=${MAILS_PER_PAGE}`,
   };
-  return requestJson(url, { headers }, schema, (status, body) => {
+  return requestJson(url, { headers }, schema, (status, body, replyHeaders) => {
     const code = errorSchema.safeParse(body).data?.error.code;
-    return new ServiceFailure(problemOfStatus(status), { status, code });
+    const wait = Number(replyHeaders.get('retry-after')) * SECOND;
+    return new ServiceFailure(problemOfStatus(status), { status, code, wait });
   });
 }
