@@ -116,10 +116,10 @@ describe('consent', () => {
     expect(entry.summary).toContain('I agree that Sahyadri Realty may');
   });
 
-  test('clears that person’s opt-out', async () => {
+  test('does not clear the opt-out of a phone, which anyone can type', async () => {
     const { address, readLeads } = await createFormAndOptOut();
     await postJson(address, { ...MEERA, consent: true });
-    expect(await readLeads()).toMatchObject([{ optedOutAt: null }]);
+    expect(await readLeads()).toMatchObject([{ optedOutAt: expect.any(Number) }]);
   });
 
   test.each([{}, { consent: false }])('is not read into a post with %j', async extra => {

@@ -1,6 +1,7 @@
 import { tellOfWhatsApp } from '../../dev/standIns/outside/metaWebhooks';
+import { recordOptOut } from '../../functions/src/sequences/optOuts';
 import { addSequence, alertsOf, emailStep, enrol, enrolmentOf } from '../automation/automation';
-import { createTeam, createWorkspace } from '../support/server';
+import { createTeam, createWorkspace, services } from '../support/server';
 import { connectNumber, leadsOf, messagesOf, overviewOf } from './support';
 
 const KIRAN = { waId: '919876543210' };
@@ -58,9 +59,13 @@ describe('a message from a lead', () => {
     expect((await team.readLead(lead.id)).optedOutAt).toBeNull();
   });
 
-  test('opts out through WhatsApp’s own setting', async () => {
-    await tell({ user_preferences: [{ wa_id: KIRAN.waId, value: 'stop' }] }, 'user_preferences');
-    expect((await team.readLead(lead.id)).optedOutAt).not.toBeNull();
+  test('that was cut off reaches a second lead with that phone when it comes again', async () => {
+    const twin = await team.addLead({ phone: lead.phone });
+    await write(KIRAN);
+    await team.data.activities.doc((await messagesOf(team, twin))[0].id).delete();
+    await number.happen('repeat');
+
+    expect(await messagesOf(team, twin)).toHaveLength(1);
   });
 
   test('still finds it after its phone is hidden behind a username', async () => {
@@ -68,6 +73,64 @@ describe('a message from a lead', () => {
     await write(USERNAME_ONLY);
 
     expect(await messagesOf(team, lead)).toHaveLength(2);
+  });
+});
+
+describe('a person’s latest word on messages', () => {
+  const from = KIRAN.waId;
+  const say = (body, timestamp, sender = { from }) =>
+    tell({ messages: [{ ...sender, id: body, timestamp, type: 'text', text: { body } }] });
+  const prefer = (value, timestamp) =>
+    tell({ user_preferences: [{ wa_id: from, value, timestamp }] }, 'user_preferences');
+
+  let lead;
+  const isOptedOut = async () => (await team.readLead(lead.id)).optedOutAt !== null;
+  beforeEach(async () => {
+    lead = await team.addLead({ phone: '+919876543210', email: 'kiran@example.com' });
+  });
+
+  test.each([
+    ['STOP', 1000, 'START', 2000, false],
+    ['START', 2000, 'STOP', 1000, false],
+    ['START', 1000, 'STOP', 2000, true],
+    ['STOP', 2000, 'START', 1000, true],
+  ])('stands when %s of %i comes before %s of %i', async (first, at, second, secondAt, isOut) => {
+    await say(first, at);
+    await say(second, secondAt);
+
+    expect(await isOptedOut()).toBe(isOut);
+  });
+
+  test('can be given through WhatsApp’s own setting', async () => {
+    await prefer('stop', 1000);
+    expect(await isOptedOut()).toBe(true);
+
+    await prefer('resume', 2000);
+    expect(await isOptedOut()).toBe(false);
+  });
+
+  test('can be given from behind a username', async () => {
+    await write({ ...KIRAN, userId: 'IN.42' });
+    await say('STOP', 1000, { from_user_id: 'IN.42' });
+    expect(await isOptedOut()).toBe(true);
+
+    await say('START', 2000, { from_user_id: 'IN.42' });
+    expect(await isOptedOut()).toBe(false);
+  });
+
+  test('outweighs an older failure which says that they had stopped', async () => {
+    const failure = { id: 'one', status: 'failed', errors: [{ code: 131050 }] };
+    await prefer('resume', 2000);
+    await tell({ statuses: [{ ...failure, recipient_id: from, timestamp: '1000' }] });
+
+    expect(await isOptedOut()).toBe(false);
+  });
+
+  test('does not lift the opt-out of their email', async () => {
+    await recordOptOut({ ...services, clock: () => 0 }, team.data, lead);
+    await say('START', 2000);
+
+    expect(await isOptedOut()).toBe(true);
   });
 });
 
@@ -123,7 +186,14 @@ describe('a new sender', () => {
 
 describe('the webhook', () => {
   test('takes a delivery with nothing in it', async () => {
-    expect(await tell({ statuses: [{ id: 'one', status: 'read' }] })).toBe(200);
+    expect(await tell({ statuses: [{ id: 'one', status: 'read', timestamp: '1000' }] })).toBe(200);
+  });
+
+  test('does not undo a reconnection with old news of a restriction', async () => {
+    const errors = [{ code: 131042 }];
+    await tell({ statuses: [{ id: 'one', status: 'failed', timestamp: '1000', errors }] });
+
+    expect(await number.status()).toMatchObject({ status: 'connected' });
   });
 
   test('refuses Meta’s check with a wrong verify token', async () => {

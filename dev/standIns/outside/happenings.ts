@@ -22,6 +22,7 @@ function happening<Fields extends Happening['fields']>(
 const text = (example: string) => z.string().trim().default(example);
 const number = (example: number) => z.coerce.number().default(example);
 const times = (count: number) => Array.from({ length: count }, (_, index) => index);
+const secondsNow = () => String(Math.floor(Date.now() / 1000));
 
 export const HAPPENINGS: Record<string, Happening> = {
   whatsAppHook: happening(
@@ -41,7 +42,6 @@ export const HAPPENINGS: Record<string, Happening> = {
     (account, { name, waId, userId, body }) => {
       const from = waId || undefined;
       const id = userId || `IN.${waId}`;
-      const timestamp = String(Math.floor(Date.now() / 1000));
       return tellOfWhatsApp(account, {
         contacts: [{ profile: { name }, wa_id: from, user_id: id }],
         messages: [
@@ -49,7 +49,7 @@ export const HAPPENINGS: Record<string, Happening> = {
             id: `wamid.${stamp()}`,
             from,
             from_user_id: id,
-            timestamp,
+            timestamp: secondsNow(),
             type: 'text',
             text: { body },
           },
@@ -66,8 +66,9 @@ export const HAPPENINGS: Record<string, Happening> = {
       if (!sent) throw new Error('No template has been sent yet.');
       const { id, to, recipient, biz_opaque_callback_data } = sent;
       const whom = { recipient_id: to?.replace('+', ''), recipient_user_id: recipient };
+      const failure = { status: 'failed', timestamp: secondsNow(), errors: [{ code }] };
       return tellOfWhatsApp(account, {
-        statuses: [{ ...whom, id, status: 'failed', biz_opaque_callback_data, errors: [{ code }] }],
+        statuses: [{ ...whom, ...failure, id, biz_opaque_callback_data }],
       });
     },
   ),

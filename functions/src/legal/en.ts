@@ -10,7 +10,7 @@ const privacy = (operator: string): LegalPage => ({
         'Your name, email address, role, language, time zone and notification settings, and your phone number if you give it. Passwords and sign-in codes are stored only as hashes.',
         'Your work: leads, notes, tasks, the calls and meetings that you log, imports, notifications, and the addresses of people you invite.',
         'On your phone, a copy of the leads that you may see, so that the app works offline. It is left out of the phone’s backups and erased when you sign out.',
-        'Server logs, which include IP addresses, to find faults and abuse.',
+        'Server logs, which include IP addresses, to find faults and abuse. To limit spam, asking for a sign-in code briefly stores a hash of your IP address.',
       ],
     },
     {
@@ -18,7 +18,8 @@ const privacy = (operator: string): LegalPage => ({
       points: [
         'What you or the business entered, such as your name, phone, email, city, area and budget, with the business’s notes and its history of contact with you.',
         'When you agreed to be contacted on its form, and the words that you agreed to. To limit spam, the form briefly keeps a hash of your IP address. It sets no cookies.',
-        'Whether you opted out. Every sequence email has an unsubscribe link, and on WhatsApp you can reply STOP.',
+        'Whether you opted out. Every sequence email has an unsubscribe link, and on WhatsApp you can reply STOP. Only you can undo that: by confirming the link that we email you when you fill in the form again, or by sending START on WhatsApp.',
+        'Server logs, which include your IP address when you open a form or an unsubscribe link, and can include your email address.',
       ],
     },
     {
@@ -44,7 +45,7 @@ const privacy = (operator: string): LegalPage => ({
       points: [
         'An account, a lead or a workspace is kept until it is deleted.',
         'A deleted lead can be restored for 30 days, and is then erased with its history.',
-        'A hash of an address that opted out or bounced stays as long as the workspace does, so that it gets no more sequence messages.',
+        'A hash of an address that opted out or bounced stays as long as the workspace does, so that it gets no more sequence messages. So does a hash of a WhatsApp number or id that asked for them again.',
       ],
     },
     {

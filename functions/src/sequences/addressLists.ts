@@ -2,24 +2,35 @@ import { derivedId } from '../core/ids';
 import { readExisting, recordsIn } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
 
-/** Phones and emails whose person asked for no more messages. */
-export const optOutsIn = (data: WorkspaceData) => addressList(data, 'optOuts');
+interface Entry {
+  id: string;
+  at: number;
+}
+
+interface OptOut extends Entry {
+  /** The entry of the email whose confirmation lifts this one. An email's is its own. */
+  emailId: string | null;
+  /** When an email was last mailed a link to confirm by. */
+  askedAt?: number;
+}
+
+/** Phones, emails and WhatsApp ids whose person asked for no more messages. */
+export const optOutsIn = (data: WorkspaceData) => addressList<OptOut>(data, 'optOuts');
+
+/** When a person last asked on WhatsApp for messages again. */
+export const optInsIn = (data: WorkspaceData) => addressList<Entry>(data, 'optIns');
 
 /** Emails that their own mail server says do not exist. */
-export const bouncesIn = (data: WorkspaceData) => addressList(data, 'bounces');
+export const bouncesIn = (data: WorkspaceData) => addressList<Entry>(data, 'bounces');
 
 /** A list outlasts the leads that had its addresses, so it holds only their hashes. */
-function addressList(data: WorkspaceData, name: string) {
-  const entries = recordsIn<{ id: string; at: number }>(data.workspace, name);
+function addressList<T extends Entry>(data: WorkspaceData, name: string) {
+  const entries = recordsIn<T>(data.workspace, name);
   const idOf = (address: string) => derivedId(address);
 
   return {
-    async add(addresses: string[], at: number) {
-      await Promise.all(addresses.map(idOf).map(id => entries.doc(id).set({ id, at })));
-    },
-    async remove(addresses: string[]) {
-      await Promise.all(addresses.map(idOf).map(id => entries.doc(id).delete()));
-    },
+    entries,
+    entryOf: (address: string) => entries.doc(idOf(address)),
     /** Those of the addresses that are on the list. */
     async among(addresses: string[]): Promise<Set<string>> {
       const listed = await readExisting(entries, addresses.map(idOf));

@@ -29,7 +29,8 @@ export const sendByEmail: Channel = async (services, data, claimed) => {
   } catch (error) {
     logger.warn(`Mail for the enrolment ${claimed.enrolment.id} failed`, error);
     const { isFinal, isNoSuchMailbox, detail } = mailFailureOf(error);
-    if (isNoSuchMailbox) await bouncesIn(data).add([address], services.clock());
+    const bounce = bouncesIn(data).entryOf(address);
+    if (isNoSuchMailbox) await bounce.set({ id: bounce.id, at: services.clock() });
     const words = SEQUENCE_WORDING[owner?.language ?? 'en'];
     const reason = isNoSuchMailbox ? words.noSuchMailbox : words.notAccepted;
     return { kind: 'failed', isFinal, detail: `${reason} (${detail})` };

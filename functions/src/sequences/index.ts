@@ -15,7 +15,7 @@ import { removeSequence, writeSequence } from './editSequences';
 import { enrolForMember } from './enrol';
 import { copyOptOutToLead, optOutForMember, stopForMember } from './leadCalls';
 import { sendDueSteps } from './sendDueSteps';
-import { serveUnsubscribe } from './unsubscribePage';
+import { serveResubscribe, serveUnsubscribe } from './unsubscribePage';
 
 export const sequences: Feature = {
   calls: [
@@ -29,6 +29,6 @@ export const sequences: Feature = {
     forMember(optOutLead, ROLES, optOutForMember),
     forMember(checkOptOut, ROLES, copyOptOutToLead),
   ],
-  routes: { unsubscribe: serveUnsubscribe },
+  routes: { unsubscribe: serveUnsubscribe, resubscribe: serveResubscribe },
   jobs: { sendDueSteps: { everyMinutes: 1, run: sendDueSteps } },
 };

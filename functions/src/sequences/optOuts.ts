@@ -5,8 +5,9 @@ import { newActivity } from '../../../domain/model/timeline';
 import { inTransaction } from '../core/inTransaction';
 import { leadUpdate, type WorkspaceData } from '../core/workspaceData';
 import { findMatches } from '../intake/findMatches';
+import { userIdsOf } from '../integrations/whatsapp/people';
 import type { Services } from '../services';
-import { optOutsIn } from './addressLists';
+import { optInsIn, optOutsIn } from './addressLists';
 import { stopEnrolments } from './stop';
 
 /** Reads the opt-outs of these contacts, and gives a test for whether one of them has any. */
@@ -22,65 +23,61 @@ export async function recordOptOut(
   contact: Contact,
   byMemberId: string | null = null,
 ): Promise<void> {
-  await optOutsIn(data).add(addressesOf(contact), services.clock());
+  const at = services.clock();
+  for (const address of addressesOf(contact)) await addOptOut(data, address, at, contact.email);
   for (const lead of await findMatches(data, [contact])) {
-    await markOptedOut(services, data, lead.id, byMemberId);
+    await refreshMark(services, data, lead.id, byMemberId);
   }
 }
 
-/**
- * Only for consent that the person gave themselves. It covers the addresses that
- * they gave, so a lead with another address that opted out stays opted out.
- */
-export async function recordConsent(
-  services: Services,
-  data: WorkspaceData,
-  contact: Contact,
-): Promise<void> {
-  const lifted = await optOutsIn(data).among(addressesOf(contact));
-  await optOutsIn(data).remove([...lifted]);
-
-  const marked = (await findMatches(data, [contact])).filter(lead => lead.optedOutAt !== null);
-  const hasOptedOut = await readOptOuts(data, marked);
-  for (const lead of marked.filter(each => !hasOptedOut(each))) {
-    await setMark(data, { leadId: lead.id, event: 'optedIn', at: services.clock() });
-  }
+/** Does nothing if the address has opted in since `at`. `email` is the one that opts out in the same act. */
+export function addOptOut(data: WorkspaceData, address: string, at: number, email: string | null) {
+  const entry = optOutsIn(data).entryOf(address);
+  const emailId = email && optOutsIn(data).entryOf(email).id;
+  return inTransaction(data, async transaction => {
+    const earlier = (await transaction.get(entry)).data();
+    const optIn = (await transaction.get(optInsIn(data).entryOf(address))).data();
+    if (optIn && optIn.at > at) return;
+    // Otherwise anyone could lift a STOP by opting that phone out again beside an email of their own.
+    const hasOptedOutApart = earlier && earlier.emailId !== emailId;
+    transaction.set(entry, {
+      ...earlier,
+      id: entry.id,
+      at: Math.max(at, earlier?.at ?? 0),
+      emailId: hasOptedOutApart ? null : emailId,
+    });
+  });
 }
 
 /** Marks a lead that has come by an address which had already opted out. */
 export async function inheritOptOut(services: Services, data: WorkspaceData, lead: Lead) {
   const hasOptedOut = await readOptOuts(data, [lead]);
-  if (hasOptedOut(lead)) await markOptedOut(services, data, lead.id);
+  if (hasOptedOut(lead)) await refreshMark(services, data, lead.id);
 }
 
-/** Copies an opt-out onto a lead, where phones can see it, and stops the lead's sequences. */
-export async function markOptedOut(
+/** Shows on a lead, where phones can see it, whether any address of its has opted out. If so, its sequences stop. */
+export async function refreshMark(
   services: Services,
   data: WorkspaceData,
   leadId: string,
   byMemberId: string | null = null,
 ): Promise<void> {
-  await setMark(data, { leadId, event: 'optedOut', at: services.clock(), byMemberId });
-  await stopEnrolments(services, data, leadId, 'optedOut');
-}
-
-interface Mark {
-  leadId: string;
-  event: 'optedOut' | 'optedIn';
-  at: number;
-  byMemberId?: string | null;
-}
-
-function setMark(data: WorkspaceData, mark: Mark): Promise<void> {
-  const isOptingOut = mark.event === 'optedOut';
-  const entry = newActivity({ ...mark, id: randomUUID(), type: 'system' });
-  return inTransaction(data, async transaction => {
-    const reference = data.leads.doc(mark.leadId);
-    const lead = (await transaction.get(reference)).data();
-    if (!lead) return;
+  const userIds = await userIdsOf(data, leadId);
+  const isOptedOut = await inTransaction(data, async transaction => {
+    const lead = (await transaction.get(data.leads.doc(leadId))).data();
+    if (!lead) return false;
+    const entries = [...addressesOf(lead), ...userIds].map(optOutsIn(data).entryOf);
+    const found = await Promise.all(entries.map(entry => transaction.get(entry)));
+    const isListed = found.some(entry => entry.exists);
     const isMarked = lead.optedOutAt !== null;
-    if (isMarked === isOptingOut) return;
-    transaction.update(reference, leadUpdate({ optedOutAt: isOptingOut ? mark.at : null }));
-    transaction.set(data.activities.doc(entry.id), entry);
+    if (isListed === isMarked) return isListed;
+
+    const at = services.clock();
+    const event = isListed ? 'optedOut' : 'optedIn';
+    const news = newActivity({ id: randomUUID(), leadId, type: 'system', event, at, byMemberId });
+    transaction.update(data.leads.doc(leadId), leadUpdate({ optedOutAt: isListed ? at : null }));
+    transaction.set(data.activities.doc(news.id), news);
+    return isListed;
   });
+  if (isOptedOut) await stopEnrolments(services, data, leadId, 'optedOut');
 }

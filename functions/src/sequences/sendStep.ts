@@ -1,7 +1,7 @@
 import type { Step } from '../../../domain/sequences/sequence';
 import type { WorkspaceData } from '../core/workspaceData';
 import { sendByWhatsApp } from '../integrations/whatsapp/channel';
-import { userIdOf } from '../integrations/whatsapp/people';
+import { userIdsOf } from '../integrations/whatsapp/people';
 import type { Services } from '../services';
 import type { Channel, ClaimedStep, StepResult } from './channel';
 import { sendByEmail } from './emailChannel';
@@ -18,7 +18,7 @@ export async function sendStep(
 ): Promise<StepResult> {
   const { step, lead } = claimed;
   const address =
-    claimed.address ?? (step.channel === 'whatsapp' ? await userIdOf(data, lead.id) : null);
-  if (address === null) return { kind: 'skipped', event: 'stepSkippedNoAddress' };
+    claimed.address ?? (step.channel === 'whatsapp' ? (await userIdsOf(data, lead.id))[0] : null);
+  if (!address) return { kind: 'skipped', event: 'stepSkippedNoAddress' };
   return CHANNELS[step.channel](services, data, { ...claimed, address });
 }

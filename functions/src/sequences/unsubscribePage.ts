@@ -1,39 +1,48 @@
-import type { Language } from '../../../domain/model/member';
 import { SEQUENCE_WORDING } from '../../../domain/sequences/wording';
 import type { Route } from '../core/feature';
-import { html, sendPage, visitorLanguage, type Page } from '../core/page';
+import { html, sendPage, visitorLanguage } from '../core/page';
 import { readOne } from '../core/records';
-import { workspaceData } from '../core/workspaceData';
+import { workspaceData, type WorkspaceData } from '../core/workspaceData';
+import type { Services } from '../services';
+import { resubscribe } from './optIns';
 import { recordOptOut } from './optOuts';
-import { readUnsubscribePath } from './unsubscribeLink';
+import { readLinkPath, type LinkKind } from './unsubscribeLink';
+
+/** Says false if the link no longer works. */
+type Act = (
+  services: Services,
+  data: WorkspaceData,
+  email: string,
+  linkMadeAt: number,
+) => Promise<boolean>;
+
+export const serveUnsubscribe = linkRoute('unsubscribe', async (services, data, email) => {
+  await recordOptOut(services, data, { email, phone: null });
+  return true;
+});
+
+export const serveResubscribe = linkRoute('resubscribe', resubscribe);
 
 /** RFC 8058: a POST acts on the link alone. A GET only asks, since mail scanners open links. */
-export const serveUnsubscribe: Route = async (services, request, response) => {
-  const language = visitorLanguage(request);
-  const link = readUnsubscribePath(services, request.path);
-  if (!link) return sendPage(response, badLinkPage(language));
-  const data = workspaceData(services.db, link.workspaceId);
-  const workspace = await readOne(data.workspace);
-  if (!workspace) return sendPage(response, badLinkPage(language));
-  if (request.method !== 'POST') return sendPage(response, askingPage(language, workspace.name));
+function linkRoute(kind: LinkKind, act: Act): Route {
+  return async (services, request, response) => {
+    const language = visitorLanguage(request);
+    const { ask, done, badLink } = SEQUENCE_WORDING[language][kind];
+    function show(status: number, title: string, text: string, button?: string) {
+      const body = html`<p>${text}</p>
+        ${button && html`<form method="post"><button>${button}</button></form>`}`;
+      sendPage(response, { language, title, body, status });
+    }
 
-  await recordOptOut(services, data, { email: link.email, phone: null });
-  return sendPage(response, donePage(language, workspace.name));
-};
+    const link = readLinkPath(services, kind, request.path);
+    const data = link && workspaceData(services.db, link.workspaceId);
+    const workspace = data && (await readOne(data.workspace));
+    if (!link || !data || !workspace) return show(404, badLink.title, badLink.text);
+    if (request.method !== 'POST')
+      return show(200, ask.title, ask.text(workspace.name), ask.button);
 
-function askingPage(language: Language, company: string): Page {
-  const { title, text, button } = SEQUENCE_WORDING[language].ask;
-  const body = html`<p>${text(company)}</p>
-    <form method="post"><button>${button}</button></form>`;
-  return { language, title, body };
-}
-
-function donePage(language: Language, company: string): Page {
-  const { title, text } = SEQUENCE_WORDING[language].done;
-  return { language, title, body: html`<p>${text(company)}</p>` };
-}
-
-function badLinkPage(language: Language): Page {
-  const { title, text } = SEQUENCE_WORDING[language].badLink;
-  return { language, title, body: html`<p>${text}</p>`, status: 404 };
+    const hasWorked = await act(services, data, link.email, link.madeAt);
+    if (!hasWorked) return show(404, badLink.title, badLink.text);
+    return show(200, done.title, done.text(workspace.name));
+  };
 }

@@ -6,7 +6,7 @@ import type { Enquiry } from '../intake/enquiry';
 import { admitPost } from '../intake/floodLimit';
 import { bodyFault, readPostedEnquiry, type PostedEnquiry } from '../intake/postedEnquiry';
 import { receiveEnquiry } from '../intake/receiveEnquiries';
-import { recordConsent } from '../sequences/optOuts';
+import { askToResubscribe } from '../sequences/optIns';
 import type { Services } from '../services';
 import { HONEYPOT } from './formPage';
 import { findForm, type LiveForm } from './forms';
@@ -72,9 +72,14 @@ async function takePost(
   if (posted.problems.length > 0) return 'badFields';
 
   const enquiry = asEnquiry(posted, live);
-  // First, so that a sequence which the new lead sets off does not meet the old opt-out.
-  if (enquiry.consented) await recordConsent(services, live.data, enquiry.fields);
   await receiveEnquiry(services, live.data, enquiry);
+  const { email } = enquiry.fields;
+  if (enquiry.consented && email) {
+    // The enquiry is stored, and a failure in the reply would reveal the opt-out.
+    await askToResubscribe(services, live.data, email, live.form.language).catch(error =>
+      logger.error(`Workspace ${live.data.id} could not mail a link to resubscribe`, error),
+    );
+  }
   return 'taken';
 }
 

@@ -96,11 +96,11 @@ export const sequences = {
   optOut: {
     action: 'Record opt-out',
     title: 'Did they ask for no more messages?',
-    message:
-      'Every sequence stops for this phone and email. You cannot undo it: only their own consent, on your web form, can.',
+    message: 'Every sequence stops for this phone and email. You cannot undo it: only they can.',
     confirm: 'They opted out',
     notice: 'Opted out of automatic messages',
-    detail: 'Only their own consent, on your web form, lifts this.',
+    detail:
+      'Only they can lift this. For email, they fill in your web form and confirm the link it mails them. For their phone, they send START on WhatsApp.',
   },
   refusals: {
     optedOut: 'This person opted out of automatic messages.',

@@ -5,6 +5,7 @@ import type { Message } from '../logMessage';
 import type { Person } from './people';
 
 const text = z.string().optional();
+const time = z.coerce.number().transform(seconds => seconds * SECOND);
 const captioned = z.object({ caption: text }).optional();
 const titled = z.object({ title: text }).optional();
 
@@ -12,7 +13,7 @@ const messageSchema = z.object({
   id: z.string(),
   from: text,
   from_user_id: text,
-  timestamp: z.coerce.number(),
+  timestamp: time,
   type: z.string(),
   text: z.object({ body: text }).optional(),
   button: z.object({ text }).optional(),
@@ -28,6 +29,7 @@ export type WireMessage = z.infer<typeof messageSchema>;
 const statusSchema = z.object({
   id: z.string(),
   status: z.string(),
+  timestamp: time,
   recipient_id: text,
   recipient_user_id: text,
   biz_opaque_callback_data: text,
@@ -41,13 +43,15 @@ const contactSchema = z.object({
   profile: z.object({ name: text, username: text }).optional(),
 });
 
+const preferenceSchema = z.object({ wa_id: text, user_id: text, value: text, timestamp: time });
+
 /** One change in a WhatsApp webhook. */
 export const noticeSchema = z.object({
   metadata: z.object({ phone_number_id: z.string() }),
   contacts: z.array(contactSchema).default([]),
   messages: z.array(messageSchema).default([]),
   statuses: z.array(statusSchema).default([]),
-  user_preferences: z.array(z.object({ wa_id: text, user_id: text, value: text })).default([]),
+  user_preferences: z.array(preferenceSchema).default([]),
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
@@ -74,6 +78,6 @@ export function asMessage(wire: WireMessage): Message {
     type: 'whatsapp',
     event: 'messageReceived',
     text: words ?? `[${wire.type}] ${caption}`.trim(),
-    at: wire.timestamp * SECOND,
+    at: wire.timestamp,
   };
 }

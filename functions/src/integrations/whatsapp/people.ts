@@ -3,9 +3,6 @@ import { derivedId } from '../../core/ids';
 import { readAll, readOne, recordsIn } from '../../core/records';
 import type { WorkspaceData } from '../../core/workspaceData';
 import { findMatches } from '../../intake/findMatches';
-import { optOutsIn } from '../../sequences/addressLists';
-import { markOptedOut, recordOptOut } from '../../sequences/optOuts';
-import type { Services } from '../../services';
 
 /** Someone on WhatsApp. One who has a username may come with no phone, and only a business-scoped id. */
 export interface Person {
@@ -54,20 +51,8 @@ export async function leadsOf(data: WorkspaceData, person: Person): Promise<Lead
   return lead?.deletedAt === null ? [lead] : [];
 }
 
-/** How to address a lead that has no phone. Null unless it has written to us. */
-export async function userIdOf(data: WorkspaceData, leadId: string): Promise<string | null> {
+/** The business-scoped ids that a lead has written under, latest first. */
+export async function userIdsOf(data: WorkspaceData, leadId: string): Promise<string[]> {
   const senders = await readAll(sendersIn(data).where('leadId', '==', leadId));
-  return senders.sort((a, b) => b.at - a.at)[0]?.userId ?? null;
-}
-
-export async function optOut(services: Services, data: WorkspaceData, person: Person) {
-  const { phone, userId } = person;
-  if (phone) await recordOptOut(services, data, { phone, email: null });
-  else if (userId) await optOutsIn(data).add([userId], services.clock());
-  for (const lead of await leadsOf(data, person)) await markOptedOut(services, data, lead.id);
-}
-
-/** A lead carries no business-scoped id, so a new one must be told of an opt-out made under it. */
-export async function hasOptedOutById(data: WorkspaceData, { userId }: Person): Promise<boolean> {
-  return userId !== null && (await optOutsIn(data).among([userId])).has(userId);
+  return senders.sort((a, b) => b.at - a.at).flatMap(({ userId }) => userId ?? []);
 }

@@ -2,23 +2,13 @@ import { BLANK_FIELDS, LEAD_LIMITS } from '../../../../domain/model/lead';
 import { tidyText } from '../../../../domain/readers/text';
 import type { WorkspaceData } from '../../core/workspaceData';
 import { receiveEnquiry } from '../../intake/receiveEnquiries';
-import { markOptedOut } from '../../sequences/optOuts';
+import { refreshMark } from '../../sequences/optOuts';
 import type { Services } from '../../services';
 import { isLogged, logMessage, putOnTimeline, type Message } from '../logMessage';
-import {
-  enquiryIdOf,
-  hasOptedOutById,
-  lastLeadIdOf,
-  leadsOf,
-  optOut,
-  remember,
-  type Person,
-} from './people';
+import { enquiryIdOf, lastLeadIdOf, leadsOf, remember, type Person } from './people';
+import { preferenceIn, recordPreference } from './preferences';
 
 const SOURCE = 'WhatsApp';
-
-/** The whole message, so that "near the bus stop" opts nobody out. "Stop promotions" is Meta's own button. */
-const STOP = /^\s*(stop( promotions| all)?|unsubscribe|स्टॉप|रोकें|बंद( करो| करें)?)[\s.!।]*$/i;
 
 type NamedPerson = Person & { name: string };
 
@@ -28,18 +18,16 @@ export async function receiveMessage(
   sender: NamedPerson,
   message: Message,
 ): Promise<void> {
+  const preference = preferenceIn(message.text);
+  if (preference) await recordPreference(services, data, sender, preference, message.at);
+
+  // Read first, so that a lead which another message makes meanwhile is not taken for a deleted one.
   const lastLeadId = await lastLeadIdOf(data, sender);
-  // Asked of a deleted lead too, so that a repeat does not make it anew.
-  if (lastLeadId && (await isLogged(data, lastLeadId, message))) return;
-
-  const isStop = STOP.test(message.text);
-  if (isStop) await optOut(services, data, sender);
-
   const leads = await leadsOf(data, sender);
   for (const lead of leads) await logMessage(services, data, lead, message);
   const [known] = leads;
   if (known) await remember(data, sender, known.id, message.at);
-  else if (!isStop) await makeLead(services, data, sender, message, lastLeadId);
+  else if (preference !== 'stop') await makeLead(services, data, sender, message, lastLeadId);
 }
 
 async function makeLead(
@@ -49,6 +37,9 @@ async function makeLead(
   message: Message,
   deletedLeadId: string | undefined,
 ) {
+  // A repeat must not make a deleted lead anew.
+  if (deletedLeadId && (await isLogged(data, deletedLeadId, message))) return;
+
   const name = tidyText(sender.name).slice(0, LEAD_LIMITS.name) || (sender.phone ?? SOURCE);
   const leadId = await receiveEnquiry(services, data, {
     id: await enquiryIdOf(data, sender, deletedLeadId),
@@ -56,6 +47,6 @@ async function makeLead(
     fields: { ...BLANK_FIELDS, name, phone: sender.phone, source: SOURCE },
   });
   await remember(data, sender, leadId, message.at);
-  if (await hasOptedOutById(data, sender)) await markOptedOut(services, data, leadId);
+  await refreshMark(services, data, leadId);
   await putOnTimeline(data, leadId, message);
 }

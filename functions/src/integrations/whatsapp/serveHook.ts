@@ -1,4 +1,5 @@
 import { idSchema } from '../../../../domain/schemas';
+import { SECOND } from '../../../../domain/time';
 import type { Route } from '../../core/feature';
 import { workspaceData, type WorkspaceData } from '../../core/workspaceData';
 import { recordLateFailure } from '../../sequences/lateFailure';
@@ -18,7 +19,8 @@ import {
   type WireMessage,
   type WireStatus,
 } from './notice';
-import { leadsOf, optOut, remember } from './people';
+import { leadsOf, remember } from './people';
+import { recordPreference } from './preferences';
 import { receiveMessage } from './receiveMessage';
 import { hookOf, readWhatsApp } from './setup';
 
@@ -56,8 +58,9 @@ async function takeNotice(services: Services, whatsApp: Connected, notice: Notic
   for (const status of notice.statuses) {
     if (status.status === 'failed') await takeFailure(services, whatsApp, status);
   }
-  for (const { wa_id, user_id, value } of notice.user_preferences) {
-    if (value === 'stop') await optOut(services, data, personOf(wa_id, user_id));
+  for (const { wa_id, user_id, value, timestamp } of notice.user_preferences) {
+    if (value !== 'stop' && value !== 'resume') continue;
+    await recordPreference(services, data, personOf(wa_id, user_id), value, timestamp);
   }
 }
 
@@ -66,7 +69,7 @@ async function followChangeOfId(data: WorkspaceData, wire: WireMessage) {
   const { wa_id, user_id, previous_user_id } = wire.system ?? {};
   const [lead] = await leadsOf(data, personOf(wire.from, previous_user_id ?? wire.from_user_id));
   if (!lead || !(wa_id || user_id)) return;
-  await remember(data, personOf(wa_id, user_id), lead.id, asMessage(wire).at);
+  await remember(data, personOf(wa_id, user_id), lead.id, wire.timestamp);
 }
 
 async function takeFailure(services: Services, whatsApp: Connected, status: WireStatus) {
@@ -75,9 +78,13 @@ async function takeFailure(services: Services, whatsApp: Connected, status: Wire
     code,
   });
   if (code === STOPPED_BY_PERSON) {
-    await optOut(services, whatsApp.data, personOf(status.recipient_id, status.recipient_user_id));
+    const person = personOf(status.recipient_id, status.recipient_user_id);
+    await recordPreference(services, whatsApp.data, person, 'stop', status.timestamp);
   }
-  if (failure.problem === 'restricted') await recordFailure(services, whatsApp, failure);
+  // Old news must not undo a reconnection. Its time is rounded down to the second.
+  const isRecent = status.timestamp + SECOND > whatsApp.connection.connectedAt;
+  if (failure.problem === 'restricted' && isRecent)
+    await recordFailure(services, whatsApp, failure);
   await recordLateFailure(services, whatsApp.data, {
     messageId: status.id,
     tag: status.biz_opaque_callback_data ?? '',
