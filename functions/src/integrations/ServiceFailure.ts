@@ -5,7 +5,7 @@ import { Refusal } from '../../../domain/refusal';
 /** An outside service said no, or nothing. As a refusal, it reaches a calling phone in plain words. */
 export class ServiceFailure extends Refusal {
   readonly problem: Problem;
-  /** Undefined if no answer came, so that nobody knows whether the service acted. */
+  /** Undefined if no readable answer came, so that nobody knows whether the service acted. */
   readonly status?: number;
   /** The service's own name or number for the error. */
   readonly code?: string | number;

@@ -14,9 +14,9 @@ export async function requestJson<T>(
   let response: Response;
   try {
     response = await fetch(url, { ...init, signal: AbortSignal.timeout(REQUEST_TIMEOUT) });
+    if (response.ok) return replySchema.parse(await response.json());
   } catch (cause) {
     throw Object.assign(new ServiceFailure('unreachable'), { cause });
   }
-  if (response.ok) return replySchema.parse(await response.json());
   throw failureOf(response.status, await response.json().catch(() => undefined), response.headers);
 }
