@@ -123,6 +123,16 @@ describe('a step', () => {
     expect((await number.read()).whatsAppSent).toMatchObject([{ recipient: 'IN.42' }]);
   });
 
+  test('can be stopped by a lead whom WhatsApp knows by another number', async () => {
+    const { happen, readLead, lead } = await withDueStep([templateStep()], {
+      phone: '+525512345678',
+    });
+    await runSequences();
+    await happen('whatsAppMessage', { waId: '5215512345678', body: 'STOP' });
+
+    expect((await readLead(lead.id)).optedOutAt).not.toBeNull();
+  });
+
   test('is tried again after a 429', async () => {
     const { happen, sent, enrolment } = await withDueStep();
     await happen('trouble', { fault: 'rateLimited' });

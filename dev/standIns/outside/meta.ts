@@ -84,7 +84,11 @@ const sendTemplate = handle((account, { params, body }) => {
 
   const id = `wamid.${stamp()}`;
   account.whatsAppSent.push({ ...body, id });
-  return [200, { messaging_product: 'whatsapp', messages: [{ id }] }];
+  // WhatsApp knows a Mexican mobile by a 1 that is no longer dialled.
+  const contacts = [
+    { input: body.to ?? body.recipient, wa_id: body.to?.slice(1).replace(/^52/, '521') },
+  ];
+  return [200, { messaging_product: 'whatsapp', contacts, messages: [{ id }] }];
 });
 
 /** The parts of the Graph API that Lead Ads and WhatsApp use. */

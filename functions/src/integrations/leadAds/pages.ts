@@ -35,6 +35,6 @@ export async function pagesGranted(services: Services, grant: Grant): Promise<Ac
   return pages.flatMap(({ id, name, access_token: token }) => (token ? { id, name, token } : []));
 }
 
-export function subscribeToLeads(services: Services, { id, token }: Account): Promise<void> {
-  return graphOf(services, token).post(`${id}/subscribed_apps`, { subscribed_fields: 'leadgen' });
+export async function subscribeToLeads(services: Services, { id, token }: Account): Promise<void> {
+  await graphOf(services, token).post(`${id}/subscribed_apps`, { subscribed_fields: 'leadgen' });
 }

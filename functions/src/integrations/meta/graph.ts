@@ -44,13 +44,13 @@ export function graphOf({ outside }: Services, token?: string) {
     return requestJson(url, { headers }, schema, failureOf);
   }
 
-  async function post(path: string, body: object): Promise<void> {
+  function post(path: string, body: object): Promise<unknown> {
     const init = {
       method: 'POST',
       headers: { ...headers, 'content-type': 'application/json' },
       body: JSON.stringify(body),
     };
-    await requestJson(`${outside.urls.metaGraph}/${path}`, init, z.unknown(), failureOf);
+    return requestJson(`${outside.urls.metaGraph}/${path}`, init, z.unknown(), failureOf);
   }
 
   async function* pagesOf<T>(path: string, params: Params, itemSchema: z.ZodType<T>) {

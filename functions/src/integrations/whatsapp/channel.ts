@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import {
   isNumbered,
   textOf,
@@ -11,11 +12,15 @@ import { graphOf } from '../meta/graph';
 import { ServiceFailure } from '../ServiceFailure';
 import { withStatus } from '../status';
 import { asStepFailure, lackOfTemplate } from './failures';
+import { personOf } from './notice';
+import { remember } from './people';
 import { readWhatsApp } from './setup';
+
+const acceptedSchema = z.object({ contacts: z.array(z.object({ wa_id: z.string() })) });
 
 /** "Sent" here means that Meta took the message. A failure can still follow by webhook. */
 export const sendByWhatsApp: Channel = async (services, data, claimed) => {
-  const { step, owner, address } = claimed;
+  const { step, lead, owner, address } = claimed;
   const whatsApp = await readWhatsApp(data);
   if (!whatsApp) return { kind: 'skipped', event: 'stepSkippedNoWhatsApp' };
   const language = owner?.language ?? 'en';
@@ -31,9 +36,13 @@ export const sendByWhatsApp: Channel = async (services, data, claimed) => {
   };
   const graph = graphOf(services, whatsApp.secret.token);
   try {
-    await withStatus(services, whatsApp, () =>
+    const reply = await withStatus(services, whatsApp, () =>
       graph.post(`${whatsApp.connection.accountId}/messages`, message),
     );
+    // In some countries, replies come from a number that differs from the one dialled.
+    const person = personOf(acceptedSchema.safeParse(reply).data?.contacts[0]?.wa_id, undefined);
+    if (person.phone && person.phone !== address)
+      await remember(data, person, lead.id, services.clock());
     return { kind: 'sent', text: textOf(template) };
   } catch (error) {
     const mayHaveGone = !(error instanceof ServiceFailure) || error.status === undefined;

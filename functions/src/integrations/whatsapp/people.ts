@@ -25,8 +25,12 @@ function idOf({ userId, phone }: Person): string {
   return derivedId(userId ?? phone ?? '');
 }
 
+/** By their id or, failing that, by the number that a step was sent to. */
 export async function lastLeadIdOf(data: WorkspaceData, person: Person) {
-  return (await readOne(sendersIn(data).doc(idOf(person))))?.leadId;
+  const leadIdOf = async (known: Person) =>
+    (await readOne(sendersIn(data).doc(idOf(known))))?.leadId;
+  const leadId = await leadIdOf(person);
+  return leadId || !person.phone ? leadId : leadIdOf({ ...person, userId: null });
 }
 
 export async function remember(data: WorkspaceData, person: Person, leadId: string, at: number) {

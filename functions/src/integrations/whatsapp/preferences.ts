@@ -2,7 +2,7 @@ import type { WorkspaceData } from '../../core/workspaceData';
 import { addOptIn } from '../../sequences/optIns';
 import { addOptOut, refreshMark } from '../../sequences/optOuts';
 import type { Services } from '../../services';
-import { leadsOf, type Person } from './people';
+import { leadsOf, remember, type Person } from './people';
 
 type Preference = 'stop' | 'resume';
 
@@ -27,5 +27,8 @@ export async function recordPreference(
     if (preference === 'stop') await addOptOut(data, address, at, null);
     else await addOptIn(data, address, at);
   }
-  for (const lead of await leadsOf(data, person)) await refreshMark(services, data, lead.id);
+  const leads = await leadsOf(data, person);
+  // A lead that lacks this very phone is tied to the opt-out by the person's id.
+  if (leads[0]) await remember(data, person, leads[0].id, at);
+  for (const lead of leads) await refreshMark(services, data, lead.id);
 }
