@@ -20,5 +20,5 @@ function hide(level, noise) {
 
 // The emulators answer in their own time, outside `act`, and React would warn of each answer.
 hide('error', /not wrapped in act|not configured to support act/);
-// The bottom sheet passes Reanimated the dependency lists that only browsers need.
-hide('warn', /Dependencies should only be used on the web/);
+// The bottom sheet passes Reanimated lists that only browsers need, and finds no native view here.
+hide('warn', /Dependencies should only be used on the web|scrollable node handle/);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { newMember, type Member } from '../../domain/model/member';
 import { foundWorkspace } from '../../functions/src/account/foundWorkspace';
+import { proofsIn } from '../../functions/src/account/proofs';
 import { readOne } from '../../functions/src/core/records';
 import { usersIn, workspaceData, type WorkspaceData } from '../../functions/src/core/workspaceData';
 import type { Services } from '../../functions/src/services';
@@ -17,13 +18,14 @@ export function uniqueEmail(prefix = 'person'): string {
 }
 
 /** An account with the sample password and a proved address. */
-async function createUser({ auth }: Services, { displayName, email = uniqueEmail() }: Person) {
+async function createUser({ auth, db }: Services, { displayName, email = uniqueEmail() }: Person) {
   const { uid } = await auth.createUser({
     email,
     displayName,
     password: SAMPLE_PASSWORD,
     emailVerified: true,
   });
+  await proofsIn(db).doc(uid).set({ id: uid, email, minAuthTime: 0 });
   return { uid, email };
 }
 
