@@ -22,6 +22,7 @@ const UNCOMPILED = [
 const shared = {
   resolver: '<rootDir>/__tests__/support/resolver.js',
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  setupFiles: ['<rootDir>/__tests__/support/freshConnections.js'],
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')})/)`],
 };
 
@@ -43,7 +44,11 @@ module.exports = {
       moduleNameMapper: {
         '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
       },
-      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFiles: [
+        ...shared.setupFiles,
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+      ],
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpApp.ts'],
     },
   ],

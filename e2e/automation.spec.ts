@@ -29,7 +29,7 @@ test('a lead gets the first mail of a new sequence, and unsubscribes', async ({
   await phone.signIn(demo.admin);
   await phone.openTab('Settings');
   await phone.tap('Sequences');
-  await phone.tap('New sequence');
+  await phone.tap('Add sequence');
   await phone.type('Sequence name', 'Site visit');
   await phone.type('Subject', 'A visit this weekend?');
   await phone.type('Message', 'Hello ');

@@ -25,7 +25,7 @@ async function openLeadDetails(member) {
 describe('the sequence editor', () => {
   async function startSequence(message) {
     const phone = await openSetting(await createWorkspace(), 'Sequences');
-    await tap('New sequence');
+    await tap('Add sequence');
     await type('Sequence name', 'Welcome');
     await type('Subject', 'Hello');
     await type('Message', message);
@@ -66,7 +66,7 @@ describe('the sequence editor', () => {
     await tap(/Welcome/);
     await tap('Move step 2 up');
     await tap('Save');
-    await screen.findByRole('button', { name: 'New sequence' });
+    await screen.findByRole('button', { name: 'Add sequence' });
 
     expect(await readAll(sequencesIn(workspace.data))).toMatchObject([
       { steps: [steps[1], steps[0]] },

@@ -126,6 +126,21 @@ test('a note begun before its lead was reassigned away still reaches the timelin
   );
 });
 
+test('a half-typed note waits with its own lead while a reminder opens another', async () => {
+  const { agent, addLead } = await agentsLead();
+  const other = await addLead({ name: 'Meera Iyer', ownerId: agent.id });
+  const phone = await openLead(agent);
+  await tap('Add note');
+  await type('Note', 'Wants a corner flat');
+
+  act(() => phone.reminders.tap({ kind: 'followUpDue', leadId: other.id }));
+  await screen.findByRole('heading', { name: 'Meera Iyer' });
+  expect(screen.queryByLabelText('Note')).not.toBeOnTheScreen();
+
+  await tap('Back');
+  expect(await screen.findByDisplayValue('Wants a corner flat')).toBeOnTheScreen();
+});
+
 test('a note begun before its lead was deleted is refused, and its text is shown', async () => {
   const { admin, agent, leadId, change } = await agentsLead();
   await openLead(agent);

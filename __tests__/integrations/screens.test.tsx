@@ -87,7 +87,7 @@ describe('a WhatsApp step', () => {
     await type('Header variable {{company}}', '{company}');
     await type('Variable {{name}}', '{firstName}');
     await tap('Save');
-    await screen.findByText('New sequence');
+    await screen.findByText('Add sequence');
 
     const [{ steps }] = await readAll(sequencesIn(workspace.data));
     expect(steps[0].template).toMatchObject({

@@ -22,6 +22,7 @@ const READERS = {
   'contactLocks/one': NOBODY,
   'counters/one': NOBODY,
   'optOuts/one': NOBODY,
+  'optIns/one': NOBODY,
   'secrets/one': NOBODY,
   'bounces/one': NOBODY,
   'bulkReceipts/one': NOBODY,

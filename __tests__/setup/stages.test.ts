@@ -2,7 +2,7 @@ import { deleteStage, moveStage, saveStage } from '../../domain/setup/calls';
 import { HOUR } from '../../domain/time';
 import { readAll } from '../../functions/src/core/records';
 import { sweepStages } from '../../functions/src/setup/stageSweeps';
-import { selectAgenda } from '../../src/store/selectors/views';
+import { selectOverview } from '../../src/store/selectors/views';
 import { eventually } from '../support/eventually';
 import { callAs, createWorkspace, refusal, services, takeTurnsOn } from '../support/server';
 import { syncedPhone } from '../support/SyncPhone';
@@ -53,7 +53,7 @@ describe('changing a stage’s kind', () => {
     const phone = await syncedPhone(workspace.admin);
     await mark('demo', 'won');
     await eventually(() =>
-      expect(selectAgenda(phone.state(), Date.now())).toMatchObject({
+      expect(selectOverview(phone.state(), Date.now())).toMatchObject({
         totalLeads: 2,
         wonThisMonth: 1,
         pipelineValue: 100,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -16,7 +17,9 @@ process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK}:${ports.auth}`;
 
 /** The server's services on this computer. The emulated functions, the job timer, tests and benchmarks all use them. */
 export function createDevServices(): Services & { close(): Promise<void> } {
-  const app = initializeApp({ projectId: PROJECT_ID }, randomUUID());
+  // The emulator closes idle connections, and a busy process would reuse one before it noticed.
+  const httpAgent = new Agent({ keepAlive: false });
+  const app = initializeApp({ projectId: PROJECT_ID, httpAgent }, randomUUID());
   const db = getFirestore(app);
   const mailer = createSmtpMailer('hello@dealdori.example', {
     host: LOOPBACK,

@@ -4,6 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { createContext, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,54 +45,61 @@ export function Sheet({ title, onClose, holdsInput = false, children }: Props) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const coverScreen = useCoverScreen();
-  useEffect(() => coverScreen(), [coverScreen]);
-  useEffect(() => Keyboard.dismiss(), []);
-  useBackButton(onClose);
+  // A tapped reminder can open another screen. The sheet then waits out of sight, with its text.
+  const isInSight = useIsFocused();
+  useEffect(() => (isInSight ? coverScreen() : undefined), [coverScreen, isInSight]);
+  useEffect(() => Keyboard.dismiss(), [isInSight]);
+  useBackButton(onClose, isInSight);
 
   return (
     <Portal>
-      <BottomSheet
-        accessible={false}
-        topInset={insets.top}
-        maxDynamicContentSize={height * 0.85}
-        enablePanDownToClose={!holdsInput}
-        keyboardBlurBehavior="restore"
-        onClose={onClose}
-        backdropComponent={holdsInput ? InertBackdrop : ClosingBackdrop}
-        backgroundStyle={[styles.surface, { backgroundColor: colors.card }]}
-        handleComponent={Handle}
+      <View
+        aria-hidden={!isInSight}
+        style={[StyleSheet.absoluteFill, styles.layer, !isInSight && styles.away]}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Column
-            gap="md"
-            role="dialog"
-            aria-label={title}
-            style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
-          >
-            <Row>
-              <Text variant="header" role="heading" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton bare icon={X} label={t('common.close')} onPress={onClose} />
-            </Row>
-            <InSheetContext value>{children}</InSheetContext>
-          </Column>
-        </BottomSheetScrollView>
-      </BottomSheet>
+        <BottomSheet
+          accessible={false}
+          topInset={insets.top}
+          maxDynamicContentSize={height * 0.85}
+          enablePanDownToClose={!holdsInput}
+          keyboardBlurBehavior="restore"
+          onClose={onClose}
+          backdropComponent={holdsInput ? InertBackdrop : ClosingBackdrop}
+          backgroundStyle={[styles.surface, { backgroundColor: colors.card }]}
+          handleComponent={Handle}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <Column
+              gap="md"
+              role="dialog"
+              aria-label={title}
+              style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+            >
+              <Row>
+                <Text variant="header" role="heading" style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton bare icon={X} label={t('common.close')} onPress={onClose} />
+              </Row>
+              <InSheetContext value>{children}</InSheetContext>
+            </Column>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
     </Portal>
   );
 }
 
-function useBackButton(onBack: () => void) {
+function useBackButton(onBack: () => void, isEnabled: boolean) {
   const back = useEffectEvent(onBack);
   useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       back();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }
 
 function ClosingBackdrop(props: BottomSheetBackdropProps) {
@@ -122,6 +130,8 @@ function Handle() {
 }
 
 const styles = StyleSheet.create({
+  layer: { pointerEvents: 'box-none' },
+  away: { transform: [{ translateX: '100%' }] },
   surface: { borderRadius: radius.sheet },
   content: { paddingHorizontal: space.lg },
   title: { flex: 1 },

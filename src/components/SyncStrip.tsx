@@ -48,7 +48,9 @@ export function SyncStrip() {
       ({
         tone: 'info',
         icon: CloudDownload,
-        text: t(download.total > 0 ? 'sync.downloaded' : 'sync.fetchingLeads', { ...download }),
+        text: t(download.total > download.received ? 'sync.downloaded' : 'sync.fetchingLeads', {
+          ...download,
+        }),
       } as const),
   ].filter(notice => notice !== false && notice !== null);
 

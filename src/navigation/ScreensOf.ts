@@ -3,5 +3,5 @@ import type { ComponentType } from 'react';
 
 /** A feature's screens, by route name. */
 export type ScreensOf<Routes extends Record<string, object | undefined>> = {
-  [Name in keyof Routes]?: ComponentType<{ route: RouteProp<Routes, Name> }>;
+  [Name in keyof Routes]: ComponentType<{ route: RouteProp<Routes, Name> }>;
 };

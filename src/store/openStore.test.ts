@@ -33,6 +33,17 @@ test('what format 1 stored opens whole', async () => {
   expect(selectQueue(state)).toMatchObject([{ op: 'moveLead' }]);
 });
 
+test.each(['account', 'feeds', 'notifications'])(
+  '%s has the fields that format 1 stored, so it needs no migration',
+  async slice => {
+    const fresh = await stateIn(storageOf());
+
+    expect(Object.keys(fresh[slice]).sort()).toEqual(
+      Object.keys(formatOne[`user/priya/${slice}`]).sort(),
+    );
+  },
+);
+
 test('a newer format is refused, not written over', async () => {
   await expect(stateIn(storageOf({ ...formatOne, 'user/priya/version': 2 }))).rejects.toThrow(
     'format 2',

@@ -63,7 +63,7 @@ export const auth = {
     wrongCode: 'That code is not right. Check the newest mail from us.',
     codeExpired: 'That code no longer works. Ask for a new one.',
     locked: 'Too many wrong codes. Try again in {{minutes}} min.',
-    tooManyCodes: 'Too many codes were sent to this address. Try again in {{minutes}} min.',
+    tooManyCodes: 'Too many codes were asked for. Try again in {{minutes}} min.',
     mailFailed: 'The code could not be mailed. Check the address and try again.',
     staleSignIn: 'For your safety, sign out and sign in again first.',
   } satisfies Record<AuthRefusal, string>,

@@ -4,7 +4,7 @@ import type { MailHold, StopReason } from '../../../domain/sequences/enrolment';
 export const sequences = {
   title: 'Sequences',
   subtitle: 'Messages that go out by themselves',
-  add: 'New sequence',
+  add: 'Add sequence',
   edit: 'Edit sequence',
   empty: {
     title: 'No sequences yet',

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const sequences: Translation<typeof english> = {
   title: 'सीक्वेंस',
   subtitle: 'अपने-आप जाने वाले संदेश',
-  add: 'नया सीक्वेंस',
+  add: 'सीक्वेंस जोड़ें',
   edit: 'सीक्वेंस बदलें',
   empty: {
     title: 'अभी कोई सीक्वेंस नहीं',

@@ -15,7 +15,7 @@ import { useTeam } from '../../context/team';
 import { useNow } from '../../hooks/useNow';
 import { useShowLeads } from '../../hooks/useShowLeads';
 import { useScreenSelector } from '../../hooks/useStore';
-import { selectAgenda } from '../../store/selectors/views';
+import { selectOverview } from '../../store/selectors/views';
 import { NotificationsOffBanner } from '../notifications/NotificationsOffBanner';
 import { AwaitingContact, TodaysFollowUps } from './AgendaCards';
 import { Figures } from './Figures';
@@ -27,7 +27,7 @@ export function HomeScreen() {
   const { language } = usePreferences();
   const { me } = useTeam();
   const now = useNow();
-  const overview = useScreenSelector(state => selectAgenda(state, now));
+  const overview = useScreenSelector(state => selectOverview(state, now));
   const { today, overdue, awaitingContact } = overview;
 
   return (

@@ -7,7 +7,8 @@ export type OnboardingRoutes = {
   Welcome: undefined;
 };
 
-export const onboardingScreens: ScreensOf<OnboardingRoutes & AccountRoutes> = {
-  Welcome: WelcomeScreen,
-  DeleteAccount: DeleteAccountScreen,
-};
+export const onboardingScreens: ScreensOf<OnboardingRoutes & Pick<AccountRoutes, 'DeleteAccount'>> =
+  {
+    Welcome: WelcomeScreen,
+    DeleteAccount: DeleteAccountScreen,
+  };

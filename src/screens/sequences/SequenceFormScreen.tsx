@@ -12,6 +12,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EditorScreen } from '../../components/EditorScreen';
 import { FormTextField } from '../../components/TextField';
+import { showToast } from '../../components/Toasts';
 import { useAction } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
 import { useLoaded } from '../../hooks/useRemote';
@@ -39,6 +40,7 @@ export function SequenceFormScreen({
   const save = useAction(
     handleSubmit(async edited => {
       await callServer(backend, saveSequence, edited);
+      showToast(t('common.saved'));
       navigation.goBack();
     }),
   );

@@ -3,14 +3,14 @@ import { callListOf } from '../../../domain/leads/callList';
 import { useTeam } from '../../context/team';
 import { useScreenSelector, useStoreSelector } from '../../hooks/useStore';
 import { selectLead } from '../../store/selectors/leads';
-import { selectAgenda } from '../../store/selectors/views';
+import { selectOverview } from '../../store/selectors/views';
 
 export type Ending = 'called' | 'skipped';
 
 /** One pass through the leads that are due. It follows the agenda, so one dealt with elsewhere drops out. */
 export function useCallRound(now: number) {
   const { me } = useTeam();
-  const agenda = useScreenSelector(state => selectAgenda(state, now));
+  const agenda = useScreenSelector(state => selectOverview(state, now));
   const due = useMemo(() => callListOf(agenda, me.id), [agenda, me.id]);
   const [endings, setEndings] = useState<Record<string, Ending>>({});
   // Logging the call takes an overdue lead off the agenda, but its next date is still to be asked.

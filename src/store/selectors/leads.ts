@@ -41,13 +41,13 @@ export interface DownloadProgress {
 
 /** Null once the phone has every lead it should. Until then, lists and figures are partial. */
 export const selectDownload = createSelector(
-  [(state: RootState) => state.feeds],
-  ({ owners, byOwner }): DownloadProgress | null => {
+  [(state: RootState) => state.feeds, (state: RootState) => state.leads.newestFirst.length],
+  ({ owners, byOwner }, held): DownloadProgress | null => {
     const unfinished = owners.map(owner => byOwner[owner]).filter(feed => feed?.download !== null);
     if (owners.length > 0 && unfinished.length === 0) return null;
-    return {
-      received: unfinished.reduce((sum, feed) => sum + (feed?.download?.received ?? 0), 0),
-      total: unfinished.reduce((sum, feed) => sum + (feed?.download?.total ?? 0), 0),
-    };
+    const left = unfinished.map(feed =>
+      feed?.download ? feed.download.total - feed.download.received : 0,
+    );
+    return { received: held, total: left.reduce((sum, count) => sum + Math.max(0, count), held) };
   },
 );

@@ -42,7 +42,7 @@ export const selectBoard = createViewSelector([selectLeads, selectTeam], (leads,
   team ? boardOf(leads, team.stages) : [],
 );
 
-export const selectAgenda = createViewSelector(
+export const selectOverview = createViewSelector(
   [selectLeads, selectTeam, (_, now: number) => now],
   (leads, team, now) => overviewOf(leads, team?.stages ?? [], now),
 );
