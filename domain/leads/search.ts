@@ -12,9 +12,10 @@ export function searchLeads(leads: readonly Lead[], text: string): readonly Lead
 }
 
 function matcherOf(word: string): (lead: Lead) => boolean {
-  const isInText = ({ name, email }: Lead) =>
-    name.toLowerCase().includes(word) || (email !== null && email.includes(word));
-  if (!LOOKS_LIKE_A_PHONE.test(word)) return isInText;
+  if (!LOOKS_LIKE_A_PHONE.test(word)) {
+    return lead =>
+      lead.name.toLowerCase().includes(word) || (lead.email !== null && lead.email.includes(word));
+  }
 
   const digits = word.replace(/\D/g, '');
   // Dialling prefixes are not stored: 0091 98…, 098… and +91 098… all start +9198.
@@ -23,5 +24,6 @@ function matcherOf(word: string): (lead: Lead) => boolean {
   return lead =>
     (lead.phone !== null &&
       (lead.phone.includes(digits) || (hasPrefix && lead.phone.startsWith(start)))) ||
-    isInText(lead);
+    lead.name.includes(word) ||
+    (lead.email !== null && lead.email.includes(word));
 }

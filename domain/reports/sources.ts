@@ -54,10 +54,10 @@ export function slicesOf(tallies: readonly SourceTally[], most: number): Slice[]
 
 function tallyBySpelling(leads: readonly Lead[], range: DateRange): SourceTally[] {
   const tallies = new Map<string, SourceTally>();
-  for (const lead of leads) {
+  leads.forEach(lead => {
     const isCreated = isWithin(range, lead.createdAt);
-    const isWon = isWithin(range, lead.wonAt);
-    if (!isCreated && !isWon) continue;
+    const isWon = lead.wonAt !== null && isWithin(range, lead.wonAt);
+    if (!isCreated && !isWon) return;
 
     let tally = tallies.get(lead.source);
     if (!tally) {
@@ -69,7 +69,7 @@ function tallyBySpelling(leads: readonly Lead[], range: DateRange): SourceTally[
       tally.won++;
       tally.wonValue += lead.dealValue ?? 0;
     }
-  }
+  });
   return [...tallies.values()];
 }
 

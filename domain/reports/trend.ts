@@ -30,11 +30,11 @@ export function trendOf(leads: readonly Lead[], now: number): TrendMonth[] {
     return next && at >= next.from ? next : months[index];
   }
 
-  for (const { createdAt, wonAt } of leads) {
+  leads.forEach(({ createdAt, wonAt }) => {
     const createdIn = monthOf(createdAt);
     if (createdIn) createdIn.created++;
     const wonIn = wonAt !== null && monthOf(wonAt);
     if (wonIn) wonIn.won++;
-  }
+  });
   return months;
 }
