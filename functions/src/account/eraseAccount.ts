@@ -4,6 +4,7 @@ import {
   suggestedHeirIds,
 } from '../../../domain/members/roster';
 import type { Member } from '../../../domain/model/member';
+import { deleteTree } from '../core/deleteTree';
 import type { SignedInUser } from '../core/handlers';
 import { asRecords, readAll } from '../core/records';
 import { usersIn, workspaceAround } from '../core/workspaceData';
@@ -39,7 +40,7 @@ async function eraseMemberRecords(services: Services, uid: string, email: string
     .get();
   for (const record of records.docs.filter(({ id }) => id === uid)) {
     await finishHandover(services, { member: record.data(), data: workspaceAround(record.ref) });
-    await services.db.recursiveDelete(record.ref);
+    await deleteTree(record.ref);
   }
 }
 

@@ -2,6 +2,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { CALL_TIMEOUT_SECONDS } from '../../../domain/call';
 import { SECOND } from '../../../domain/time';
+import { deleteTree } from '../core/deleteTree';
 import { inTransaction } from '../core/inTransaction';
 import { deleteAll, recordsIn } from '../core/records';
 import { usersIn, workspaceData, type WorkspaceData } from '../core/workspaceData';
@@ -46,5 +47,5 @@ export async function eraseClosedWorkspaces({ db }: Services, now: number): Prom
 
 async function eraseWorkspace({ db, id, workspace }: WorkspaceData) {
   await deleteAll(db.collection('tokens').where('workspaceId', '==', id));
-  await db.recursiveDelete(workspace);
+  await deleteTree(workspace);
 }

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import type { deactivateMember } from '../../../domain/members/calls';
 import { naturalHeir, type Leaver } from '../../../domain/members/roster';
 import { refuse } from '../../../domain/refusal';
+import { deleteTree } from '../core/deleteTree';
 import type { Caller } from '../core/handlers';
 import { readAll, stored } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
@@ -56,5 +57,5 @@ async function detach(data: WorkspaceData, memberId: string) {
     theirs.forEach(document => batch.delete(document.ref));
   }
   await batch.commit();
-  await data.db.recursiveDelete(data.notificationsOf(memberId));
+  await deleteTree(data.notificationsOf(memberId));
 }
