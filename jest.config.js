@@ -23,6 +23,7 @@ const shared = {
   resolver: '<rootDir>/__tests__/support/resolver.js',
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   setupFiles: ['<rootDir>/__tests__/support/freshConnections.js'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/retryInCi.js'],
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')})/)`],
 };
 
@@ -49,7 +50,7 @@ module.exports = {
         'react-native-gesture-handler/jestSetup',
         '@shopify/flash-list/jestSetup',
       ],
-      setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpApp.ts'],
+      setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/__tests__/support/setUpApp.ts'],
     },
   ],
 };

@@ -13,6 +13,9 @@ const RUNS = Number(process.env.FAULT_RUNS ?? 2);
 const SEED = Number(process.env.FAULT_SEED ?? 20270107);
 const TIME_PER_RUN = 120_000 + STEPS * 500;
 
+// A failure here may be a rare race, which a second try would hide.
+jest.retryTimes(0);
+
 /** Plays the steps, and returns the ops that the phones said were saved. */
 async function play(steps, phones, members) {
   const saved = [];
