@@ -22,9 +22,16 @@ export function scheduled(enrolment: Enrolment, sequence: Sequence, timeZone: st
   return { ...counted, nextRunAt: daysLater(enrolment.lastStepAt, next.delayDays, timeZone) };
 }
 
+/** Converting between zones is slow, and the leads of one turn all ask the same. */
+let lastAnswer = { question: '', at: 0 };
+
 /** The same time of day, even where the clocks change in between. */
 function daysLater(at: number, days: number, timeZone: string): number {
   if (days === 0) return at;
-  const onTheClock = dayjs(at).tz(timeZone).add(days, 'day').format('YYYY-MM-DD HH:mm:ss.SSS');
-  return dayjs.tz(onTheClock, timeZone).valueOf();
+  const question = `${at} ${days} ${timeZone}`;
+  if (question !== lastAnswer.question) {
+    const onTheClock = dayjs(at).tz(timeZone).add(days, 'day').format('YYYY-MM-DD HH:mm:ss.SSS');
+    lastAnswer = { question, at: dayjs.tz(onTheClock, timeZone).valueOf() };
+  }
+  return lastAnswer.at;
 }

@@ -13,7 +13,7 @@ import { createClaimer } from './claimSteps';
 import { sendStep } from './sendStep';
 
 /** Few, so that a lead is checked moments before its send, and a crash interrupts little. */
-const STEPS_PER_TURN = 25;
+const STEPS_PER_TURN = 50;
 const TURNS_AT_ONCE = 3;
 const IDS_PER_PAGE = 5000;
 
