@@ -31,5 +31,3 @@ export async function loadRotation(data: WorkspaceData, members: readonly Member
     },
   };
 }
-
-export type Rotation = Awaited<ReturnType<typeof loadRotation>>;
