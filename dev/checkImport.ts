@@ -4,8 +4,8 @@ import { readCsv } from '../domain/importing/readCsv';
 import { createRowReader } from '../domain/importing/readRow';
 import { suggestMapping } from '../domain/importing/suggestMapping';
 import type { Table } from '../domain/importing/table';
-import { FALLBACK_SOURCE, type LeadFields } from '../domain/model/lead';
-import { STARTING_STAGES } from '../domain/model/workspace';
+import { FALLBACK_SOURCE, type LeadFields } from '../domain/leadFields/schema';
+import { STARTING_STAGES, WORKSPACE_DEFAULTS } from '../domain/model/workspace';
 import { importing as words } from '../src/i18n/en/importing';
 
 const INDIA_OFFSET = 330;
@@ -22,6 +22,7 @@ export const EMPTY_WORKSPACE: Destination = {
     sources: [],
     customFields: [],
     quickMessages: [],
+    ...WORKSPACE_DEFAULTS,
     createdAt: 0,
   },
   stages: STARTING_STAGES,

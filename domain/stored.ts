@@ -4,6 +4,8 @@
  * document it is a Timestamp. A record's `id` is its document's id.
  */
 
+import { upgraded } from './upgrade';
+
 type Fields = Record<string, unknown>;
 
 /** These always take the server's time, whatever the record says. */
@@ -21,13 +23,17 @@ export function toDocument(record: object, serverTime: unknown): Fields {
   return document;
 }
 
-export function fromDocument<T extends { id: string }>(id: string, document: Fields): T {
+export function fromDocument<T extends { id: string }>(
+  collection: string,
+  id: string,
+  document: Fields,
+): T {
   const record: Fields = { ...document, id };
   for (const field in record) {
     const value = record[field];
     if (isTimestamp(value)) record[field] = Math.floor(value.toMillis());
   }
-  return record as T;
+  return upgraded(collection, record as T);
 }
 
 function isTimestamp(value: unknown): value is { toMillis(): number } {

@@ -1,6 +1,6 @@
 import { uniqueEmail } from '../../dev/sample/people';
 import { mailTo } from '../../dev/standIns/client';
-import { BLANK_FIELDS } from '../../domain/model/lead';
+import { BLANK_FIELDS } from '../../domain/leadFields/schema';
 import { checkOptOut, optOutLead } from '../../domain/sequences/calls';
 import { DAY } from '../../domain/time';
 import { leadUpdate } from '../../functions/src/core/workspaceData';

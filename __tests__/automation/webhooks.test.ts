@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Webhook } from 'standardwebhooks';
 import { webhooksTo } from '../../dev/standIns/client';
-import { BLANK_FIELDS } from '../../domain/model/lead';
+import { BLANK_FIELDS } from '../../domain/leadFields/schema';
 import { HOUR } from '../../domain/time';
 import {
   deleteWebhook,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { signOut } from 'firebase/auth';
-import { BLANK_FIELDS } from '../../domain/model/lead';
+import { BLANK_FIELDS } from '../../domain/leadFields/schema';
 import { STARTING_STAGES } from '../../domain/model/workspace';
 
 const pick = (items, number) => items[number % items.length];

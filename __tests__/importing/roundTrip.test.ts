@@ -5,9 +5,9 @@ import { FILE_FORMATS } from '../../domain/exporting/formats';
 import { planImport } from '../../domain/importing/plan';
 import { readCsv } from '../../domain/importing/readCsv';
 import { importedLead } from '../../domain/importing/rowToLead';
+import { LEAD_STATUSES } from '../../domain/leadFields/schema';
 import { newLead } from '../../domain/leads/lifecycle';
 import { chunksOf } from '../../domain/lists';
-import { LEAD_STATUSES } from '../../domain/model/lead';
 import { STARTING_STAGES } from '../../domain/model/workspace';
 import { filledText } from '../../domain/readers/text';
 import { readWorkbookBytes } from '../../functions/src/importing/workbook';
@@ -66,6 +66,10 @@ const anyLead = fc.record({
   times: fc.record({ createdAt: pastSecond, lastContactAt: fc.option(pastSecond) }),
   fields: fc.record({
     name: text,
+    secondPhone: fc.constant(null),
+    company: fc.option(text),
+    address: fc.option(text),
+    dealName: fc.option(text),
     source: text,
     city: fc.option(text),
     area: fc.option(text),
@@ -107,6 +111,8 @@ function leadOf(
       at: closedAt,
     }),
     ...times,
+    importedContactAt: times.lastContactAt,
+    statusBeforeLost: null,
     lostReason: stage.kind === 'lost' ? lostReason : null,
     updatedAt: 0,
   };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sendPuneTo } from '../../dev/sample/demoIntake';
 import { mailTo, pushesTo } from '../../dev/standIns/client';
-import { BLANK_FIELDS } from '../../domain/model/lead';
+import { BLANK_FIELDS } from '../../domain/leadFields/schema';
 import { readAll } from '../../functions/src/core/records';
 import { receiveEnquiries, receiveEnquiry } from '../../functions/src/intake/receiveEnquiries';
 import { createTeam, createWorkspace, services } from '../support/server';

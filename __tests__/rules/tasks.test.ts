@@ -3,7 +3,9 @@ import { ACTIVE_MEMBERS, OVERSEERS, whoCanGet, whoCanList, whoCanWrite } from '.
 const task = (values = {}) => ({
   'tasks/task': {
     leadId: null,
+    kind: 'todo',
     title: 'Send the brochure',
+    place: null,
     assigneeId: 'owner',
     createdById: 'owner',
     dueAt: 1,
@@ -57,7 +59,14 @@ test('only its assignee deletes a task', async () => {
   expect(await whoCanWrite({ 'tasks/task': null }, task())).toEqual(['owner']);
 });
 
+test('an assignee cannot delete a task that they were given', async () => {
+  expect(await whoCanWrite({ 'tasks/task': null }, task({ createdById: 'manager' }))).toEqual([]);
+});
+
 test.each([
+  { kind: 'party' },
+  { place: 'x'.repeat(301) },
+  { done: true, doneAt: Date.UTC(2999, 0) },
   { assigneeId: 'otherAgent' },
   { createdById: 'admin' },
   { leadId: 'lead' },

@@ -40,6 +40,7 @@ test.each([
   ['an automatic event', { event: 'stepSent' }],
   ['too long a summary', { summary: 'x'.repeat(4001) }],
   ['a negative duration', { durationMin: -1 }],
+  ['a time in the future', { at: Date.UTC(2999, 0) }],
   ['an unknown field', { extra: true }],
 ])('an activity cannot have %s', async (_, values) => {
   expect(await whoCanWrite({ 'activities/call': call(values) })).toEqual([]);
@@ -62,7 +63,7 @@ test('an activity’s time is never changed', async () => {
   expect(await whoCanWrite({ 'activities/call': { at: 5 } }, LOGGED)).toEqual([]);
 });
 
-test('an activity is never deleted', async () => {
+test('no phone deletes an activity, which is left to the server', async () => {
   expect(await whoCanWrite({ 'activities/call': null }, LOGGED)).toEqual([]);
 });
 

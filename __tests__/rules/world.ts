@@ -11,8 +11,8 @@ import {
   writeBatch,
 } from 'firebase/firestore';
 import { LOOPBACK, ports } from '../../dev/ports';
+import { BLANK_FIELDS } from '../../domain/leadFields/schema';
 import { newLead } from '../../domain/leads/lifecycle';
-import { BLANK_FIELDS } from '../../domain/model/lead';
 import { newMember } from '../../domain/model/member';
 import { STARTING_STAGES } from '../../domain/model/workspace';
 import { stored } from '../../src/api/records';
@@ -118,6 +118,18 @@ export async function whoCan(attempt, documents = {}) {
     }
   }
   return allowed;
+}
+
+/** Whether `owner` may write these records. Quicker than asking all eight. */
+export async function mayOwnerWrite(records) {
+  await reset({});
+  try {
+    await write(databases.owner, records);
+    return true;
+  } catch (error) {
+    if (error.code !== 'permission-denied') throw error;
+    return false;
+  }
 }
 
 export const whoCanGet = (path, documents) => whoCan(db => getDoc(at(db, path)), documents);

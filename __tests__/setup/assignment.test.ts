@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { BLANK_FIELDS } from '../../domain/model/lead';
+import { BLANK_FIELDS } from '../../domain/leadFields/schema';
 import { deleteRule, moveRule, saveRule } from '../../domain/setup/calls';
 import { readAll } from '../../functions/src/core/records';
 import { receiveEnquiries } from '../../functions/src/intake/receiveEnquiries';

@@ -1,5 +1,6 @@
+import { BLANK_FIELDS } from '../../domain/leadFields/schema';
+import { isInbound } from '../../domain/leads/followUp';
 import { newLead } from '../../domain/leads/lifecycle';
-import { BLANK_FIELDS } from '../../domain/model/lead';
 import { STARTING_STAGES } from '../../domain/model/workspace';
 
 export const stage = id => STARTING_STAGES.find(each => each.id === id);
@@ -7,15 +8,25 @@ export const stage = id => STARTING_STAGES.find(each => each.id === id);
 /** A lead for a test that needs no server. */
 export function aLead(values = {}) {
   const fields = { ...BLANK_FIELDS, name: 'Kiran Rao' };
+  const lead = newLead({
+    id: 'lead',
+    fields,
+    ownerId: 'priya',
+    stage: stage(values.stageId) ?? stage('contact'),
+    origin: 'hand',
+    at: 1,
+  });
+  return withValues(lead, values);
+}
+
+/** The lead with these values, and with those that follow from them. */
+export function withValues(lead, values) {
+  const given = { ...lead, ...values };
   return {
-    ...newLead({
-      id: 'lead',
-      fields,
-      ownerId: 'priya',
-      stage: stage(values.stageId) ?? stage('contact'),
-      origin: 'hand',
-      at: 1,
-    }),
+    ...given,
+    statusBeforeLost: null,
+    wonById: given.wonAt === null ? null : given.ownerId,
+    enquiredAt: isInbound(given) && given.status !== 'lost' ? given.createdAt : null,
     ...values,
   };
 }

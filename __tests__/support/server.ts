@@ -5,12 +5,13 @@ import { createDevServices } from '../../dev/functions/devServices';
 import { PORT_OFFSET } from '../../dev/ports';
 import { addSampleMember, createSampleWorkspace } from '../../dev/sample/people';
 import { writeRecords } from '../../dev/sample/writeRecords';
+import { BLANK_FIELDS } from '../../domain/leadFields/schema';
 import { newLead } from '../../domain/leads/lifecycle';
-import { BLANK_FIELDS } from '../../domain/model/lead';
-import { submitOp } from '../../domain/ops/calls';
 import { STARTING_STAGES } from '../../domain/model/workspace';
+import { submitOp } from '../../domain/ops/calls';
 import { readAll, readOne } from '../../functions/src/core/records';
 import { FEATURES } from '../../functions/src/features';
+import { withValues } from './samples';
 
 /** The server's services, in the test's own process. */
 export const services = createDevServices();
@@ -27,17 +28,8 @@ export async function createWorkspace() {
     const leads = entries.map(values => {
       const stage = STARTING_STAGES.find(each => each.id === values.stageId) ?? STARTING_STAGES[0];
       const fields = { ...BLANK_FIELDS, name: 'Kiran Rao' };
-      return {
-        ...newLead({
-          id: randomUUID(),
-          fields,
-          ownerId: admin.id,
-          stage,
-          origin: 'hand',
-          at: Date.now(),
-        }),
-        ...values,
-      };
+      const draft = { id: randomUUID(), fields, ownerId: admin.id, stage, origin: 'hand' };
+      return withValues(newLead({ ...draft, at: Date.now() }), values);
     });
     await writeRecords(data.leads, leads);
     return leads;

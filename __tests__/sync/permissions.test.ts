@@ -1,4 +1,4 @@
-import { BLANK_FIELDS } from '../../domain/model/lead';
+import { BLANK_FIELDS } from '../../domain/leadFields/schema';
 import { submitOp } from '../../domain/ops/calls';
 import { callAs, createTeam, createWorkspace, refusal } from '../support/server';
 

@@ -1,5 +1,5 @@
 import { signOut } from 'firebase/auth';
-import { BLANK_FIELDS } from '../../domain/model/lead';
+import { BLANK_FIELDS } from '../../domain/leadFields/schema';
 import { readAll } from '../../functions/src/core/records';
 import { eventually } from '../support/eventually';
 import { createTeam } from '../support/server';

@@ -103,6 +103,7 @@ function withFreshEnquiries(leads: Lead[], firstStageId: string, now: number): L
       status: 'new',
       createdAt,
       updatedAt: createdAt,
+      enquiredAt: createdAt,
       firstContactAt: null,
       lastContactAt: null,
       nextFollowUpAt: null,
@@ -119,6 +120,10 @@ function stageChangesOf(
     leadId: id,
     fromStageId: null,
     toStageId: firstStageId,
+    fromStageName: null,
+    toStageName: null,
+    lostReason: null,
+    before: null,
     byMemberId: ownerId,
     at: createdAt,
   };
@@ -156,7 +161,9 @@ function tasksOf(leads: Lead[], now: number): Task[] {
   return open.slice(0, 30).map(({ id: leadId, ownerId }) => ({
     id: random.id(),
     leadId,
+    kind: 'todo',
     title: random.pick(TASK_TITLES),
+    place: null,
     assigneeId: ownerId,
     createdById: ownerId,
     dueAt: (Math.floor(now / HOUR) + random.between(-30, 96)) * HOUR,

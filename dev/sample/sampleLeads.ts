@@ -1,7 +1,9 @@
 import dayjs from 'dayjs';
-import { newLead, stageFields } from '../../domain/leads/lifecycle';
+import { BLANK_FIELDS, type LeadFields } from '../../domain/leadFields/schema';
+import { newLead } from '../../domain/leads/lifecycle';
+import { stageFields } from '../../domain/leads/standing';
 import { LOST_REASONS } from '../../domain/leads/lostReasons';
-import type { Lead, LeadFields } from '../../domain/model/lead';
+import type { Lead } from '../../domain/model/lead';
 import { firstOpenStage, type Stage } from '../../domain/model/workspace';
 import { DAY, HOUR, MINUTE } from '../../domain/time';
 import { createRandom, type Random } from './random';
@@ -91,6 +93,7 @@ function sampleFields(
   const followUp = () => inDays(-1, 8).hour(random.between(10, 19)).startOf('hour').valueOf();
 
   return {
+    ...BLANK_FIELDS,
     name,
     phone: `+91${random.between(7, 9)}${random.between(100, 999)}${String((index * 7919 + 104_729) % 1e6).padStart(6, '0')}`,
     email: random.chance(0.8)

@@ -1,4 +1,5 @@
-import { LEAD_LIMITS, type Lead } from '../model/lead';
+import { LEAD_LIMITS } from '../leadFields/schema';
+import type { Lead } from '../model/lead';
 import type { Member } from '../model/member';
 import { applyOp } from '../ops/applyOp';
 import { checkPermission } from '../ops/checkPermission';

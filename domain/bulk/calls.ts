@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { callsOf } from '../call';
-import { LEAD_LIMITS, leadFieldsSchema } from '../model/lead';
+import { LEAD_LIMITS, leadFieldsSchema } from '../leadFields/schema';
 import { refusalsOf } from '../refusal';
 import { idSchema, textSchema } from '../schemas';
 import type { RefusedLead } from '../sequences/calls';

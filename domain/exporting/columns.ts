@@ -1,10 +1,10 @@
-import { FILE_LABELS, type FileField } from '../importing/fields';
+import { FILE_FIELDS, FILE_LABELS, type FileField } from '../importing/fields';
+import { STATUS_LABELS } from '../leadFields/labels';
 import { byId } from '../lists';
 import type { Lead } from '../model/lead';
 import type { Language, Member } from '../model/member';
 import { fieldsInUse, type CustomField, type Stage, type Workspace } from '../model/workspace';
 import { MINUTE } from '../time';
-import { STATUS_LABELS } from '../wording/leadFields';
 
 /** A `day` is `2027-04-03`, and a `time` is `2027-04-03 14:30:00` in this device's zone. */
 export type ColumnKind = 'text' | 'number' | 'amount' | 'day' | 'time';
@@ -38,33 +38,36 @@ export function exportColumns(
 ): ExportColumn[] {
   const stagesById = byId(stages);
   const membersById = byId(members);
-  const column = (field: FileField, kind: ColumnKind, cellOf: ExportColumn['cellOf']) => ({
-    heading: FILE_LABELS[language][field],
-    kind,
-    cellOf,
-  });
+  const columns: Record<Exclude<FileField, 'notes'>, [ColumnKind, ExportColumn['cellOf']]> = {
+    name: ['text', lead => lead.name],
+    phone: ['text', lead => lead.phone],
+    secondPhone: ['text', lead => lead.secondPhone],
+    email: ['text', lead => lead.email],
+    company: ['text', lead => lead.company],
+    address: ['text', lead => lead.address],
+    source: ['text', lead => lead.source],
+    city: ['text', lead => lead.city],
+    area: ['text', lead => lead.area],
+    status: ['text', lead => STATUS_LABELS[language][lead.status]],
+    score: ['number', lead => lead.score],
+    stage: ['text', lead => stagesById.get(lead.stageId)?.name ?? null],
+    dealName: ['text', lead => lead.dealName],
+    dealValue: ['amount', lead => lead.dealValue],
+    expectedCloseDate: ['day', lead => lead.expectedCloseDate],
+    nextFollowUpAt: ['time', lead => localTime(lead.nextFollowUpAt)],
+    tags: ['text', lead => lead.tags.join(', ') || null],
+    owner: ['text', lead => membersById.get(lead.ownerId)?.displayName ?? null],
+    createdAt: ['time', lead => localTime(lead.createdAt)],
+    lastContactAt: ['time', lead => localTime(lead.lastContactAt)],
+    closedAt: ['time', lead => localTime(lead.wonAt ?? lead.lostAt)],
+    lostReason: ['text', lead => lead.lostReason],
+  };
 
-  return [
-    column('name', 'text', lead => lead.name),
-    column('phone', 'text', lead => lead.phone),
-    column('email', 'text', lead => lead.email),
-    column('source', 'text', lead => lead.source),
-    column('city', 'text', lead => lead.city),
-    column('area', 'text', lead => lead.area),
-    column('status', 'text', lead => STATUS_LABELS[language][lead.status]),
-    column('score', 'number', lead => lead.score),
-    column('stage', 'text', lead => stagesById.get(lead.stageId)?.name ?? null),
-    column('dealValue', 'amount', lead => lead.dealValue),
-    column('expectedCloseDate', 'day', lead => lead.expectedCloseDate),
-    column('nextFollowUpAt', 'time', lead => localTime(lead.nextFollowUpAt)),
-    column('tags', 'text', lead => lead.tags.join(', ') || null),
-    column('owner', 'text', lead => membersById.get(lead.ownerId)?.displayName ?? null),
-    column('createdAt', 'time', lead => localTime(lead.createdAt)),
-    column('lastContactAt', 'time', lead => localTime(lead.lastContactAt)),
-    column('closedAt', 'time', lead => localTime(lead.wonAt ?? lead.lostAt)),
-    column('lostReason', 'text', lead => lead.lostReason),
-    ...fieldsInUse(workspace).map(customColumn),
-  ];
+  const standard = FILE_FIELDS.filter(field => field !== 'notes').map(field => {
+    const [kind, cellOf] = columns[field];
+    return { heading: FILE_LABELS[language][field], kind, cellOf };
+  });
+  return [...standard, ...fieldsInUse(workspace).map(customColumn)];
 }
 
 export function exportRows(leads: readonly Lead[], columns: readonly ExportColumn[]): Cell[][] {

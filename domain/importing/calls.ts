@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { callsOf } from '../call';
-import { LEAD_LIMITS } from '../model/lead';
+import { LEAD_LIMITS } from '../leadFields/schema';
 import { idSchema, textSchema } from '../schemas';
 import { FILE_FIELDS } from './fields';
 import { IMPORT_LIMITS } from './limits';

@@ -1,9 +1,10 @@
+import { FIELD_LABELS } from '../leadFields/labels';
+import { fieldsThatAre, type FieldThatIs } from '../leadFields/uses';
 import type { Language, Member } from '../model/member';
 import { fieldsInUse, type Stage, type Workspace } from '../model/workspace';
-import { FIELD_LABELS } from '../wording/leadFields';
 
-/** What a file can say of a lead, beside custom fields, in the order that screens and exports use. */
-export const FILE_FIELDS = [
+/** These keep their places in an export, since people's formulas point at them. */
+const FIRST_COLUMNS = [
   'name',
   'phone',
   'email',
@@ -22,10 +23,15 @@ export const FILE_FIELDS = [
   'lastContactAt',
   'closedAt',
   'lostReason',
-  'notes',
 ] as const;
 
-export type FileField = (typeof FILE_FIELDS)[number];
+/** What a file can say of a lead, beside custom fields, in the order that screens and exports use. */
+export const FILE_FIELDS: FileField[] = [
+  ...new Set([...FIRST_COLUMNS, ...fieldsThatAre('exported')]),
+  'notes',
+];
+
+export type FileField = (typeof FIRST_COLUMNS)[number] | FieldThatIs<'exported'> | 'notes';
 export type ImportField = FileField | `custom.${string}`;
 
 /** The columns that feed each field, counted from 0. */

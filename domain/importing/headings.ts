@@ -37,6 +37,10 @@ const WORDINGS: Record<Meaning, string[]> = {
   otherPhone: [
     `${OTHER}(?:${MOBILE}|${PHONE}|${NUMBER})|(?:${MOBILE}|${PHONE})${OTHER}|landline${NUMBER}?`,
   ],
+  secondPhone: [`(?:second|दूसरा)(?:${MOBILE}|${PHONE})`],
+  company: ['(?:company|organi[sz]ation|firm)(?:name)?|कंपनी'],
+  address: ['address|पता'],
+  dealName: ['dealname|डीलकानाम'],
   email: [EMAIL + FIRST],
   otherEmail: [`${OTHER}${EMAIL}|${EMAIL}${OTHER}`],
   source: ['(?:original)?source|स्रोत|सोर्स', 'platform|channel|utmsource'],
@@ -67,7 +71,7 @@ const WORDINGS: Record<Meaning, string[]> = {
   closedAt: [`won(?:orlost)?(?:date|on|at|time)|जीतनेयाखोनेकीतारीख`],
   lostReason: ['(?:closed)?(?:lost|loss)reason|खोनेकाकारण'],
   notes: [
-    '(?:note|remark|comment|message|requirement)s?|description|नोट|नोट्स|टिप्पणी|विवरण|(?:company|organi[sz]ation|product)(?:name)?|कंपनी',
+    '(?:note|remark|comment|message|requirement)s?|description|नोट|नोट्स|टिप्पणी|विवरण|product(?:name)?',
   ],
 };
 

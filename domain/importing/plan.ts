@@ -1,6 +1,11 @@
-import { ContactIndex } from '../leads/duplicates';
+import {
+  ADDRESS_FIELDS,
+  ContactIndex,
+  NO_CONTACT,
+  type AddressField,
+} from '../leadFields/addresses';
+import { isFatal } from '../leadFields/read';
 import type { Lead } from '../model/lead';
-import { isFatal } from '../readers/leadFields';
 import type { ReadRow } from './readRow';
 
 export type InvalidCause =
@@ -15,7 +20,7 @@ export interface Rejection {
   cause: InvalidCause | SkipCause;
 }
 
-export type KnownLead = Pick<Lead, 'id' | 'phone' | 'email' | 'ownerId'>;
+export type KnownLead = Pick<Lead, 'id' | AddressField | 'ownerId'>;
 
 export interface PlannedUpdate {
   row: ReadRow;
@@ -74,11 +79,9 @@ function whyInvalid({ isMisaligned, problems }: ReadRow): InvalidCause | null {
 
 /** An update must not give one lead the phone or email of another. */
 function withNewContactsOnly(row: ReadRow, known: ContactIndex<KnownLead>): ReadRow {
-  const { phone, email } = row.fields;
-  const fields = {
-    ...row.fields,
-    phone: known.find({ phone, email: null }) ? null : phone,
-    email: known.find({ phone: null, email }) ? null : email,
-  };
+  const fields = { ...row.fields };
+  for (const field of ADDRESS_FIELDS) {
+    if (known.find({ ...NO_CONTACT, [field]: fields[field] })) fields[field] = null;
+  }
   return { ...row, fields };
 }

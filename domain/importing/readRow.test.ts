@@ -22,8 +22,8 @@ test('a second number goes into the note', () => {
 });
 
 test('each column of notes keeps its heading and its lines', () => {
-  expect(rowWith('Company,Remarks', 'Demo Agro,"Met\nRing"').note).toBe(
-    'Company: Demo Agro\nRemarks: Met\nRing',
+  expect(rowWith('Product,Remarks', 'Demo Agro,"Met\nRing"').note).toBe(
+    'Product: Demo Agro\nRemarks: Met\nRing',
   );
 });
 

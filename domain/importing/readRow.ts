@@ -1,15 +1,15 @@
-import { LEAD_LIMITS, type LeadFields } from '../model/lead';
+import { asNote } from '../leadFields/describe';
+import { isFatal, readLeadFields, type FieldProblem } from '../leadFields/read';
+import { LEAD_LIMITS, type LeadFields } from '../leadFields/schema';
 import type { Language } from '../model/member';
 import { ACTIVITY_LIMITS } from '../model/timeline';
 import { firstOpenStage, type Stage } from '../model/workspace';
 import { readMoment, type DateOrder } from '../readers/date';
 import { listedEmails, readEmail } from '../readers/email';
-import { isFatal, readLeadFields, type FieldProblem } from '../readers/leadFields';
 import { listedPhones, readPhone } from '../readers/phone';
 import { filledText } from '../readers/text';
 import { timeSchema } from '../schemas';
 import { MINUTE, SECOND } from '../time';
-import { asNote } from '../wording/leadFields';
 import { importLabels, type Destination, type ImportField, type Mapping } from './fields';
 import { findOwner, findStage } from './lookups';
 import { dateFieldsOf, dateOrderIn, textsOf, type RowTexts } from './rowTexts';

@@ -1,22 +1,12 @@
+import { LEAD_LIMITS, type LeadFields } from '../leadFields/schema';
+import { fieldsThatAre } from '../leadFields/uses';
 import { newLead } from '../leads/lifecycle';
-import { LEAD_LIMITS, type Lead, type LeadFields } from '../model/lead';
+import type { Lead } from '../model/lead';
 import { isSameValue } from '../ops/conflicts';
 import { filledText } from '../readers/text';
 import type { ReadRow } from './readRow';
 
-const REPLACED_FIELDS = [
-  'name',
-  'phone',
-  'email',
-  'source',
-  'city',
-  'area',
-  'status',
-  'score',
-  'dealValue',
-  'expectedCloseDate',
-  'nextFollowUpAt',
-] as const;
+const REPLACED_FIELDS = fieldsThatAre('updated');
 
 export function importedLead(
   { fields, stage, lastContactAt, lostReason, ...row }: ReadRow,
@@ -30,6 +20,7 @@ export function importedLead(
     createdAt,
     updatedAt: now,
     lastContactAt,
+    importedContactAt: lastContactAt,
     lostReason: stage.kind === 'lost' ? lostReason : null,
   };
 }

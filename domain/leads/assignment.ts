@@ -1,4 +1,4 @@
-import type { LeadFields } from '../model/lead';
+import type { LeadFields } from '../leadFields/schema';
 import type { Member } from '../model/member';
 import { inOrder, type AssignmentRule } from '../model/workspace';
 import { sameText } from '../readers/text';

@@ -1,4 +1,4 @@
-import type { Contact } from '../model/lead';
+import type { Contact } from '../leadFields/addresses';
 
 export const CHANNELS = ['call', 'whatsapp', 'email'] as const;
 export type Channel = (typeof CHANNELS)[number];

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
-import type { Lead, LeadStatus } from '../model/lead';
+import type { LeadStatus } from '../leadFields/schema';
+import type { Lead } from '../model/lead';
 import { isAwaitingContact, openFollowUpAt } from './followUp';
 
 export const FOLLOW_UP_FILTERS = ['overdue', 'today', 'week', 'none'] as const;

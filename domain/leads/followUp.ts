@@ -18,11 +18,19 @@ export function isInbound({ origin }: Pick<Lead, 'origin'>): boolean {
   return origin !== 'hand' && origin !== 'import';
 }
 
-/** An open deal whose person got in touch and has not heard from a member yet. */
+/** When the person enquired or wrote, or null if a contact or the deal's close has answered them since. */
+export function waitingSince({ enquiredAt, lastContactAt, wonAt, lostAt }: Lead): number | null {
+  if (enquiredAt === null) return null;
+  return Math.max(lastContactAt ?? 0, wonAt ?? lostAt ?? 0) >= enquiredAt ? null : enquiredAt;
+}
+
 export function isAwaitingContact(lead: Lead): boolean {
-  return (
-    lead.firstContactAt === null && lead.wonAt === null && lead.status !== 'lost' && isInbound(lead)
-  );
+  return waitingSince(lead) !== null;
+}
+
+/** What changes on a lead when its person enquires or writes. A wait that has begun goes on. */
+export function tracesOfEnquiry(lead: Lead, at: number): Pick<Lead, 'enquiredAt'> {
+  return { enquiredAt: waitingSince(lead) ?? at };
 }
 
 export function isOverdue(lead: FollowUp, now: number): boolean {

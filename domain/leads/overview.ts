@@ -39,8 +39,7 @@ export function overviewOf(
     else if (lead.wonAt !== null && lead.wonAt >= month.from && lead.wonAt < month.until)
       overview.wonThisMonth++;
 
-    if (lead.firstContactAt === null && isAwaitingContact(lead))
-      overview.awaitingContact.push(lead);
+    if (isAwaitingContact(lead)) overview.awaitingContact.push(lead);
 
     const dueAt = lead.nextFollowUpAt === null ? null : openFollowUpAt(lead);
     if (dueAt === null) return;

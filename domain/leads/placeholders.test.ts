@@ -1,4 +1,4 @@
-import { BLANK_FIELDS } from '../model/lead';
+import { BLANK_FIELDS } from '../leadFields/schema';
 import {
   fillTemplate,
   toStoredTemplate,

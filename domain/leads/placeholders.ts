@@ -1,4 +1,4 @@
-import type { LeadFields } from '../model/lead';
+import type { LeadFields } from '../leadFields/schema';
 import type { Language } from '../model/member';
 import { fieldsInUse, type Workspace } from '../model/workspace';
 import { formatCustomValue, formatDay, formatMoney } from '../wording/format';

@@ -1,4 +1,4 @@
-import { BLANK_FIELDS } from '../model/lead';
+import { BLANK_FIELDS } from '../leadFields/schema';
 import { sortLeads } from './sort';
 
 /** The places, from 0, that the sorted leads had before. */

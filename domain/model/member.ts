@@ -12,6 +12,12 @@ export interface NotificationTimes {
   byEmail: boolean;
 }
 
+/** What a member aims to win each month: so much money, or so many deals. */
+export interface Target {
+  measure: 'value' | 'deals';
+  amount: number;
+}
+
 export interface Member {
   /** The member's Firebase uid. */
   id: string;
@@ -28,8 +34,13 @@ export interface Member {
   timeZone: string;
   language: Language;
   notify: NotificationTimes;
+  /** The member is away until this time. */
+  backAt: number | null;
+  target: Target | null;
   joinedAt: number;
 }
+
+export const MEMBER_DEFAULTS = { backAt: null, target: null } satisfies Partial<Member>;
 
 type Joiner = Pick<
   Member,
@@ -39,6 +50,7 @@ type Joiner = Pick<
 export function newMember(joiner: Joiner): Member {
   return {
     ...joiner,
+    ...MEMBER_DEFAULTS,
     phone: null,
     teamIds: [],
     active: true,

@@ -1,3 +1,5 @@
+import type { Lead } from './lead';
+
 export const CONTACT_TYPES = ['call', 'meeting', 'email', 'whatsapp'] as const;
 export type ContactType = (typeof CONTACT_TYPES)[number];
 export type ActivityType = ContactType | 'note' | 'system';
@@ -9,6 +11,9 @@ export const ACTIVITY_LIMITS = { summary: 4000, outcome: 60, durationMin: 1440 }
 export type ActivityEvent =
   | 'enquiry'
   | 'repeatEnquiry'
+  | 'imported'
+  | 'merged'
+  | 'wonDateCorrected'
   | 'reassigned'
   | 'restored'
   | 'enrolled'
@@ -38,11 +43,23 @@ export interface Activity {
   at: number;
 }
 
+/** The fields of a lead that a move can change, beside its stage. */
+export type Standing = Pick<
+  Lead,
+  'status' | 'statusBeforeLost' | 'wonAt' | 'wonById' | 'lostAt' | 'lostReason' | 'nextFollowUpAt'
+>;
+
 export interface StageChange {
   id: string;
   leadId: string;
   fromStageId: string | null;
   toStageId: string;
+  /** The names outlive their stages. Null where none was recorded. */
+  fromStageName: string | null;
+  toStageName: string | null;
+  lostReason: string | null;
+  /** What Undo restores. Null for a lead's first stage. */
+  before: (Standing & Pick<Lead, 'lastStageChangeId'>) | null;
   byMemberId: string | null;
   at: number;
 }

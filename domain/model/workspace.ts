@@ -2,12 +2,19 @@ export const MAX_CUSTOM_FIELDS = 20;
 
 export type CustomFieldType = 'text' | 'number' | 'date' | 'choice';
 
+/** Makes a date field a renewal or a birthday. */
+export interface DateReminder {
+  daysBefore: number;
+  repeatsYearly: boolean;
+}
+
 export interface CustomField {
   /** Leads keep their values under this id, so renaming a field touches no lead. */
   id: string;
   label: string;
   type: CustomFieldType;
   choices: string[];
+  reminder: DateReminder | null;
   /** A removed field is hidden. Its values stay on the leads. */
   removed: boolean;
 }
@@ -29,8 +36,16 @@ export interface Workspace {
   sources: string[];
   customFields: CustomField[];
   quickMessages: QuickMessage[];
+  agentsMayExport: boolean;
+  /** When sequences may send, as `HH:mm` in the workspace's zone. */
+  sendingHours: { start: string; end: string };
   createdAt: number;
 }
+
+export const WORKSPACE_DEFAULTS = {
+  agentsMayExport: true,
+  sendingHours: { start: '09:00', end: '20:00' },
+} satisfies Partial<Workspace>;
 
 export const STAGE_KINDS = ['open', 'won', 'lost'] as const;
 export type StageKind = (typeof STAGE_KINDS)[number];

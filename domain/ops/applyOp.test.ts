@@ -42,8 +42,10 @@ test('a move to a lost stage sets the status and the reason', () => {
   });
 });
 
-test('leaving a lost stage makes the lead warm and drops the reason', () => {
-  expect(move(aLead({ stageId: 'lost', lostReason: 'price' }), 'demo').lead).toMatchObject({
+test('a lost lead whose earlier status is unknown reopens as Warm, with no reason', () => {
+  const lost = aLead({ stageId: 'lost', lostReason: 'price', statusBeforeLost: null });
+
+  expect(move(lost, 'demo').lead).toMatchObject({
     status: 'warm',
     lostReason: null,
   });

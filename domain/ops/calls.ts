@@ -1,16 +1,24 @@
 import { z } from 'zod';
 import { callsOf } from '../call';
-import { leadFieldsSchema, type Lead } from '../model/lead';
+import { leadFieldsSchema } from '../leadFields/schema';
+import type { Lead } from '../model/lead';
 import { idSchema } from '../schemas';
-import { opSchema } from './op';
+import { upgradedOp } from '../upgrade/work';
+import { opSchema, type Op } from './op';
 import type { OpOutcome } from './outcome';
 
 const call = callsOf('sync');
 
 export const readServerTime = call('readServerTime', z.object({})).returning<number>();
 
+/** A phone may still hold ops that an earlier release queued. */
+const queuedOpSchema = z
+  .custom<Op>(op => z.object({ payload: z.object({}) }).safeParse(op).success)
+  .transform((op): z.input<typeof opSchema> => upgradedOp(op))
+  .pipe(opSchema);
+
 /** For an op that the phone may not write itself. */
-export const submitOp = call('submitOp', opSchema).returning<OpOutcome>();
+export const submitOp = call('submitOp', queuedOpSchema).returning<OpOutcome>();
 
 export interface DuplicateMatch {
   ownerName: string;
@@ -21,5 +29,8 @@ export interface DuplicateMatch {
 /** Leads anywhere in the workspace, other than `leadId`, that have this phone or email. */
 export const findDuplicates = call(
   'findDuplicates',
-  leadFieldsSchema.pick({ phone: true, email: true }).extend({ leadId: idSchema }),
+  leadFieldsSchema.pick({ phone: true, email: true }).extend({
+    leadId: idSchema,
+    secondPhone: leadFieldsSchema.shape.secondPhone.default(null),
+  }),
 ).returning<DuplicateMatch[]>();

@@ -1,8 +1,13 @@
-import { canAssign, canDelete, oversees } from '../access';
+import { canAssign, canDelete, canDeleteTask, oversees } from '../access';
 import type { Member } from '../model/member';
 import { refuse } from '../refusal';
 import type { Op } from './op';
 import type { OpDocuments } from './outcome';
+
+const ON_OWN_ENTRIES: Op['op'][] = ['logActivity', 'editActivity', 'removeActivity'];
+
+/** A member may be given a task on a lead that they cannot see. */
+const ON_A_TASK: Op['op'][] = ['editTask', 'reassignTask', 'deleteTask'];
 
 /**
  * Throws a Refusal unless `actor` may send this op through the server. A lead's
@@ -15,9 +20,9 @@ export function checkPermission(
   isFormerOwner = false,
 ): void {
   const { lead } = documents;
-  if (lead && !oversees(actor, lead.ownerId)) {
+  if (lead && !oversees(actor, lead.ownerId) && !ON_A_TASK.includes(op.op)) {
     if (!isFormerOwner) throw refuse('notAllowed');
-    if (op.op !== 'logActivity' && op.op !== 'editActivity') throw refuse('leadReassigned');
+    if (!ON_OWN_ENTRIES.includes(op.op)) throw refuse('leadReassigned');
   }
   if (!roleAllows(op, actor, documents)) throw refuse('notAllowed');
 }
@@ -30,11 +35,16 @@ function roleAllows({ op, payload }: Op, actor: Member, { lead, task }: OpDocume
       return canAssign(actor) && oversees(actor, payload.toOwnerId);
     case 'deleteLead':
       return !lead || canDelete(actor, lead);
+    case 'correctWonDate':
+      return canAssign(actor);
     case 'createTask':
       return oversees(actor, payload.assigneeId);
     case 'editTask':
-    case 'deleteTask':
       return !task || oversees(actor, task.assigneeId);
+    case 'reassignTask':
+      return (!task || oversees(actor, task.assigneeId)) && oversees(actor, payload.toAssigneeId);
+    case 'deleteTask':
+      return !task || canDeleteTask(actor, task);
     default:
       return true;
   }

@@ -38,7 +38,7 @@ export async function commitOp(
     conflicts: outcome.conflicts ?? [],
     updatedAt: op.createdAt,
   });
-  return { lead, ...outcome };
+  return { lead, task, ...outcome };
 }
 
 async function readDocuments(transaction: OpTransaction, op: Op): Promise<OpDocuments> {
@@ -46,14 +46,16 @@ async function readDocuments(transaction: OpTransaction, op: Op): Promise<OpDocu
   const read = <T extends { id: string }>(collection: string, id?: string | null) =>
     id ? transaction.get<T>(collection, id) : undefined;
 
-  const [lead, stage, recipient, activity, task] = await Promise.all([
+  const [lead, stage, fromStage, recipient, activity, stageChange, task] = await Promise.all([
     read<Lead>('leads', ids.lead),
     read<Stage>('stages', ids.stage),
+    read<Stage>('stages', ids.fromStage),
     read<Member>('members', ids.recipient),
     read<Activity>('activities', ids.activity),
+    read<StageChange>('stageChanges', ids.stageChange),
     read<Task>('tasks', ids.task),
   ]);
-  return { lead, stage, recipient, activity, task };
+  return { lead, stage, fromStage, recipient, activity, stageChange, task };
 }
 
 export function writeOutcome(writer: Omit<OpTransaction, 'get'>, outcome: OpOutcome): void {
@@ -62,5 +64,8 @@ export function writeOutcome(writer: Omit<OpTransaction, 'get'>, outcome: OpOutc
   if (outcome.stageChange) writer.set('stageChanges', outcome.stageChange);
   if (outcome.departure) writer.set('departures', outcome.departure);
   if (outcome.task) writer.set('tasks', outcome.task);
+  for (const task of outcome.movedTasks ?? []) writer.set('tasks', task);
+  if (outcome.deletedActivityId) writer.delete('activities', outcome.deletedActivityId);
+  if (outcome.deletedStageChangeId) writer.delete('stageChanges', outcome.deletedStageChangeId);
   if (outcome.deletedTaskId) writer.delete('tasks', outcome.deletedTaskId);
 }

@@ -1,4 +1,4 @@
-import type { LeadFields } from '../model/lead';
+import type { LeadFields } from '../leadFields/schema';
 import { isSameValue, type FieldValue } from './conflicts';
 import type { LeadEdit } from './op';
 

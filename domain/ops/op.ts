@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { customValueSchema, LEAD_LIMITS, leadFieldsSchema } from '../model/lead';
-import { MAX_TASK_TITLE } from '../model/task';
+import { customValueSchema, LEAD_LIMITS, leadFieldsSchema } from '../leadFields/schema';
+import { MAX_TASK_PLACE, MAX_TASK_TITLE, TASK_KINDS } from '../model/task';
 import { ACTIVITY_LIMITS, CONTACT_TYPES } from '../model/timeline';
-import { idSchema, textSchema, timeSchema } from '../schemas';
+import { daySchema, idSchema, textSchema, timeSchema } from '../schemas';
 
 /** The fields an edit touches. Custom values go one by one, and null clears one. */
 const leadEditSchema = leadFieldsSchema
@@ -21,7 +21,12 @@ const activityDetailsSchema = z
   })
   .partial();
 
-const taskFieldsSchema = z.object({ title: textSchema(MAX_TASK_TITLE), dueAt: timeSchema });
+const taskFieldsSchema = z.object({
+  title: textSchema(MAX_TASK_TITLE),
+  dueAt: timeSchema,
+  kind: z.enum(TASK_KINDS).optional(),
+  place: textSchema(MAX_TASK_PLACE).nullish(),
+});
 const taskEditSchema = taskFieldsSchema.extend({ done: z.boolean() }).partial();
 
 function change<Name extends string, Shape extends z.ZodRawShape>(op: Name, payload: Shape) {
@@ -38,6 +43,8 @@ export const changeSchema = z.discriminatedUnion('op', [
     stageId: idSchema,
     /** Null asks for automatic assignment. */
     ownerId: idSchema.nullable(),
+    /** For a further deal with someone who has one: `personOf` that deal. */
+    personId: idSchema.nullish(),
     recheck: recheckSchema,
   }),
   change('editLead', {
@@ -52,16 +59,33 @@ export const changeSchema = z.discriminatedUnion('op', [
     toStageId: idSchema,
     lostReason: textSchema(LEAD_LIMITS.lostReason).nullish(),
   }),
+  /** `stageChangeId` is the id of the move's op, and `toStageId` the stage that the lead left. */
+  change('undoMove', { leadId, stageChangeId: idSchema, toStageId: idSchema }),
+  change('correctWonDate', {
+    leadId,
+    fromWonAt: timeSchema,
+    wonAt: timeSchema,
+    /** Both dates in words, for the timeline. */
+    summary: textSchema(ACTIVITY_LIMITS.summary),
+  }),
+  change('markAnswered', { leadId, enquiredAt: timeSchema }),
+  /** `day` is that of the renewal or birthday that is done. Null takes the mark back. */
+  change('markOccasion', { leadId, fieldId: idSchema, day: daySchema.nullable() }),
+  change('dismissOffer', { leadId, address: textSchema(LEAD_LIMITS.email) }),
   change('reassignLead', { leadId, fromOwnerId: idSchema, toOwnerId: idSchema }),
   change('deleteLead', { leadId }),
   change('logActivity', {
     leadId,
     type: z.enum([...CONTACT_TYPES, 'note']),
+    /** The members whom its text names with an @. */
+    mentionIds: z.array(idSchema).max(20).optional(),
     ...activityDetailsSchema.shape,
   }),
   change('editActivity', { leadId, activityId: idSchema, ...activityDetailsSchema.shape }),
+  change('removeActivity', { leadId, activityId: idSchema }),
   change('createTask', { ...taskTarget, ...taskFieldsSchema.shape, assigneeId: idSchema }),
   change('editTask', { ...taskTarget, before: taskEditSchema, after: taskEditSchema }),
+  change('reassignTask', { ...taskTarget, fromAssigneeId: idSchema, toAssigneeId: idSchema }),
   change('deleteTask', taskTarget),
 ]);
 

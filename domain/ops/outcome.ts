@@ -4,26 +4,40 @@ import type { Task } from '../model/task';
 import type { Activity, StageChange } from '../model/timeline';
 import type { Stage } from '../model/workspace';
 import type { Conflict } from './conflicts';
-import type { Op } from './op';
+import type { Change } from './op';
 
-/** The documents that an op reads, as they stand. One that does not exist is left out. */
-export interface OpDocuments {
+/** The documents that an op reads by id, as they stand. One that does not exist is left out. */
+interface NamedDocuments {
   lead?: Lead;
   /** The stage that the lead is to enter. */
   stage?: Stage;
+  fromStage?: Stage;
   /** The member who is to get the lead or the task. */
   recipient?: Member;
   activity?: Activity;
+  stageChange?: StageChange;
   task?: Task;
 }
+
+/** All of the lead's entries of one kind, if `listReadBy` names it. A preview may have to do without. */
+interface Lists {
+  activities?: readonly Activity[];
+  tasks?: readonly Task[];
+}
+
+export type OpDocuments = NamedDocuments & Lists;
 
 /** The whole documents that an op writes. */
 export interface OpOutcome {
   lead?: Lead;
   activity?: Activity;
+  deletedActivityId?: string;
   stageChange?: StageChange;
+  deletedStageChangeId?: string;
   departure?: Departure;
   task?: Task;
+  /** The tasks that followed their lead to a new owner. */
+  movedTasks?: Task[];
   deletedTaskId?: string;
   conflicts?: Conflict[];
 }
@@ -38,23 +52,35 @@ export interface Receipt {
 export function documentIdsOf({
   op,
   payload,
-}: Op): Partial<Record<keyof OpDocuments, string | null>> {
+}: Change): Partial<Record<keyof NamedDocuments, string | null>> {
   const lead = payload.leadId;
   switch (op) {
     case 'createLead':
       return { lead, stage: payload.stageId, recipient: payload.ownerId };
     case 'moveLead':
-      return { lead, stage: payload.toStageId };
+      return { lead, stage: payload.toStageId, fromStage: payload.fromStageId };
+    case 'undoMove':
+      return { lead, stage: payload.toStageId, stageChange: payload.stageChangeId };
     case 'reassignLead':
       return { lead, recipient: payload.toOwnerId };
     case 'editActivity':
+    case 'removeActivity':
       return { lead, activity: payload.activityId };
     case 'createTask':
       return { lead, task: payload.taskId, recipient: payload.assigneeId };
+    case 'reassignTask':
+      return { lead, task: payload.taskId, recipient: payload.toAssigneeId };
     case 'editTask':
     case 'deleteTask':
-      return { task: payload.taskId };
+      return { lead, task: payload.taskId };
     default:
       return { lead };
   }
+}
+
+/** A phone's transaction cannot run a query, so an op that reads a list goes through the server. */
+export function listReadBy({ op, payload }: Change): keyof Lists | undefined {
+  if (op === 'reassignLead') return 'tasks';
+  const takesWordsAway = op === 'editActivity' && payload.summary === '';
+  return op === 'removeActivity' || takesWordsAway ? 'activities' : undefined;
 }

@@ -1,4 +1,4 @@
-import { LEAD_LIMITS } from '../model/lead';
+import { LEAD_LIMITS } from '../leadFields/schema';
 import { tidyText, withLatinDigits } from './text';
 
 const UNITS: [RegExp, number][] = [

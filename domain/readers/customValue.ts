@@ -1,4 +1,4 @@
-import { LEAD_LIMITS } from '../model/lead';
+import { LEAD_LIMITS } from '../leadFields/schema';
 import type { CustomField } from '../model/workspace';
 import { readAmount } from './amount';
 import { readDay, type DateOrder } from './date';

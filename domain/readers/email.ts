@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LEAD_LIMITS } from '../model/lead';
+import { LEAD_LIMITS } from '../leadFields/schema';
 import { filledText, tidyText } from './text';
 
 /** Mail programs copy an address as `mailto:a@b.in` or `Asha <a@b.in>`. */

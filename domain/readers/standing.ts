@@ -1,6 +1,6 @@
-import { LEAD_STATUSES, type LeadStatus } from '../model/lead';
+import { STATUS_LABELS } from '../leadFields/labels';
+import { LEAD_STATUSES, type LeadStatus } from '../leadFields/schema';
 import { LANGUAGES } from '../model/member';
-import { STATUS_LABELS } from '../wording/leadFields';
 import { sameText, tidyText, withLatinDigits } from './text';
 
 /** A status by its name in any of the app's languages, or null if the text names none. */

@@ -1,4 +1,4 @@
-import { LEAD_LIMITS } from '../model/lead';
+import { LEAD_LIMITS } from '../leadFields/schema';
 import { tidyText } from './text';
 
 /** Tags from a comma-separated list, or null if there are too many or one is too long. */

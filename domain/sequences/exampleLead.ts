@@ -1,4 +1,4 @@
-import { BLANK_FIELDS, type LeadFields } from '../model/lead';
+import { BLANK_FIELDS, type LeadFields } from '../leadFields/schema';
 import { fieldsInUse, type CustomField, type Workspace } from '../model/workspace';
 
 /** An invented person with every field filled, for previews and test deliveries. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { callsOf } from '../call';
-import { LEAD_LIMITS } from '../model/lead';
+import { LEAD_LIMITS } from '../leadFields/schema';
 import { RULE_FIELDS, STAGE_KINDS } from '../model/workspace';
 import { tidyText } from '../readers/text';
 import { idSchema } from '../schemas';

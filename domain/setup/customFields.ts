@@ -29,9 +29,11 @@ export function withField(fields: readonly CustomField[], draft: FieldDraft): Cu
   const saved = fields.find(field => field.id === draft.id);
   // The values that leads hold would not read as another type.
   if (saved && saved.type !== draft.type) throw refuseSetup('typeIsFixed');
-  checkLabel(fields, draft);
+  // A field keeps a label that has since become a standard one.
+  if (draft.label !== saved?.label) checkLabel(fields, draft);
   const choices = draft.type === 'choice' ? checkedChoices(draft) : [];
-  return withinLimits(upserted(fields, [{ ...draft, choices, removed: saved?.removed ?? false }]));
+  const field = { reminder: null, removed: false, ...saved, ...draft, choices };
+  return withinLimits(upserted(fields, [field]));
 }
 
 export function withFieldRemoved(

@@ -1,4 +1,4 @@
-import { FALLBACK_SOURCE } from '../model/lead';
+import { FALLBACK_SOURCE } from '../leadFields/schema';
 import { sameText } from '../readers/text';
 import { SETUP_LIMITS } from './limits';
 import { refuseSetup } from './refusal';

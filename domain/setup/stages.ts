@@ -1,3 +1,4 @@
+import { suitsStage } from '../leads/standing';
 import { upserted } from '../lists';
 import type { Lead } from '../model/lead';
 import type { Stage } from '../model/workspace';
@@ -35,13 +36,7 @@ export function planDeletion(stages: readonly Stage[], id: string, toStageId: st
 
 /** Whether a lead is in this stage, and is won, lost or open as the stage is. */
 export function isSettledIn(lead: Lead, stage: Stage): boolean {
-  const isWon = lead.wonAt !== null;
-  const isLost = lead.lostAt !== null;
-  return (
-    lead.stageId === stage.id &&
-    isWon === (stage.kind === 'won') &&
-    isLost === (stage.kind === 'lost')
-  );
+  return lead.stageId === stage.id && suitsStage(lead, stage);
 }
 
 function isOpen(stage: StageDraft): boolean {

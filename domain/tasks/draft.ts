@@ -13,11 +13,17 @@ export type TaskDraft = z.infer<typeof taskDraftSchema>;
 
 /** The changes that turn `task` into the draft, or that create it under `newId` if there is none. */
 export function changesToSave(draft: TaskDraft, task: Task | undefined, newId: string): Change[] {
-  const creation: Change = { op: 'createTask', payload: { ...draft, taskId: newId } };
-  if (!task) return [creation];
-  // A task's assignee is fixed, so someone else gets a task of their own, and its alert.
-  if (draft.assigneeId !== task.assigneeId) return [creation, changeToDelete(task)];
+  if (!task) return [{ op: 'createTask', payload: { ...draft, taskId: newId } }];
+  return [...changesToEdit(draft, task), ...changesToReassign(draft, task)];
+}
 
+function changesToReassign({ assigneeId: toAssigneeId }: TaskDraft, task: Task): Change[] {
+  if (toAssigneeId === task.assigneeId) return [];
+  const payload = { ...targetOf(task), fromAssigneeId: task.assigneeId, toAssigneeId };
+  return [{ op: 'reassignTask', payload }];
+}
+
+function changesToEdit(draft: TaskDraft, task: Task): Change[] {
   const changed = (['title', 'dueAt'] as const).filter(field => draft[field] !== task[field]);
   if (changed.length === 0) return [];
   const valuesOf = (source: TaskDraft) =>

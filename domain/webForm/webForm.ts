@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { LEAD_LIMITS } from '../model/lead';
+import { FIELD_LABELS } from '../leadFields/labels';
+import { LEAD_LIMITS } from '../leadFields/schema';
 import { LANGUAGES, type Language } from '../model/member';
 import {
   fieldsInUse,
@@ -8,7 +9,6 @@ import {
   type Workspace,
 } from '../model/workspace';
 import { textSchema } from '../schemas';
-import { FIELD_LABELS } from '../wording/leadFields';
 
 /** A workspace has one form, stored under this id. */
 export const WEB_FORM_ID = 'main';

@@ -49,6 +49,10 @@ export function formatDay(day: string | number, language: Language): string {
   return dayjs(day).locale(language).format('D MMM YYYY');
 }
 
+export function formatMoment(time: number, language: Language): string {
+  return dayjs(time).locale(language).format('D MMM YYYY, h:mm a');
+}
+
 export function formatPhone(phone: string): string {
   return phone.replace(/^\+91(\d{5})(\d{5})$/, '+91 $1 $2');
 }

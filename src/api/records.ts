@@ -32,7 +32,8 @@ export function stored(fields: object) {
 export function asRecords<T extends { id: string }>(): FirestoreDataConverter<T> {
   return {
     toFirestore: (record: object) => stored(record),
-    fromFirestore: snapshot => fromDocument<T>(snapshot.id, snapshot.data()),
+    fromFirestore: snapshot =>
+      fromDocument<T>(snapshot.ref.parent.id, snapshot.id, snapshot.data()),
   };
 }
 

@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { LEAD_LIMITS } from '../../domain/leadFields/schema';
 import { LOST_REASONS } from '../../domain/leads/lostReasons';
-import { LEAD_LIMITS } from '../../domain/model/lead';
 import { tidyText } from '../../domain/readers/text';
 import { Button } from './Button';
 import { Chip, ChipGroup } from './Chip';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import type { Contact } from '../../domain/leadFields/addresses';
 import { addressOn, contactLink, type Channel, type Draft } from '../../domain/leads/contactLinks';
-import type { Contact } from '../../domain/model/lead';
 import { showToast } from '../components/Toasts';
 import { useServices } from '../context/services';
 

@@ -10,12 +10,15 @@ import type { LeadFormRoutes } from '../screens/leadForm/routes';
 import type { MembersRoutes } from '../screens/members/routes';
 import type { NotificationsRoutes } from '../screens/notifications/routes';
 import type { OnboardingRoutes } from '../screens/onboarding/routes';
+import type { PeopleRoutes } from '../screens/people/routes';
+import type { PortalsRoutes } from '../screens/portals/routes';
 import type { QuickMessagesRoutes } from '../screens/quickMessages/routes';
 import type { ReportsRoutes } from '../screens/reports/routes';
 import type { SequencesRoutes } from '../screens/sequences/routes';
 import type { SetupRoutes } from '../screens/setup/routes';
 import type { SyncRoutes } from '../screens/sync/routes';
 import type { TasksRoutes } from '../screens/tasks/routes';
+import type { TeamRoutes } from '../screens/team/routes';
 import type { TriggersRoutes } from '../screens/triggers/routes';
 import type { WebFormRoutes } from '../screens/webForm/routes';
 import type { WebhooksRoutes } from '../screens/webhooks/routes';
@@ -40,12 +43,15 @@ export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & Ac
   MembersRoutes &
   NotificationsRoutes &
   OnboardingRoutes &
+  PeopleRoutes &
+  PortalsRoutes &
   QuickMessagesRoutes &
   ReportsRoutes &
   SequencesRoutes &
   SetupRoutes &
   SyncRoutes &
   TasksRoutes &
+  TeamRoutes &
   TriggersRoutes &
   WebFormRoutes &
   WebhooksRoutes &

@@ -45,8 +45,8 @@ test.each(['account', 'feeds', 'notifications'])(
 );
 
 test('a newer format is refused, not written over', async () => {
-  await expect(stateIn(storageOf({ ...formatOne, 'user/priya/version': 2 }))).rejects.toThrow(
-    'format 2',
+  await expect(stateIn(storageOf({ ...formatOne, 'user/priya/version': 99 }))).rejects.toThrow(
+    'format 99',
   );
 });
 

@@ -4,6 +4,7 @@ import { accessEnded } from './actions';
 import { conflictNotesSlice, type ConflictNote } from './conflictNotes';
 import { connectionSlice, type ConnectionState } from './connection';
 import { feedsSlice, ownersChanged, type FeedsState } from './feeds';
+import { keptReducer, type KeptState } from './kept';
 import { leadsReducer, type LeadsState } from './leads';
 import { notificationsSlice, type NotificationsState } from './notifications';
 import { queueReducer, type QueueState } from './queue';
@@ -20,6 +21,7 @@ export interface RootState {
   tasks: TasksState;
   notifications: NotificationsState;
   conflictNotes: ConflictNote[];
+  kept: KeptState;
   queue: QueueState;
   connection: ConnectionState;
 }
@@ -43,6 +45,7 @@ export function rootReducer(whole: Partial<RootState> = {}, action: Action): Roo
     tasks: tasksReducer(state.tasks, action),
     notifications: notificationsSlice.reducer(state.notifications, action),
     conflictNotes: conflictNotesSlice.reducer(state.conflictNotes, action),
+    kept: keptReducer(state.kept, action),
     queue: queueReducer(state.queue, action),
     connection: connectionSlice.reducer(state.connection, action),
   };

@@ -5,14 +5,15 @@ import type { PendingOp } from './queue';
 import type { RootState } from './rootReducer';
 import type { Shards } from './shards';
 import type { Timeline } from './timelines';
+import { upgradedPart } from './upgradeParts';
 
 /** Raise this, and migrate in `fromParts`, with any change to what is stored. See docs/stored-formats.md. */
-export const STORED_VERSION = 1;
+export const STORED_VERSION = 2;
 
 /** Everything that is stored, by name. Each part is one JSON value under its own key. */
 export type Parts = Record<string, unknown>;
 
-const WHOLE_SLICES = ['account', 'feeds', 'notifications', 'conflictNotes'] as const;
+const WHOLE_SLICES = ['account', 'feeds', 'notifications', 'conflictNotes', 'kept'] as const;
 
 /** Whether a part is the member's own unsent work, which no download can bring back. */
 export function isUnsentWork(name: string): boolean {
@@ -35,12 +36,8 @@ export function toParts(state: Omit<RootState, 'connection'>): Parts {
   return parts;
 }
 
-export function fromParts(parts: Parts): Partial<RootState> {
-  if ((parts.version ?? STORED_VERSION) !== STORED_VERSION) {
-    throw new Error(
-      `The phone holds format ${parts.version}, and this release reads ${STORED_VERSION}`,
-    );
-  }
+export function fromParts(stored: Parts): Partial<RootState> {
+  const parts = inPresentFormat(stored);
   return {
     ...Object.fromEntries(
       WHOLE_SLICES.filter(name => name in parts).map(name => [name, parts[name]]),
@@ -50,6 +47,16 @@ export function fromParts(parts: Parts): Partial<RootState> {
     tasks: shardsIn<Task>(parts, 'tasks'),
     queue: shardsIn<PendingOp>(parts, 'queue'),
   };
+}
+
+function inPresentFormat(parts: Parts): Parts {
+  const { version = STORED_VERSION } = parts;
+  if (version === STORED_VERSION) return parts;
+  if (version !== 1)
+    throw new Error(`The phone holds format ${version}, and this release reads ${STORED_VERSION}`);
+  return Object.fromEntries(
+    Object.entries(parts).map(([name, part]) => [name, upgradedPart(name, part)]),
+  );
 }
 
 function piecesIn<T>(parts: Parts, folder: string): [key: string, piece: T][] {

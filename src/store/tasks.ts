@@ -17,9 +17,9 @@ export function tasksReducer(tasks: TasksState = [], action: Action): TasksState
   if (openTasksReceived.match(action))
     return withRecords([{}], upserted(lastTickedOff(tasks), action.payload), TASKS_PER_SHARD);
   if (opSent.match(action)) {
-    const { task, deletedTaskId } = action.payload.outcome;
-    if (task) return withRecords(tasks, [task], TASKS_PER_SHARD);
+    const { task, movedTasks, deletedTaskId } = action.payload.outcome;
     if (deletedTaskId) return withoutIds(tasks, [deletedTaskId]);
+    return withRecords(tasks, task ? [task] : (movedTasks ?? []), TASKS_PER_SHARD);
   }
   return tasks;
 }
@@ -34,8 +34,9 @@ function lastTickedOff(tasks: TasksState): Task[] {
 
 export function tasksAfter(
   tasks: readonly Task[],
-  { task, deletedTaskId }: OpOutcome,
+  { task, movedTasks, deletedTaskId }: OpOutcome,
 ): readonly Task[] {
-  if (task) return upserted(tasks, [task]);
-  return deletedTaskId ? tasks.filter(each => each.id !== deletedTaskId) : tasks;
+  if (deletedTaskId) return tasks.filter(each => each.id !== deletedTaskId);
+  const changed = task ? [task] : movedTasks;
+  return changed ? upserted(tasks, changed) : tasks;
 }

@@ -17,7 +17,7 @@ export interface TimelineEntries {
 }
 
 export interface Timeline extends TimelineEntries {
-  /** The lead's revision when this was read. */
+  /** The lead's revision when this was read. 0 if it never was, and holds only what this phone sent. */
   leadRevision: number;
   readAt: number;
 }
@@ -37,23 +37,29 @@ export function timelinesReducer(timelines: TimelinesState = {}, action: Action)
   if (opSent.match(action)) {
     const { op, outcome } = action.payload;
     const { leadId } = op.payload;
-    if (leadId === null) return timelines;
-    const ofNewLead =
-      op.op === 'createLead' ? { ...NO_ENTRIES, leadRevision: 1, readAt: op.createdAt } : undefined;
-    const timeline = timelines[leadId] ?? ofNewLead;
-    return timeline
-      ? withTimeline(timelines, leadId, { ...timeline, ...entriesAfter(timeline, outcome) })
-      : timelines;
+    if (leadId === null || !outcome.lead) return timelines;
+    const leadRevision = op.op === 'createLead' ? 1 : 0;
+    const timeline = timelines[leadId] ?? { ...NO_ENTRIES, leadRevision, readAt: op.createdAt };
+    return withTimeline(timelines, leadId, { ...timeline, ...entriesAfter(timeline, outcome) });
   }
   return timelines;
 }
 
 export function entriesAfter(entries: TimelineEntries, outcome: OpOutcome): TimelineEntries {
   return {
-    activities: upserted(entries.activities, outcome.activity ? [outcome.activity] : []),
-    stageChanges: upserted(entries.stageChanges, outcome.stageChange ? [outcome.stageChange] : []),
+    activities: listAfter(entries.activities, outcome.activity, outcome.deletedActivityId),
+    stageChanges: listAfter(
+      entries.stageChanges,
+      outcome.stageChange,
+      outcome.deletedStageChangeId,
+    ),
     tasks: tasksAfter(entries.tasks, outcome),
   };
+}
+
+function listAfter<T extends { id: string }>(list: readonly T[], written?: T, deletedId?: string) {
+  if (written) return upserted(list, [written]);
+  return deletedId ? list.filter(entry => entry.id !== deletedId) : list;
 }
 
 function withTimeline(

@@ -1,3 +1,4 @@
+import { listReadBy } from '../../domain/ops/outcome';
 import { refuse } from '../../domain/refusal';
 import { failureOf } from '../api/failure';
 import type { Firebase } from '../api/firebase';
@@ -86,19 +87,32 @@ export class Sender {
 }
 
 /** Whether the op writes only what the member owns, and needs nothing else of the server. */
-function isOwnWrite({ op, payload }: PendingOp, state: RootState, uid: string): boolean {
-  if ('recheck' in payload && payload.recheck) return false;
+function isOwnWrite(pending: PendingOp, state: RootState, uid: string): boolean {
+  const { op, payload } = pending;
+  if (listReadBy(pending) || ('recheck' in payload && payload.recheck)) return false;
+  if (op === 'createLead') return payload.ownerId === uid;
+  if (payload.leadId !== null && findIn(state.leads.shards, payload.leadId)?.ownerId !== uid)
+    return false;
+
   switch (op) {
-    case 'createLead':
-      return payload.ownerId === uid;
-    case 'reassignLead':
+    case 'undoMove':
+    case 'correctWonDate':
+    case 'reassignTask':
       return false;
+    // The server stops a lost lead's sequences.
+    case 'editLead':
+      return payload.after.status !== 'lost';
+    // The server alerts those who are mentioned, and the giver of a task.
+    case 'logActivity':
+      return !payload.mentionIds?.length;
     case 'createTask':
       return payload.assigneeId === uid;
     case 'editTask':
-    case 'deleteTask':
-      return findIn(state.tasks, payload.taskId)?.assigneeId === uid;
+    case 'deleteTask': {
+      const task = findIn(state.tasks, payload.taskId);
+      return task?.assigneeId === uid && task.createdById === uid;
+    }
     default:
-      return findIn(state.leads.shards, payload.leadId)?.ownerId === uid;
+      return true;
   }
 }

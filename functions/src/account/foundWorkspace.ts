@@ -1,9 +1,9 @@
 import type { z } from 'zod';
 import type { createWorkspace } from '../../../domain/account/calls';
 import { refuseAuth } from '../../../domain/account/credentials';
-import { FALLBACK_SOURCE } from '../../../domain/model/lead';
+import { FALLBACK_SOURCE } from '../../../domain/leadFields/schema';
 import { newMember } from '../../../domain/model/member';
-import { STARTING_STAGES } from '../../../domain/model/workspace';
+import { STARTING_STAGES, WORKSPACE_DEFAULTS } from '../../../domain/model/workspace';
 import { refuse } from '../../../domain/refusal';
 import type { SignedInUser } from '../core/handlers';
 import { knownTimeZone } from '../core/timeZones';
@@ -44,6 +44,7 @@ export async function foundWorkspace(
     const data = workspaceData(db, db.collection('workspaces').doc().id);
     transaction.set(usersIn(db).doc(uid), { id: uid, workspaceId: data.id });
     transaction.create(data.workspace, {
+      ...WORKSPACE_DEFAULTS,
       id: data.id,
       name,
       currency,

@@ -81,7 +81,7 @@ function guardedWriter(
       const document = workspace.collection(collection).doc(record.id);
       if (collection === 'leads')
         batch.update(document, stored(changedFields(lead, record)), { lastUpdateTime });
-      else batch.set(document, stored(record));
+      else batch.set(document, stored<object>(record));
     },
     delete: (collection, id) => batch.delete(workspace.collection(collection).doc(id)),
   };

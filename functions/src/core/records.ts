@@ -17,7 +17,8 @@ export function stored<T extends object>(fields: Partial<T>) {
 export function asRecords<T extends { id: string }>(): FirestoreDataConverter<T> {
   return {
     toFirestore: (record: object) => stored(record),
-    fromFirestore: snapshot => fromDocument<T>(snapshot.id, snapshot.data()),
+    fromFirestore: snapshot =>
+      fromDocument<T>(snapshot.ref.parent.id, snapshot.id, snapshot.data()),
   };
 }
 

@@ -67,7 +67,8 @@ function rewriteChunk(
       const changes = rewrite(lead, batch);
       if (!changes) continue;
       const update = {
-        ...leadUpdate(changes),
+        // A lead of format 1 names its winner only by its owner, whom this may change.
+        ...leadUpdate({ wonById: lead.wonById, ...changes }),
         ...(lead.importId !== null && { rewrites: FieldValue.increment(1) }),
       };
       batch.update(snapshot.ref, update, { lastUpdateTime: snapshot.updateTime });

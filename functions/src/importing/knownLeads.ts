@@ -1,8 +1,7 @@
 import { finished } from 'node:stream/promises';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { KnownLead } from '../../../domain/importing/plan';
-import { ContactIndex } from '../../../domain/leads/duplicates';
-import type { Contact } from '../../../domain/model/lead';
+import { ADDRESS_FIELDS, ContactIndex, type Contact } from '../../../domain/leadFields/addresses';
 import type { WorkspaceData } from '../core/workspaceData';
 import { findMatches, VALUES_PER_QUERY } from '../intake/findMatches';
 
@@ -32,10 +31,10 @@ async function isSmallBeside(data: WorkspaceData, rows: number): Promise<boolean
 async function scanForMatches(data: WorkspaceData, contacts: readonly Contact[]) {
   const wanted = new ContactIndex(contacts);
   const matches: KnownLead[] = [];
-  const scan = data.leads.select('phone', 'email', 'ownerId', 'deletedAt').stream();
+  const scan = data.leads.select(...ADDRESS_FIELDS, 'ownerId', 'deletedAt').stream();
   scan.on('data', (snapshot: QueryDocumentSnapshot) => {
-    const { phone, email, ownerId, deletedAt } = snapshot.data();
-    const lead: KnownLead = { id: snapshot.id, phone, email, ownerId };
+    const { phone, secondPhone = null, email, ownerId, deletedAt } = snapshot.data();
+    const lead: KnownLead = { id: snapshot.id, phone, secondPhone, email, ownerId };
     if (deletedAt === null && wanted.find(lead)) matches.push(lead);
   });
   await finished(scan);

@@ -1,5 +1,4 @@
-import { addressesOf } from '../../../domain/leads/duplicates';
-import type { Contact } from '../../../domain/model/lead';
+import { addressesOf, type Contact } from '../../../domain/leadFields/addresses';
 import { derivedId } from '../core/ids';
 import type { WorkspaceData } from '../core/workspaceData';
 

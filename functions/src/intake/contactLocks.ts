@@ -1,7 +1,6 @@
 import type { WriteBatch } from 'firebase-admin/firestore';
-import { addressesOf } from '../../../domain/leads/duplicates';
+import { addressesOf, type Contact } from '../../../domain/leadFields/addresses';
 import { byId } from '../../../domain/lists';
-import type { Contact } from '../../../domain/model/lead';
 import { HOUR } from '../../../domain/time';
 import { derivedId } from '../core/ids';
 import { readExisting, recordsIn, stored } from '../core/records';

@@ -1,11 +1,12 @@
 import type { Alert } from '../../../domain/alerts/alert';
-import { mergeFields } from '../../../domain/leads/duplicates';
+import { asNote, describeFields, type FieldLine } from '../../../domain/leadFields/describe';
+import { mergeFields } from '../../../domain/leadFields/merge';
+import type { LeadFields } from '../../../domain/leadFields/schema';
 import { newLead, withFirstStageChange } from '../../../domain/leads/lifecycle';
-import type { Lead, LeadFields, LeadOrigin } from '../../../domain/model/lead';
+import type { Lead, LeadOrigin } from '../../../domain/model/lead';
 import type { Language } from '../../../domain/model/member';
 import { ACTIVITY_LIMITS, newActivity } from '../../../domain/model/timeline';
 import type { Stage, Workspace } from '../../../domain/model/workspace';
-import { asNote, describeFields, type FieldLine } from '../../../domain/wording/leadFields';
 
 /** Someone getting in touch, by any way in. */
 export interface Enquiry {
@@ -36,7 +37,7 @@ export function asNewLead(
     params: { leadName: lead.name, source: lead.source },
   };
   return {
-    ...withFirstStageChange(lead, null),
+    ...withFirstStageChange(lead, stage, null),
     activity: newActivity({
       id,
       leadId: id,
@@ -58,9 +59,9 @@ export function asRepeat(
 ) {
   // Anyone can send an enquiry, so one never adds an address that the lead's messages would go to.
   const { filled, differing } = mergeFields(lead, fields);
-  const { phone, email, ...changes } = filled;
+  const { phone, secondPhone, email, ...changes } = filled;
   const lines = [
-    ...describeFields({ phone, email, ...differing }, workspace, language),
+    ...describeFields({ phone, secondPhone, email, ...differing }, workspace, language),
     ...answers,
   ];
   const alert: Alert = {

@@ -1,6 +1,7 @@
 import pMap from 'p-map';
+import { ADDRESS_FIELDS, type Contact } from '../../../domain/leadFields/addresses';
 import { byId, chunksOf } from '../../../domain/lists';
-import type { Contact, Lead } from '../../../domain/model/lead';
+import type { Lead } from '../../../domain/model/lead';
 import type { WorkspaceData } from '../core/workspaceData';
 
 export const VALUES_PER_QUERY = 30;
@@ -15,8 +16,10 @@ export async function findMatches(
 
 /** The same, each with the time of its last write, for a commit that must not overwrite a newer one. */
 export async function findTimedMatches(data: WorkspaceData, contacts: readonly Contact[]) {
-  const queries = (['phone', 'email'] as const).flatMap(field => {
-    const values = new Set(contacts.map(contact => contact[field]).filter(value => value !== null));
+  const phones = contacts.flatMap(({ phone, secondPhone }) => [phone, secondPhone]);
+  const emails = contacts.map(contact => contact.email);
+  const queries = ADDRESS_FIELDS.flatMap(field => {
+    const values = new Set((field === 'email' ? emails : phones).filter(Boolean));
     return chunksOf([...values], VALUES_PER_QUERY).map(chunk =>
       data.leads.where(field, 'in', chunk),
     );

@@ -1,9 +1,9 @@
 import type { Request } from 'firebase-functions/https';
 import { z } from 'zod';
+import { readLeadFields, type FieldProblem } from '../../../domain/leadFields/read';
 import type { Language } from '../../../domain/model/member';
 import type { Workspace } from '../../../domain/model/workspace';
 import { listedEmails } from '../../../domain/readers/email';
-import { readLeadFields, type FieldProblem } from '../../../domain/readers/leadFields';
 import { listedPhones } from '../../../domain/readers/phone';
 import { VISITOR_LABELS } from '../../../domain/webForm/webForm';
 

@@ -1,5 +1,5 @@
 import type { Alert } from '../../../domain/alerts/alert';
-import { ContactIndex } from '../../../domain/leads/duplicates';
+import { ContactIndex } from '../../../domain/leadFields/addresses';
 import { byId } from '../../../domain/lists';
 import type { Lead } from '../../../domain/model/lead';
 import type { Member } from '../../../domain/model/member';

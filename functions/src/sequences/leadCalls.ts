@@ -1,5 +1,5 @@
 import { oversees } from '../../../domain/access';
-import { addressesOf } from '../../../domain/leads/duplicates';
+import { addressesOf } from '../../../domain/leadFields/addresses';
 import type { Lead } from '../../../domain/model/lead';
 import { refuse } from '../../../domain/refusal';
 import { refuseSequence } from '../../../domain/sequences/calls';

@@ -1,3 +1,4 @@
+import { NO_CONTACT } from '../../../domain/leadFields/addresses';
 import type { Language } from '../../../domain/model/member';
 import { SEQUENCE_WORDING } from '../../../domain/sequences/wording';
 import { DAY } from '../../../domain/time';
@@ -67,7 +68,7 @@ export async function resubscribe(
   });
   if (!isLifted) return false;
 
-  const withEmail = await findMatches(data, [{ email, phone: null }]);
+  const withEmail = await findMatches(data, [{ ...NO_CONTACT, email }]);
   const withEmailOrPhone = await findMatches(data, withEmail);
   for (const lead of withEmailOrPhone) await refreshMark(services, data, lead.id);
   return true;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addressesOf } from '../../../domain/leads/duplicates';
-import type { Contact, Lead } from '../../../domain/model/lead';
+import { addressesOf, type Contact } from '../../../domain/leadFields/addresses';
+import type { Lead } from '../../../domain/model/lead';
 import { newActivity } from '../../../domain/model/timeline';
 import { inTransaction } from '../core/inTransaction';
 import { leadUpdate, type WorkspaceData } from '../core/workspaceData';

@@ -1,3 +1,4 @@
+import { NO_CONTACT } from '../../../domain/leadFields/addresses';
 import { SEQUENCE_WORDING } from '../../../domain/sequences/wording';
 import type { Route } from '../core/feature';
 import { html, sendPage, visitorLanguage } from '../core/page';
@@ -17,7 +18,7 @@ type Act = (
 ) => Promise<boolean>;
 
 export const serveUnsubscribe = linkRoute('unsubscribe', async (services, data, email) => {
-  await recordOptOut(services, data, { email, phone: null });
+  await recordOptOut(services, data, { ...NO_CONTACT, email });
   return true;
 });
 

@@ -1,6 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { CALL_TIMEOUT_SECONDS } from '../../../domain/call';
-import { stageFields } from '../../../domain/leads/lifecycle';
+import { stageFields } from '../../../domain/leads/standing';
 import { byId } from '../../../domain/lists';
 import { firstOpenStage, type Stage } from '../../../domain/model/workspace';
 import { isSettledIn } from '../../../domain/setup/stages';

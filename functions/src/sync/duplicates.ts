@@ -1,5 +1,6 @@
 import { oversees } from '../../../domain/access';
-import type { Contact, Lead } from '../../../domain/model/lead';
+import type { Contact } from '../../../domain/leadFields/addresses';
+import type { Lead } from '../../../domain/model/lead';
 import type { DuplicateMatch } from '../../../domain/ops/calls';
 import type { Caller } from '../core/handlers';
 import { readOne } from '../core/records';

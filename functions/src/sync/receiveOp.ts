@@ -1,4 +1,4 @@
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 import { oversees } from '../../../domain/access';
 import { departureId } from '../../../domain/leads/lifecycle';
 import type { Member } from '../../../domain/model/member';
@@ -7,7 +7,7 @@ import { applyOp } from '../../../domain/ops/applyOp';
 import { checkPermission } from '../../../domain/ops/checkPermission';
 import { commitOp, type OpTransaction } from '../../../domain/ops/commit';
 import type { Op, OpNamed } from '../../../domain/ops/op';
-import type { OpDocuments, OpOutcome } from '../../../domain/ops/outcome';
+import { listReadBy, type OpDocuments, type OpOutcome } from '../../../domain/ops/outcome';
 import { refuse } from '../../../domain/refusal';
 import type { Caller } from '../core/handlers';
 import { readAll, readOne, recordsIn } from '../core/records';
@@ -35,7 +35,10 @@ async function decide(transaction: Transaction, caller: Caller, op: Op, document
   checkPermission(op, caller.member, documents, await isFormerOwner(caller, documents));
   const entry = entryAddedBy(op, caller.data);
   if (entry && (await transaction.get(entry)).exists) throw refuse('badInput');
-  if (op.op !== 'createLead') return applyOp(op, caller.member.id, documents);
+  if (op.op !== 'createLead') {
+    const list = await readList(transaction, caller.data, op);
+    return applyOp(op, caller.member.id, { ...documents, ...list });
+  }
 
   // A new lead is kept even if its stage or its owner went while the phone was offline.
   const stage = documents.stage ?? firstOpenStage(await readAll(caller.data.stages));
@@ -43,6 +46,16 @@ async function decide(transaction: Transaction, caller: Caller, op: Op, document
     ? documents.recipient
     : await assignOwner(transaction, caller.data, op);
   return applyOp(op, caller.member.id, { ...documents, stage, recipient });
+}
+
+async function readList(transaction: Transaction, data: WorkspaceData, op: Op) {
+  const ofLead = async <T>(collection: Query<T>) => {
+    const { docs } = await transaction.get(collection.where('leadId', '==', op.payload.leadId));
+    return docs.map(entry => entry.data());
+  };
+  const list = listReadBy(op);
+  if (list === 'activities') return { activities: await ofLead(data.activities) };
+  return list === 'tasks' ? { tasks: await ofLead(data.tasks) } : {};
 }
 
 /** The sender chooses this id, so it must be checked: a taken one would rewrite a lead's history. */
@@ -54,6 +67,7 @@ function entryAddedBy({ id, op, payload }: Op, data: WorkspaceData): DocumentRef
       return data.stageChanges.doc(id);
     case 'logActivity':
     case 'reassignLead':
+    case 'correctWonDate':
       return data.activities.doc(id);
     default:
       return undefined;
@@ -79,10 +93,14 @@ async function assignOwner(
 
 /** The reply holds nothing of a lead or a task that is no longer the sender's to see. */
 function visibleTo(member: Member, outcome: OpOutcome): OpOutcome {
-  const { lead, activity, stageChange, task, ...rest } = outcome;
+  const { lead, activity, stageChange, movedTasks, task, ...rest } = outcome;
   const seesLead = lead && oversees(member, lead.ownerId);
   const seesTask = task && (oversees(member, task.assigneeId) || task.createdById === member.id);
-  return { ...rest, ...(seesLead && { lead, activity, stageChange }), ...(seesTask && { task }) };
+  return {
+    ...rest,
+    ...(seesLead && { lead, activity, stageChange, movedTasks }),
+    ...(seesTask && { task }),
+  };
 }
 
 function asOpTransaction(transaction: Transaction, { workspace }: WorkspaceData): OpTransaction {

@@ -1,6 +1,6 @@
 import type { Alert } from '../../../domain/alerts/alert';
 import type { Member } from '../../../domain/model/member';
-import type { Task } from '../../../domain/model/task';
+import { newTask, type Task } from '../../../domain/model/task';
 import type { Sequence } from '../../../domain/sequences/sequence';
 import { DAY, HOUR, MINUTE } from '../../../domain/time';
 import { recipientId, recipientOrOwner, type Trigger } from '../../../domain/triggers/trigger';
@@ -65,16 +65,14 @@ function taskFor(
 ): Effect {
   const thisMinute = now - (now % MINUTE);
   return {
-    task: {
+    task: newTask({
       id,
       leadId: lead.id,
       title,
       assigneeId: member.id,
       createdById: null,
       dueAt: thisMinute + Math.max(dueInDays * DAY, LEAST_TIME_FOR_A_TASK),
-      done: false,
-      doneAt: null,
-    },
+    }),
     notice: { member, alert: { id, leadId: lead.id, kind: 'taskAssigned', params: { title } } },
   };
 }

@@ -15,7 +15,7 @@ import { deliveryTo, effectOf, type Move } from './effects';
 /** Everything that follows a lead entering a stage. The news can come late, twice or out of order. */
 export async function onStageChange(services: Services, created: DocumentSnapshot): Promise<void> {
   const data = workspaceAround(created.ref);
-  const change = fromDocument<StageChange>(created.id, created.data() ?? {});
+  const change = fromDocument<StageChange>('stageChanges', created.id, created.data() ?? {});
   const now = services.clock();
   // The change's own `at` is by a phone's clock, and may be from days offline.
   const storedAt = created.createTime?.toMillis() ?? now;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { LEAD_LIMITS } from '../../../domain/model/lead';
+import { LEAD_LIMITS } from '../../../domain/leadFields/schema';
 import type { Language } from '../../../domain/model/member';
 import { namedFields, VISITOR_LABELS, type FormField } from '../../../domain/webForm/webForm';
 import { html, type Html, type Page } from '../core/page';

@@ -1,5 +1,5 @@
+import { FIELD_LABELS, STATUS_LABELS } from '../../../domain/leadFields/labels';
 import type { CommonRefusal } from '../../../domain/refusal';
-import { FIELD_LABELS, STATUS_LABELS } from '../../../domain/wording/leadFields';
 
 export const common = {
   tabs: {

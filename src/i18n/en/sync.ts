@@ -36,6 +36,13 @@ export const sync = {
     createTask: 'New task',
     editTask: 'Task change',
     deleteTask: 'Task deletion',
+    reassignTask: 'Task passed on',
+    undoMove: 'Undone move',
+    correctWonDate: 'Won date',
+    removeActivity: 'Removed activity',
+    markAnswered: 'No reply needed',
+    markOccasion: 'Renewal or birthday',
+    dismissOffer: 'New contact details',
   },
   fields: {
     summary: 'Note',

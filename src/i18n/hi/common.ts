@@ -1,4 +1,4 @@
-import { FIELD_LABELS, STATUS_LABELS } from '../../../domain/wording/leadFields';
+import { FIELD_LABELS, STATUS_LABELS } from '../../../domain/leadFields/labels';
 import type { common as english } from '../en/common';
 import type { Translation } from '../Translation';
 

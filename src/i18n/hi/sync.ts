@@ -38,6 +38,13 @@ export const sync: Translation<typeof english> = {
     createTask: 'नया काम',
     editTask: 'काम में बदलाव',
     deleteTask: 'काम हटाना',
+    reassignTask: 'काम सौंपना',
+    undoMove: 'वापस लिया गया बदलाव',
+    correctWonDate: 'जीत की तारीख',
+    removeActivity: 'हटाई गई गतिविधि',
+    markAnswered: 'जवाब की ज़रूरत नहीं',
+    markOccasion: 'रिन्यूअल या जन्मदिन',
+    dismissOffer: 'संपर्क की नई जानकारी',
   },
   fields: {
     summary: 'नोट',

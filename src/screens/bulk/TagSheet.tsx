@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { LEAD_LIMITS, leadFieldsSchema } from '../../../domain/model/lead';
+import { LEAD_LIMITS, leadFieldsSchema } from '../../../domain/leadFields/schema';
 import { readTags } from '../../../domain/readers/tags';
 import { Button } from '../../components/Button';
 import { DraftSheet } from '../../components/DraftSheet';

@@ -4,7 +4,7 @@ import { canAssign } from '../../../domain/access';
 import type { ImportChoices } from '../../../domain/importing/calls';
 import { mapsNameAndContact } from '../../../domain/importing/fields';
 import { createRowReader, type ReadRow } from '../../../domain/importing/readRow';
-import { FALLBACK_SOURCE } from '../../../domain/model/lead';
+import { FALLBACK_SOURCE } from '../../../domain/leadFields/schema';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';

@@ -8,7 +8,7 @@ import { checkFileSize, IMPORT_LIMITS } from '../../../domain/importing/limits';
 import { isWorkbook, readCsv } from '../../../domain/importing/readCsv';
 import { sampleRows } from '../../../domain/importing/sampleRows';
 import { suggestMapping } from '../../../domain/importing/suggestMapping';
-import { FALLBACK_SOURCE } from '../../../domain/model/lead';
+import { FALLBACK_SOURCE } from '../../../domain/leadFields/schema';
 import { callServer } from '../../api/callServer';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { describeFields } from '../../../domain/leadFields/describe';
 import { openFollowUpAt } from '../../../domain/leads/followUp';
 import type { Lead } from '../../../domain/model/lead';
 import { fieldsInUse } from '../../../domain/model/workspace';
-import { describeFields } from '../../../domain/wording/leadFields';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';

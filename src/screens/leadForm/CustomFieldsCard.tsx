@@ -1,7 +1,7 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { LeadFields } from '../../../domain/model/lead';
+import type { LeadFields } from '../../../domain/leadFields/schema';
 import type { CustomField } from '../../../domain/model/workspace';
 import { Card } from '../../components/Card';
 import { DayField } from '../../components/DayField';

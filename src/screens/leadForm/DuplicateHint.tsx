@@ -28,7 +28,7 @@ export function DuplicateHint({ control, duplicates }: Props) {
     let isWanted = true;
     const timer = setTimeout(() => {
       duplicates
-        .checkAhead({ phone, email })
+        .checkAhead({ phone, secondPhone: null, email })
         .then(({ matches }) => isWanted && setMatch(matches[0]), reportError);
     }, TYPING_PAUSE_MS);
     return () => {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { LEAD_STATUSES, type Lead, type LeadStatus } from '../../../domain/model/lead';
+import { LEAD_STATUSES, type LeadStatus } from '../../../domain/leadFields/schema';
+import type { Lead } from '../../../domain/model/lead';
 import type { Stage } from '../../../domain/model/workspace';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { LostReasonSheet } from '../../components/LostReasonSheet';

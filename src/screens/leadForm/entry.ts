@@ -1,5 +1,6 @@
-import { stageFields } from '../../../domain/leads/lifecycle';
-import { BLANK_FIELDS, type Lead, type LeadFields } from '../../../domain/model/lead';
+import { BLANK_FIELDS, type LeadFields } from '../../../domain/leadFields/schema';
+import { stageFields } from '../../../domain/leads/standing';
+import type { Lead } from '../../../domain/model/lead';
 import type { Stage } from '../../../domain/model/workspace';
 import { editBetween } from '../../../domain/ops/leadEdit';
 import type { Change, OpNamed } from '../../../domain/ops/op';

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { mergeFields } from '../../../domain/leads/duplicates';
+import { asNote, describeFields } from '../../../domain/leadFields/describe';
+import { mergeFields } from '../../../domain/leadFields/merge';
+import { FALLBACK_SOURCE, type LeadFields } from '../../../domain/leadFields/schema';
 import { chunksOf } from '../../../domain/lists';
-import { FALLBACK_SOURCE, type Lead, type LeadFields } from '../../../domain/model/lead';
+import type { Lead } from '../../../domain/model/lead';
 import { editBetween } from '../../../domain/ops/leadEdit';
 import type { Change } from '../../../domain/ops/op';
-import { asNote, describeFields } from '../../../domain/wording/leadFields';
 import { usePreferences } from '../../context/PreferencesProvider';
 import { useTeam } from '../../context/team';
 import type { Recheck } from './entry';

@@ -1,6 +1,10 @@
 import { useState } from 'react';
-import { addressesOf, isSameContact } from '../../../domain/leads/duplicates';
-import type { Contact } from '../../../domain/model/lead';
+import {
+  addressesOf,
+  contactOf,
+  sharesAddressWith,
+  type Contact,
+} from '../../../domain/leadFields/addresses';
 import { findDuplicates, type DuplicateMatch } from '../../../domain/ops/calls';
 import { MINUTE, SECOND } from '../../../domain/time';
 import { callServer } from '../../api/callServer';
@@ -50,13 +54,13 @@ function createCheck(
   const asked = new Map<string, { at: number; answer: Promise<DuplicateMatch[] | null> }>();
 
   /** Null if the server cannot be asked, or fails. */
-  async function askServer({ phone, email }: Contact) {
-    const key = `${phone} ${email}`;
+  async function askServer(contact: Contact) {
+    const key = addressesOf(contact).join();
     const earlier = asked.get(key);
     if (earlier && Date.now() - earlier.at < ANSWER_LIFETIME) return earlier.answer;
     if (!store.getState().connection.isOnline) return null;
 
-    const question = { leadId, phone, email };
+    const question = { leadId, ...contactOf(contact) };
     const answer = callServer(backend, findDuplicates, question, CALL_TIMEOUT).catch(error => {
       if (failureOf(error).kind === 'crashed') reportError(error);
       asked.delete(key);
@@ -72,7 +76,8 @@ function createCheck(
 
     const state = store.getState();
     const held = selectLeads(state)
-      .filter(lead => lead.id !== leadId && isSameContact(contact, lead))
+      .filter(sharesAddressWith(contact))
+      .filter(lead => lead.id !== leadId)
       .slice(0, MOST_LISTED);
     const seenLeadIds = held.map(lead => lead.id);
     const onPhone = held.map(lead => ({

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { LEAD_LIMITS, leadFieldsSchema, type LeadFields } from '../../../domain/model/lead';
+import { LEAD_LIMITS, leadFieldsSchema, type LeadFields } from '../../../domain/leadFields/schema';
 import type { CustomField } from '../../../domain/model/workspace';
 import { readAmount } from '../../../domain/readers/amount';
 import { readCustomValue } from '../../../domain/readers/customValue';
@@ -24,7 +24,12 @@ export function useLeadForm(opening: LeadEntry, customFields: readonly CustomFie
   );
   const { fields, ...placement } = opening;
   const { source, status, score, expectedCloseDate, nextFollowUpAt } = fields;
+  const { secondPhone, company, address, dealName } = fields;
   return useSchemaForm(schema, {
+    secondPhone,
+    company,
+    address,
+    dealName,
     ...placement,
     ...textsOf(fields),
     source,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { oversees } from '../../../domain/access';
+import { LEAD_STATUSES } from '../../../domain/leadFields/schema';
 import { FOLLOW_UP_FILTERS, withCustomFilter, type LeadFilter } from '../../../domain/leads/filter';
-import { LEAD_STATUSES } from '../../../domain/model/lead';
 import { MultiOptionSheet, OptionSheet } from '../../components/OptionSheet';
 import { useTeam } from '../../context/team';
 import { CustomFilterSheet } from './CustomFilterSheet';

@@ -3,7 +3,7 @@ import Mails from 'lucide-react-native/icons/mails';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addressesOf } from '../../../domain/leads/duplicates';
+import { addressesOf } from '../../../domain/leadFields/addresses';
 import type { Lead } from '../../../domain/model/lead';
 import { checkOptOut, optOutLead } from '../../../domain/sequences/calls';
 import { barTo } from '../../../domain/sequences/enrolment';

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
+import { describeFields } from '../../../domain/leadFields/describe';
 import type { FieldValue } from '../../../domain/ops/conflicts';
 import { formatCustomValue } from '../../../domain/wording/format';
-import { describeFields } from '../../../domain/wording/leadFields';
 import { usePreferences } from '../../context/PreferencesProvider';
 import { useLostReasonText } from '../../hooks/useLostReasonText';
 import { useStoreSelector } from '../../hooks/useStore';

@@ -23,7 +23,7 @@ export const selectTimeline = createSelector(
         held ?? NO_ENTRIES,
       ),
       /** False while the server may hold entries that the phone has never read. */
-      isKnown: held !== undefined || pending.some(({ op }) => op.op === 'createLead'),
+      isKnown: (held?.leadRevision ?? 0) > 0 || pending.some(({ op }) => op.op === 'createLead'),
       /** An activity or stage change has the id of the op that wrote it. */
       pendingIds: new Set(pending.map(({ op }) => op.id)),
     };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { readLeadFields, type LeadTexts } from '../../../../domain/leadFields/read';
 import type { Workspace } from '../../../../domain/model/workspace';
 import { listedEmails } from '../../../../domain/readers/email';
-import { readLeadFields, type LeadTexts } from '../../../../domain/readers/leadFields';
 import { listedPhones } from '../../../../domain/readers/phone';
 import { derivedId } from '../../core/ids';
 import type { Enquiry } from '../../intake/enquiry';

@@ -1,3 +1,4 @@
+import { NO_CONTACT } from '../../../../domain/leadFields/addresses';
 import type { MailService } from '../../../../domain/integrations/connection';
 import { readEmail } from '../../../../domain/readers/email';
 import { MINUTE } from '../../../../domain/time';
@@ -39,7 +40,7 @@ export async function syncMailbox(
 
 async function logMails(services: Services, { data, connection }: Connected, mails: Mail[]) {
   const emailsIn = (mail: Mail) => mail.correspondents.map(readEmail);
-  const contacts = mails.flatMap(emailsIn).map(email => ({ email, phone: null }));
+  const contacts = mails.flatMap(emailsIn).map(email => ({ ...NO_CONTACT, email }));
   const matches = await findMatches(data, contacts);
 
   for (const lead of matches.filter(({ ownerId }) => ownerId === connection.memberId)) {

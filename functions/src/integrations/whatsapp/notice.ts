@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { leadFieldsSchema } from '../../../../domain/model/lead';
+import { leadFieldsSchema } from '../../../../domain/leadFields/schema';
 import { SECOND } from '../../../../domain/time';
 import type { Message } from '../logMessage';
 import type { Person } from './people';

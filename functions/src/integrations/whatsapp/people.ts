@@ -1,3 +1,4 @@
+import { NO_CONTACT } from '../../../../domain/leadFields/addresses';
 import type { Lead } from '../../../../domain/model/lead';
 import { derivedId } from '../../core/ids';
 import { readAll, readOne, recordsIn } from '../../core/records';
@@ -48,7 +49,7 @@ export async function enquiryIdOf(data: WorkspaceData, person: Person, deletedLe
 
 /** The live leads with the person's phone or, failing that, the one that they last wrote to. */
 export async function leadsOf(data: WorkspaceData, person: Person): Promise<Lead[]> {
-  const matches = await findMatches(data, [{ phone: person.phone, email: null }]);
+  const matches = await findMatches(data, [{ ...NO_CONTACT, phone: person.phone }]);
   if (matches.length > 0) return matches;
   const leadId = await lastLeadIdOf(data, person);
   const lead = leadId ? await readOne(data.leads.doc(leadId)) : undefined;

@@ -1,4 +1,4 @@
-import { BLANK_FIELDS, LEAD_LIMITS } from '../../../../domain/model/lead';
+import { BLANK_FIELDS, LEAD_LIMITS } from '../../../../domain/leadFields/schema';
 import { tidyText } from '../../../../domain/readers/text';
 import type { WorkspaceData } from '../../core/workspaceData';
 import { receiveEnquiry } from '../../intake/receiveEnquiries';

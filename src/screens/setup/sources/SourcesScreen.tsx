@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FALLBACK_SOURCE } from '../../../../domain/model/lead';
+import { FALLBACK_SOURCE } from '../../../../domain/leadFields/schema';
 import { removeSource } from '../../../../domain/setup/calls';
 import { SETUP_LIMITS } from '../../../../domain/setup/limits';
 import { callServer } from '../../../api/callServer';

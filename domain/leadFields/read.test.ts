@@ -1,4 +1,4 @@
-import { readLeadFields } from './leadFields';
+import { readLeadFields } from './read';
 
 const workspace = {
   sources: ['Cold call'],

@@ -1,13 +1,13 @@
-import { BLANK_FIELDS, FALLBACK_SOURCE, LEAD_LIMITS, type LeadFields } from '../model/lead';
 import type { Workspace } from '../model/workspace';
-import { readAmount } from './amount';
-import { readCustomValue } from './customValue';
-import { readDay, type DateOrder } from './date';
-import { listedEmails, readEmail } from './email';
-import { hasLostDigits, listedPhones, readPhone } from './phone';
-import { readScore, readStatus } from './standing';
-import { readTags } from './tags';
-import { filledText, sameText } from './text';
+import { readAmount } from '../readers/amount';
+import { readCustomValue } from '../readers/customValue';
+import { readDay, type DateOrder } from '../readers/date';
+import { listedEmails, readEmail } from '../readers/email';
+import { hasLostDigits, listedPhones, readPhone } from '../readers/phone';
+import { readScore, readStatus } from '../readers/standing';
+import { readTags } from '../readers/tags';
+import { filledText, sameText } from '../readers/text';
+import { BLANK_FIELDS, FALLBACK_SOURCE, LEAD_LIMITS, type LeadFields } from './schema';
 
 export type LeadTextField =
   Exclude<keyof LeadFields, 'custom' | 'nextFollowUpAt'> | `custom.${string}`;
@@ -59,12 +59,16 @@ export function readLeadFields(
   const fields: LeadFields = {
     name: read('name', upTo(LEAD_LIMITS.name)) ?? '',
     phone: read('phone', readPhone),
+    secondPhone: read('secondPhone', readPhone),
     email: read('email', readEmail),
+    company: read('company', upTo(LEAD_LIMITS.name)),
+    address: read('address', upTo(LEAD_LIMITS.address)),
     source: read('source', text => readSource(text, workspace.sources)) ?? fallbackSource,
     city: read('city', upTo(LEAD_LIMITS.place)),
     area: read('area', upTo(LEAD_LIMITS.place)),
     status: read('status', readStatus) ?? BLANK_FIELDS.status,
     score: read('score', readScore) ?? BLANK_FIELDS.score,
+    dealName: read('dealName', upTo(LEAD_LIMITS.name)),
     dealValue: read('dealValue', readAmount),
     expectedCloseDate: read('expectedCloseDate', text =>
       readDay(text, dateOrders.expectedCloseDate),
@@ -90,7 +94,15 @@ export function isFatal({ field }: { field: string }): boolean {
   return field === 'name' || field === 'phone' || field === 'email';
 }
 
-const FREE_TEXT_FIELDS: LeadTextField[] = ['name', 'source', 'city', 'area'];
+const FREE_TEXT_FIELDS: LeadTextField[] = [
+  'name',
+  'company',
+  'address',
+  'source',
+  'city',
+  'area',
+  'dealName',
+];
 
 function causeOf(field: LeadTextField, text: string): FieldProblem['cause'] {
   if (FREE_TEXT_FIELDS.includes(field)) return 'tooLong';

@@ -1,8 +1,9 @@
 import { aLead } from '../../__tests__/support/samples';
-import { isSameContact, mergeFields } from './duplicates';
+import { sharesAddressWith } from './addresses';
+import { mergeFields } from './merge';
 
 test('two leads with no phone and no email are not duplicates', () => {
-  expect(isSameContact(aLead(), aLead())).toBe(false);
+  expect(sharesAddressWith(aLead())(aLead())).toBe(false);
 });
 
 test('a merge fills blanks', () => {

@@ -1,0 +1,120 @@
+import type { LeadFields } from '../leadFields/schema';
+import { newLead, revised, withFirstStageChange } from '../leads/lifecycle';
+import { planReassignment } from '../leads/reassignment';
+import { withStatus } from '../leads/standing';
+import type { Lead } from '../model/lead';
+import { refuse } from '../refusal';
+import { reconcile } from './conflicts';
+import { activeRecipient, existingStage, liveLead } from './needs';
+import type { OpNamed } from './op';
+import type { OpDocuments, OpOutcome } from './outcome';
+
+export function createLead(
+  { payload, createdAt }: OpNamed<'createLead'>,
+  actorId: string,
+  documents: OpDocuments,
+): OpOutcome {
+  if (documents.lead) throw refuse('badInput');
+  const ownerId = activeRecipient(documents).id;
+  const stage = existingStage(documents);
+  const { leadId: id, fields, personId } = payload;
+  const lead = newLead({ id, fields, ownerId, personId, stage, origin: 'hand', at: createdAt });
+  return withFirstStageChange(lead, stage, actorId);
+}
+
+export function editLead(
+  { payload, createdAt }: OpNamed<'editLead'>,
+  documents: OpDocuments,
+): OpOutcome {
+  const lead = liveLead(documents);
+  const { custom: customBefore = {}, ...before } = payload.before;
+  const { custom: customAfter = {}, ...after } = payload.after;
+  const standard = reconcile(lead, before, after);
+  const custom = reconcile(lead.custom, customBefore, customAfter);
+
+  // A won deal is never Lost as well.
+  if (standard.accepted.status === 'lost' && lead.wonAt !== null) {
+    delete standard.accepted.status;
+    standard.conflicts.push({ field: 'status', mine: 'lost', theirs: lead.status });
+  }
+
+  const changes = {
+    ...effectsOfStatus(lead, standard.accepted),
+    ...standard.accepted,
+    custom: withValues(lead.custom, custom.accepted),
+  };
+  return {
+    lead: revised(lead, changes, createdAt),
+    conflicts: [
+      ...standard.conflicts,
+      ...custom.conflicts.map(conflict => ({ ...conflict, field: `custom.${conflict.field}` })),
+    ],
+  };
+}
+
+function effectsOfStatus(lead: Lead, { status }: Partial<Pick<LeadFields, 'status'>>) {
+  if (status === undefined || status === lead.status) return {};
+  return {
+    ...withStatus(lead, status),
+    ...(status === 'lost' && { nextFollowUpAt: null, enquiredAt: null }),
+  };
+}
+
+/** Null takes a value out. */
+function withValues(held: Record<string, string>, changes: Partial<Record<string, string | null>>) {
+  const values = { ...held };
+  for (const [id, value] of Object.entries(changes)) {
+    if (value) values[id] = value;
+    else delete values[id];
+  }
+  return values;
+}
+
+export function reassignLead(
+  { id, payload, createdAt: at }: OpNamed<'reassignLead'>,
+  actorId: string,
+  documents: OpDocuments,
+): OpOutcome {
+  const lead = liveLead(documents);
+  if (lead.ownerId === payload.toOwnerId) return {};
+  if (lead.ownerId !== payload.fromOwnerId) {
+    return { conflicts: [{ field: 'ownerId', mine: payload.toOwnerId, theirs: lead.ownerId }] };
+  }
+  const owner = activeRecipient(documents);
+  return {
+    lead: revised(lead, { ownerId: owner.id }, at),
+    ...planReassignment(lead, documents.tasks ?? [], { id, owner, byMemberId: actorId, at }),
+  };
+}
+
+export function deleteLead({ createdAt }: OpNamed<'deleteLead'>, documents: OpDocuments) {
+  return { lead: revised(liveLead(documents), { deletedAt: createdAt }, createdAt) };
+}
+
+/** Takes a lead off the waiting list, unless the person has begun to wait again since. */
+export function markAnswered(
+  { payload, createdAt }: OpNamed<'markAnswered'>,
+  documents: OpDocuments,
+): OpOutcome {
+  const lead = liveLead(documents);
+  if (lead.enquiredAt !== payload.enquiredAt) return {};
+  return { lead: revised(lead, { enquiredAt: null }, createdAt) };
+}
+
+export function markOccasion(
+  { payload, createdAt }: OpNamed<'markOccasion'>,
+  documents: OpDocuments,
+): OpOutcome {
+  const lead = liveLead(documents);
+  const doneOccasions = withValues(lead.doneOccasions, { [payload.fieldId]: payload.day });
+  return { lead: revised(lead, { doneOccasions }, createdAt) };
+}
+
+export function dismissOffer(
+  { payload, createdAt }: OpNamed<'dismissOffer'>,
+  documents: OpDocuments,
+): OpOutcome {
+  const lead = liveLead(documents);
+  const offeredAddresses = lead.offeredAddresses.filter(address => address !== payload.address);
+  return { lead: revised(lead, { offeredAddresses }, createdAt) };
+}

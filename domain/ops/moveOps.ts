@@ -1,0 +1,86 @@
+import { waitingSince } from '../leads/followUp';
+import { planMove, revised } from '../leads/lifecycle';
+import { suitsStage } from '../leads/standing';
+import { newActivity } from '../model/timeline';
+import { refuse } from '../refusal';
+import { existingStage, liveLead } from './needs';
+import type { OpNamed } from './op';
+import type { OpDocuments, OpOutcome } from './outcome';
+
+export function moveLead(
+  { id, payload, createdAt: at }: OpNamed<'moveLead'>,
+  actorId: string,
+  documents: OpDocuments,
+): OpOutcome {
+  const lead = liveLead(documents);
+  const { fromStageId, toStageId, lostReason = null } = payload;
+  if (lead.stageId === toStageId) return {};
+  if (lead.stageId !== fromStageId) {
+    return { conflicts: [{ field: 'stageId', mine: toStageId, theirs: lead.stageId }] };
+  }
+  const { changes, stageChange } = planMove(lead, {
+    id,
+    stage: existingStage(documents),
+    fromStageName: documents.fromStage?.name ?? null,
+    lostReason,
+    byMemberId: actorId,
+    at,
+  });
+  return { lead: revised(lead, changes, at), stageChange };
+}
+
+/** Puts a lead back as it was before its last move, and takes that move out of its history. */
+export function undoMove(
+  { payload, createdAt }: OpNamed<'undoMove'>,
+  actorId: string,
+  documents: OpDocuments,
+): OpOutcome {
+  const lead = liveLead(documents);
+  const { stageChange: move } = documents;
+  // It is undone already, or it never applied.
+  if (move?.leadId !== lead.id) return {};
+  if (move.byMemberId !== actorId || move.fromStageId !== payload.toStageId || !move.before)
+    throw refuse('notAllowed');
+  if (lead.lastStageChangeId !== move.id) {
+    return { conflicts: [{ field: 'stageId', mine: payload.toStageId, theirs: lead.stageId }] };
+  }
+  const stage = existingStage(documents);
+  if (!suitsStage(move.before, stage)) throw refuse('stageGone');
+
+  // What was edited since the move stands, unless the move itself had changed it.
+  const { status, statusBeforeLost, nextFollowUpAt, ...closure } = move.before;
+  const wasClosed = lead.wonAt !== null || lead.lostAt !== null;
+  const restored = {
+    ...closure,
+    stageId: stage.id,
+    ...((status === 'lost' || lead.lostAt !== null) && { status, statusBeforeLost }),
+    ...(wasClosed && lead.nextFollowUpAt === null && { nextFollowUpAt }),
+  };
+  return { lead: revised(lead, restored, createdAt), deletedStageChangeId: move.id };
+}
+
+export function correctWonDate(
+  { id, payload, createdAt: at }: OpNamed<'correctWonDate'>,
+  actorId: string,
+  documents: OpDocuments,
+): OpOutcome {
+  const lead = liveLead(documents);
+  const wonAt = Math.min(payload.wonAt, at);
+  if (lead.wonAt === wonAt) return {};
+  if (lead.wonAt !== payload.fromWonAt) {
+    return { conflicts: [{ field: 'wonAt', mine: wonAt, theirs: lead.wonAt }] };
+  }
+  return {
+    // An earlier date must not bring back an enquiry that the win had answered.
+    lead: revised(lead, { wonAt, enquiredAt: waitingSince(lead) }, at),
+    activity: newActivity({
+      id,
+      leadId: lead.id,
+      type: 'system',
+      event: 'wonDateCorrected',
+      summary: payload.summary,
+      byMemberId: actorId,
+      at,
+    }),
+  };
+}

@@ -1,0 +1,7 @@
+/** By collection, a function that gives a record the fields which an earlier format lacked. */
+export type Upgrades = Partial<Record<string, (stored: never) => object>>;
+
+/** The upgrade for fields whose value is the same on every older record. */
+export function adding<T extends object>(defaults: Partial<T>) {
+  return (stored: T): T => ({ ...defaults, ...stored });
+}

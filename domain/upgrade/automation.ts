@@ -1,0 +1,3 @@
+import type { Upgrades } from './Upgrades';
+
+export const AUTOMATION_UPGRADES: Upgrades = {};

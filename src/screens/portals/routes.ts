@@ -1,0 +1,5 @@
+import type { ScreensOf } from '../../navigation/ScreensOf';
+
+export type PortalsRoutes = {};
+
+export const portalsScreens: ScreensOf<PortalsRoutes> = {};
