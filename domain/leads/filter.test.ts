@@ -57,6 +57,34 @@ test.each([
   expect(passing({ followUp }, ...leads)).toEqual(expected);
 });
 
+test.each([
+  ['slipped', [true, true, false, false, false, false]],
+  ['thisWeek', [false, false, true, false, false, false]],
+  ['thisMonth', [false, true, true, true, false, false]],
+  ['nextMonth', [false, false, false, false, true, false]],
+  ['none', [false, false, false, false, false, true]],
+])('the expected close filter "%s" keeps its own days', (expectedClose, expected) => {
+  const days = ['2027-03-31', '2027-04-02', '2027-04-03', '2027-04-30', '2027-05-01', null];
+  const leads = days.map(expectedCloseDate => ({ expectedCloseDate }));
+  expect(passing({ expectedClose }, ...leads)).toEqual(expected);
+});
+
+test('a deal that is won or lost has not slipped', () => {
+  const leads = [{ wonAt: NOON }, { lostAt: NOON }, { status: 'lost' }].map(ending => ({
+    expectedCloseDate: '2027-03-01',
+    ...ending,
+  }));
+  expect(passing({ expectedClose: 'slipped' }, ...leads)).toEqual([false, false, false]);
+});
+
+test("a member's wins stay theirs after the lead changes hands", () => {
+  const filter = { won: { from: NOON, until: NOON + DAY }, wonByIds: ['rohan'] };
+  const handedOn = { wonAt: NOON, wonById: 'rohan', ownerId: 'meera' };
+  const inherited = { wonAt: NOON, wonById: 'meera', ownerId: 'rohan' };
+  const earlier = { wonAt: NOON - 1, wonById: 'rohan' };
+  expect(passing(filter, handedOn, inherited, earlier)).toEqual([true, false, false]);
+});
+
 test('a contact since the due time takes a lead out of overdue', () => {
   expect(passing({ followUp: 'overdue' }, { ...dueIn(-DAY), lastContactAt: NOON })).toEqual([
     false,

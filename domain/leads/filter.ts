@@ -2,9 +2,19 @@ import dayjs from 'dayjs';
 import type { LeadStatus } from '../leadFields/schema';
 import type { Lead } from '../model/lead';
 import { isAwaitingContact, openFollowUpAt } from './followUp';
+import { isClosed } from './standing';
 
 export const FOLLOW_UP_FILTERS = ['overdue', 'today', 'week', 'none'] as const;
 export type FollowUpFilter = (typeof FOLLOW_UP_FILTERS)[number];
+
+export const CLOSE_FILTERS = ['slipped', 'thisWeek', 'thisMonth', 'nextMonth', 'none'] as const;
+export type CloseFilter = (typeof CLOSE_FILTERS)[number];
+
+/** From `from` until before `until`. */
+export interface Period {
+  from: number;
+  until: number;
+}
 
 /** Both ends count, and an end that is null is open. */
 export interface Range<T> {
@@ -28,8 +38,13 @@ export interface LeadFilter {
   tags?: string[];
   score?: { min: number; max: number };
   followUp?: FollowUpFilter;
-  /** From `from` until before `until`. */
-  created?: { from: number; until: number };
+  /** Only open deals pass. */
+  expectedClose?: CloseFilter;
+  created?: Period;
+  won?: Period;
+  /** Who owned the lead when it was won. */
+  wonByIds?: string[];
+  lost?: Period;
   isAwaitingContact?: true;
   /** By custom field id. */
   custom?: Record<string, CustomFilter>;
@@ -65,7 +80,8 @@ export function distinctValues(values: readonly (string | null | undefined)[]): 
 }
 
 function testsOf(filter: LeadFilter, now: number): Test[] {
-  const { statuses, stageIds, sources, ownerIds, cities, tags, score, followUp, created } = filter;
+  const { statuses, stageIds, sources, ownerIds, cities, tags, score, followUp } = filter;
+  const { expectedClose, created, won, wonByIds, lost } = filter;
   const tests: Test[] = [];
   if (statuses?.length) tests.push(lead => statuses.includes(lead.status));
   if (stageIds?.length) tests.push(lead => stageIds.includes(lead.stageId));
@@ -74,7 +90,11 @@ function testsOf(filter: LeadFilter, now: number): Test[] {
   if (cities?.length) tests.push(textTest(lead => lead.city, isAnyOf(cities)));
   if (tags?.length) tests.push(tagTest(tags));
   if (score) tests.push(lead => lead.score >= score.min && lead.score <= score.max);
-  if (created) tests.push(lead => lead.createdAt >= created.from && lead.createdAt < created.until);
+  if (created) tests.push(lead => isDuring(lead.createdAt, created));
+  if (won) tests.push(lead => isDuring(lead.wonAt, won));
+  if (wonByIds?.length) tests.push(lead => wonByIds.includes(lead.wonById ?? ''));
+  if (lost) tests.push(lead => isDuring(lead.lostAt, lost));
+  if (expectedClose) tests.push(closeTest(expectedClose, now), lead => !isClosed(lead));
   if (followUp) tests.push(followUpTest(followUp, now));
   if (filter.isAwaitingContact) tests.push(isAwaitingContact);
   for (const [fieldId, part] of Object.entries(filter.custom ?? {})) {
@@ -113,6 +133,23 @@ function isAnyOf(values: string[]): Test<string> {
 
 function isWithin<T extends number | string>(value: T, { min, max }: Range<T>): boolean {
   return (min === null || value >= min) && (max === null || value <= max);
+}
+
+function isDuring(at: number | null, { from, until }: Period): boolean {
+  return at !== null && at >= from && at < until;
+}
+
+function closeTest(choice: CloseFilter, now: number): Test {
+  if (choice === 'none') return lead => lead.expectedCloseDate === null;
+  const today = dayjs(now);
+  const nextMonth = today.add(1, 'month');
+  const [min = null, max = null] = {
+    slipped: [undefined, today.subtract(1, 'day')],
+    thisWeek: [today, today.add(6, 'day')],
+    thisMonth: [today.startOf('month'), today.endOf('month')],
+    nextMonth: [nextMonth.startOf('month'), nextMonth.endOf('month')],
+  }[choice].map(day => day?.format('YYYY-MM-DD'));
+  return textTest(lead => lead.expectedCloseDate, customValueTest({ kind: 'days', min, max }));
 }
 
 function followUpTest(choice: FollowUpFilter, now: number): Test {

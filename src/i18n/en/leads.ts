@@ -20,7 +20,11 @@ export const leads = {
     cities: 'City',
     score: 'Score',
     tags: 'Tags',
+    expectedClose: 'Expected close',
     created: 'Created',
+    won: 'Won',
+    wonByIds: 'Won by',
+    lost: 'Lost',
     isAwaitingContact: 'Enquiries',
   },
   followUps: {
@@ -29,6 +33,14 @@ export const leads = {
     today: 'Due today',
     week: 'Due within 7 days',
     none: 'None planned',
+  },
+  closes: {
+    any: 'Any',
+    slipped: 'Date has slipped',
+    thisWeek: 'Within 7 days',
+    thisMonth: 'This month',
+    nextMonth: 'Next month',
+    none: 'No date set',
   },
   awaitingContact: 'New, not contacted',
   range: {

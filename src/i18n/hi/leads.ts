@@ -23,7 +23,11 @@ export const leads: Translation<typeof english> = {
     cities: 'शहर',
     score: 'स्कोर',
     tags: 'टैग',
+    expectedClose: 'डील की संभावित तारीख',
     created: 'जोड़ी गई',
+    won: 'जीती गई',
+    wonByIds: 'किसने जीती',
+    lost: 'खोई गई',
     isAwaitingContact: 'पूछताछ',
   },
   followUps: {
@@ -32,6 +36,14 @@ export const leads: Translation<typeof english> = {
     today: 'आज',
     week: '7 दिन के अंदर',
     none: 'तय नहीं',
+  },
+  closes: {
+    any: 'कोई भी',
+    slipped: 'तारीख निकल गई',
+    thisWeek: '7 दिन के अंदर',
+    thisMonth: 'इस महीने',
+    nextMonth: 'अगले महीने',
+    none: 'तारीख तय नहीं',
   },
   awaitingContact: 'नई, संपर्क बाकी',
   range: {

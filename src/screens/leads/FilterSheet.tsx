@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { oversees } from '../../../domain/access';
 import { LEAD_STATUSES } from '../../../domain/leadFields/schema';
-import { FOLLOW_UP_FILTERS, withCustomFilter, type LeadFilter } from '../../../domain/leads/filter';
+import {
+  CLOSE_FILTERS,
+  FOLLOW_UP_FILTERS,
+  withCustomFilter,
+  type LeadFilter,
+} from '../../../domain/leads/filter';
 import { MultiOptionSheet, OptionSheet } from '../../components/OptionSheet';
 import { useTeam } from '../../context/team';
 import { CustomFilterSheet } from './CustomFilterSheet';
@@ -81,6 +86,18 @@ export function FilterSheet({
           }))}
           value={filter.followUp}
           onPick={followUp => set({ followUp })}
+        />
+      );
+    case 'expectedClose':
+      return (
+        <OptionSheet
+          {...sheet}
+          options={[undefined, ...CLOSE_FILTERS].map(value => ({
+            value,
+            label: t(`leads.closes.${value ?? 'any'}`),
+          }))}
+          value={filter.expectedClose}
+          onPick={expectedClose => set({ expectedClose })}
         />
       );
     case 'sources':

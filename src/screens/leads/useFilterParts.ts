@@ -4,6 +4,7 @@ import {
   withCustomFilter,
   type CustomFilter,
   type LeadFilter,
+  type Period,
   type Range,
 } from '../../../domain/leads/filter';
 import type { CustomField } from '../../../domain/model/workspace';
@@ -31,7 +32,8 @@ export function useFilterParts(filter: LeadFilter): FilterPart[] {
   const format = useFormat();
   const names = useNames();
   const { me, workspace } = useTeam();
-  const { statuses, stageIds, sources, ownerIds, cities, tags, score, followUp, created } = filter;
+  const { statuses, stageIds, sources, ownerIds, cities, tags, score, followUp } = filter;
+  const { expectedClose, created, won, wonByIds, lost } = filter;
 
   function rangeText<T>({ min, max }: Range<T>, inWords: (end: T) => string): string {
     if (min === null) return max === null ? '' : t('leads.range.upTo', { max: inWords(max) });
@@ -50,18 +52,23 @@ export function useFilterParts(filter: LeadFilter): FilterPart[] {
   }
 
   const statusNames = statuses?.map(status => t(`common.statuses.${status}`));
-  const createdDays = created && { min: created.from, max: created.until - 1 };
+  const periodText = (period?: Period) =>
+    period && rangeText({ min: period.from, max: period.until - 1 }, format.day);
 
   return [
     standard('statuses', listText(statusNames)),
     standard('stageIds', listText(stageIds?.map(names.stage))),
     standard('followUp', followUp && t(`leads.followUps.${followUp}`)),
+    standard('expectedClose', expectedClose && t(`leads.closes.${expectedClose}`)),
     standard('sources', listText(sources)),
     standard('ownerIds', listText(ownerIds?.map(names.member)), canAssign(me)),
     standard('cities', listText(cities)),
     standard('score', score && rangeText(score, formatNumber)),
     standard('tags', listText(tags)),
-    standard('created', createdDays && rangeText(createdDays, format.day), false),
+    standard('created', periodText(created), false),
+    standard('won', periodText(won), false),
+    standard('wonByIds', listText(wonByIds?.map(names.member)), false),
+    standard('lost', periodText(lost), false),
     standard('isAwaitingContact', filter.isAwaitingContact && t('leads.awaitingContact'), false),
     ...workspace.customFields.map((field): FilterPart => ({
       id: `custom.${field.id}`,
