@@ -1,4 +1,6 @@
 import type { people as english } from '../en/people';
 import type { Translation } from '../Translation';
 
-export const people: Translation<typeof english> = {};
+export const people: Translation<typeof english> = {
+  note: 'नोट',
+};

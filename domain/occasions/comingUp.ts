@@ -1,0 +1,106 @@
+import { personOf, type Lead } from '../model/lead';
+import type { CustomField, DateReminder } from '../model/workspace';
+import type { Change } from '../ops/op';
+import { daysAfter, nextOccurrence } from './occurrence';
+
+/** One that was missed stays for as many days as it was announced, up to this many. */
+const MOST_DAYS_LATE = 7;
+
+export type RemindingField = CustomField & { reminder: DateReminder };
+
+/** A renewal or a birthday, on one day. */
+export interface Occasion {
+  lead: Lead;
+  /** The person's other deals that hold the same date, as all of them may hold a birthday. */
+  alsoOn: Lead[];
+  field: RemindingField;
+  day: string;
+}
+
+export function remindingFields(fields: readonly CustomField[]): RemindingField[] {
+  return fields.filter(
+    (field): field is RemindingField =>
+      field.type === 'date' && !field.removed && field.reminder !== null,
+  );
+}
+
+/** The occasions that are near, or just missed, and not yet done. The earliest comes first. */
+export function comingUp(
+  leads: readonly Lead[],
+  fields: readonly CustomField[],
+  today: string,
+): Occasion[] {
+  return remindingFields(fields)
+    .flatMap(field => {
+      const { daysBefore } = field.reminder;
+      const from = daysAfter(today, -Math.min(daysBefore, MOST_DAYS_LATE));
+      return occasionsBetween(leads, field, from, daysAfter(today, daysBefore));
+    })
+    .sort(byDay);
+}
+
+export interface ReminderDay {
+  day: string;
+  /** Those that fall on the day, then those that come into view on it. */
+  occasions: Occasion[];
+}
+
+/** The days, of the `dayCount` that start with today, on which the phone should remind. */
+export function reminderDays(
+  leads: readonly Lead[],
+  fields: readonly CustomField[],
+  today: string,
+  dayCount: number,
+): ReminderDay[] {
+  const days = Array.from({ length: dayCount }, (_, index): ReminderDay => {
+    return { day: daysAfter(today, index), occasions: [] };
+  });
+  for (const field of remindingFields(fields)) {
+    const { daysBefore } = field.reminder;
+    const onTheDay = new Map(days.map(each => [each.day, each]));
+    const inAdvance = new Map(days.map(each => [daysAfter(each.day, daysBefore), each]));
+    const until = daysAfter(today, dayCount + daysBefore);
+    for (const occasion of occasionsBetween(leads, field, today, until)) {
+      onTheDay.get(occasion.day)?.occasions.push(occasion);
+      if (daysBefore > 0) inAdvance.get(occasion.day)?.occasions.push(occasion);
+    }
+  }
+  for (const { occasions } of days) occasions.sort(byDay);
+  return days.filter(({ occasions }) => occasions.length > 0);
+}
+
+/** The changes that mark an occasion done for this year, or take the mark back. */
+export function changesToMark({ lead, alsoOn, field, day }: Occasion, isDone: boolean): Change[] {
+  return [lead, ...alsoOn].map(({ id }) => ({
+    op: 'markOccasion',
+    payload: { leadId: id, fieldId: field.id, day: isDone ? day : null },
+  }));
+}
+
+function occasionsBetween(
+  leads: readonly Lead[],
+  field: RemindingField,
+  from: string,
+  until: string,
+): Occasion[] {
+  const byPersonAndDate = new Map<string, Occasion>();
+  for (const lead of leads) {
+    const day = nextUndone(lead, field, from);
+    if (day === null || day < from || day > until || lead.status === 'lost') continue;
+    const key = `${personOf(lead)} ${lead.custom[field.id]}`;
+    const occasion = byPersonAndDate.get(key);
+    if (occasion) occasion.alsoOn.push(lead);
+    else byPersonAndDate.set(key, { lead, alsoOn: [], field, day });
+  }
+  return [...byPersonAndDate.values()];
+}
+
+function nextUndone(lead: Lead, field: RemindingField, from: string): string | null {
+  const day = nextOccurrence(lead, field, from);
+  if (day === null || day !== lead.doneOccasions[field.id]) return day;
+  return field.reminder.repeatsYearly ? nextOccurrence(lead, field, daysAfter(day, 1)) : null;
+}
+
+function byDay(a: Occasion, b: Occasion): number {
+  return Number(a.day > b.day) - Number(a.day < b.day);
+}
