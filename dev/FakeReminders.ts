@@ -10,7 +10,7 @@ import type {
   Reminders,
   SystemSetting,
 } from '../src/services/Reminders';
-import { TapRelay } from '../src/services/TapRelay';
+import { Relay } from '../src/services/Relay';
 
 /** An Android phone's notifications, in memory. It refuses what notifee refuses. */
 export class FakeReminders implements Reminders {
@@ -23,7 +23,7 @@ export class FakeReminders implements Reminders {
   /** How the member answers the system's question. */
   allowsWhenAsked = true;
   timesAsked = 0;
-  private readonly taps = new TapRelay();
+  private readonly taps = new Relay<Subject>();
 
   async nameChannels(names: ChannelNames): Promise<void> {
     this.channelNames = names;

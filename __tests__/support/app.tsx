@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { App } from '../../App';
 import { FakePushGateway } from '../../dev/FakePushGateway';
 import { FakeReminders } from '../../dev/FakeReminders';
+import { Relay } from '../../src/services/Relay';
 import { Phone } from './Phone';
 
 /** A phone that shows the whole app. */
@@ -13,10 +15,40 @@ export class AppPhone extends Phone {
   shared = [];
   openedLinks = [];
   fileToPick = null;
+  /** Whether the member chooses an app in the share sheet, for a file that they picked. */
+  sendsPickedFile = true;
+  /** The names of the shared files that are still in the app's cache. */
+  cachedFiles = [];
+  openedFiles = new Relay();
   returnListeners = new Set();
 
+  files = {
+    pick: async () => this.fileToPick,
+    onOpened: listener => this.openedFiles.listen(listener),
+    at: () => this.fileToPick,
+  };
+
+  sharing = {
+    shareText: async text => this.shared.push(text),
+    shareFile: async file => {
+      this.shared.push(file);
+      this.cachedFiles.push(file.name);
+    },
+    sharePickedFile: async () => {
+      if (!this.fileToPick || !this.sendsPickedFile) return null;
+      await this.sharing.shareFile(this.fileToPick);
+      return this.fileToPick.name;
+    },
+    removeCopies: async () => {
+      this.cachedFiles = [];
+    },
+  };
+
   links = {
-    open: async url => this.openedLinks.push(url),
+    open: async url => {
+      this.openedLinks.push(url);
+      return true;
+    },
     onReturn: listener => {
       this.returnListeners.add(listener);
       return () => this.returnListeners.delete(listener);
@@ -25,10 +57,7 @@ export class AppPhone extends Phone {
 
   async start() {
     await super.start();
-    const { firebase, storage, network, reminders, push, links } = this;
-    const share = async item => this.shared.push(item);
-    const files = { pick: async () => this.fileToPick };
-    const sharing = { shareFile: share, shareText: share };
+    const { firebase, storage, network, reminders, push, links, files, sharing } = this;
     this.view = render(
       <App
         services={{
@@ -58,6 +87,12 @@ export class AppPhone extends Phone {
   offerFile(name, content) {
     const bytes = new Uint8Array(Buffer.from(content));
     this.fileToPick = { name, size: bytes.length, read: async () => bytes };
+  }
+
+  /** The member opens a file with the app, from WhatsApp or mail. */
+  openWithApp(name, content) {
+    this.offerFile(name, content);
+    act(() => this.openedFiles.report(`content://chat/${randomUUID()}`));
   }
 
   /** The member comes back from the dialer, or another app. */

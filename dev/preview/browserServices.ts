@@ -11,34 +11,60 @@ export const network: Network = {
   },
 };
 
+function pickFile(): Promise<File | null> {
+  return new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), { type: 'file' });
+    input.oncancel = () => resolve(null);
+    input.onchange = () => resolve(input.files?.[0] ?? null);
+    input.click();
+  });
+}
+
+const bytesOf = async (source: Blob | Response) => new Uint8Array(await source.arrayBuffer());
+
+/** A file dropped on the page stands for one that another app opens with DealDori. */
 export const files: Files = {
-  pick: () =>
-    new Promise(resolve => {
-      const input = Object.assign(document.createElement('input'), { type: 'file' });
-      input.oncancel = () => resolve(null);
-      input.onchange = () => {
-        const file = input.files?.[0];
-        resolve(
-          file
-            ? {
-                name: file.name,
-                size: file.size,
-                read: async () => new Uint8Array(await file.arrayBuffer()),
-              }
-            : null,
-        );
-      };
-      input.click();
-    }),
+  async pick() {
+    const file = await pickFile();
+    return file && { name: file.name, size: file.size, read: () => bytesOf(file) };
+  },
+  onOpened(listener) {
+    function onDrop(event: DragEvent) {
+      event.preventDefault();
+      const file = event.dataTransfer?.files[0];
+      if (file) listener(`${URL.createObjectURL(file)}#${encodeURIComponent(file.name)}`);
+    }
+    const watching = new AbortController();
+    addEventListener('dragover', event => event.preventDefault(), { signal: watching.signal });
+    addEventListener('drop', onDrop, { signal: watching.signal });
+    return () => watching.abort();
+  },
+  at: uri => ({
+    name: decodeURIComponent(new URL(uri).hash.slice(1)),
+    size: 0,
+    read: () => fetch(uri).then(bytesOf),
+  }),
 };
+
+function download(name: string, content: Blob) {
+  const href = URL.createObjectURL(content);
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+}
 
 /** A file is downloaded, and text is copied. */
 export const sharing: Sharing = {
   async shareFile({ name, mimeType, bytes }) {
-    const href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
-    Object.assign(document.createElement('a'), { href, download: name }).click();
+    download(name, new Blob([bytes.slice()], { type: mimeType }));
   },
   shareText: text => navigator.clipboard.writeText(text),
+  async sharePickedFile() {
+    const file = await pickFile();
+    if (!file) return null;
+    download(file.name, file);
+    return file.name;
+  },
+  // A download leaves no copy with the app.
+  removeCopies: () => Promise.resolve(),
 };
 
 const CALL_LENGTH_MS = 600;
@@ -50,6 +76,7 @@ export const links: Links = {
     if (isWebPage) open(url, '_blank', 'noopener');
     else setTimeout(() => dispatchEvent(new Event('focus')), CALL_LENGTH_MS);
     console.info(`Opened ${url}`);
+    return true;
   },
   onReturn(listener) {
     addEventListener('focus', listener);

@@ -18,14 +18,21 @@ export interface Network {
 
 export interface PickedFile {
   name: string;
-  /** In bytes, known before the file is read. */
+  /** In bytes. 0 where it is not known before the file is read. */
   size: number;
   read(): Promise<Uint8Array>;
 }
 
 export interface Files {
-  /** Opens the system picker. Null if the member closes it. */
+  /** Opens the system picker, for a file of any type. Null if the member closes it. */
   pick(): Promise<PickedFile | null>;
+  /**
+   * Reports each file that another app opens with this one, the one that started
+   * it included. Returns a function that stops it.
+   */
+  onOpened(listener: (uri: string) => void): () => void;
+  /** The file that `onOpened` reported. */
+  at(uri: string): PickedFile;
 }
 
 export interface SharedFile {
@@ -38,11 +45,15 @@ export interface SharedFile {
 export interface Sharing {
   shareFile(file: SharedFile): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Opens the system picker, then the share sheet. Gives the file's name, or null if either was closed. */
+  sharePickedFile(): Promise<string | null>;
+  /** Removes the copies that were made for the share sheet. */
+  removeCopies(): Promise<void>;
 }
 
 export interface Links {
-  /** Rejects if no app on the phone opens the address. */
-  open(url: string): Promise<void>;
+  /** False if the member cancels the iPhone's call prompt. Rejects if no app opens the address. */
+  open(url: string): Promise<boolean>;
   /** Calls back each time the member comes back from another app. Returns a function that stops it. */
   onReturn(listener: () => void): () => void;
 }

@@ -17,6 +17,8 @@ export interface Session {
   store: AppStore;
   /** Shows the changes at once. Resolves, with their ops' ids, when they are safe on the phone. */
   save(...changes: Change[]): Promise<string[]>;
+  /** Resolves once the present state is in storage, or rejects with a StorageFailure. */
+  flush(): Promise<void>;
   retry(opId: string): void;
   discard(opId: string): void;
   /** Cuts short every wait before the next try. */
@@ -65,6 +67,7 @@ export async function openSession(
     uid,
     store,
     save: (...changes) => saveChanges(opened, sender, changes),
+    flush: opened.flush,
     retry(opId) {
       store.dispatch(opRetried(opId));
       sender.sendNow();

@@ -1,38 +1,53 @@
 import { readFile, stat, unlink } from '@dr.pogodin/react-native-fs';
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import { Linking } from 'react-native';
 import { checkFileSize } from '../../../domain/importing/limits';
+import { reportError } from '../../utils/reportError';
+import { Relay } from '../Relay';
 import type { Files } from '../Services';
+import { copyToCache, pickAnyFile } from './picker';
+
+const FILE_ADDRESS = /^(content|file):/;
+
+const opened = new Relay<string>();
+/** React Native gives the address that started the app each time it is asked. */
+let launchUrl: string | null | undefined;
+
+function reportIfFile(url?: string | null) {
+  if (url && FILE_ADDRESS.test(url)) opened.report(url);
+}
+
+Linking.addEventListener('url', ({ url }) => reportIfFile(url));
 
 export const files: Files = {
   async pick() {
-    try {
-      // Any type is offered, because chat and mail apps label spreadsheets unreliably.
-      const [picked] = await pick();
-      return {
-        name: picked.name ?? '',
-        size: picked.size ?? 0,
-        read: () => readPicked(picked.uri),
-      };
-    } catch (error) {
-      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
-      throw error;
-    }
+    const picked = await pickAnyFile();
+    if (!picked) return null;
+    return { name: picked.name ?? '', size: picked.size ?? 0, read: () => read(picked.uri) };
+  },
+
+  onOpened(listener) {
+    Linking.getInitialURL().then(url => {
+      if (url !== launchUrl) reportIfFile(url);
+      launchUrl = url;
+    }, reportError);
+    return opened.listen(listener);
+  },
+
+  at(address) {
+    // Android's addresses do not hold the file's name, so MainActivity adds it as the fragment.
+    const [uri = '', name = uri.slice(uri.lastIndexOf('/') + 1)] = address.split('#');
+    return { name: decodeURIComponent(name), size: 0, read: () => read(uri) };
   },
 };
 
-async function readPicked(uri: string): Promise<Uint8Array> {
-  // The copy gets a plain name because fs does not decode percent signs in a path.
-  const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: 'picked' }],
-    destination: 'cachesDirectory',
-  });
-  if (copy.status === 'error') throw new Error(copy.copyError);
+async function read(uri: string): Promise<Uint8Array> {
+  const path = await copyToCache(uri);
   try {
-    // Some apps do not tell the picker a file's size.
-    checkFileSize((await stat(copy.localUri)).size);
-    return fromBase64(await readFile(copy.localUri, 'base64'));
+    // Some apps do not tell a file's size.
+    checkFileSize((await stat(path)).size);
+    return fromBase64(await readFile(path, 'base64'));
   } finally {
-    await unlink(copy.localUri);
+    await unlink(path);
   }
 }

@@ -9,10 +9,10 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
-import type { Notice } from '../../../domain/reminders/reminder';
+import type { Notice, Subject } from '../../../domain/reminders/reminder';
 import { reportError } from '../../utils/reportError';
 import type { ChannelNames, Reminders, SystemSetting } from '../Reminders';
-import { TapRelay } from '../TapRelay';
+import { Relay } from '../Relay';
 
 const isAndroid = Platform.OS === 'android';
 
@@ -22,7 +22,7 @@ const SETTINGS: Record<SystemSetting, () => Promise<void>> = {
   battery: () => notifee.openBatteryOptimizationSettings(),
 };
 
-const taps = new TapRelay();
+const taps = new Relay<Subject>();
 /** The tap that starts the app can come both as an event and as the initial notification. */
 const tappedIds = new Set<string | undefined>();
 

@@ -1,21 +1,58 @@
-import { appendFile, CachesDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
+import {
+  appendFile,
+  CachesDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
 import { toBase64 } from '@exodus/bytes/base64.js';
 import Share from 'react-native-share';
+import { newId } from '../../utils/newId';
 import type { Sharing } from '../Services';
+import { copyToCache, pickAnyFile } from './picker';
 
+/** The share sheet can read only the cache. The chosen app reads later, so a copy cannot go at once. */
+const COPIES = `${CachesDirectoryPath}/shared`;
 const PIECE_BYTES = 512 * 1024;
 
 export const sharing: Sharing = {
   async shareFile({ name, mimeType, bytes }) {
-    // The share sheet can read only the cache folder.
-    const path = `${CachesDirectoryPath}/${name}`;
-    await writeInPieces(path, bytes);
-    await Share.open({ url: encodeURI(`file://${path}`), type: mimeType, failOnCancel: false });
+    await shareCopy(name, mimeType, path => writeInPieces(path, bytes));
   },
+
   async shareText(message) {
     await Share.open({ message, failOnCancel: false });
   },
+
+  async sharePickedFile() {
+    const picked = await pickAnyFile();
+    if (!picked) return null;
+    const name = picked.name ?? 'file';
+    const copy = await copyToCache(picked.uri);
+    const isSent = await shareCopy(name, picked.type ?? undefined, path => moveFile(copy, path));
+    return isSent ? name : null;
+  },
+
+  async removeCopies() {
+    if (await exists(COPIES)) await unlink(COPIES);
+  },
 };
+
+/** Resolves with whether the member chose an app. */
+async function shareCopy(
+  name: string,
+  type: string | undefined,
+  writeTo: (path: string) => Promise<void>,
+): Promise<boolean> {
+  const folder = `${COPIES}/${newId()}`;
+  const fileName = name.replaceAll('/', '-');
+  await mkdir(folder);
+  await writeTo(`${folder}/${fileName}`);
+  const url = `file://${encodeURI(folder)}/${encodeURIComponent(fileName)}`;
+  return (await Share.open({ url, type, failOnCancel: false })).success;
+}
 
 /** fs takes bytes as base64 text, which for a whole large file would need several times its size in memory. */
 async function writeInPieces(path: string, bytes: Uint8Array) {
