@@ -1,6 +1,7 @@
 import { importLeads } from '../../domain/importing/calls';
 import { readAll } from '../../functions/src/core/records';
-import { importsIn, summariesIn, withImportLock } from '../../functions/src/importing/records';
+import { withImportLock } from '../../functions/src/importing/importLock';
+import { importsIn, summariesIn } from '../../functions/src/importing/records';
 import { callAs, createTeam, refusal, services } from '../support/server';
 import { importCsv, leadsIn, peopleCsv, requestFor } from './support';
 

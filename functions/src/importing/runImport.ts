@@ -10,7 +10,8 @@ import type { Caller } from '../core/handlers';
 import { readAll, readOne } from '../core/records';
 import type { Services } from '../services';
 import { importRows } from './importRows';
-import { importsIn, summariesIn, withImportLock } from './records';
+import { withImportLock } from './importLock';
+import { importsIn, summariesIn } from './records';
 
 /** Starts an import, finishes one that was cut short, or repeats the summary of one that is done. */
 export async function runImport(

@@ -12,7 +12,8 @@ import { isWorkedOnSinceImport, rewriteLeads } from '../core/rewriteLeads';
 import type { WorkspaceData } from '../core/workspaceData';
 import { VALUES_PER_QUERY } from '../intake/findMatches';
 import type { Services } from '../services';
-import { importsIn, withImportLock } from './records';
+import { withImportLock } from './importLock';
+import { importsIn } from './records';
 
 /** Work on a lead that does not raise its revision. */
 const RELATED_WORK = ['tasks', 'enrolments'];
