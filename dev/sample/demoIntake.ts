@@ -15,8 +15,7 @@ export async function sendPuneTo(data: WorkspaceData, members: { id: string }[])
   await data.rules.doc('pune').set({
     id: 'pune',
     order: 0,
-    field: 'city',
-    value: 'Pune',
+    conditions: [{ field: 'city', values: ['Pune'] }],
     assigneeIds: members.map(member => member.id),
     roundRobinIndex: 0,
   });

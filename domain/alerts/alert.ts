@@ -1,21 +1,55 @@
-/** What each kind of alert says, beside its fixed words. */
-export interface AlertParams {
+import type { AutomationAlertParams } from './automation';
+
+export interface LeadAlertParams {
   newLead: { leadName: string; source: string };
   repeatEnquiry: { leadName: string };
   leadsAssigned: { count: number };
   duplicateFound: { leadName: string; ownerName: string };
-  taskAssigned: { title: string };
   followUpDue: { leadName: string };
-  /** `hasMore` says that the count of follow-ups was cut short. */
-  overdueSummary: { followUps: number; tasks: number; hasMore?: boolean };
+  followUpsDue: { count: number };
+  overdueSummary: {
+    followUps: number;
+    tasks: number;
+    /** For a Manager or an Admin: what the members under them have left undone. */
+    team?: { followUps: number; enquiries: number };
+  };
   leadWaiting: { leadName: string; minutes: number };
+  leadsWaiting: { count: number };
   teamLeadWaiting: { leadName: string; ownerName: string; minutes: number };
-  stageReached: { leadName: string; stageName: string };
-  sequenceFailed: { leadName: string; sequenceName: string };
-  leadReplied: { leadName: string };
-  webhookDisabled: { host: string };
-  integrationError: { service: string };
+  teamLeadsWaiting: { count: number };
 }
+
+export interface TaskParams {
+  title: string;
+  taskId?: string;
+  /** Who gave, changed or finished it. */
+  byName?: string;
+  /** Only for a member who may see that lead. */
+  leadName?: string;
+  /** When it is due, in the member's zone, as `YYYY-MM-DDTHH:mm`. */
+  due?: string;
+}
+
+interface NoteParams {
+  leadName: string;
+  byName: string;
+  text: string;
+}
+
+export interface TeamAlertParams {
+  noteAdded: NoteParams;
+  mentioned: NoteParams;
+  taskAssigned: TaskParams;
+  taskChanged: TaskParams;
+  taskWithdrawn: TaskParams;
+  taskDone: TaskParams;
+  clash: { leadName: string; byName: string };
+  teamClash: { leadName: string; byName: string; ownerName: string };
+  awayWithEnquiries: { memberId: string; memberName: string; count: number };
+}
+
+/** What each kind of alert says, beside its fixed words. */
+export interface AlertParams extends LeadAlertParams, TeamAlertParams, AutomationAlertParams {}
 
 export type AlertKind = keyof AlertParams;
 
@@ -47,4 +81,4 @@ export interface AlertText {
   body: string;
 }
 
-export type AlertWording = { [Kind in AlertKind]: (params: AlertParams[Kind]) => AlertText };
+export type WordingOf<Params> = { [Kind in keyof Params]: (params: Params[Kind]) => AlertText };

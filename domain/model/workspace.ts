@@ -1,3 +1,5 @@
+import { LOST_REASONS } from '../leads/lostReasons';
+
 export const MAX_CUSTOM_FIELDS = 20;
 
 export type CustomFieldType = 'text' | 'number' | 'date' | 'choice';
@@ -36,6 +38,10 @@ export interface Workspace {
   sources: string[];
   customFields: CustomField[];
   quickMessages: QuickMessage[];
+  /** Offered when a deal is lost: codes from `LOST_REASONS`, or a trade's own words. */
+  lostReasons: string[];
+  /** By id, so that history can name a stage that was deleted. */
+  formerStageNames: Record<string, string>;
   agentsMayExport: boolean;
   /** When sequences may send, as `HH:mm` in the workspace's zone. */
   sendingHours: { start: string; end: string };
@@ -43,6 +49,8 @@ export interface Workspace {
 }
 
 export const WORKSPACE_DEFAULTS = {
+  lostReasons: [...LOST_REASONS],
+  formerStageNames: {},
   agentsMayExport: true,
   sendingHours: { start: '09:00', end: '20:00' },
 } satisfies Partial<Workspace>;
@@ -67,11 +75,28 @@ export const STARTING_STAGES: Stage[] = [
 
 export const RULE_FIELDS = ['city', 'source', 'area'] as const;
 
+type CustomFieldKey = `custom.${string}`;
+
+/** The field is any one of these spellings. */
+export interface TextCondition {
+  field: 'city' | 'source' | 'area' | CustomFieldKey;
+  values: string[];
+}
+
+/** The field lies between these amounts, both included. Null leaves that end open. */
+export interface RangeCondition {
+  field: 'dealValue' | CustomFieldKey;
+  min: number | null;
+  max: number | null;
+}
+
+export type RuleCondition = TextCondition | RangeCondition;
+
 export interface AssignmentRule {
   id: string;
   order: number;
-  field: (typeof RULE_FIELDS)[number];
-  value: string;
+  /** A lead must meet them all. The rule that has none takes everything else, and stays last. */
+  conditions: RuleCondition[];
   assigneeIds: string[];
   roundRobinIndex: number;
 }

@@ -67,7 +67,7 @@ async function summarise(
   // A run that takes over from one that was cut off counts nobody's work again.
   if (await readOne(data.notificationsOf(member.id).doc(id))) return;
 
-  const [{ followUps, hasMore }, tasks] = await Promise.all([
+  const [{ followUps }, tasks] = await Promise.all([
     countOverdueFollowUps(data, member, now),
     countOverdueTasks(data, member, now),
   ]);
@@ -75,7 +75,7 @@ async function summarise(
   await sendAlert(services, data, member, {
     id,
     kind: 'overdueSummary',
-    params: { followUps, tasks, hasMore },
+    params: { followUps, tasks },
     leadId: null,
   });
 }

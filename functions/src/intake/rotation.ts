@@ -1,8 +1,17 @@
-import type { DocumentReference, Precondition } from 'firebase-admin/firestore';
-import { createAssigner } from '../../../domain/leads/assignment';
+import type {
+  DocumentReference,
+  Precondition,
+  QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
+import { longestServingAdmin } from '../../../domain/leads/assignment';
+import { byId } from '../../../domain/lists';
 import type { Member } from '../../../domain/model/member';
 import type { AssignmentRule } from '../../../domain/model/workspace';
+import { createAssigner } from '../../../domain/routing/assigner';
+import type { RoutedFields } from '../../../domain/routing/conditions';
+import { isAtWork } from '../../../domain/team/away';
 import type { WorkspaceData } from '../core/workspaceData';
+import { readLongestServingAdmin, readMembers } from '../team/members';
 
 interface Writer {
   update(
@@ -12,15 +21,56 @@ interface Writer {
   ): unknown;
 }
 
-/** The workspace's assignment rules, ready to deal out leads. */
-export async function loadRotation(data: WorkspaceData, members: readonly Member[]) {
-  const rules = (await data.rules.get()).docs;
-  const { nextOwner, turns } = createAssigner(
+/** The workspace's assignment rules, ready to deal out these leads, or any of them, once each. */
+export async function rotationFor(
+  data: WorkspaceData,
+  leads: readonly RoutedFields[],
+  now: number,
+) {
+  const snapshots = leads.length > 0 ? (await data.rules.get()).docs : [];
+  const rules = snapshots.map(rule => rule.data());
+  return rotationAmong(snapshots, await readNextOwners(data, rules, leads, now), now);
+}
+
+/** Reads only the members whose turn it is, and then whoever is next after any who are away. */
+async function readNextOwners(
+  data: WorkspaceData,
+  rules: AssignmentRule[],
+  leads: readonly RoutedFields[],
+  now: number,
+): Promise<Member[]> {
+  const owners = new Map<string, Member>();
+  const readIds = new Set<string>();
+  for (;;) {
+    const trial = createAssigner(rules, id => owners.has(id) || !readIds.has(id));
+    const ownerIds = new Set(leads.map(lead => trial.assign(lead)?.ownerId));
+    const unreadIds = [...ownerIds].filter(id => id !== undefined).filter(id => !readIds.has(id));
+    if (unreadIds.length === 0) {
+      const admins = ownerIds.has(undefined) ? [await readLongestServingAdmin(data)] : [];
+      return [...owners.values(), ...admins];
+    }
+    for (const member of await readMembers(data, unreadIds)) {
+      if (isAtWork(member, now)) owners.set(member.id, member);
+    }
+    for (const id of unreadIds) readIds.add(id);
+  }
+}
+
+function rotationAmong(
+  rules: QueryDocumentSnapshot<AssignmentRule>[],
+  members: readonly Member[],
+  now: number,
+) {
+  const atWork = byId(members.filter(member => isAtWork(member, now)));
+  const { assign, turns } = createAssigner(
     rules.map(rule => rule.data()),
-    members,
+    id => atWork.has(id),
   );
   return {
-    nextOwner,
+    nextOwner(lead: RoutedFields): Member {
+      const assignment = assign(lead);
+      return (assignment && atWork.get(assignment.ownerId)) ?? longestServingAdmin(members);
+    },
     /** Adds the turns taken to a commit, which then fails if someone else took one first. */
     saveTurns(writer: Writer) {
       for (const rule of rules) {
@@ -30,4 +80,9 @@ export async function loadRotation(data: WorkspaceData, members: readonly Member
       }
     },
   };
+}
+
+export async function loadRotation(data: WorkspaceData, members: readonly Member[]) {
+  const rotation = rotationAmong((await data.rules.get()).docs, members, Date.now());
+  return { ...rotation, nextOwner: (lead: RoutedFields) => rotation.nextOwner(lead).id };
 }

@@ -1,13 +1,19 @@
-import { refuse } from '../../../domain/refusal';
-import { withRule, type RuleDraft } from '../../../domain/setup/rules';
+import type { TextCondition } from '../../../domain/model/workspace';
 import type { Caller } from '../core/handlers';
-import { readExisting } from '../core/records';
 import type { Services } from '../services';
-import { editList } from './editSettings';
+import { storeRule as storeRuleWithConditions } from '../team/rules';
 
-export async function storeRule(_: Services, { data }: Caller, draft: RuleDraft) {
-  const members = await readExisting(data.members, draft.assigneeIds);
-  const activeIds = members.filter(member => member.data().active).map(member => member.id);
-  if (!draft.assigneeIds.every(id => activeIds.includes(id))) throw refuse('memberGone');
-  await editList(data.rules, rules => withRule(rules, draft));
+interface SingleRule extends Pick<TextCondition, 'field'> {
+  id: string;
+  value: string;
+  assigneeIds: string[];
+}
+
+export function storeRule(
+  services: Services,
+  caller: Caller,
+  { field, value, ...rule }: SingleRule,
+) {
+  const conditions = [{ field, values: [value] }];
+  return storeRuleWithConditions(services, caller, { ...rule, conditions });
 }

@@ -1,32 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import Split from 'lucide-react-native/icons/split';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { longestServingAdmin } from '../../../../domain/leads/assignment';
 import { watchRules } from '../../../api/rules';
-import { RemoteListScreen } from '../../../components/RemoteListScreen';
-import { useTeam } from '../../../context/team';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { RemoteView } from '../../../components/RemoteView';
+import { ScrollScreen } from '../../../components/Screen';
+import { EmptyState } from '../../../components/States';
+import { Text } from '../../../components/Text';
 import { useBackend } from '../../../hooks/useBackend';
+import { useNow } from '../../../hooks/useNow';
 import { useWatched } from '../../../hooks/useRemote';
 import { RuleList } from './RuleList';
+import { SampleLeadCard } from './SampleLeadCard';
 
 export function AssignmentRulesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const backend = useBackend();
-  const { members } = useTeam();
+  const now = useNow();
   const remote = useWatched(useMemo(() => watchRules(backend), [backend]));
+  const add = () => navigation.navigate('RuleForm');
 
   return (
-    <RemoteListScreen
+    <ScrollScreen
       title={t('settings.links.AssignmentRules')}
-      subtitle={t('setup.rules.fallback', { name: longestServingAdmin(members).displayName })}
-      remote={remote}
-      empty={{ icon: Split, title: t('setup.rules.none'), message: t('setup.rules.pitch') }}
-      addLabel={t('setup.rules.add')}
-      onAdd={() => navigation.navigate('RuleForm')}
+      subtitle={t('routing.subtitle')}
+      footer={remote.data && <Button icon={Plus} label={t('routing.add')} onPress={add} />}
     >
-      {rules => <RuleList rules={rules} />}
-    </RemoteListScreen>
+      <RemoteView remote={remote}>
+        {rules => (
+          <>
+            {rules.length === 0 ? (
+              <Card>
+                <EmptyState icon={Split} title={t('routing.none')} message={t('routing.pitch')} />
+              </Card>
+            ) : (
+              <Text color="muted">{t('routing.intro')}</Text>
+            )}
+            <RuleList rules={rules} now={now} />
+            <SampleLeadCard rules={rules} now={now} />
+          </>
+        )}
+      </RemoteView>
+    </ScrollScreen>
   );
 }

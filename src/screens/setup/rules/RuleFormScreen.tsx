@@ -1,80 +1,81 @@
-import type { RouteProp } from '@react-navigation/native';
-import { useController, useWatch } from 'react-hook-form';
+import { useNavigation, type RouteProp } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useController, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { RULE_FIELDS } from '../../../../domain/model/workspace';
-import { saveRule } from '../../../../domain/setup/calls';
+import { saveRule } from '../../../../domain/routing/calls';
+import { RULE_LIMITS, takesEverythingElse } from '../../../../domain/routing/rules';
 import { callServer } from '../../../api/callServer';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Chip, ChipGroup } from '../../../components/Chip';
 import { EditorScreen } from '../../../components/EditorScreen';
-import { Field } from '../../../components/Field';
-import { Segmented } from '../../../components/Segmented';
 import { MultiSelectField } from '../../../components/SelectField';
-import { FormTextField } from '../../../components/TextField';
-import { useTeam } from '../../../context/team';
+import { showToast } from '../../../components/Toasts';
+import { useAction } from '../../../hooks/useAction';
 import { useAssigneeOptions } from '../../../hooks/useAssigneeOptions';
 import { useBackend } from '../../../hooks/useBackend';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { newId } from '../../../utils/newId';
 import type { SetupRoutes } from '../routes';
-import { useSaveForm } from '../useSaveForm';
+import { ConditionCard } from './ConditionCard';
+import { useRuleFields } from './useRuleFields';
+import { blankCondition, useRuleForm } from './useRuleForm';
 
 export function RuleFormScreen({ route }: { route: RouteProp<SetupRoutes, 'RuleForm'> }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const backend = useBackend();
-  const { membersById, workspace } = useTeam();
   const assigneeOptions = useAssigneeOptions();
   const rule = route.params?.rule;
-  const form = useSchemaForm(
-    saveRule.input,
-    rule
-      ? { ...rule, assigneeIds: rule.assigneeIds.filter(id => membersById.get(id)?.active) }
-      : { id: newId(), field: 'city', value: '', assigneeIds: [] },
-  );
-  const matchBy = useController({ control: form.control, name: 'field' }).field;
-  const assignees = useController({ control: form.control, name: 'assigneeIds' });
-  const matched = useWatch({ control: form.control, name: 'value' });
-  const save = useSaveForm(form, 'value', values => callServer(backend, saveRule, values));
+  const { control, handleSubmit, formState } = useRuleForm(rule);
+  const {
+    fields: conditions,
+    append,
+    update,
+    remove,
+  } = useFieldArray({ control, name: 'conditions' });
+  const assignees = useController({ control, name: 'assigneeIds' });
 
-  const pickSource = (source: string) =>
-    form.setValue('value', source, { shouldDirty: true, shouldValidate: true });
+  const isLastResort = rule !== undefined && takesEverythingElse(rule);
+  const unusedField = useRuleFields().find(
+    ({ key, isRemoved }) => !isRemoved && !conditions.some(({ field }) => field === key),
+  );
+  const hasRoom = !isLastResort && conditions.length < RULE_LIMITS.conditions;
+
+  const save = useAction(() =>
+    handleSubmit(async values => {
+      await callServer(backend, saveRule, values);
+      showToast(t('common.saved'));
+      navigation.goBack();
+    })(),
+  );
 
   return (
     <EditorScreen
-      title={t(rule ? 'setup.rules.edit' : 'setup.rules.add')}
+      title={isLastResort ? t('routing.everythingElse') : t(rule ? 'routing.edit' : 'routing.add')}
+      subtitle={isLastResort ? t('routing.form.everythingElse') : undefined}
       save={save}
-      hasChanges={form.formState.isDirty}
+      hasChanges={formState.isDirty}
     >
-      <Card>
-        <Field label={t('setup.rules.matchBy')}>
-          <Segmented
-            options={RULE_FIELDS.map(value => ({ value, label: t(`common.fields.${value}`) }))}
-            value={matchBy.value}
-            onChange={matchBy.onChange}
-          />
-        </Field>
-        <FormTextField
-          control={form.control}
-          name="value"
-          label={t(`common.fields.${matchBy.value}`)}
-          hint={t('setup.rules.valueHint')}
-          autoCapitalize="words"
+      {conditions.map(({ id, field }, index) => (
+        <ConditionCard
+          key={id}
+          control={control}
+          index={index}
+          fieldKey={field}
+          onPickField={key => update(index, blankCondition(key))}
+          onRemove={conditions.length > 1 ? () => remove(index) : undefined}
         />
-        {matchBy.value === 'source' && (
-          <ChipGroup>
-            {workspace.sources.map(source => (
-              <Chip
-                key={source}
-                label={source}
-                isSelected={source === matched}
-                onPress={() => pickSource(source)}
-              />
-            ))}
-          </ChipGroup>
-        )}
+      ))}
+      {hasRoom && unusedField && (
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('routing.form.addCondition')}
+          onPress={() => append(blankCondition(unusedField.key), { shouldFocus: false })}
+        />
+      )}
+      <Card>
         <MultiSelectField
-          label={t('setup.rules.assignees')}
-          hint={t('setup.rules.assigneesHint')}
+          label={t('routing.form.assignees')}
+          hint={t('routing.form.assigneesHint')}
           error={assignees.fieldState.error?.message}
           options={assigneeOptions}
           values={assignees.field.value}

@@ -1,65 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { longestServingAdmin } from '../../../../domain/leads/assignment';
 import type { AssignmentRule } from '../../../../domain/model/workspace';
-import { deleteRule, moveRule, type Move } from '../../../../domain/setup/calls';
+import { deleteRule, moveRule } from '../../../../domain/routing/calls';
+import { takesEverythingElse } from '../../../../domain/routing/rules';
+import type { Move } from '../../../../domain/setup/calls';
 import { callServer } from '../../../api/callServer';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { Text } from '../../../components/Text';
 import { useTeam } from '../../../context/team';
 import { useToastedAction } from '../../../hooks/useAction';
 import { useBackend } from '../../../hooks/useBackend';
+import { newId } from '../../../utils/newId';
 import { ItemCard } from '../ItemCard';
 import { MoveButtons } from '../MoveButtons';
+import { useRuleWords } from './useRuleWords';
 
-const MOST_NAMED = 4;
-
-export function RuleList({ rules }: { rules: AssignmentRule[] }) {
+export function RuleList({ rules, now }: { rules: AssignmentRule[]; now: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const backend = useBackend();
   const { members } = useTeam();
+  const { conditionsOf, assigneesOf } = useRuleWords();
   const [removing, setRemoving] = useState<AssignmentRule | null>(null);
   const move = useToastedAction((input: Move) => callServer(backend, moveRule, input));
+  const movableCount = rules.filter(rule => !takesEverythingElse(rule)).length;
 
-  const conditionOf = ({ field, value }: AssignmentRule) =>
-    t('setup.rules.condition', { field: t(`common.fields.${field}`), value });
-
-  function assigneesOf({ assigneeIds }: AssignmentRule) {
-    const active = members.filter(member => member.active && assigneeIds.includes(member.id));
-    const count = active.length;
-    if (count === 0) return t('setup.rules.toNobody');
-    if (count > MOST_NAMED) return t('setup.rules.toMany', { count });
-    const names = active.map(member => member.displayName).join(', ');
-    return t('setup.rules.to', { count, names });
-  }
+  const edit = (rule: AssignmentRule) => navigation.navigate('RuleForm', { rule });
+  const shareOutTheRest = () =>
+    edit({ id: newId(), order: rules.length, conditions: [], assigneeIds: [], roundRobinIndex: 0 });
 
   return (
     <>
-      <Text color="muted">{t('setup.rules.intro')}</Text>
       {rules.map((rule, position) => (
         <ItemCard
           key={rule.id}
-          title={conditionOf(rule)}
-          detail={assigneesOf(rule)}
-          onPress={() => navigation.navigate('RuleForm', { rule })}
+          title={conditionsOf(rule)}
+          detail={assigneesOf(rule, now)}
+          onPress={() => edit(rule)}
           onRemove={() => setRemoving(rule)}
         >
-          <MoveButtons
-            id={rule.id}
-            name={conditionOf(rule)}
-            position={position}
-            count={rules.length}
-            move={move}
-          />
+          {!takesEverythingElse(rule) && movableCount > 1 && (
+            <MoveButtons
+              id={rule.id}
+              name={conditionsOf(rule)}
+              position={position}
+              count={movableCount}
+              move={move}
+            />
+          )}
         </ItemCard>
       ))}
+      {!rules.some(takesEverythingElse) && (
+        <ItemCard
+          title={t('routing.everythingElse')}
+          detail={t('routing.toAdmin', { name: longestServingAdmin(members).displayName })}
+          onPress={shareOutTheRest}
+        />
+      )}
       {removing && (
         <ConfirmSheet
           isDestructive
-          title={t('setup.removeTitle', { name: conditionOf(removing) })}
-          message={t('setup.rules.removeMessage')}
-          confirmLabel={t('setup.rules.remove')}
+          title={t('setup.removeTitle', { name: conditionsOf(removing) })}
+          message={t('routing.removeMessage')}
+          confirmLabel={t('routing.remove')}
           onConfirm={() => callServer(backend, deleteRule, { id: removing.id })}
           onClose={() => setRemoving(null)}
         />
