@@ -1,9 +1,19 @@
-import { contactLink } from './contactLinks';
+import { addressOn, contactLink, mapLink } from './contactLinks';
 
 const AWKWARD = 'नमस्ते 🙏 50% off & more? a+b=c #1';
 
 test('a call goes to the dialer', () => {
   expect(contactLink('call', '+919876543210')).toBe('tel:+919876543210');
+});
+
+test('a lead with only a second phone is called on that', () => {
+  const contact = { phone: null, secondPhone: '+919876543210', email: null };
+
+  expect(addressOn('call', contact)).toBe('+919876543210');
+});
+
+test('any address reaches the map as it was written', () => {
+  expect(new URL(mapLink(AWKWARD)).searchParams.get('query')).toBe(AWKWARD);
 });
 
 test('WhatsApp gets the number without its plus', () => {

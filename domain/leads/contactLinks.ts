@@ -8,8 +8,19 @@ export interface Draft {
   body: string;
 }
 
-export function addressOn(channel: Channel, { phone, email }: Contact): string | null {
-  return channel === 'email' ? email : phone;
+/** Where a lead can be reached on a channel, the main address first. */
+export function addressesOn(channel: Channel, { phone, secondPhone, email }: Contact): string[] {
+  const addresses = channel === 'email' ? [email] : [phone, secondPhone];
+  return [...new Set(addresses)].filter(address => address !== null);
+}
+
+export function addressOn(channel: Channel, contact: Contact): string | null {
+  return addressesOn(channel, contact)[0] ?? null;
+}
+
+/** Opens the Google Maps app where the phone has it, and otherwise the browser. */
+export function mapLink(place: string): string {
+  return `https://www.google.com/maps/search/${queryOf({ api: '1', query: place })}`;
 }
 
 /** The link that opens the phone's dialer, WhatsApp or mail app, with the draft filled in. */

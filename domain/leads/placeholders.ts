@@ -1,25 +1,34 @@
+import { FIELD_LABELS } from '../leadFields/labels';
 import type { LeadFields } from '../leadFields/schema';
 import type { Language } from '../model/member';
 import { fieldsInUse, type Workspace } from '../model/workspace';
 import { formatCustomValue, formatDay, formatMoney } from '../wording/format';
+import { firstNameOf } from './firstName';
 
 export interface MessageContext {
   lead: LeadFields;
   ownerName: string;
   workspace: Workspace;
   language: Language;
+  /** By placeholder, what the sender typed for a value that the lead lacks. */
+  typedValues?: Partial<Record<string, string>>;
 }
 
-const PLACEHOLDER = /\{([^{}\n]+)\}/g;
+/** `{city}`, or with a fallback for when it is blank, `{city|your area}`. */
+const PLACEHOLDER = /\{([^{}|\n]+)(?:\|([^{}\n]*))?\}/g;
 
 const STANDARD = new Map<string, (context: MessageContext) => string | null>([
   ['name', ({ lead }) => lead.name],
-  ['firstName', ({ lead }) => lead.name.split(' ')[0] ?? null],
+  ['firstName', ({ lead }) => firstNameOf(lead.name)],
   ['phone', ({ lead }) => lead.phone],
+  ['secondPhone', ({ lead }) => lead.secondPhone],
   ['email', ({ lead }) => lead.email],
+  ['leadCompany', ({ lead }) => lead.company],
+  ['address', ({ lead }) => lead.address],
   ['city', ({ lead }) => lead.city],
   ['area', ({ lead }) => lead.area],
   ['source', ({ lead }) => lead.source],
+  ['dealName', ({ lead }) => lead.dealName],
   [
     'dealValue',
     ({ lead, workspace }) =>
@@ -35,6 +44,32 @@ const STANDARD = new Map<string, (context: MessageContext) => string | null>([
 
 export const STANDARD_PLACEHOLDERS = [...STANDARD.keys()];
 
+const LABELS: Record<Language, Partial<Record<string, string>>> = {
+  en: {
+    ...FIELD_LABELS.en,
+    firstName: 'First name',
+    leadCompany: 'Their company',
+    closeDate: 'Close date',
+    owner: 'Owner',
+    company: 'Your company',
+  },
+  hi: {
+    ...FIELD_LABELS.hi,
+    firstName: 'पहला नाम',
+    leadCompany: 'उनकी कंपनी',
+    closeDate: 'डील की तारीख',
+    owner: 'ज़िम्मेदार',
+    company: 'आपकी कंपनी',
+  },
+};
+
+export function placeholderLabel(name: string, workspace: Workspace, language: Language): string {
+  const label = STANDARD.has(name)
+    ? LABELS[language][name]
+    : customFieldNamed(name, workspace)?.label;
+  return label ?? name;
+}
+
 /** What a member can type between braces. A custom field goes by its label. */
 export function placeholderNames(workspace: Workspace): string[] {
   return [...STANDARD_PLACEHOLDERS, ...fieldsInUse(workspace).map(field => field.label)];
@@ -42,16 +77,20 @@ export function placeholderNames(workspace: Workspace): string[] {
 
 /** A template as it is stored: custom fields by id, so that renaming one breaks nothing. */
 export function toStoredTemplate(typed: string, workspace: Workspace): string {
-  return typed.replace(PLACEHOLDER, (whole, name: string) => {
-    const field = fieldsInUse(workspace).find(each => each.label === name);
-    return field ? `{custom.${field.id}}` : whole;
+  // A label may itself hold a bar, so it is matched whole.
+  return typed.replace(PLACEHOLDER, whole => {
+    const fields = fieldsInUse(workspace);
+    const field =
+      fields.find(({ label }) => whole === `{${label}}`) ??
+      fields.find(({ label }) => whole.startsWith(`{${label}|`));
+    return field ? `{custom.${field.id}${whole.slice(field.label.length + 1)}` : whole;
   });
 }
 
 export function toTypedTemplate(stored: string, workspace: Workspace): string {
   return stored.replace(PLACEHOLDER, (whole, name: string) => {
     const field = customFieldNamed(name, workspace);
-    return field ? `{${field.label}}` : whole;
+    return field ? `{${field.label}${whole.slice(name.length + 1)}` : whole;
   });
 }
 
@@ -60,14 +99,29 @@ export function unknownPlaceholders(stored: string, workspace: Workspace): strin
   return names.filter(name => !STANDARD.has(name) && !customFieldNamed(name, workspace));
 }
 
+/** The placeholders that are blank for this lead and have no fallback. Each would leave a hole. */
+export function gapsIn(stored: string, context: MessageContext): string[] {
+  const gaps = [...stored.matchAll(PLACEHOLDER)].flatMap(([, name = '', fallback]) =>
+    fallback === undefined && !valueOf(name, context) ? [name] : [],
+  );
+  return [...new Set(gaps)];
+}
+
 /** Fills a stored template in one pass, so braces in a lead's own text stay text. */
 export function fillTemplate(stored: string, context: MessageContext): string {
-  return stored.replace(PLACEHOLDER, (_, name: string) => {
-    const field = customFieldNamed(name, context.workspace);
-    if (!field) return STANDARD.get(name)?.(context) ?? '';
-    const value = context.lead.custom[field.id];
-    return value === undefined ? '' : formatCustomValue(field, value, context.language);
-  });
+  return stored.replace(
+    PLACEHOLDER,
+    (_, name: string, fallback: string = '') => valueOf(name, context) || fallback,
+  );
+}
+
+function valueOf(name: string, context: MessageContext): string | undefined {
+  const field = customFieldNamed(name, context.workspace);
+  const custom = field && context.lead.custom[field.id];
+  const held = custom
+    ? formatCustomValue(field, custom, context.language)
+    : STANDARD.get(name)?.(context);
+  return held || context.typedValues?.[name];
 }
 
 function customFieldNamed(name: string, workspace: Workspace) {

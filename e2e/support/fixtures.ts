@@ -3,6 +3,7 @@ import { createDevServices } from '../../dev/functions/devServices';
 import { createDemoWorkspace } from '../../dev/sample/demoWorkspace';
 import { uniqueEmail } from '../../dev/sample/people';
 import { Handset } from './Handset';
+import { paceTaps } from './pace';
 
 export { expect };
 
@@ -25,6 +26,7 @@ export const test = base.extend({
   phone: async ({ page }, provide) => {
     const errors = [];
     page.on('pageerror', error => errors.push(error));
+    await paceTaps(page.context());
     await page.goto('/');
     await provide(new Handset(page));
     expect(errors).toEqual([]);

@@ -1,3 +1,5 @@
+import { DOUBLE_TAP } from '../../src/components/doubleTap';
+
 const STEPS = 8;
 
 export async function centreOf(locator) {
@@ -38,4 +40,25 @@ export async function swipe(page, start, end) {
   await Promise.all([touch('touchStart', start), touch('touchMove', first)]);
   for (const point of rest) await touch('touchMove', point);
   await touch('touchEnd');
+}
+
+/** Two taps on one spot, as a bouncing thumb gives. They carry their own times, as a phone's do. */
+export async function doubleTap(page, locator, apartMs) {
+  await locator.tap({ trial: true });
+  const touchPoints = [await centreOf(locator)];
+  const chromium = await page.context().newCDPSession(page);
+  const firstAt = Date.now();
+
+  await page.evaluate(() => (window.isDoubleTapping = true));
+  for (const timestamp of [firstAt / 1000, (firstAt + apartMs) / 1000]) {
+    await chromium.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
+    await chromium.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp,
+    });
+    await page.waitForTimeout(apartMs);
+  }
+  await page.waitForTimeout(DOUBLE_TAP.milliseconds);
+  await page.evaluate(() => (window.isDoubleTapping = false));
 }

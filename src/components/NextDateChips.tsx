@@ -1,5 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NEXT_DATES, timeOfNextDate } from '../../domain/leads/nextDates';
 import type { Lead } from '../../domain/model/lead';
@@ -8,7 +8,7 @@ import { DatePrompt } from './DateField';
 import { Field } from './Field';
 
 interface Props {
-  lead: Lead;
+  lead: Pick<Lead, 'nextFollowUpAt'>;
   /** Gets a time to come, or null for no follow-up. */
   onPick(at: number | null): void;
 }
@@ -29,21 +29,14 @@ export function NextDateChips({ lead: { nextFollowUpAt }, onPick }: Props) {
       label={t('leadDetail.followUp.when')}
       error={wasPast ? t('leadDetail.followUp.past') : undefined}
     >
-      <ChipGroup>
-        {NEXT_DATES.map(choice => (
-          <Chip
-            key={choice}
-            label={t(`leadDetail.nextDates.${choice}`)}
-            onPress={() => onPick(timeOfNextDate(choice, Date.now()))}
-          />
-        ))}
+      <QuickDateChips onPick={onPick}>
         <Chip
           icon={Calendar}
           label={t('leadDetail.followUp.pick')}
           onPress={() => setIsPicking(true)}
         />
         <Chip label={t('leadDetail.followUp.none')} onPress={() => onPick(null)} />
-      </ChipGroup>
+      </QuickDateChips>
       {isPicking && (
         <DatePrompt
           title={t('common.fields.nextFollowUpAt')}
@@ -54,5 +47,28 @@ export function NextDateChips({ lead: { nextFollowUpAt }, onPick }: Props) {
         />
       )}
     </Field>
+  );
+}
+
+interface QuickProps {
+  onPick(at: number): void;
+  /** Further chips. */
+  children?: ReactNode;
+}
+
+/** The times that take one tap, from two hours to a month. */
+export function QuickDateChips({ onPick, children }: QuickProps) {
+  const { t } = useTranslation();
+  return (
+    <ChipGroup>
+      {NEXT_DATES.map(choice => (
+        <Chip
+          key={choice}
+          label={t(`leadDetail.nextDates.${choice}`)}
+          onPress={() => onPick(timeOfNextDate(choice, Date.now()))}
+        />
+      ))}
+      {children}
+    </ChipGroup>
   );
 }

@@ -6,14 +6,15 @@ import { Field } from './Field';
 
 interface Props {
   type: ContactType;
-  value: Outcome | null;
+  leadName?: string;
+  value: string | null;
   onPick(outcome: Outcome): void;
 }
 
-export function OutcomeChips({ type, value, onPick }: Props) {
+export function OutcomeChips({ type, leadName: name, value, onPick }: Props) {
   const { t } = useTranslation();
   return (
-    <Field label={t('leadDetail.howDidItGo')}>
+    <Field label={name ? t('contacting.howDidItGoWith', { name }) : t('contacting.howDidItGo')}>
       <ChipGroup>
         {OUTCOMES[type].map(outcome => (
           <Chip

@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { AboveToasts } from './AboveToasts';
 import { Column } from './Layout';
 import { SyncStrip } from './SyncStrip';
 import { TopBar, type TopBarProps } from './TopBar';
@@ -33,7 +34,7 @@ export function Screen({ footer, hidesSyncStrip, children, ...topBar }: Props) {
     <Column grow style={[safeArea, { backgroundColor: colors.page }]}>
       <TopBar {...topBar} isTab={isTab} />
       {!hidesSyncStrip && <SyncStrip />}
-      <Column grow>{children}</Column>
+      <AboveToasts>{children}</AboveToasts>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
           <View

@@ -1,7 +1,8 @@
 import { PortalProvider } from '@gorhom/portal';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { createRequiredContext } from '../context/createRequiredContext';
 import { Column } from './Layout';
+import { changeToastLayout } from './toastLayout';
 
 /** Called by a sheet as it opens. The function it returns is called as it closes. */
 const [CoverContext, useCoverScreen] = createRequiredContext<() => () => void>('SheetHost');
@@ -14,11 +15,13 @@ export function SheetHost({ children }: { children: ReactNode }) {
     setOpenCount(count => count + 1);
     return () => setOpenCount(count => count - 1);
   }, []);
+  const isSheetOpen = openCount > 0;
+  useEffect(() => changeToastLayout({ isSheetOpen }), [isSheetOpen]);
 
   return (
     <CoverContext value={cover}>
       <PortalProvider>
-        <Column grow aria-hidden={openCount > 0} collapsable={false}>
+        <Column grow aria-hidden={isSheetOpen} collapsable={false}>
           {children}
         </Column>
       </PortalProvider>

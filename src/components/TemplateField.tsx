@@ -3,15 +3,20 @@ import { useRef } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { BLANK_FIELDS } from '../../domain/leadFields/schema';
 import {
   fillTemplate,
+  gapsIn,
+  placeholderLabel,
   placeholderNames,
   toStoredTemplate,
+  toTypedTemplate,
   unknownPlaceholders,
 } from '../../domain/leads/placeholders';
 import { textSchema } from '../../domain/schemas';
 import { exampleLead } from '../../domain/sequences/exampleLead';
 import { languageOf } from '../../domain/sequences/wording';
+import { usePreferences } from '../context/PreferencesProvider';
 import { useTeam } from '../context/team';
 import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -44,7 +49,7 @@ export function TemplateField<Values extends FieldValues, Output>(
   const { field } = useController({ control: props.control, name: props.name });
   const typed: string = field.value;
   const selection = useRef<{ start: number; end: number }>(null);
-  const labels = new Map(Object.entries(t('sequences.placeholders', { returnObjects: true })));
+  const { language } = usePreferences();
 
   function insert(name: string) {
     const { start, end } = selection.current ?? { start: typed.length, end: typed.length };
@@ -69,7 +74,7 @@ export function TemplateField<Values extends FieldValues, Output>(
         contentContainerStyle={styles.chips}
       >
         {placeholderNames(workspace).map(name => {
-          const label = labels.get(name) ?? name;
+          const label = placeholderLabel(name, workspace, language);
           return (
             <Chip
               key={name}
@@ -91,13 +96,17 @@ function Preview({ typed }: { typed: string }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { me, workspace } = useTeam();
-  const filled = fillTemplate(toStoredTemplate(typed, workspace), {
-    lead: exampleLead(workspace, Date.now()),
-    ownerName: me.displayName,
-    workspace,
-    language: languageOf(typed),
-  });
+  const stored = toStoredTemplate(typed, workspace);
+  const lead = exampleLead(workspace, Date.now());
+  const context = { lead, ownerName: me.displayName, workspace, language: languageOf(typed) };
+  const filled = fillTemplate(stored, context);
   if (filled === typed) return null;
+
+  const unknown = unknownPlaceholders(stored, workspace);
+  const mayBeBlank = gapsIn(stored, {
+    ...context,
+    lead: { ...BLANK_FIELDS, name: lead.name },
+  }).find(name => !unknown.includes(name));
 
   return (
     <View style={[styles.preview, { backgroundColor: colors.accentWash }]}>
@@ -105,6 +114,13 @@ function Preview({ typed }: { typed: string }) {
         {t('sequences.preview')}
       </Text>
       <Text>{filled}</Text>
+      {mayBeBlank && (
+        <Text variant="caption" color="muted">
+          {t('quickMessages.fallbackHint', {
+            example: toTypedTemplate(`{${mayBeBlank}|${t('quickMessages.otherWords')}}`, workspace),
+          })}
+        </Text>
+      )}
     </View>
   );
 }

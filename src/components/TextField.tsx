@@ -15,6 +15,8 @@ import { InSheetContext } from './Sheet';
 interface InputProps extends TextInputProps, Pick<FieldProps, 'label' | 'error'> {
   start?: ReactNode;
   end?: ReactNode;
+  /** With `multiline`: as low as a single line until its text needs more. */
+  compact?: boolean;
   inputRef?(input: Pick<TextInput, 'focus'> | null | undefined): void;
 }
 
@@ -24,6 +26,7 @@ export function TextBox({
   error,
   start,
   end,
+  compact,
   inputRef,
   onFocus,
   onBlur,
@@ -53,7 +56,12 @@ export function TextBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, input.multiline && styles.multiline, { color: colors.text }]}
+        style={[
+          styles.input,
+          input.multiline && styles.multiline,
+          compact && styles.compact,
+          { color: colors.text },
+        ]}
       />
       {end}
     </FieldBox>
@@ -104,4 +112,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
+  compact: { minHeight: size.target, maxHeight: 104, textAlignVertical: 'center' },
 });

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,18 +7,28 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { size } from '../theme/tokens';
+import { isSecondTap } from './doubleTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of all that can be tapped: a thumb's size, a role, and a look when pressed. */
-export function Touchable({ style, disabled, ...rest }: TouchableProps) {
+/** The base of all that can be tapped: a thumb's size, a role, a look when pressed, and one act for a double tap. */
+export function Touchable({ style, disabled, onPressIn, onPress, ...rest }: TouchableProps) {
+  const isStray = useRef(false);
   return (
     <Pressable
       role="button"
       disabled={disabled}
       {...rest}
+      onPressIn={event => {
+        isStray.current = isSecondTap(event.nativeEvent);
+        onPressIn?.(event);
+      }}
+      onPress={event => {
+        if (!isStray.current) onPress?.(event);
+        isStray.current = false;
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -7,6 +7,7 @@ export function useLostReasonText(): (reason: string) => string {
   const { t } = useTranslation();
   return useCallback(
     reason => {
+      if (reason === 'wrongNumber') return t('leadDetail.outcomes.wrongNumber');
       const code = LOST_REASONS.find(each => each === reason);
       return code ? t(`pipeline.lost.reasons.${code}`) : reason;
     },

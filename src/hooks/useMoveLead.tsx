@@ -1,46 +1,56 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { changeToMove } from '../../domain/leads/moves';
 import type { Lead } from '../../domain/model/lead';
 import type { Stage } from '../../domain/model/workspace';
+import { LeaveWonSheet } from '../components/LeaveWonSheet';
 import { LostReasonSheet } from '../components/LostReasonSheet';
 import { OptionSheet } from '../components/OptionSheet';
 import { showToast } from '../components/Toasts';
-import { useSession } from '../context/session';
 import { useTeam } from '../context/team';
 import { useErrorText } from './useErrorText';
+import { useSaveWithUndo } from './useOfferUndo';
+
+interface Move {
+  lead: Lead;
+  stage: Stage;
+}
 
 /**
- * Moves leads between stages, asking why when the stage is a lost one. The caller
- * mounts `sheets`. Both functions keep their identity, so memoised cards can take them.
+ * Moves leads between stages, with Undo. It asks before a win is given up, and why a deal was
+ * lost. The caller mounts `sheets`. Both functions keep their identity, so memoised cards can take them.
  */
 export function useMoveLead() {
   const { t } = useTranslation();
-  const { save } = useSession();
+  const saveWithUndo = useSaveWithUndo();
   const { stages, stagesById } = useTeam();
   const errorText = useErrorText();
   const [choosing, setChoosing] = useState<Lead | null>(null);
-  const [losing, setLosing] = useState<{ lead: Lead; stage: Stage } | null>(null);
+  const [leavingWon, setLeavingWon] = useState<Move | null>(null);
+  const [losing, setLosing] = useState<Move | null>(null);
 
   const saveMove = useCallback(
-    (lead: Lead, stage: Stage, lostReason: string | null) =>
-      save({
-        op: 'moveLead',
-        payload: { leadId: lead.id, fromStageId: lead.stageId, toStageId: stage.id, lostReason },
-      }).then(
-        () => showToast(t('pipeline.moved', { name: lead.name, stage: stage.name })),
-        error => showToast(errorText(error), 'danger'),
-      ),
-    [save, t, errorText],
+    ({ lead, stage }: Move, lostReason: string | null) =>
+      saveWithUndo(
+        t('pipeline.moved', { name: lead.name, stage: stage.name }),
+        changeToMove(lead, stage, lostReason),
+      ).catch(error => showToast(errorText(error), 'danger')),
+    [saveWithUndo, t, errorText],
+  );
+
+  const proceed = useCallback(
+    (move: Move) => (move.stage.kind === 'lost' ? setLosing(move) : saveMove(move, null)),
+    [saveMove],
   );
 
   const moveTo = useCallback(
     (lead: Lead, stageId: string) => {
       const stage = stagesById.get(stageId);
       if (!stage || stage.id === lead.stageId) return;
-      if (stage.kind === 'lost') setLosing({ lead, stage });
-      else saveMove(lead, stage, null);
+      if (lead.wonAt !== null && stage.kind !== 'won') setLeavingWon({ lead, stage });
+      else proceed({ lead, stage });
     },
-    [stagesById, saveMove],
+    [stagesById, proceed],
   );
 
   const sheets = (
@@ -54,11 +64,18 @@ export function useMoveLead() {
           onClose={() => setChoosing(null)}
         />
       )}
+      {leavingWon && (
+        <LeaveWonSheet
+          count={1}
+          onConfirm={() => proceed(leavingWon)}
+          onClose={() => setLeavingWon(null)}
+        />
+      )}
       {losing && (
         <LostReasonSheet
           onDone={reason => {
             setLosing(null);
-            saveMove(losing.lead, losing.stage, reason);
+            saveMove(losing, reason);
           }}
           onClose={() => setLosing(null)}
         />

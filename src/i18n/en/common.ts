@@ -28,6 +28,8 @@ export const common = {
   save: 'Save',
   saved: 'Saved',
   search: 'Search',
+  undo: 'Undo',
+  undone: 'Undone',
   yes: 'Yes',
   no: 'No',
   clearSearch: 'Clear search',

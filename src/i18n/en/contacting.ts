@@ -1,1 +1,24 @@
-export const contacting = {};
+export const contacting = {
+  named: { call: 'Call {{name}}', whatsapp: 'WhatsApp {{name}}' },
+  whichNumber: 'Which number?',
+  askToLog: 'Log this activity?',
+  logIt: 'Log it',
+  notNow: 'Not now',
+  logged: {
+    call: 'Call logged',
+    meeting: 'Meeting logged',
+    email: 'Email logged',
+    whatsapp: 'WhatsApp logged',
+  },
+  howDidItGo: 'How did it go?',
+  howDidItGoWith: 'How did it go with {{name}}?',
+  remark: 'Remark',
+  minutes: 'Minutes',
+  badMinutes: 'Enter 0 to {{max, number}}.',
+  stillDue: 'Still due: {{when}}. If this was it, choose what comes next.',
+  nextAt: 'Follow-up: {{when}}',
+  retryAt: 'Try again: {{when}}',
+  markLost: 'Mark as lost',
+  sendFile: 'Send a file',
+  fileSent: 'Sent a file: {{name}}',
+};

@@ -1,7 +1,7 @@
 import type { NextDate } from '../../../domain/leads/nextDates';
 import type { Outcome } from '../../../domain/leads/outcomes';
 import type { LeadOrigin } from '../../../domain/model/lead';
-import type { ActivityEvent, ActivityType } from '../../../domain/model/timeline';
+import type { ActivityType } from '../../../domain/model/timeline';
 
 export const leadDetail = {
   title: 'Lead',
@@ -9,6 +9,14 @@ export const leadDetail = {
   scoreOutOf: 'Score {{score}} out of 100',
   optedOut: 'Opted out',
   move: 'Move',
+  leaveWon: {
+    title_one: 'Take this deal out of Won?',
+    title_other: 'Take {{count, number}} deals out of Won?',
+    message_one: 'Its win will no longer count in Reports, targets or the leaderboard.',
+    message_other: 'Their wins will no longer count in Reports, targets or the leaderboard.',
+    confirm: 'Move anyway',
+    cancel: 'Keep as won',
+  },
   types: {
     call: 'Call',
     meeting: 'Meeting',
@@ -24,22 +32,7 @@ export const leadDetail = {
     whatsapp: 'WhatsApp could not be opened on this phone.',
     email: 'No mail app could be opened on this phone.',
   },
-  askToLog: {
-    title: 'Log this activity?',
-    call: 'Your call to {{name}} will go on the timeline.',
-    whatsapp: 'Your WhatsApp message to {{name}} will go on the timeline.',
-    email: 'Your email to {{name}} will go on the timeline.',
-    confirm: 'Log it',
-    decline: 'Not now',
-  },
   quickLog: { call: 'Log call', meeting: 'Log meeting', email: 'Log email', note: 'Add note' },
-  logged: {
-    call: 'Call logged',
-    meeting: 'Meeting logged',
-    email: 'Email logged',
-    whatsapp: 'WhatsApp logged',
-  },
-  howDidItGo: 'How did it go?',
   outcomes: {
     interested: 'Interested',
     callBack: 'Call back',
@@ -50,9 +43,6 @@ export const leadDetail = {
     noShow: 'Did not come',
     awaitingReply: 'Awaiting reply',
   } satisfies Record<Outcome, string>,
-  addDetails: 'Add details',
-  minutes: 'Duration in minutes',
-  badMinutes: 'Enter whole minutes, up to {{max, number}}.',
   note: { hint: 'Only your team sees notes.', save: 'Save note', saved: 'Note saved' },
   followUp: {
     set: 'Set a follow-up',
@@ -61,20 +51,20 @@ export const leadDetail = {
     pick: 'Pick a time',
     none: 'No follow-up',
     past: 'That time has passed. Pick a later one.',
-    stillSet: 'A follow-up is still set: {{when}}. If this was it, choose what comes next.',
   },
   nextDates: {
     inTwoHours: 'In 2 hours',
     tomorrow: 'Tomorrow',
     inThreeDays: 'In 3 days',
     nextWeek: 'In a week',
+    inTwoWeeks: 'In 2 weeks',
+    nextMonth: 'In a month',
   } satisfies Record<NextDate, string>,
   timeline: {
     added: 'Added to {{to}}',
     moved: 'Moved from {{from}} to {{to}}',
     showOlder: 'Show older',
     olderOffline: 'Older entries need a connection.',
-    neverRead: 'Earlier history is not on this phone. It will load when you are online.',
     empty: 'Nothing logged yet',
     emptyHint: 'Log a call or add a note with the buttons below.',
   },
@@ -90,6 +80,9 @@ export const leadDetail = {
     stepSent: 'Sequence message sent',
     stepSkippedNoAddress: 'Sequence step skipped: no address to send to',
     stepSkippedNoWhatsApp: 'Sequence step skipped: WhatsApp is not connected',
+    stepSkippedBlank: 'Sequence step skipped: a value that it needs is blank',
+    stepSkippedRepeat: 'Sequence step skipped: another lead with this address has had it',
+    sequenceResumed: 'Sequence resumed',
     stepFailed: 'Sequence message could not be sent',
     sequenceStopped: 'Sequence stopped',
     sequenceFailed: 'Sequence failed',
@@ -97,7 +90,7 @@ export const leadDetail = {
     optedIn: 'Opted back in to messages',
     messageReceived: 'Message received',
     messageSent: 'Message sent',
-  } satisfies Record<ActivityEvent, string>,
+  },
   facts: {
     won: 'Won on',
     lost: 'Lost on',

@@ -22,6 +22,13 @@ export const quickMessages = {
   choose: 'Choose a message',
   writeOwn: 'Write my own',
   optedOut: 'This lead asked not to get messages.',
+  fallbackHint: 'Some leads lack this value. To say something else to them, write {{example}}.',
+  otherWords: 'other words',
+  gaps: {
+    missing: 'Missing: {{labels}}',
+    title: 'Fill in what is missing',
+    open: { whatsapp: 'Open WhatsApp', email: 'Open the mail app' },
+  },
   refusals: {
     tooMany: 'A workspace holds up to {{max}} quick messages. Delete one to add another.',
     unknownPlaceholder: 'There is no placeholder called “{{name}}”.',

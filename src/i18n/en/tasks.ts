@@ -11,7 +11,6 @@ export const tasks = {
   doneOn: 'Done · {{day}}',
   justDone: 'Done: {{title}}',
   undo: 'Undo',
-  restWhenOnline: 'Any other tasks of this lead will show when you are online.',
   empty: {
     mine: {
       title: 'Nothing to do',

@@ -23,6 +23,8 @@ export const common: Translation<typeof english> = {
   save: 'सेव करें',
   saved: 'सेव हो गया',
   search: 'खोजें',
+  undo: 'वापस लें',
+  undone: 'वापस ले लिया',
   yes: 'हाँ',
   no: 'नहीं',
   clearSearch: 'खोज साफ़ करें',

@@ -23,6 +23,13 @@ export const quickMessages: Translation<typeof english> = {
   choose: 'संदेश चुनें',
   writeOwn: 'खुद लिखें',
   optedOut: 'इस लीड ने संदेश भेजने से मना किया है।',
+  fallbackHint: 'कुछ लीड में यह जानकारी नहीं होती। उनके लिए कुछ और लिखना हो, तो ऐसे लिखें: {{example}}',
+  otherWords: 'दूसरे शब्द',
+  gaps: {
+    missing: 'खाली है: {{labels}}',
+    title: 'जो खाली है, उसे भरें',
+    open: { whatsapp: 'WhatsApp खोलें', email: 'मेल ऐप खोलें' },
+  },
   refusals: {
     tooMany: 'एक वर्कस्पेस में {{max}} झटपट संदेश तक रह सकते हैं। नया जोड़ने के लिए कोई एक हटाएँ।',
     unknownPlaceholder: '“{{name}}” नाम का कोई प्लेसहोल्डर नहीं है।',

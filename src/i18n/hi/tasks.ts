@@ -14,7 +14,6 @@ export const tasks: Translation<typeof english> = {
   doneOn: 'पूरा हुआ · {{day}}',
   justDone: 'पूरा हुआ: {{title}}',
   undo: 'वापस लें',
-  restWhenOnline: 'इस लीड के बाकी काम इंटरनेट आने पर दिखेंगे।',
   empty: {
     mine: { title: 'कोई काम बाकी नहीं', message: 'काम जोड़ें। समय होने पर आपको याद दिलाया जाएगा।' },
     given: {

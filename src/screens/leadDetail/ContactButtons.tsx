@@ -1,54 +1,25 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { addressOn, CHANNELS, type Channel, type Draft } from '../../../domain/leads/contactLinks';
+import { addressesOn, addressOn, CHANNELS, type Channel } from '../../../domain/leads/contactLinks';
 import type { Lead } from '../../../domain/model/lead';
-import { ACTIVITY_LIMITS } from '../../../domain/model/timeline';
+import { formatPhone } from '../../../domain/wording/format';
 import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Row } from '../../components/Layout';
-import { useServices } from '../../context/services';
-import { useTeam } from '../../context/team';
-import { useOpenContactApp } from '../../hooks/useOpenContactApp';
+import { MenuSheet } from '../../components/MenuSheet';
 import { space } from '../../theme/tokens';
-import { QuickMessageSheet } from '../quickMessages/QuickMessageSheet';
-import type { LogContact } from './useLogContact';
+import { useContact } from '../contacting/useContact';
 
-/** A visit to another app, which may or may not have reached the lead. */
-interface Attempt {
-  channel: Channel;
-  summary: string;
-}
-
-export function ContactButtons({ lead, onLog }: { lead: Lead; onLog: LogContact }) {
+/** Call, WhatsApp and Email. For a lead with two phones, the first two ask which. */
+export function ContactButtons({ lead }: { lead: Lead }) {
   const { t } = useTranslation();
-  const { links } = useServices();
-  const { quickMessages } = useTeam().workspace;
-  const openApp = useOpenContactApp(lead);
-  const underWay = useRef<Attempt>(null);
-  const [finished, setFinished] = useState<Attempt | null>(null);
-  const [writingOn, setWritingOn] = useState<Channel | null>(null);
-
-  useEffect(
-    () =>
-      links.onReturn(() => {
-        if (underWay.current) setFinished(underWay.current);
-        underWay.current = null;
-      }),
-    [links],
-  );
-
-  async function reachOut(channel: Channel, draft?: Draft) {
-    const text = [draft?.subject, draft?.body].filter(Boolean).join('\n');
-    underWay.current = { channel, summary: text.slice(0, ACTIVITY_LIMITS.summary) };
-    if (!(await openApp(channel, draft))) underWay.current = null;
-  }
+  const contact = useContact();
+  const [choosingFor, setChoosingFor] = useState<Channel | null>(null);
 
   function begin(channel: Channel) {
-    const hasMessages = quickMessages.some(message => message.channel === channel);
-    if (hasMessages && addressOn(channel, lead)) setWritingOn(channel);
-    else reachOut(channel);
+    if (addressesOn(channel, lead).length > 1) setChoosingFor(channel);
+    else contact.reach(lead, channel);
   }
 
   return (
@@ -57,29 +28,23 @@ export function ContactButtons({ lead, onLog }: { lead: Lead; onLog: LogContact 
         <Button
           grow
           key={channel}
-          variant={channel === 'call' && lead.phone ? 'primary' : 'secondary'}
+          variant={channel === 'call' && addressOn(channel, lead) ? 'primary' : 'secondary'}
           icon={ACTIVITY_ICONS[channel]}
           label={t(`leadDetail.types.${channel}`)}
           onPress={() => begin(channel)}
           style={styles.button}
         />
       ))}
-      {writingOn && (
-        <QuickMessageSheet
-          lead={lead}
-          channel={writingOn}
-          onPick={draft => reachOut(writingOn, draft)}
-          onClose={() => setWritingOn(null)}
-        />
-      )}
-      {finished && (
-        <ConfirmSheet
-          title={t('leadDetail.askToLog.title')}
-          message={t(`leadDetail.askToLog.${finished.channel}`, { name: lead.name })}
-          confirmLabel={t('leadDetail.askToLog.confirm')}
-          cancelLabel={t('leadDetail.askToLog.decline')}
-          onConfirm={() => onLog(finished.channel, finished.summary)}
-          onClose={() => setFinished(null)}
+      {choosingFor && (
+        <MenuSheet
+          title={t('contacting.whichNumber')}
+          items={addressesOn(choosingFor, lead).map(phone => ({
+            icon: ACTIVITY_ICONS[choosingFor],
+            title: formatPhone(phone),
+            detail: t(`common.fields.${phone === lead.phone ? 'phone' : 'secondPhone'}`),
+            onPress: () => contact.reach(lead, choosingFor, phone),
+          }))}
+          onClose={() => setChoosingFor(null)}
         />
       )}
     </Row>

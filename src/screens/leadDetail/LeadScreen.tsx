@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Lead } from '../../../domain/model/lead';
 import { formatPhone } from '../../../domain/wording/format';
-import { ErrorBanner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ScrollScreen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { useNow } from '../../hooks/useNow';
 import { useStoreSelector } from '../../hooks/useStore';
 import { selectLead } from '../../store/selectors/leads';
+import { HistoryNote } from '../history/HistoryNote';
 import { LeadSequences } from '../sequences/LeadSequences';
 import { SyncProblems } from '../sync/SyncProblems';
 import { LeadTasks } from '../tasks/LeadTasks';
@@ -24,8 +24,6 @@ import { QuickLogBar } from './QuickLogBar';
 import type { LeadDetailRoutes } from './routes';
 import { StageProgress } from './StageProgress';
 import { Timeline } from './Timeline';
-import { useFollowedTimeline } from './useFollowedTimeline';
-import { useLogContact, type LogContact } from './useLogContact';
 
 const TABS = ['timeline', 'tasks', 'details'] as const;
 type Tab = (typeof TABS)[number];
@@ -38,17 +36,15 @@ export function LeadScreen({ route }: { route: RouteProp<LeadDetailRoutes, 'Lead
 /** The sheets that take text stay open if the lead is deleted or given away, so it can still be saved. */
 function LeadAndDrafts({ leadId }: { leadId: string }) {
   const lead = useStoreSelector(state => selectLead(state, leadId));
-  const { logContact, sheet } = useLogContact(leadId);
   const [isWritingNote, setIsWritingNote] = useState(false);
 
   return (
     <>
       {lead ? (
-        <OpenLead lead={lead} onLog={logContact} onNote={() => setIsWritingNote(true)} />
+        <OpenLead lead={lead} onNote={() => setIsWritingNote(true)} />
       ) : (
         <MissingLead leadId={leadId} />
       )}
-      {sheet}
       {isWritingNote && <NoteSheet leadId={leadId} onClose={() => setIsWritingNote(false)} />}
     </>
   );
@@ -56,14 +52,12 @@ function LeadAndDrafts({ leadId }: { leadId: string }) {
 
 interface OpenLeadProps {
   lead: Lead;
-  onLog: LogContact;
   onNote(): void;
 }
 
-function OpenLead({ lead, onLog, onNote }: OpenLeadProps) {
+function OpenLead({ lead, onNote }: OpenLeadProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const { error, retry } = useFollowedTimeline(lead.id);
   const [tab, setTab] = useState<Tab>('timeline');
 
   return (
@@ -71,13 +65,13 @@ function OpenLead({ lead, onLog, onNote }: OpenLeadProps) {
       title={lead.name}
       subtitle={lead.phone ? formatPhone(lead.phone) : (lead.email ?? undefined)}
       actions={<LeadActions lead={lead} />}
-      footer={<QuickLogBar onLog={onLog} onNote={onNote} />}
+      footer={<QuickLogBar leadId={lead.id} onNote={onNote} />}
     >
       <SyncProblems leadId={lead.id} />
       <Card>
         <LeadStanding lead={lead} />
         <StageProgress lead={lead} />
-        <ContactButtons lead={lead} onLog={onLog} />
+        <ContactButtons lead={lead} />
       </Card>
       <FollowUpCard lead={lead} now={now} />
       <Segmented<Tab>
@@ -85,9 +79,9 @@ function OpenLead({ lead, onLog, onNote }: OpenLeadProps) {
         value={tab}
         onChange={setTab}
       />
-      {tab !== 'details' && <ErrorBanner error={error} onRetry={retry} />}
-      {tab === 'timeline' && <Timeline leadId={lead.id} hasFailed={error !== null} now={now} />}
-      {tab === 'tasks' && <LeadTasks lead={lead} hasFailed={error !== null} />}
+      {tab !== 'details' && <HistoryNote leadId={lead.id} />}
+      {tab === 'timeline' && <Timeline leadId={lead.id} now={now} />}
+      {tab === 'tasks' && <LeadTasks lead={lead} />}
       {tab === 'details' && (
         <>
           <LeadFacts lead={lead} />

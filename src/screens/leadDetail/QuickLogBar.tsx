@@ -8,21 +8,21 @@ import { Touchable } from '../../components/Touchable';
 import { useToastedAction } from '../../hooks/useAction';
 import { radius, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import type { LogContact } from './useLogContact';
+import { useContact } from '../contacting/useContact';
 
 const TYPES = ['call', 'meeting', 'email', 'note'] as const;
 
-export function QuickLogBar({ onLog, onNote }: { onLog: LogContact; onNote(): void }) {
+export function QuickLogBar({ leadId, onNote }: { leadId: string; onNote(): void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const log = useToastedAction(onLog);
+  const log = useToastedAction(useContact().log);
 
   return (
     <Row gap="xs" style={styles.bar}>
       {TYPES.map(type => (
         <Touchable
           key={type}
-          onPress={() => (type === 'note' ? onNote() : log.run(type))}
+          onPress={() => (type === 'note' ? onNote() : log.run(leadId, type))}
           style={[styles.button, { backgroundColor: colors.card, borderColor: colors.hairline }]}
         >
           <Icon icon={ACTIVITY_ICONS[type]} color="accent" />

@@ -5,27 +5,22 @@ import { isStageChange } from '../../../domain/leads/history';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyState, LoadingState } from '../../components/States';
+import { EmptyState } from '../../components/States';
 import { TimelineEntry } from '../../components/TimelineEntry';
 import { useIsOnline } from '../../hooks/useStore';
 import { useHistory } from './useHistory';
 
 interface Props {
   leadId: string;
-  /** The screen says why, above this. */
-  hasFailed: boolean;
   now: number;
 }
 
-export function Timeline({ leadId, hasFailed, now }: Props) {
+export function Timeline({ leadId, now }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { entries, isKnown, pendingIds, hasOlder, needsServer, showOlder } = useHistory(leadId);
 
   function whatIsMissing() {
-    if (!isKnown && !isOnline)
-      return <Banner tone="muted" icon={WifiOff} text={t('leadDetail.timeline.neverRead')} />;
-    if (!isKnown) return !hasFailed && <LoadingState />;
     if (!hasOlder) return null;
     if (needsServer && !isOnline)
       return <Banner tone="muted" icon={WifiOff} text={t('leadDetail.timeline.olderOffline')} />;

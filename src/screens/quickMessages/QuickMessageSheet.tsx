@@ -1,61 +1,47 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Channel, Draft } from '../../../domain/leads/contactLinks';
-import { fillTemplate } from '../../../domain/leads/placeholders';
+import type { Channel } from '../../../domain/leads/contactLinks';
 import type { Lead } from '../../../domain/model/lead';
+import type { QuickMessage } from '../../../domain/model/workspace';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { usePreferences } from '../../context/PreferencesProvider';
 import { useTeam } from '../../context/team';
 import { space } from '../../theme/tokens';
+import { MessagePreview } from './MessagePreview';
 
 interface Props {
   lead: Lead;
   channel: Channel;
-  /** Gets no draft if the member would rather write their own. */
-  onPick(draft?: Draft): void;
+  onPick(message: QuickMessage): void;
+  onWriteOwn(): void;
   onClose(): void;
 }
 
 /** The workspace's messages for one channel, each as this lead would get it. */
-export function QuickMessageSheet({ lead, channel, onPick, onClose }: Props) {
+export function QuickMessageSheet({ lead, channel, onPick, onWriteOwn, onClose }: Props) {
   const { t } = useTranslation();
-  const { language } = usePreferences();
-  const { workspace, membersById } = useTeam();
-  const ownerName = membersById.get(lead.ownerId)?.displayName ?? '';
-  const fill = (text: string) => fillTemplate(text, { lead, ownerName, workspace, language });
-
-  function pick(draft?: Draft) {
-    onClose();
-    onPick(draft);
-  }
+  const { quickMessages } = useTeam().workspace;
 
   return (
     <Sheet title={t('quickMessages.choose')} onClose={onClose}>
       {lead.optedOutAt !== null && <Banner tone="danger" text={t('quickMessages.optedOut')} />}
-      {workspace.quickMessages
+      {quickMessages
         .filter(message => message.channel === channel)
-        .map(({ id, name, subject, body }) => (
-          <Card
-            key={id}
-            onPress={() => pick({ subject: subject && fill(subject), body: fill(body) })}
-            style={styles.message}
-          >
-            <Text variant="body">{name}</Text>
-            <Text color="muted" numberOfLines={2}>
-              {fill(body)}
-            </Text>
+        .map(message => (
+          <Card key={message.id} onPress={() => onPick(message)} style={styles.message}>
+            <Text variant="body">{message.name}</Text>
+            <MessagePreview lead={lead} message={message} numberOfLines={2} />
           </Card>
         ))}
       <Button
         variant="secondary"
         icon={PenLine}
         label={t('quickMessages.writeOwn')}
-        onPress={pick}
+        onPress={onWriteOwn}
       />
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { searchLeads } from '../../../domain/leads/search';
 import type { Lead } from '../../../domain/model/lead';
+import { searchLeads } from '../../../domain/search/searchLeads';
 import { formatPhone } from '../../../domain/wording/format';
 import { ListRow } from '../../components/ListRow';
 import { PickerField } from '../../components/PickerField';
