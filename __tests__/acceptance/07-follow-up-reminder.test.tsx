@@ -13,7 +13,7 @@ test(
     const lead = await addLead();
     const phone = await openApp(admin);
     await openTab('Leads');
-    await tap(/Kiran Rao/);
+    await tap(/^Kiran Rao/);
     await tap('Set a follow-up');
     await tap('Pick a time');
     // The picker gives whole minutes.

@@ -102,6 +102,17 @@ test('a lead with no custom day is outside even a range with no start', () => {
   expect(passing(filter, ...leads)).toEqual([true, false, false]);
 });
 
+test.each([
+  [true, [true, true, false, false, true]],
+  [false, [false, false, false, false, true]],
+])('a date within the next 7 days is found, yearly: %s', (repeatsYearly, expected) => {
+  const fields = [{ id: 'field', reminder: { daysBefore: 3, repeatsYearly } }];
+  const filter = { custom: { field: { kind: 'next', withinDays: 7 } } };
+  const days = ['1980-04-03', '1980-04-10', '1980-04-11', '1980-04-02', '2027-04-05'];
+  const isFound = day => filterLeads([aLead(withValue(day))], filter, NOON, fields).length === 1;
+  expect(days.map(isFound)).toEqual(expected);
+});
+
 test('taking out one custom part leaves the others', () => {
   const part = { kind: 'values', values: ['A'] };
   const filter = { tags: ['NRI'], custom: { a: part, b: part } };

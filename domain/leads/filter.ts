@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import type { LeadStatus } from '../leadFields/schema';
-import type { Lead } from '../model/lead';
+import { UNDATED, type Lead } from '../model/lead';
+import type { CustomField } from '../model/workspace';
+import { dayOf, daysAfter, nextOccurrence } from '../occasions/occurrence';
 import { isAwaitingContact, openFollowUpAt } from './followUp';
 import { isClosed } from './standing';
 
@@ -26,7 +28,9 @@ export interface Range<T> {
 export type CustomFilter =
   | { kind: 'values'; values: string[] }
   | ({ kind: 'numbers' } & Range<number>)
-  | ({ kind: 'days' } & Range<string>);
+  | ({ kind: 'days' } & Range<string>)
+  /** The date, or its anniversary if the field repeats, falls today or in so many days after. */
+  | { kind: 'next'; withinDays: number };
 
 /** A lead must pass every part that is set. Within a list, any one value will do. */
 export interface LeadFilter {
@@ -40,6 +44,7 @@ export interface LeadFilter {
   followUp?: FollowUpFilter;
   /** Only open deals pass. */
   expectedClose?: CloseFilter;
+  /** As in Reports, a past client who was imported with no date was created in no period. */
   created?: Period;
   won?: Period;
   /** Who owned the lead when it was won. */
@@ -56,8 +61,13 @@ export function filterLeads(
   leads: readonly Lead[],
   filter: LeadFilter,
   now: number,
+  customFields: readonly CustomField[] = [],
 ): readonly Lead[] {
-  return testsOf(filter, now).reduce((kept, test) => kept.filter(test), leads);
+  const customTests = Object.entries(filter.custom ?? {}).map(([id, part]) => {
+    const reminder = customFields.find(field => field.id === id)?.reminder ?? null;
+    return customTest({ id, reminder }, part, now);
+  });
+  return [...testsOf(filter, now), ...customTests].reduce((kept, test) => kept.filter(test), leads);
 }
 
 /** The filter with one custom field's part replaced or, given null, taken out. */
@@ -90,16 +100,13 @@ function testsOf(filter: LeadFilter, now: number): Test[] {
   if (cities?.length) tests.push(textTest(lead => lead.city, isAnyOf(cities)));
   if (tags?.length) tests.push(tagTest(tags));
   if (score) tests.push(lead => lead.score >= score.min && lead.score <= score.max);
-  if (created) tests.push(lead => isDuring(lead.createdAt, created));
+  if (created) tests.push(lead => isDuring(lead.createdAt, created) && lead.wonAt !== UNDATED);
   if (won) tests.push(lead => isDuring(lead.wonAt, won));
   if (wonByIds?.length) tests.push(lead => wonByIds.includes(lead.wonById ?? ''));
   if (lost) tests.push(lead => isDuring(lead.lostAt, lost));
   if (expectedClose) tests.push(closeTest(expectedClose, now), lead => !isClosed(lead));
   if (followUp) tests.push(followUpTest(followUp, now));
   if (filter.isAwaitingContact) tests.push(isAwaitingContact);
-  for (const [fieldId, part] of Object.entries(filter.custom ?? {})) {
-    tests.push(textTest(lead => lead.custom[fieldId], customValueTest(part)));
-  }
   return tests;
 }
 
@@ -115,15 +122,29 @@ function tagTest(tags: string[]): Test {
   return lead => lead.tags.some(isWanted);
 }
 
-function customValueTest(part: CustomFilter): Test<string> {
+function customTest(
+  field: Pick<CustomField, 'id' | 'reminder'>,
+  part: CustomFilter,
+  now: number,
+): Test {
+  const valueOf = (lead: Lead) => lead.custom[field.id];
   switch (part.kind) {
     case 'values':
-      return isAnyOf(part.values);
+      return textTest(valueOf, isAnyOf(part.values));
     case 'numbers':
-      return value => isWithin(Number(value), part);
+      return textTest(valueOf, value => isWithin(Number(value), part));
     case 'days':
-      return value => isWithin(value, part);
+      return dayTest(valueOf, part);
+    case 'next': {
+      const today = dayOf(now);
+      const days = { min: today, max: daysAfter(today, part.withinDays) };
+      return dayTest(lead => nextOccurrence(lead, field, today), days);
+    }
   }
+}
+
+function dayTest(dayIn: (lead: Lead) => string | null | undefined, days: Range<string>): Test {
+  return textTest(dayIn, day => isWithin(day, days));
 }
 
 function isAnyOf(values: string[]): Test<string> {
@@ -148,8 +169,8 @@ function closeTest(choice: CloseFilter, now: number): Test {
     thisWeek: [today, today.add(6, 'day')],
     thisMonth: [today.startOf('month'), today.endOf('month')],
     nextMonth: [nextMonth.startOf('month'), nextMonth.endOf('month')],
-  }[choice].map(day => day?.format('YYYY-MM-DD'));
-  return textTest(lead => lead.expectedCloseDate, customValueTest({ kind: 'days', min, max }));
+  }[choice].map(day => day && dayOf(day.valueOf()));
+  return dayTest(lead => lead.expectedCloseDate, { min, max });
 }
 
 function followUpTest(choice: FollowUpFilter, now: number): Test {

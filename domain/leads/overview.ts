@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 import type { Lead } from '../model/lead';
 import type { Stage } from '../model/workspace';
-import { byDueTime, isAwaitingContact, openFollowUpAt } from './followUp';
+import { isAwaitingContact, openFollowUpAt } from './followUp';
+import { latestEnquiryFirst, soonestDueFirst } from './sort';
 
 export interface Overview {
   totalLeads: number;
@@ -11,6 +12,7 @@ export interface Overview {
   /** Due at any time today, soonest first. Those whose time has passed are in `overdue` too. */
   today: Lead[];
   overdue: Lead[];
+  /** The latest first, since a fresh enquiry is the likeliest to pick up. */
   awaitingContact: Lead[];
 }
 
@@ -39,15 +41,19 @@ export function overviewOf(
     else if (lead.wonAt !== null && lead.wonAt >= month.from && lead.wonAt < month.until)
       overview.wonThisMonth++;
 
-    if (isAwaitingContact(lead)) overview.awaitingContact.push(lead);
+    if (lead.enquiredAt !== null && isAwaitingContact(lead)) overview.awaitingContact.push(lead);
 
     const dueAt = lead.nextFollowUpAt === null ? null : openFollowUpAt(lead);
     if (dueAt === null) return;
     if (dueAt <= now) overview.overdue.push(lead);
     if (dueAt >= day.from && dueAt < day.until) overview.today.push(lead);
   });
-  overview.today.sort(byDueTime);
-  return overview;
+  return {
+    ...overview,
+    today: soonestDueFirst(overview.today),
+    overdue: soonestDueFirst(overview.overdue),
+    awaitingContact: latestEnquiryFirst(overview.awaitingContact),
+  };
 }
 
 function periodAround(now: number, unit: 'day' | 'month') {

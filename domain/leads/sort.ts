@@ -1,25 +1,94 @@
 import type { Lead } from '../model/lead';
-import { byDueTime, openFollowUpAt } from './followUp';
+import type { CustomField } from '../model/workspace';
+import { nextOccurrence } from '../occasions/occurrence';
+import { openFollowUpAt } from './followUp';
 
-export const LEAD_SORTS = ['updated', 'score', 'followUp'] as const;
-export type LeadSort = (typeof LEAD_SORTS)[number];
+export const LEAD_SORTS = ['updated', 'newest', 'name', 'value', 'score', 'followUp'] as const;
+
+/** `next.<id>` goes by when that date field next comes round. */
+export type LeadSort = (typeof LEAD_SORTS)[number] | `next.${string}`;
+
+/** What it takes to tell when a date field next comes round. */
+export interface Calendar {
+  customFields: readonly CustomField[];
+  /** `YYYY-MM-DD`. */
+  today: string;
+}
 
 /** Takes leads that are most recently updated first, and keeps that order among equals. */
-export function sortLeads(newestFirst: readonly Lead[], sort: LeadSort): readonly Lead[] {
-  if (sort === 'score') return highestScoreFirst(newestFirst);
-  return sort === 'followUp' ? soonestDueFirst(newestFirst) : newestFirst;
+export function sortLeads(
+  newestFirst: readonly Lead[],
+  sort: LeadSort,
+  calendar: Calendar,
+): readonly Lead[] {
+  switch (sort) {
+    case 'updated':
+      return newestFirst;
+    case 'newest':
+      return inOrderOf(newestFirst, lead => lead.createdAt, falling);
+    case 'name':
+      return inOrderOf(newestFirst, lead => lead.name.toLowerCase(), alphabetical);
+    case 'value':
+      return inOrderOf(newestFirst, lead => lead.dealValue, falling);
+    case 'score':
+      return inOrderOf(newestFirst, lead => lead.score, falling);
+    case 'followUp':
+      return soonestDueFirst(newestFirst);
+    default:
+      return soonestOccurrenceFirst(newestFirst, sort, calendar);
+  }
 }
 
-/** There are only 101 scores, so dealing leads into piles is many times faster than comparing them. */
-function highestScoreFirst(leads: readonly Lead[]): Lead[] {
-  const piles = Array.from({ length: 101 }, (): Lead[] => []);
-  for (const lead of leads) piles[100 - lead.score]?.push(lead);
-  return piles.flat();
+export function sortByNext({ id }: CustomField): LeadSort {
+  return `next.${id}`;
 }
 
-function soonestDueFirst(leads: readonly Lead[]): Lead[] {
-  const due: Lead[] = [];
-  const undated: Lead[] = [];
-  for (const lead of leads) (openFollowUpAt(lead) === null ? undated : due).push(lead);
-  return due.sort(byDueTime).concat(undated);
+export function soonestDueFirst(leads: readonly Lead[]): Lead[] {
+  return inOrderOf(leads, openFollowUpAt, rising);
 }
+
+export function latestEnquiryFirst(leads: readonly Lead[]): Lead[] {
+  return inOrderOf(leads, lead => lead.enquiredAt, falling);
+}
+
+function soonestOccurrenceFirst(
+  leads: readonly Lead[],
+  sort: LeadSort,
+  { customFields, today }: Calendar,
+): readonly Lead[] {
+  const field = customFields.find(each => sortByNext(each) === sort);
+  if (!field) return leads;
+  const comingDayOf = (lead: Lead) => {
+    const day = nextOccurrence(lead, field, today);
+    return day !== null && day >= today ? day : null;
+  };
+  return inOrderOf(leads, comingDayOf, alphabetical);
+}
+
+/**
+ * Deals the leads into a pile for each key, and sorts only the keys. The engine does that
+ * with no comparing function to call, which is several times faster. Leads with no key come last.
+ */
+function inOrderOf<Key>(
+  leads: readonly Lead[],
+  keyOf: (lead: Lead) => Key | null,
+  ordered: (keys: Key[]) => Iterable<Key>,
+): Lead[] {
+  const piles = new Map<Key, Lead[]>();
+  const keyless: Lead[] = [];
+  leads.forEach(lead => {
+    const key = keyOf(lead);
+    const pile = key === null ? keyless : piles.get(key);
+    if (pile) pile.push(lead);
+    else if (key !== null) piles.set(key, [lead]);
+  });
+
+  const sorted: Lead[] = [];
+  const take = (lead: Lead) => sorted.push(lead);
+  for (const key of ordered([...piles.keys()])) piles.get(key)?.forEach(take);
+  return sorted.concat(keyless);
+}
+
+const rising = (keys: number[]) => new Float64Array(keys).sort();
+const falling = (keys: number[]) => rising(keys).reverse();
+const alphabetical = (keys: string[]) => keys.sort();

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/palettes';
 import { space } from '../theme/tokens';
 import { Card } from './Card';
-import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -14,30 +13,20 @@ interface Props {
   value: string;
   icon: LucideIcon;
   tone?: Tone;
-  /** The screen's main figure: on the gradient, in a row of its own. */
-  isLeading?: boolean;
   onPress?(): void;
 }
 
-export function FigureTile({ label, value, icon, tone = 'accent', isLeading, onPress }: Props) {
+export function FigureTile({ label, value, icon, tone = 'accent', onPress }: Props) {
   return (
-    <Card
-      accessible
-      aria-label={`${label}: ${value}`}
-      onPress={onPress}
-      style={[styles.tile, isLeading && styles.leading]}
-    >
-      {isLeading && <Gradient />}
+    <Card accessible aria-label={`${label}: ${value}`} onPress={onPress} style={styles.tile}>
       <View style={styles.content}>
         <Row>
-          <Text variant="tag" color={isLeading ? 'onGradient' : 'muted'} style={styles.label}>
+          <Text variant="tag" color="muted" style={styles.label}>
             {label}
           </Text>
-          <Icon icon={icon} color={isLeading ? 'onGradient' : tone} />
+          <Icon icon={icon} color={tone} />
         </Row>
-        <Text variant={isLeading ? 'title' : 'figure'} color={isLeading ? 'onGradient' : 'text'}>
-          {value}
-        </Text>
+        <Text variant="figure">{value}</Text>
       </View>
     </Card>
   );
@@ -51,7 +40,6 @@ export function FigureGrid({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   tile: { flexGrow: 1, flexBasis: '40%', padding: 0, overflow: 'hidden' },
-  leading: { flexBasis: '100%', borderWidth: 0 },
   content: {
     flexGrow: 1,
     justifyContent: 'space-between',

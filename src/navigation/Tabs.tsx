@@ -17,6 +17,7 @@ import { PipelineScreen } from '../screens/pipeline/PipelineScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { CarriedLeadsScreen } from '../screens/sync/CarriedLeadsScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
+import { useResumeRound } from '../screens/workThrough/useResumeRound';
 import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import type { TabRoutes } from './routes';
@@ -36,6 +37,7 @@ const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 export function Tabs() {
   const { role } = useTeam().me;
   const isOverLimit = useStoreSelector(state => state.feeds.isOverLimit);
+  useResumeRound();
   // Until the member chooses whose leads to carry, every list and figure would be partial.
   if (isOverLimit) return <CarriedLeadsScreen />;
   return (

@@ -8,12 +8,14 @@ export const pipeline = {
   openValue: '{{value}} in open deals',
   everyone: 'Everyone',
   moveLead: 'Move {{name}}',
+  contactLead: 'Call or message {{name}}',
   moved: '{{name}} moved to {{stage}}',
   quiet: 'No contact for {{days, number}} days',
   emptyStage: 'No leads here',
   addHere: 'Add one',
   empty: {
     title: 'No deals yet',
+    add: 'Add the first',
     message: 'Add a lead, then move it from stage to stage until it is won.',
   },
   lost: {

@@ -9,11 +9,16 @@ export const pipeline: Translation<typeof english> = {
   openValue: '{{value}} की डील चालू',
   everyone: 'सभी',
   moveLead: '{{name}} का चरण बदलें',
+  contactLead: '{{name}} को कॉल या मैसेज करें',
   moved: '{{name}} अब {{stage}} में',
   quiet: '{{days, number}} दिन से संपर्क नहीं',
   emptyStage: 'यहाँ कोई लीड नहीं',
   addHere: 'यहाँ जोड़ें',
-  empty: { title: 'अभी कोई डील नहीं', message: 'लीड जोड़ें, फिर जीतने तक उसे एक-एक चरण आगे बढ़ाएँ।' },
+  empty: {
+    title: 'अभी कोई डील नहीं',
+    add: 'पहली लीड जोड़ें',
+    message: 'लीड जोड़ें, फिर जीतने तक उसे एक-एक चरण आगे बढ़ाएँ।',
+  },
   lost: {
     title: 'डील क्यों खोई?',
     other: 'कोई और कारण',

@@ -1,44 +1,60 @@
 import { useNavigation } from '@react-navigation/native';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
-import Trophy from 'lucide-react-native/icons/trophy';
-import Users from 'lucide-react-native/icons/users';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Overview } from '../../../domain/leads/overview';
 import { formatNumber } from '../../../domain/wording/format';
-import { FigureGrid, FigureTile } from '../../components/FigureTile';
+import { Gradient } from '../../components/Gradient';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useFormat } from '../../hooks/useFormat';
 import { useShowLeads } from '../../hooks/useShowLeads';
+import { radius, space } from '../../theme/tokens';
 
-export function Figures({ overview }: { overview: Overview }) {
+type Props = Pick<Overview, 'totalLeads' | 'wonThisMonth' | 'pipelineValue'>;
+
+export const Figures = memo(({ totalLeads, wonThisMonth, pipelineValue }: Props) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showLeads = useShowLeads();
   const format = useFormat();
-  const { pipelineValue, totalLeads, wonThisMonth } = overview;
 
   return (
-    <FigureGrid>
-      <FigureTile
-        isLeading
-        icon={TrendingUp}
-        label={t('home.pipelineValue')}
-        value={format.shortMoney(pipelineValue)}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Pipeline' })}
-      />
-      <FigureTile
-        icon={Users}
-        tone="info"
+    <View style={styles.band}>
+      <Gradient />
+      <Figure
         label={t('home.totalLeads')}
         value={formatNumber(totalLeads)}
         onPress={() => showLeads({})}
       />
-      <FigureTile
-        icon={Trophy}
-        tone="success"
+      <Figure
         label={t('home.wonThisMonth')}
         value={formatNumber(wonThisMonth)}
         onPress={() => navigation.navigate('Reports')}
       />
-    </FigureGrid>
+      <Figure
+        label={t('home.pipelineValue')}
+        value={format.shortMoney(pipelineValue)}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Pipeline' })}
+      />
+    </View>
+  );
+});
+
+function Figure({ label, value, onPress }: { label: string; value: string; onPress(): void }) {
+  return (
+    <Touchable aria-label={`${label}: ${value}`} onPress={() => onPress()} style={styles.figure}>
+      <Text variant="figure" color="onGradient">
+        {value}
+      </Text>
+      <Text variant="caption" color="onGradient">
+        {label}
+      </Text>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  band: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.card, overflow: 'hidden' },
+  figure: { flexGrow: 1, alignItems: 'center', padding: space.sm },
+});

@@ -3,11 +3,15 @@ import dayjs from 'dayjs';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Play from 'lucide-react-native/icons/play';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { firstNameOf } from '../../../domain/leads/firstName';
+import type { Overview } from '../../../domain/leads/overview';
 import { AwaitLeads } from '../../components/AwaitLeads';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
 import { ScopeNote } from '../../components/ScopeNote';
 import { ScrollScreen } from '../../components/Screen';
 import { usePreferences } from '../../context/PreferencesProvider';
@@ -16,54 +20,96 @@ import { useNow } from '../../hooks/useNow';
 import { useShowLeads } from '../../hooks/useShowLeads';
 import { useScreenSelector } from '../../hooks/useStore';
 import { selectOverview } from '../../store/selectors/views';
+import { space } from '../../theme/tokens';
+import { AddLeadButton } from '../leads/AddLeadButton';
+import { ClockContext } from '../leads/Clock';
 import { NotificationsOffBanner } from '../notifications/NotificationsOffBanner';
-import { AwaitingContact, TodaysFollowUps } from './AgendaCards';
+import { UnfinishedRounds } from '../workThrough/UnfinishedRounds';
+import { Agenda } from './Agenda';
 import { Figures } from './Figures';
+import { NothingToday } from './NothingToday';
+
+/** Each part of Home reads what it needs, so a change to one lead does not draw the whole screen. */
+function useOverview<T>(now: number, read: (overview: Overview) => T): T {
+  return useScreenSelector(state => read(selectOverview(state, now)));
+}
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const showLeads = useShowLeads();
   const { language } = usePreferences();
   const { me } = useTeam();
   const now = useNow();
-  const overview = useScreenSelector(state => selectOverview(state, now));
-  const { today, overdue, awaitingContact } = overview;
+  const hasLeads = useOverview(now, overview => overview.totalLeads > 0);
+  const hasFollowUps = useOverview(now, overview => overview.today.length > 0);
 
   return (
     <ScrollScreen
-      title={t('home.greeting', { name: me.displayName.split(' ')[0] })}
+      title={t('home.greeting', { name: firstNameOf(me.displayName) ?? me.displayName })}
       subtitle={dayjs(now).locale(language).format('dddd, D MMMM')}
-      actions={
-        <IconButton
-          icon={ChartPie}
-          label={t('home.reports')}
-          onPress={() => navigation.navigate('Reports')}
-        />
-      }
+      actions={hasFollowUps && <AddLeadButton />}
     >
       <ScopeNote />
       <AwaitLeads>
-        <Figures overview={overview} />
-        {overdue.length > 0 && (
-          <Banner
-            tone="danger"
-            icon={AlarmClock}
-            text={t('home.overdue', { count: overdue.length })}
-            onPress={() => showLeads({ followUp: 'overdue' })}
-          />
-        )}
-        {overdue.length + today.length > 0 && (
-          <Button
-            icon={Play}
-            label={t('home.workThrough')}
-            onPress={() => navigation.navigate('WorkThrough')}
-          />
-        )}
-        <NotificationsOffBanner />
-        {awaitingContact.length > 0 && <AwaitingContact leads={awaitingContact} now={now} />}
-        <TodaysFollowUps leads={today} now={now} />
+        <Day now={now} />
+        {!hasFollowUps && <NothingToday hasLeads={hasLeads} />}
       </AwaitLeads>
     </ScrollScreen>
   );
 }
+
+function Day({ now }: { now: number }) {
+  const { t } = useTranslation();
+  const showLeads = useShowLeads();
+  const overview = useOverview(now, whole => whole);
+  const { today, overdue, awaitingContact, ...figures } = overview;
+
+  return (
+    <ClockContext value={now}>
+      <Figures {...figures} />
+      {overdue.length > 0 && (
+        <Banner
+          tone="danger"
+          icon={AlarmClock}
+          text={t('home.overdue', { count: overdue.length })}
+          onPress={() => showLeads({ followUp: 'overdue' })}
+        />
+      )}
+      <Starters hasCalls={awaitingContact.length + overdue.length + today.length > 0} />
+      <Agenda overview={overview} />
+    </ClockContext>
+  );
+}
+
+const Starters = memo(({ hasCalls }: { hasCalls: boolean }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Row wrap>
+        {hasCalls && (
+          <Button
+            grow
+            icon={Play}
+            label={t('home.workThrough')}
+            onPress={() => navigation.navigate('WorkThrough')}
+            style={styles.button}
+          />
+        )}
+        <Button
+          grow
+          variant="secondary"
+          icon={ChartPie}
+          label={t('home.reports')}
+          onPress={() => navigation.navigate('Reports')}
+          style={styles.button}
+        />
+      </Row>
+      <UnfinishedRounds />
+      <NotificationsOffBanner />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: space.md },
+});

@@ -3,17 +3,20 @@ import { useTranslation } from 'react-i18next';
 import type { LeadFilter } from '../../../domain/leads/filter';
 import { Button } from '../../components/Button';
 import { Chip, ChipGroup } from '../../components/Chip';
+import type { LeadQuery } from '../../store/selectors/views';
+import { SaveFilterButton } from './SaveFilterButton';
 import { useFilterParts } from './useFilterParts';
 
 interface Props {
-  filter: LeadFilter;
+  query: LeadQuery;
   onChange(filter: LeadFilter): void;
 }
 
 /** A chip for each part of the filter that is set. A tap removes it. */
-export function ActiveFilters({ filter, onChange }: Props) {
+export function ActiveFilters({ query, onChange }: Props) {
   const { t } = useTranslation();
-  const parts = useFilterParts(filter).filter(part => part.text !== '');
+  const parts = useFilterParts(query.filter).filter(part => part.text !== '');
+  if (parts.length === 0) return null;
   return (
     <ChipGroup>
       {parts.map(({ id, label, text, filterWithout }) => (
@@ -28,6 +31,7 @@ export function ActiveFilters({ filter, onChange }: Props) {
       {parts.length > 1 && (
         <Button variant="quiet" label={t('leads.clearFilters')} onPress={() => onChange({})} />
       )}
+      <SaveFilterButton query={query} suggestedName={parts.map(part => part.text).join(', ')} />
     </ChipGroup>
   );
 }

@@ -1,6 +1,6 @@
 import type { CustomFilter } from '../../../domain/leads/filter';
 import type { CustomField } from '../../../domain/model/workspace';
-import { DayRangeSheet } from './DayRangeSheet';
+import { DateFilterSheet } from './DateFilterSheet';
 import { NumberRangeSheet } from './NumberRangeSheet';
 import { ValuesSheet } from './ValuesSheet';
 
@@ -23,13 +23,7 @@ export function CustomFilterSheet({ field, value, onChange, ...sheet }: Props) {
         />
       );
     case 'date':
-      return (
-        <DayRangeSheet
-          {...sheet}
-          range={value?.kind === 'days' ? value : undefined}
-          onChange={range => onChange(range && { kind: 'days', ...range })}
-        />
-      );
+      return <DateFilterSheet {...sheet} value={value} onChange={onChange} />;
     case 'text':
     case 'choice':
       return (

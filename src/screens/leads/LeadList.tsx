@@ -1,17 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { isOverdue } from '../../../domain/leads/followUp';
+import { sortByNext } from '../../../domain/leads/sort';
 import type { Lead } from '../../../domain/model/lead';
-import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingButton';
-import { Column, ListGap } from '../../components/Layout';
+import { Column, Divider } from '../../components/Layout';
 import { ScopeNote } from '../../components/ScopeNote';
+import { useTeam } from '../../context/team';
 import type { LeadQuery } from '../../store/selectors/views';
 import { space } from '../../theme/tokens';
 import type { Selection } from '../bulk/useSelection';
 import { ActiveFilters } from './ActiveFilters';
-import { LeadRow, ListTimeContext } from './LeadRow';
+import { LeadRow } from './LeadRow';
 import { NoLeads } from './NoLeads';
 
 /** By default the list holds on to its top row, and a lead that arrives above it would stay out of sight. */
@@ -19,58 +18,57 @@ const UNANCHORED = { disabled: true };
 
 const idOf = (lead: Lead) => lead.id;
 
-interface Props {
-  leads: readonly Lead[];
-  now: number;
-  selection: Selection;
+interface QueryProps {
   query: LeadQuery;
   onQueryChange(changes: Partial<LeadQuery>): void;
 }
 
-export function LeadList({ leads, now, selection, query, onQueryChange }: Props) {
-  const navigation = useNavigation();
+interface Props extends QueryProps {
+  leads: readonly Lead[];
+  selection: Selection;
+}
+
+export function LeadList({ leads, selection, query, onQueryChange }: Props) {
   const list = useRef<FlashListRef<Lead>>(null);
-  const open = useCallback(
-    (leadId: string) => navigation.navigate('Lead', { leadId }),
-    [navigation],
-  );
+  const dateFields = useTeam().workspace.customFields.filter(field => field.type === 'date');
+  const dateField =
+    dateFields.find(field => query.sort === sortByNext(field)) ??
+    dateFields.find(field => query.filter.custom?.[field.id]);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
   return (
-    <ListTimeContext value={now}>
-      <FlashList
-        ref={list}
-        data={leads}
-        keyExtractor={idOf}
-        maintainVisibleContentPosition={UNANCHORED}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ItemSeparatorComponent={ListGap}
-        ListHeaderComponent={
-          <Column gap="xs" style={styles.header}>
-            <ScopeNote />
-            <ActiveFilters filter={query.filter} onChange={filter => onQueryChange({ filter })} />
-          </Column>
-        }
-        ListEmptyComponent={<NoLeads onShowAll={() => onQueryChange({ search: '', filter: {} })} />}
-        renderItem={({ item: lead }) => (
-          <LeadRow
-            lead={lead}
-            isOverdue={isOverdue(lead, now)}
-            isTicked={selection.isOn ? selection.has(lead.id) : undefined}
-            onPress={selection.isOn ? selection.toggle : open}
-            onLongPress={selection.toggle}
-          />
-        )}
-      />
-    </ListTimeContext>
+    <FlashList
+      ref={list}
+      data={leads}
+      keyExtractor={idOf}
+      maintainVisibleContentPosition={UNANCHORED}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={<Header query={query} onQueryChange={onQueryChange} />}
+      ListFooterComponent={leads.length > 0 ? Divider : null}
+      ListEmptyComponent={<NoLeads onShowAll={() => onQueryChange({ search: '', filter: {} })} />}
+      renderItem={({ item: lead }) => (
+        <LeadRow
+          lead={lead}
+          search={query.search}
+          dateField={dateField}
+          isTicked={selection.isOn ? selection.has(lead.id) : undefined}
+          onToggle={selection.toggle}
+        />
+      )}
+    />
   );
 }
 
+const Header = memo(({ query, onQueryChange }: QueryProps) => (
+  <Column gap="xs" style={styles.header}>
+    <ScopeNote />
+    <ActiveFilters query={query} onChange={filter => onQueryChange({ filter })} />
+  </Column>
+));
+
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  header: { paddingBottom: space.xs },
+  header: { paddingHorizontal: space.lg },
 });

@@ -1,78 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isOverdue } from '../../../domain/leads/followUp';
 import type { Lead } from '../../../domain/model/lead';
+import type { CustomField } from '../../../domain/model/workspace';
 import { formatPhone } from '../../../domain/wording/format';
-import { Avatar } from '../../components/Avatar';
+import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
-import {
-  FollowUpBadge,
-  PendingBadge,
-  scoreTone,
-  StageBadge,
-  StatusBadge,
-} from '../../components/LeadBadges';
-import { ProgressBar } from '../../components/ProgressBar';
+import { scoreTone, StatusBadge } from '../../components/LeadBadges';
 import { Text } from '../../components/Text';
 import { Tick } from '../../components/Toggles';
 import { Touchable } from '../../components/Touchable';
-import { createRequiredContext } from '../../context/createRequiredContext';
 import { useTeam } from '../../context/team';
 import { useFormat } from '../../hooks/useFormat';
 import { useNames } from '../../hooks/useNames';
 import { useScreenSelector } from '../../hooks/useStore';
 import { selectIsLeadPending } from '../../store/selectors/leads';
-import { tint } from '../../theme/palettes';
-import { radius, size, space } from '../../theme/tokens';
+import { size, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-
-/** The time goes by context, so a new minute redraws the follow-up badges and not their rows. */
-const [ListTimeContext, useListTime] = createRequiredContext<number>('ListTime');
-export { ListTimeContext };
+import { ContactIcons } from '../contacting/ContactIcons';
+import { useMatchedLine } from '../search/useMatchedLine';
+import { useClock } from './Clock';
+import { dealLineOf, inOneLine } from './lines';
+import { NextOccurrence, RowTimes } from './RowTimes';
 
 interface Props {
   lead: Lead;
-  isOverdue: boolean;
+  /** The search that found it. */
+  search?: string;
+  /** The date field that the list is sorted or filtered by. */
+  dateField?: CustomField;
   /** Undefined unless leads are being selected. */
-  isTicked: boolean | undefined;
-  onPress(leadId: string): void;
-  onLongPress(leadId: string): void;
+  isTicked?: boolean;
+  /** Called by a hold, and by a tap while leads are being selected. */
+  onToggle?(leadId: string): void;
 }
 
-export const LeadRow = memo(({ lead, isOverdue, isTicked, onPress, onLongPress }: Props) => {
-  const format = useFormat();
+/** A lead in a list, with Call and WhatsApp. It needs a Clock above it. */
+export const LeadRow = memo(({ lead, search = '', dateField, isTicked, onToggle }: Props) => {
+  const navigation = useNavigation();
   const { colors } = useTheme();
-  const calmBorder = isOverdue ? tint(colors.danger) : colors.hairline;
+  const isSelecting = isTicked !== undefined;
+  const toggle = onToggle && (() => onToggle(lead.id));
+  const remark = useMatchedLine(lead, search) ?? lead.lastRemark;
 
   return (
-    <Touchable
-      role={isTicked === undefined ? 'button' : 'checkbox'}
-      aria-checked={isTicked}
-      onPress={() => onPress(lead.id)}
-      onLongPress={() => onLongPress(lead.id)}
-      style={[
-        styles.row,
-        { backgroundColor: colors.card, borderColor: isTicked ? colors.accent : calmBorder },
-      ]}
-    >
-      {/* The tint stops above the badges, whose own tints would lose their contrast on it. */}
-      <Row gap="md" style={[styles.head, isOverdue && { backgroundColor: tint(colors.danger) }]}>
-        <View style={styles.start}>
-          {isTicked === undefined ? <Avatar name={lead.name} /> : <Tick isChecked={isTicked} />}
-        </View>
+    <View style={[styles.row, { backgroundColor: colors.card, borderColor: colors.hairline }]}>
+      <Touchable
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isTicked}
+        onPress={isSelecting ? toggle : () => navigation.navigate('Lead', { leadId: lead.id })}
+        onLongPress={toggle}
+        style={styles.body}
+      >
         <Identity lead={lead} />
-        <Score score={lead.score} />
-      </Row>
-      <Row style={styles.foot}>
-        <Row grow wrap gap="xs">
-          <StatusBadge status={lead.status} />
-          <StageBadge stageId={lead.stageId} />
-          <FollowUp lead={lead} />
-          <PendingMark leadId={lead.id} />
+        {remark !== null && (
+          <Text variant="caption" numberOfLines={1}>
+            {remark}
+          </Text>
+        )}
+        <Row wrap spread style={styles.foot}>
+          <Standing lead={lead} />
+          <RowTimes lead={lead} />
+          {dateField && <NextOccurrence lead={lead} field={dateField} />}
         </Row>
-        {lead.dealValue !== null && <Text variant="body">{format.shortMoney(lead.dealValue)}</Text>}
-      </Row>
-    </Touchable>
+        {isSelecting && (
+          <View style={styles.tick}>
+            <Tick isChecked={isTicked} />
+          </View>
+        )}
+      </Touchable>
+      {!isSelecting && (
+        <View style={styles.contact}>
+          <ContactIcons lead={lead} />
+        </View>
+      )}
+      <OverdueEdge lead={lead} />
+    </View>
   );
 });
 
@@ -80,56 +86,65 @@ function Identity({ lead }: { lead: Lead }) {
   const { t } = useTranslation();
   const { me } = useTeam();
   const names = useNames();
-  const facts = [lead.phone ? formatPhone(lead.phone) : lead.email, lead.city ?? lead.source];
+  const owner = lead.ownerId !== me.id && t('common.ownedBy', { name: names.member(lead.ownerId) });
+  const address = lead.phone ? formatPhone(lead.phone) : lead.email;
   return (
-    <Column grow>
-      <Text variant="cardTitle" numberOfLines={2} testID="lead-name">
-        {lead.name}
-      </Text>
-      <Text variant="caption" color="muted" numberOfLines={2}>
-        {facts.filter(Boolean).join(' · ')}
-      </Text>
-      {lead.ownerId !== me.id && (
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {t('common.ownedBy', { name: names.member(lead.ownerId) })}
+    <Column style={styles.identity}>
+      <Row gap="xs">
+        <Text variant="body" numberOfLines={2} testID="lead-name" style={styles.shrinking}>
+          {lead.name}
         </Text>
-      )}
+        <StatusBadge status={lead.status} />
+        <PendingMark leadId={lead.id} />
+      </Row>
+      <Text variant="caption" color="muted" numberOfLines={1}>
+        {inOneLine(owner, dealLineOf(lead) || (!owner && address), lead.city ?? lead.source)}
+      </Text>
     </Column>
   );
 }
 
-function Score({ score }: { score: number }) {
+function Standing({ lead: { stageId, dealValue, score } }: { lead: Lead }) {
   const { t } = useTranslation();
-  const tone = scoreTone(score);
+  const format = useFormat();
+  const names = useNames();
   return (
-    <View style={styles.score}>
-      <Text
-        variant="tag"
-        color={tone}
-        aria-label={`${t('common.fields.score')} ${score}`}
-        style={styles.scoreFigure}
-      >
-        {score}
-      </Text>
-      <ProgressBar fraction={score / 100} tone={tone} />
+    <Text variant="caption" color="muted" style={styles.shrinking}>
+      {names.stage(stageId)}
+      {dealValue !== null && <Text variant="tag">{` · ${format.shortMoney(dealValue)}`}</Text>}
+      {score > 0 && (
+        <Text variant="caption" color={scoreTone(score)}>
+          {` · ${t('common.fields.score')} ${score}`}
+        </Text>
+      )}
+    </Text>
+  );
+}
+
+function PendingMark({ leadId }: { leadId: string }) {
+  const { t } = useTranslation();
+  const isPending = useScreenSelector(state => selectIsLeadPending(state, leadId));
+  if (!isPending) return null;
+  return (
+    <View role="img" aria-label={t('common.pending')}>
+      <Icon icon={CloudUpload} color="muted" size={size.smallIcon} />
     </View>
   );
 }
 
-function FollowUp({ lead }: { lead: Lead }) {
-  return <FollowUpBadge lead={lead} now={useListTime()} />;
-}
-
-function PendingMark({ leadId }: { leadId: string }) {
-  const isPending = useScreenSelector(state => selectIsLeadPending(state, leadId));
-  return isPending ? <PendingBadge /> : null;
+function OverdueEdge({ lead }: { lead: Lead }) {
+  const { colors } = useTheme();
+  if (!isOverdue(lead, useClock())) return null;
+  return <View style={[styles.edge, { backgroundColor: colors.danger }]} />;
 }
 
 const styles = StyleSheet.create({
-  row: { borderWidth: 1, borderRadius: radius.row, overflow: 'hidden' },
-  head: { paddingHorizontal: space.md, paddingVertical: space.sm },
-  foot: { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.sm },
-  start: { width: size.avatar, alignItems: 'center' },
-  score: { minWidth: space.xxxl },
-  scoreFigure: { textAlign: 'center' },
+  row: { borderTopWidth: 1 },
+  body: { paddingHorizontal: space.lg, paddingVertical: 6 },
+  identity: { paddingRight: 2 * size.target - space.md },
+  foot: { rowGap: 0 },
+  shrinking: { flexShrink: 1 },
+  contact: { position: 'absolute', top: space.xs, right: space.xs, flexDirection: 'row' },
+  tick: { position: 'absolute', top: space.md, right: space.lg },
+  edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: space.xs },
 });

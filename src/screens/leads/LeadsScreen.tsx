@@ -1,9 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { AwaitLeads } from '../../components/AwaitLeads';
-import { FloatingButton } from '../../components/FloatingButton';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useNow } from '../../hooks/useNow';
@@ -13,6 +10,8 @@ import { BulkProgress } from '../bulk/BulkProgress';
 import { SelectionBar } from '../bulk/SelectionBar';
 import { useBulkRun } from '../bulk/useBulkRun';
 import { useSelection } from '../bulk/useSelection';
+import { AddLeadButton } from './AddLeadButton';
+import { ClockContext } from './Clock';
 import { LeadList } from './LeadList';
 import { LeadsMenu } from './LeadsMenu';
 import { QueryBar } from './QueryBar';
@@ -20,7 +19,6 @@ import { useLeadQuery } from './useLeadQuery';
 
 export function LeadsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const now = useNow();
   const [query, setQuery] = useLeadQuery();
   const leads = useScreenSelector(state => selectMatchingLeads(state, query, now));
@@ -39,7 +37,10 @@ export function LeadsScreen() {
         selection.isOn ? (
           <IconButton icon={X} label={t('bulk.stopSelecting')} onPress={selection.end} />
         ) : (
-          <LeadsMenu query={query} canSelect={leads.length > 0} onSelect={selection.tickNone} />
+          <>
+            <AddLeadButton />
+            <LeadsMenu query={query} leads={leads} onSelect={selection.tickNone} />
+          </>
         )
       }
       footer={
@@ -52,21 +53,10 @@ export function LeadsScreen() {
     >
       <AwaitLeads>
         <QueryBar query={query} onChange={setQuery} />
-        <LeadList
-          leads={leads}
-          now={now}
-          selection={selection}
-          query={query}
-          onQueryChange={setQuery}
-        />
+        <ClockContext value={now}>
+          <LeadList leads={leads} selection={selection} query={query} onQueryChange={setQuery} />
+        </ClockContext>
       </AwaitLeads>
-      {!selection.isOn && (
-        <FloatingButton
-          icon={Plus}
-          label={t('common.addLead')}
-          onPress={() => navigation.navigate('LeadForm')}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,33 +1,28 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { LEAD_SORTS } from '../../../domain/leads/sort';
-import { Chip } from '../../components/Chip';
+import { StyleSheet } from 'react-native';
+import { LEAD_SORTS, sortByNext, type LeadSort } from '../../../domain/leads/sort';
+import { fieldsInUse } from '../../../domain/model/workspace';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
-import { OptionSheet } from '../../components/OptionSheet';
+import { OptionSheet, type Option } from '../../components/OptionSheet';
 import { SearchField } from '../../components/SearchField';
+import { useTeam } from '../../context/team';
 import type { LeadQuery } from '../../store/selectors/views';
 import { space } from '../../theme/tokens';
-import { FilterSheet } from './FilterSheet';
-import { useFilterParts, type FilterPart } from './useFilterParts';
+import { FilterChips } from './FilterChips';
 
 interface Props {
   query: LeadQuery;
   onChange(changes: Partial<LeadQuery>): void;
 }
 
-/** The search box, the sort, and a chip that opens each filter. */
-export function QueryBar({ query, onChange }: Props) {
+/** The search box, the sort, and the chips of the filters. */
+export const QueryBar = memo(({ query, onChange }: Props) => {
   const { t } = useTranslation();
-  const offeredParts = useFilterParts(query.filter).filter(part => part.isOffered);
-  const [openPart, setOpenPart] = useState<FilterPart | null>(null);
-  const [isSorting, setIsSorting] = useState(false);
-
   return (
-    <Column gap="xs">
+    <Column>
       <Row style={styles.search}>
         <Column grow>
           <SearchField
@@ -36,52 +31,46 @@ export function QueryBar({ query, onChange }: Props) {
             onChangeText={search => onChange({ search })}
           />
         </Column>
-        <IconButton
-          icon={ArrowUpDown}
-          label={`${t('leads.sortBy')}: ${t(`leads.sorts.${query.sort}`)}`}
-          onPress={() => setIsSorting(true)}
-        />
+        <SortButton sort={query.sort} onPick={sort => onChange({ sort })} />
       </Row>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        {offeredParts.map(part => (
-          <Chip
-            key={part.id}
-            label={part.label}
-            aria-label={t('leads.filterBy', { label: part.label })}
-            endIcon={ChevronDown}
-            isSelected={part.text !== ''}
-            onPress={() => setOpenPart(part)}
-          />
-        ))}
-      </ScrollView>
+      <FilterChips filter={query.filter} onChange={onChange} />
+    </Column>
+  );
+});
 
-      {openPart && (
-        <FilterSheet
-          part={openPart}
-          filter={query.filter}
-          onChange={filter => onChange({ filter })}
-          onClose={() => setOpenPart(null)}
-        />
-      )}
-      {isSorting && (
+function SortButton({ sort, onPick }: { sort: LeadSort; onPick(sort: LeadSort): void }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const dateFields = fieldsInUse(useTeam().workspace).filter(field => field.type === 'date');
+  const options: Option<LeadSort>[] = [
+    ...LEAD_SORTS.map(value => ({ value, label: t(`leads.sorts.${value}`) })),
+    ...dateFields.map(field => ({
+      value: sortByNext(field),
+      label: t('leads.sorts.next', { label: field.label }),
+    })),
+  ];
+  const chosen = options.find(option => option.value === sort)?.label ?? t('common.notSet');
+
+  return (
+    <>
+      <IconButton
+        icon={ArrowUpDown}
+        label={`${t('leads.sortBy')}: ${chosen}`}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
         <OptionSheet
           title={t('leads.sortBy')}
-          options={LEAD_SORTS.map(value => ({ value, label: t(`leads.sorts.${value}`) }))}
-          value={query.sort}
-          onPick={sort => onChange({ sort })}
-          onClose={() => setIsSorting(false)}
+          options={options}
+          value={sort}
+          onPick={onPick}
+          onClose={() => setIsOpen(false)}
         />
       )}
-    </Column>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg },
-  chips: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
 });

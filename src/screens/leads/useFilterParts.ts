@@ -11,6 +11,7 @@ import type { CustomField } from '../../../domain/model/workspace';
 import { formatNumber } from '../../../domain/wording/format';
 import { useTeam } from '../../context/team';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsSolo } from '../../hooks/useIsSolo';
 import { useNames } from '../../hooks/useNames';
 
 type StandardPartId = Exclude<keyof LeadFilter, 'custom'>;
@@ -31,6 +32,8 @@ export function useFilterParts(filter: LeadFilter): FilterPart[] {
   const { t } = useTranslation();
   const format = useFormat();
   const names = useNames();
+  const comingText = useComingText();
+  const isSolo = useIsSolo();
   const { me, workspace } = useTeam();
   const { statuses, stageIds, sources, ownerIds, cities, tags, score, followUp } = filter;
   const { expectedClose, created, won, wonByIds, lost } = filter;
@@ -42,6 +45,7 @@ export function useFilterParts(filter: LeadFilter): FilterPart[] {
   }
 
   function customText(part: CustomFilter | undefined): string {
+    if (part?.kind === 'next') return comingText(part.withinDays);
     if (part?.kind === 'numbers') return rangeText(part, formatNumber);
     return part?.kind === 'days' ? rangeText(part, format.day) : listText(part?.values);
   }
@@ -61,7 +65,7 @@ export function useFilterParts(filter: LeadFilter): FilterPart[] {
     standard('followUp', followUp && t(`leads.followUps.${followUp}`)),
     standard('expectedClose', expectedClose && t(`leads.closes.${expectedClose}`)),
     standard('sources', listText(sources)),
-    standard('ownerIds', listText(ownerIds?.map(names.member)), canAssign(me)),
+    standard('ownerIds', listText(ownerIds?.map(names.member)), canAssign(me) && !isSolo),
     standard('cities', listText(cities)),
     standard('score', score && rangeText(score, formatNumber)),
     standard('tags', listText(tags)),
@@ -79,6 +83,12 @@ export function useFilterParts(filter: LeadFilter): FilterPart[] {
       filterWithout: withCustomFilter(filter, field.id, null),
     })),
   ];
+}
+
+/** Words a span that starts today: "Next 7 days". */
+export function useComingText(): (days: number) => string {
+  const { t } = useTranslation();
+  return count => (count === 0 ? t('common.today') : t('leads.range.nextDays', { count }));
 }
 
 function listText(values: readonly string[] = []): string {

@@ -1,5 +1,5 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { TabRoutes } from '../../navigation/routes';
 import { ALL_LEADS, type LeadQuery } from '../../store/selectors/views';
 
@@ -8,7 +8,10 @@ export function useLeadQuery(): [LeadQuery, (changes: Partial<LeadQuery>) => voi
   const { params } = useRoute<RouteProp<TabRoutes, 'Leads'>>();
   const [takenParams, setTakenParams] = useState<TabRoutes['Leads']>();
   const [query, setQuery] = useState(ALL_LEADS);
-  const change = (changes: Partial<LeadQuery>) => setQuery(before => ({ ...before, ...changes }));
+  const change = useCallback(
+    (changes: Partial<LeadQuery>) => setQuery(before => ({ ...before, ...changes })),
+    [],
+  );
 
   if (params && params !== takenParams) {
     setTakenParams(params);

@@ -10,7 +10,7 @@ import { DealCard, type DealCardProps } from './DealCard';
 import { StageColumn } from './StageColumn';
 import { useBoardDrag } from './useBoardDrag';
 
-interface Props extends Pick<DealCardProps, 'now' | 'onMove'> {
+interface Props extends Pick<DealCardProps, 'onMove'> {
   columns: readonly BoardColumn[];
   onDrop(lead: Lead, stageId: string): void;
 }

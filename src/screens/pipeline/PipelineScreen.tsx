@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AwaitLeads } from '../../components/AwaitLeads';
 import { Button } from '../../components/Button';
-import { FloatingButton } from '../../components/FloatingButton';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { ScopeNote } from '../../components/ScopeNote';
@@ -16,8 +15,9 @@ import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useMoveLead } from '../../hooks/useMoveLead';
-import { useNow } from '../../hooks/useNow';
 import { space } from '../../theme/tokens';
+import { AddLeadButton } from '../leads/AddLeadButton';
+import { Clock } from '../leads/Clock';
 import { Board } from './Board';
 import { OwnerFilter } from './OwnerFilter';
 import { StageList } from './StageList';
@@ -31,18 +31,23 @@ export function PipelineScreen() {
       title={t('common.tabs.Pipeline')}
       subtitle={t(isList ? 'pipeline.listHint' : 'pipeline.boardHint')}
       actions={
-        <IconButton
-          icon={isList ? SquareKanban : List}
-          label={t(isList ? 'pipeline.boardView' : 'pipeline.listView')}
-          onPress={() => setIsList(!isList)}
-        />
+        <>
+          <AddLeadButton />
+          <IconButton
+            icon={isList ? SquareKanban : List}
+            label={t(isList ? 'pipeline.boardView' : 'pipeline.listView')}
+            onPress={() => setIsList(!isList)}
+          />
+        </>
       }
     >
       <Column style={styles.gutter}>
         <ScopeNote />
       </Column>
       <AwaitLeads>
-        <Deals isList={isList} />
+        <Clock>
+          <Deals isList={isList} />
+        </Clock>
       </AwaitLeads>
     </Screen>
   );
@@ -50,9 +55,7 @@ export function PipelineScreen() {
 
 function Deals({ isList }: { isList: boolean }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const format = useFormat();
-  const now = useNow();
   const { columns, hasLeads, owners, owner, chooseOwner } = useOwnersBoard();
   const { chooseStage, moveTo, sheets } = useMoveLead();
   if (!hasLeads) return <NoLeads />;
@@ -69,15 +72,10 @@ function Deals({ isList }: { isList: boolean }) {
         {owners.length > 1 && <OwnerFilter owners={owners} chosen={owner} onChange={chooseOwner} />}
       </Row>
       {isList ? (
-        <StageList columns={columns} now={now} onMove={chooseStage} />
+        <StageList columns={columns} onMove={chooseStage} />
       ) : (
-        <Board columns={columns} now={now} onMove={chooseStage} onDrop={moveTo} />
+        <Board columns={columns} onMove={chooseStage} onDrop={moveTo} />
       )}
-      <FloatingButton
-        icon={Plus}
-        label={t('common.addLead')}
-        onPress={() => navigation.navigate('LeadForm')}
-      />
       {sheets}
     </>
   );
@@ -94,7 +92,7 @@ function NoLeads() {
     >
       <Button
         icon={Plus}
-        label={t('common.addLead')}
+        label={t('pipeline.empty.add')}
         onPress={() => navigation.navigate('LeadForm')}
       />
     </EmptyState>

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import type { BoardColumn } from '../../../domain/leads/board';
 import type { Stage } from '../../../domain/model/workspace';
 import { Button } from '../../components/Button';
-import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingButton';
 import { Column, ListGap, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { radius, space } from '../../theme/tokens';
@@ -17,7 +16,7 @@ import { DraggableCard } from './DraggableCard';
 import { StageHeading } from './StageHeading';
 import type { Drag } from './useBoardDrag';
 
-interface Props extends Pick<DealCardProps, 'now' | 'onMove'> {
+interface Props extends Pick<DealCardProps, 'onMove'> {
   column: BoardColumn;
   drag: Drag;
   liftedId: string | undefined;
@@ -73,6 +72,6 @@ function NoDeals({ stage }: { stage: Stage }) {
 const styles = StyleSheet.create({
   column: { width: COLUMN_WIDTH, borderWidth: 1, borderRadius: radius.card, overflow: 'hidden' },
   heading: { padding: space.md },
-  cards: { paddingHorizontal: space.sm, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  cards: { paddingHorizontal: space.sm, paddingBottom: space.sm },
   empty: { alignItems: 'center', paddingVertical: space.xxl },
 });

@@ -5,7 +5,6 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BoardColumn } from '../../../domain/leads/board';
 import type { Lead } from '../../../domain/model/lead';
-import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingButton';
 import { Icon } from '../../components/Icon';
 import { ListGap } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
@@ -13,7 +12,7 @@ import { space } from '../../theme/tokens';
 import { DealCard, type DealCardProps } from './DealCard';
 import { StageHeading } from './StageHeading';
 
-interface Props extends Pick<DealCardProps, 'now' | 'onMove'> {
+interface Props extends Pick<DealCardProps, 'onMove'> {
   columns: readonly BoardColumn[];
 }
 
@@ -59,6 +58,6 @@ export function StageList({ columns, ...card }: Props) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -8,7 +8,7 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
-import { FollowUpBadge, StageBadge, StatusBadge } from '../../components/LeadBadges';
+import { StageBadge, StatusBadge } from '../../components/LeadBadges';
 import { Text } from '../../components/Text';
 import { TimelineEntry } from '../../components/TimelineEntry';
 import { useTeam } from '../../context/team';
@@ -16,41 +16,46 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNames } from '../../hooks/useNames';
 import { useStoreSelector } from '../../hooks/useStore';
 import { selectTimeline } from '../../store/selectors/timeline';
+import { Clock } from '../leads/Clock';
+import { dealLineOf, inOneLine } from '../leads/lines';
+import { RowTimes } from '../leads/RowTimes';
 
 const ENTRIES_SHOWN = 3;
 
-/** Who is about to be called. A tap opens the lead. */
-export function LeadBrief({ lead, now }: { lead: Lead; now: number }) {
+/** Whose turn it is. A tap opens the lead. */
+export function LeadBrief({ lead }: { lead: Lead }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const names = useNames();
   const isMine = useTeam().me.id === lead.ownerId;
+  const deal = dealLineOf(lead);
   return (
     <Card onPress={() => navigation.navigate('Lead', { leadId: lead.id })}>
       <Row>
         <Column grow>
           <Text variant="header">{lead.name}</Text>
+          {deal !== '' && <Text variant="body">{deal}</Text>}
           <Text color="muted">
-            {[lead.phone && formatPhone(lead.phone), lead.city ?? lead.source]
-              .filter(Boolean)
-              .join(' · ')}
+            {inOneLine(lead.phone && formatPhone(lead.phone), lead.city, lead.source)}
           </Text>
         </Column>
         <Icon icon={ChevronRight} color="muted" />
       </Row>
       <Row wrap gap="xs">
-        <FollowUpBadge lead={lead} now={now} />
         <StatusBadge status={lead.status} />
         <StageBadge stageId={lead.stageId} />
         {lead.dealValue !== null && <Badge label={format.money(lead.dealValue)} />}
         {!isMine && <Badge label={t('common.ownedBy', { name: names.member(lead.ownerId) })} />}
+        <Clock>
+          <RowTimes lead={lead} />
+        </Clock>
       </Row>
     </Card>
   );
 }
 
-/** What was last said, from the timelines that the sync fetches for leads that are due. */
+/** What was last said. */
 export function RecentHistory({ leadId, now }: { leadId: string; now: number }) {
   const { t } = useTranslation();
   const { activities } = useStoreSelector(state => selectTimeline(state, leadId));

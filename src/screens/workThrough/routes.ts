@@ -1,10 +1,18 @@
 import type { ScreensOf } from '../../navigation/ScreensOf';
-import { WorkThroughScreen } from './WorkThroughScreen';
+import { ListRoundScreen, TodaysRoundScreen } from './CallRoundScreens';
+import { ChooseMessageScreen } from './ChooseMessageScreen';
+import { MessageRoundScreen } from './MessageRoundScreen';
 
 export type WorkThroughRoutes = {
   WorkThrough: undefined;
+  ListRound: undefined;
+  ChooseMessage: { leadIds: string[] };
+  MessageRound: undefined;
 };
 
 export const workThroughScreens: ScreensOf<WorkThroughRoutes> = {
-  WorkThrough: WorkThroughScreen,
+  WorkThrough: TodaysRoundScreen,
+  ListRound: ListRoundScreen,
+  ChooseMessage: ChooseMessageScreen,
+  MessageRound: MessageRoundScreen,
 };

@@ -2,11 +2,13 @@ import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { boardOf } from '../../../domain/leads/board';
 import { filterLeads, type LeadFilter } from '../../../domain/leads/filter';
 import { overviewOf } from '../../../domain/leads/overview';
-import { searchLeads } from '../../../domain/leads/search';
 import { sortLeads, type LeadSort } from '../../../domain/leads/sort';
+import { dayOf } from '../../../domain/occasions/occurrence';
+import { searchLeads } from '../../../domain/search/searchLeads';
 import type { RootState } from '../rootReducer';
 import { selectTeam } from './account';
 import { selectLeads } from './leads';
+import { selectSearchScope } from './search';
 
 /** Remembers only its last answer. The default would keep a list of leads for every search and minute. */
 export const createViewSelector = createSelectorCreator({
@@ -22,19 +24,28 @@ export interface LeadQuery {
 
 export const ALL_LEADS: LeadQuery = { search: '', filter: {}, sort: 'updated' };
 
+const selectCustomFields = (state: RootState) => state.account.workspace?.customFields;
+const selectNow = (_: RootState, __: LeadQuery, now: number) => now;
+const selectToday = createViewSelector([selectNow], dayOf);
+
 // Searching comes last, so a keystroke neither sorts nor filters again.
 const selectSorted = createViewSelector(
-  [selectLeads, (_, query: LeadQuery) => query.sort],
-  sortLeads,
+  [selectLeads, (_, query: LeadQuery) => query.sort, selectToday, selectCustomFields],
+  (leads, sort, today, customFields = []) => sortLeads(leads, sort, { customFields, today }),
 );
 const selectFiltered = createViewSelector(
-  [selectSorted, (_, query: LeadQuery) => query.filter, (_, __: LeadQuery, now: number) => now],
+  [selectSorted, (_, query: LeadQuery) => query.filter, selectNow, selectCustomFields],
   filterLeads,
 );
 
 /** Call as `selectMatchingLeads(state, query, now)`. */
 export const selectMatchingLeads = createViewSelector(
-  [selectFiltered, (_, query: LeadQuery) => query.search],
+  [
+    selectFiltered,
+    (_, query: LeadQuery) => query.search,
+    // Gathering the notes takes time, which is wasted while nothing is typed.
+    (state, query: LeadQuery) => (query.search === '' ? undefined : selectSearchScope(state)),
+  ],
   searchLeads,
 );
 
