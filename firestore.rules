@@ -137,7 +137,7 @@ service cloud.firestore {
             'expectedCloseDate', 'nextFollowUpAt', 'tags', 'custom',
             'secondPhone', 'company', 'address', 'dealName', 'statusBeforeLost', 'doneOccasions',
             'firstContactAt', 'lastContactAt', 'enquiredAt', 'lastRemark', 'lastRemarkAt',
-            'offeredAddresses', 'deletedAt', 'revision', 'updatedAt'
+            'offeredAddresses', 'openFollowUpAt', 'openEnquiryAt', 'deletedAt', 'revision', 'updatedAt'
           ];
         }
         function stageFields() {
@@ -154,6 +154,16 @@ service cloud.firestore {
           return list.size() == 0
             || (list.join(separator).split(separator) == list
               && (list.join(separator) + separator).matches(pattern));
+        }
+        // A Manager's counts rest on these two, so a phone cannot hide overdue work in them.
+        function tellsOpenWork(lead) {
+          let contactAt = lead.lastContactAt;
+          let closedAt = lead.wonAt == null ? lead.lostAt : lead.wonAt;
+          return lead.openFollowUpAt == unlessMetBy(contactAt, lead.nextFollowUpAt)
+            && lead.openEnquiryAt == unlessMetBy(closedAt, unlessMetBy(contactAt, lead.enquiredAt));
+        }
+        function unlessMetBy(metAt, dueAt) {
+          return dueAt != null && metAt != null && metAt >= dueAt ? null : dueAt;
         }
         function isValidLead(lead) {
           return isText(lead.name, 120)
@@ -180,6 +190,7 @@ service cloud.firestore {
             && isTextList(lead.doneOccasions.values(), ',', '([0-9-]{10},){1,100}')
             && lead.tags is list && isTextList(lead.tags, ',', '([^,]{1,30},){1,20}')
             && lead.custom.size() <= 100 && isTextList(lead.custom.values(), '\n', '(.{1,200}\n)+')
+            && tellsOpenWork(lead)
             && lead.updatedAt == request.time;
         }
         // A lead enters a stage only together with a new stage change that records it.

@@ -4,6 +4,8 @@
  * document it is a Timestamp. A record's `id` is its document's id.
  */
 
+import { openWorkOf } from './leads/followUp';
+import type { Lead } from './model/lead';
 import { upgraded } from './upgrade';
 
 type Fields = Record<string, unknown>;
@@ -14,7 +16,8 @@ const SERVER_TIMED = new Set(['updatedAt', 'deletedAt']);
 /** `serverTime` is the calling SDK's server-timestamp marker. */
 export function toDocument(record: object, serverTime: unknown): Fields {
   const document: Fields = {};
-  for (const [field, value] of Object.entries(record)) {
+  const forQueries = isWholeLead(record) ? Object.entries(openWorkOf(record)) : [];
+  for (const [field, value] of [...Object.entries(record), ...forQueries]) {
     if (field === 'id') continue;
     const isTime = typeof value === 'number' && (field === 'at' || field.endsWith('At'));
     if (!isTime) document[field] = value;
@@ -23,16 +26,22 @@ export function toDocument(record: object, serverTime: unknown): Fields {
   return document;
 }
 
+function isWholeLead(record: object): record is Lead {
+  return 'origin' in record && 'enquiredAt' in record;
+}
+
 export function fromDocument<T extends { id: string }>(
   collection: string,
   id: string,
   document: Fields,
 ): T {
-  const record: Fields = { ...document, id };
-  for (const field in record) {
-    const value = record[field];
-    if (isTimestamp(value)) record[field] = Math.floor(value.toMillis());
+  const record: Fields = {};
+  for (const field in document) {
+    if (field === 'openFollowUpAt' || field === 'openEnquiryAt') continue;
+    const value = document[field];
+    record[field] = isTimestamp(value) ? Math.floor(value.toMillis()) : value;
   }
+  record.id = id;
   return upgraded(collection, record as T);
 }
 

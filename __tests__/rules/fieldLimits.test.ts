@@ -53,7 +53,7 @@ test.each(Object.keys(leadFieldsSchema.shape))('zod and the rules agree on %s', 
 
   for (const value of [...fit, ...unfit]) {
     if (leadFieldsSchema.safeParse({ ...LEAD, [field]: value }).success) accepted.zod.push(value);
-    if (await mayOwnerWrite({ 'leads/lead': { revision: 2, updatedAt: 1, [field]: value } }))
+    if (await mayOwnerWrite({ 'leads/lead': { ...LEAD, revision: 2, [field]: value } }))
       accepted.rules.push(value);
   }
 

@@ -3,7 +3,7 @@ import { DAY } from '../../domain/time';
 import { stage } from '../support/samples';
 import { changedMember, LEAD, OVERSEERS, whoCanGet, whoCanList, whoCanWrite } from './world';
 
-const edit = changes => ({ 'leads/lead': { revision: 2, updatedAt: 1, ...changes } });
+const edit = changes => ({ 'leads/lead': { ...LEAD, revision: 2, ...changes } });
 
 const BEFORE = { ...standingOf(LEAD), lastStageChangeId: null };
 
@@ -106,6 +106,11 @@ describe('editing', () => {
     expect(
       await whoCanWrite(edit({ city: 'Pune' }), changedMember('owner', { active: false })),
     ).toEqual([]);
+  });
+
+  test('an edit cannot hide a follow-up from the team’s counts', async () => {
+    const hidden = { revision: 2, updatedAt: 1, nextFollowUpAt: 5, openFollowUpAt: null };
+    expect(await whoCanWrite({ 'leads/lead': hidden })).toEqual([]);
   });
 
   test('a lead with every field at its limit can still be moved', async () => {

@@ -2,6 +2,14 @@ import type { Lead } from '../model/lead';
 
 type FollowUp = Pick<Lead, 'nextFollowUpAt' | 'lastContactAt'>;
 
+/** The fields that decide whether a lead has a follow-up to make or an enquiry to answer. */
+export type Work = FollowUp & Pick<Lead, 'enquiredAt' | 'wonAt' | 'lostAt'>;
+
+/** A query cannot compare two fields, so a lead's document holds these too. firestore.rules keeps them true. */
+export function openWorkOf(lead: Work) {
+  return { openFollowUpAt: openFollowUpAt(lead), openEnquiryAt: waitingSince(lead) };
+}
+
 /** When the follow-up is due, or null if there is none or a contact since then has met it. */
 export function openFollowUpAt({ nextFollowUpAt, lastContactAt }: FollowUp): number | null {
   if (nextFollowUpAt === null) return null;
@@ -19,7 +27,7 @@ export function isInbound({ origin }: Pick<Lead, 'origin'>): boolean {
 }
 
 /** When the person enquired or wrote, or null if a contact or the deal's close has answered them since. */
-export function waitingSince({ enquiredAt, lastContactAt, wonAt, lostAt }: Lead): number | null {
+export function waitingSince({ enquiredAt, lastContactAt, wonAt, lostAt }: Work): number | null {
   if (enquiredAt === null) return null;
   return Math.max(lastContactAt ?? 0, wonAt ?? lostAt ?? 0) >= enquiredAt ? null : enquiredAt;
 }

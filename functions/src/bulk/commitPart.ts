@@ -2,7 +2,6 @@ import type { Timestamp, WriteBatch } from 'firebase-admin/firestore';
 import { applyAction } from '../../../domain/bulk/applyAction';
 import type { BulkPart, SeenLead } from '../../../domain/bulk/calls';
 import { byId } from '../../../domain/lists';
-import type { Lead } from '../../../domain/model/lead';
 import { writeOutcome, type OpTransaction } from '../../../domain/ops/commit';
 import type { OpDocuments } from '../../../domain/ops/outcome';
 import { Refusal, refuse } from '../../../domain/refusal';
@@ -49,7 +48,7 @@ export async function commitPart(
     };
     const lead = snapshot.data();
     const outcome = applyAction(attempt, member, { ...destination, lead });
-    writeOutcome(guardedWriter(batch, data, lead, snapshot.updateTime), outcome);
+    writeOutcome(guardedWriter(batch, data, snapshot.updateTime), outcome);
     if (outcome.lead) receipt.changedCount++;
   }
 
@@ -73,24 +72,15 @@ export async function commitPart(
 function guardedWriter(
   batch: WriteBatch,
   { workspace }: WorkspaceData,
-  lead: Lead,
   lastUpdateTime: Timestamp,
 ): Omit<OpTransaction, 'get'> {
   return {
     set(collection, record) {
       const document = workspace.collection(collection).doc(record.id);
       if (collection === 'leads')
-        batch.update(document, stored(changedFields(lead, record)), { lastUpdateTime });
+        batch.update(document, stored<object>(record), { lastUpdateTime });
       else batch.set(document, stored<object>(record));
     },
     delete: (collection, id) => batch.delete(workspace.collection(collection).doc(id)),
   };
-}
-
-function changedFields(before: Lead, after: object) {
-  return Object.fromEntries(
-    Object.entries(after).filter(
-      ([field, value]) => field === 'updatedAt' || value !== Reflect.get(before, field),
-    ),
-  );
 }

@@ -9,7 +9,7 @@ import { chunksOf } from '../../../domain/lists';
 import type { Lead } from '../../../domain/model/lead';
 import { pagesOf, readExisting } from './records';
 import { retryIfContended } from './retry';
-import { leadUpdate, type WorkspaceData } from './workspaceData';
+import { leadUpdateOver, type WorkspaceData } from './workspaceData';
 
 const LEADS_PER_PAGE = 5000;
 const LEADS_PER_COMMIT = 250;
@@ -67,8 +67,7 @@ function rewriteChunk(
       const changes = rewrite(lead, batch);
       if (!changes) continue;
       const update = {
-        // A lead of format 1 names its winner only by its owner, whom this may change.
-        ...leadUpdate({ wonById: lead.wonById, ...changes }),
+        ...leadUpdateOver(lead, changes),
         ...(lead.importId !== null && { rewrites: FieldValue.increment(1) }),
       };
       batch.update(snapshot.ref, update, { lastUpdateTime: snapshot.updateTime });

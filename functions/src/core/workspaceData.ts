@@ -55,6 +55,15 @@ export async function workspaceIdOf(db: Firestore, uid: string): Promise<string 
   return (await readOne(usersIn(db).doc(uid)))?.workspaceId;
 }
 
+/**
+ * For any change to a lead's owner, or to one of the `Work` fields. `lead` must be the
+ * latest copy: read it in the same transaction, or write with a `lastUpdateTime`.
+ */
+export function leadUpdateOver(lead: Lead, changes: Partial<Lead>) {
+  const { revision, updatedAt, deletedAt, ...unchanged } = lead;
+  return leadUpdate({ ...unchanged, ...changes });
+}
+
 /** The fields for an `update` of a lead. Phones see a change only if these two move with it. */
 export function leadUpdate(changes: Partial<Lead>) {
   return {
