@@ -29,11 +29,12 @@ export function planReassignment(
     }),
     movedTasks: leadTasks
       .filter(task => !task.done && task.assigneeId === lead.ownerId)
-      .map(task => ({
-        ...task,
-        assigneeId: owner.id,
-        // A task that the owner set themselves is the new owner's to change or delete.
-        createdById: task.createdById === lead.ownerId ? owner.id : task.createdById,
-      })),
+      .map(task => passedOn(task, owner.id)),
   };
+}
+
+/** A task that its assignee had set themselves becomes the new one's own, to change or delete. */
+export function passedOn(task: Task, assigneeId: string): Task {
+  const wasOwn = task.createdById === task.assigneeId;
+  return { ...task, assigneeId, createdById: wasOwn ? assigneeId : task.createdById };
 }

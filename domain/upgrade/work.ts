@@ -14,6 +14,8 @@ export const WORK_UPGRADES: Upgrades = {
     lostReason: null,
     before: null,
   }),
+  imports: adding({ keptIds: [] }),
+  importSummaries: adding({ kept: [] }),
   tasks: adding<Task>({ kind: 'todo', place: null }),
 };
 

@@ -6,6 +6,7 @@ import { history } from './history';
 import { importing } from './importing';
 import { integrations } from './integrations';
 import { legal } from './legal';
+import { mail } from './mail';
 import { members } from './members';
 import { people } from './people';
 import { portals } from './portals';
@@ -28,6 +29,7 @@ export const FEATURES: Feature[] = [
   importing,
   integrations,
   legal,
+  mail,
   members,
   people,
   portals,
