@@ -111,8 +111,10 @@ test('an ownerless lead goes to the Admin', async () => {
   expect(await team.readLead('new')).toMatchObject({ ownerId: team.admin.id });
 });
 
-test('an Agent cannot make an ownerless lead', async () => {
-  await expect(createOwnerless(team.agent)).rejects.toMatchObject(refusal('notAllowed'));
+test('an Agent’s ownerless lead is their own', async () => {
+  await createOwnerless(team.agent);
+
+  expect(await team.readLead('new')).toMatchObject({ ownerId: team.agent.id });
 });
 
 test('sending an applied op’s id again with a colleague’s lead reveals nothing', async () => {

@@ -223,9 +223,10 @@ describe('when the lead was reassigned first', () => {
 
 test('a refused create takes that lead’s later ops with it, and the rest go on', async () => {
   phone.goOffline();
-  await create({ ownerId: team.otherAgent.id });
+  await create();
   await phone.save('logActivity', { leadId: 'new-lead', type: 'call' });
   await logCall();
+  await team.addLead({ id: 'new-lead', ownerId: team.otherAgent.id });
 
   await reconnect();
 

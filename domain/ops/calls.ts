@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { callsOf } from '../call';
 import { leadFieldsSchema } from '../leadFields/schema';
 import type { Lead } from '../model/lead';
+import type { RefusalReason } from '../refusal';
 import { idSchema } from '../schemas';
 import { upgradedOp } from '../upgrade/work';
 import { opSchema, type Op } from './op';
@@ -19,6 +20,19 @@ const queuedOpSchema = z
 
 /** For an op that the phone may not write itself. */
 export const submitOp = call('submitOp', queuedOpSchema).returning<OpOutcome>();
+
+export const MOST_OPS_PER_CALL = 50;
+
+export type OpResult = { outcome: OpOutcome } | { refusal: RefusalReason };
+
+/**
+ * For a backlog. Each op is checked by itself, so that a bad one fails no other. The answer
+ * covers the first so many, in order, and the phone sends the rest again.
+ */
+export const submitOps = call(
+  'submitOps',
+  z.object({ ops: z.array(z.unknown()).min(1).max(MOST_OPS_PER_CALL) }),
+).returning<OpResult[]>();
 
 export interface DuplicateMatch {
   ownerName: string;

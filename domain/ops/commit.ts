@@ -13,32 +13,48 @@ export interface OpTransaction {
   delete(collection: string, id: string): void;
 }
 
+export interface Decision {
+  outcome: OpOutcome;
+  /** For the receipt. */
+  unfinished?: string;
+}
+
+export function receiptsPath(memberId: string): string {
+  return `members/${memberId}/receipts`;
+}
+
 /**
- * Applies an op unless its receipt exists. Either way, answers with its lead or
+ * Applies an op unless its receipt exists. Either way, the outcome holds its lead or
  * task as it now stands, so the sender's copy is up to date at once.
  */
 export async function commitOp(
   transaction: OpTransaction,
   op: Op,
   actorId: string,
-  decide: (documents: OpDocuments) => OpOutcome | Promise<OpOutcome>,
-): Promise<OpOutcome> {
-  const receipts = `members/${actorId}/receipts`;
+  decide: (documents: OpDocuments) => Decision | Promise<Decision>,
+): Promise<Decision> {
   const [receipt, documents] = await Promise.all([
-    transaction.get<Receipt>(receipts, op.id),
+    transaction.get<Receipt>(receiptsPath(actorId), op.id),
     readDocuments(transaction, op),
   ]);
   const { lead, task } = documents;
-  if (receipt) return { lead, task, conflicts: receipt.conflicts };
+  if (receipt)
+    return {
+      outcome: { lead, task, conflicts: receipt.conflicts },
+      unfinished: receipt.unfinished,
+    };
 
-  const outcome = await decide(documents);
+  const { outcome, unfinished } = await decide(documents);
+  const { conflicts = [] } = outcome;
   writeOutcome(transaction, outcome);
-  transaction.set(receipts, {
+  transaction.set(receiptsPath(actorId), {
     id: op.id,
-    conflicts: outcome.conflicts ?? [],
+    conflicts,
     updatedAt: op.createdAt,
+    ...(conflicts.length > 0 && { leadId: lead?.id ?? null }),
+    ...(unfinished && { unfinished }),
   });
-  return { lead, task, ...outcome };
+  return { outcome: { lead, task, ...outcome }, unfinished };
 }
 
 async function readDocuments(transaction: OpTransaction, op: Op): Promise<OpDocuments> {
@@ -46,7 +62,7 @@ async function readDocuments(transaction: OpTransaction, op: Op): Promise<OpDocu
   const read = <T extends { id: string }>(collection: string, id?: string | null) =>
     id ? transaction.get<T>(collection, id) : undefined;
 
-  const [lead, stage, fromStage, recipient, activity, stageChange, task] = await Promise.all([
+  const [named, stage, fromStage, recipient, activity, stageChange, task] = await Promise.all([
     read<Lead>('leads', ids.lead),
     read<Stage>('stages', ids.stage),
     read<Stage>('stages', ids.fromStage),
@@ -55,6 +71,8 @@ async function readDocuments(transaction: OpTransaction, op: Op): Promise<OpDocu
     read<StageChange>('stageChanges', ids.stageChange),
     read<Task>('tasks', ids.task),
   ]);
+  // An op on a task reaches only that task's lead, whichever lead it names.
+  const lead = task && task.leadId !== ids.lead ? await read<Lead>('leads', task.leadId) : named;
   return { lead, stage, fromStage, recipient, activity, stageChange, task };
 }
 

@@ -8,6 +8,7 @@ import { reconcile } from './conflicts';
 import { activeRecipient, existingStage, liveLead } from './needs';
 import type { OpNamed } from './op';
 import type { OpDocuments, OpOutcome } from './outcome';
+import { changesSince } from './sighting';
 
 export function createLead(
   { payload, createdAt }: OpNamed<'createLead'>,
@@ -87,8 +88,14 @@ export function reassignLead(
   };
 }
 
-export function deleteLead({ createdAt }: OpNamed<'deleteLead'>, documents: OpDocuments) {
-  return { lead: revised(liveLead(documents), { deletedAt: createdAt }, createdAt) };
+export function deleteLead(
+  { payload, createdAt }: OpNamed<'deleteLead'>,
+  documents: OpDocuments,
+): OpOutcome {
+  const lead = liveLead(documents);
+  const conflicts = payload.seen ? changesSince(payload.seen, lead) : [];
+  if (conflicts.length > 0) return { conflicts };
+  return { lead: revised(lead, { deletedAt: createdAt }, createdAt) };
 }
 
 /** Takes a lead off the waiting list, unless the person has begun to wait again since. */

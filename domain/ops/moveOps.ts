@@ -39,21 +39,22 @@ export function undoMove(
   const { stageChange: move } = documents;
   // It is undone already, or it never applied.
   if (move?.leadId !== lead.id) return {};
-  if (move.byMemberId !== actorId || move.fromStageId !== payload.toStageId || !move.before)
-    throw refuse('notAllowed');
+  if (move.byMemberId !== actorId || !move.before) throw refuse('notAllowed');
   if (lead.lastStageChangeId !== move.id) {
     return { conflicts: [{ field: 'stageId', mine: payload.toStageId, theirs: lead.stageId }] };
   }
   const stage = existingStage(documents);
-  if (!suitsStage(move.before, stage)) throw refuse('stageGone');
+  if (stage.id !== move.fromStageId || !suitsStage(move.before, stage)) throw refuse('stageGone');
 
   // What was edited since the move stands, unless the move itself had changed it.
   const { status, statusBeforeLost, nextFollowUpAt, ...closure } = move.before;
   const wasClosed = lead.wonAt !== null || lead.lostAt !== null;
+  const wouldBeWonAndLost = closure.wonAt !== null && lead.status === 'lost';
+  const restoresStatus = status === 'lost' || lead.lostAt !== null || wouldBeWonAndLost;
   const restored = {
     ...closure,
     stageId: stage.id,
-    ...((status === 'lost' || lead.lostAt !== null) && { status, statusBeforeLost }),
+    ...(restoresStatus && { status, statusBeforeLost }),
     ...(wasClosed && lead.nextFollowUpAt === null && { nextFollowUpAt }),
   };
   return { lead: revised(lead, restored, createdAt), deletedStageChangeId: move.id };

@@ -10,8 +10,22 @@ const leadEditSchema = leadFieldsSchema
   .partial();
 export type LeadEdit = z.infer<typeof leadEditSchema>;
 
-/** Set when only the phone's copy was checked for duplicates, so that the server checks again. */
-const recheckSchema = z.object({ seenLeadIds: z.array(idSchema).max(100) }).nullish();
+/** Set when only the phone's copy was checked, or the member saved over a match, so that the server checks again. */
+const recheckSchema = z
+  .object({
+    seenLeadIds: z.array(idSchema).max(100),
+    /** How many matches the member was shown that they may not see. */
+    seenHidden: z.int().min(0).optional(),
+  })
+  .nullish();
+
+const seenTextSchema = z.string().max(LEAD_LIMITS.address);
+const sightingSchema = z
+  .record(
+    seenTextSchema,
+    z.union([seenTextSchema, z.number(), z.array(seenTextSchema).max(LEAD_LIMITS.tags), z.null()]),
+  )
+  .refine(values => Object.keys(values).length <= 2 * LEAD_LIMITS.customValues);
 
 const activityDetailsSchema = z
   .object({
@@ -73,7 +87,8 @@ export const changeSchema = z.discriminatedUnion('op', [
   change('markOccasion', { leadId, fieldId: idSchema, day: daySchema.nullable() }),
   change('dismissOffer', { leadId, address: textSchema(LEAD_LIMITS.email) }),
   change('reassignLead', { leadId, fromOwnerId: idSchema, toOwnerId: idSchema }),
-  change('deleteLead', { leadId }),
+  /** `seen` is `sightingOf` the lead. A lead that has changed since is kept. */
+  change('deleteLead', { leadId, seen: sightingSchema.nullish() }),
   change('logActivity', {
     leadId,
     type: z.enum([...CONTACT_TYPES, 'note']),
@@ -97,7 +112,7 @@ export const opSchema = z
     /** Also the id of its receipt, and of the activity or stage change that it writes. */
     id: idSchema,
     workspaceId: idSchema,
-    /** When the member did it, by the phone's clock. */
+    /** When the member did it, as nearly as their phone could tell. */
     createdAt: timeSchema,
   })
   .and(changeSchema);

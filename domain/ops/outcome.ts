@@ -46,6 +46,10 @@ export interface OpOutcome {
 export interface Receipt {
   id: string;
   conflicts: Conflict[];
+  /** The lead whose values the conflicts hold. Absent if there are none, and from a receipt of format 1. */
+  leadId?: string | null;
+  /** The op's digest, until the server has done what follows from it, such as alerting someone. */
+  unfinished?: string;
   updatedAt: number;
 }
 

@@ -33,11 +33,16 @@ export function failureOf(error: unknown): Failure {
   const details = fieldOf(error, 'details');
   const refusal = fieldOf(details, 'refusal');
   if (refusal) return { kind: 'refused', reason: refusal as RefusalReason };
-  if (fieldOf(details, 'crashed')) return { kind: 'crashed' };
+  if (isHandlerCrash(error)) return { kind: 'crashed' };
 
   const code = codeOf(error);
   if (UNREACHABLE.includes(code)) return { kind: 'unreachable' };
   return SIGNED_OUT.includes(code) ? { kind: 'signedOut' } : { kind: 'crashed' };
+}
+
+/** Whether the server's own code ran, and threw. */
+export function isHandlerCrash(error: unknown): boolean {
+  return fieldOf(fieldOf(error, 'details'), 'crashed') === true;
 }
 
 function fieldOf(value: unknown, name: string): unknown {

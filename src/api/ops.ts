@@ -1,48 +1,58 @@
 import { FirebaseError } from 'firebase/app';
 import { doc, runTransaction, type Transaction } from 'firebase/firestore';
 import { applyOp } from '../../domain/ops/applyOp';
-import { submitOp } from '../../domain/ops/calls';
-import { commitOp, type OpTransaction } from '../../domain/ops/commit';
+import { submitOp, submitOps, type OpResult } from '../../domain/ops/calls';
+import { datedWithin } from '../../domain/ops/clock';
+import { commitOp, type Decision, type OpTransaction } from '../../domain/ops/commit';
 import type { Op } from '../../domain/ops/op';
-import type { OpOutcome } from '../../domain/ops/outcome';
+import type { OpDocuments, OpOutcome } from '../../domain/ops/outcome';
 import { Refusal } from '../../domain/refusal';
 import { SECOND } from '../../domain/time';
+import { reportError } from '../utils/reportError';
 import { callServer } from './callServer';
 import { withDeadline } from './deadline';
 import { codeOf } from './failure';
 import { recordsIn, type Backend } from './records';
 
 const TIMEOUT = 45 * SECOND;
-const LEFT_TO_SERVER = ['permission-denied', 'deadline-exceeded'];
 
 /**
- * Writes an op on the member's own documents. If that is denied or goes unanswered, the
- * server has the last word: it checks the receipt again, and knows what changed meanwhile.
+ * Writes an op on the member's own documents. If that fails in any way, the server has
+ * the last word: it checks the receipt again, and knows what changed meanwhile.
  */
 export async function writeOwnOp(backend: Backend, op: Op): Promise<OpOutcome> {
-  try {
-    return await withDeadline(
-      runTransaction(
-        backend.db,
-        transaction =>
-          commitOp(asOpTransaction(transaction, backend), op, backend.uid, documents =>
-            applyOp(op, backend.uid, documents),
-          ),
-        { maxAttempts: 1 },
-      ),
+  const commit = (transaction: Transaction) =>
+    commitOp(asOpTransaction(transaction, backend), op, backend.uid, documents =>
+      decideOwnOp(op, backend.uid, documents),
     );
+  try {
+    return (await withDeadline(runTransaction(backend.db, commit, { maxAttempts: 1 }))).outcome;
   } catch (error) {
-    if (error instanceof Refusal || LEFT_TO_SERVER.includes(codeOf(error)))
-      return sendOpToServer(backend, op);
-    throw error;
+    if (!(error instanceof Refusal) && codeOf(error) === '') reportError(error);
+    return sendOpToServer(backend, op);
   }
 }
 
+function decideOwnOp(op: Op, uid: string, documents: OpDocuments): Decision {
+  const dated = datedWithin(op, documents.lead?.createdAt ?? 0, Infinity);
+  const outcome = applyOp(dated, uid, documents);
+  // Only the server can tell a colleague's move from one that a deleted stage forced.
+  if (outcome.conflicts?.length) throw new FirebaseError('aborted', 'It was changed elsewhere');
+  return { outcome };
+}
+
 export async function sendOpToServer(backend: Backend, op: Op): Promise<OpOutcome> {
-  // The server credits an op to whoever is signed in, so one must never go under another's name.
-  if (backend.auth.currentUser?.uid !== backend.uid)
-    throw new FirebaseError('unauthenticated', 'Its author is signed out');
-  return callServer(backend, submitOp, op, TIMEOUT);
+  return callServer(asAuthor(backend), submitOp, op, TIMEOUT);
+}
+
+export async function sendOpsToServer(backend: Backend, ops: Op[]): Promise<OpResult[]> {
+  return callServer(asAuthor(backend), submitOps, { ops }, TIMEOUT);
+}
+
+/** The server credits an op to whoever is signed in, so one must never go under another's name. */
+function asAuthor(backend: Backend): Backend {
+  if (backend.auth.currentUser?.uid === backend.uid) return backend;
+  throw new FirebaseError('unauthenticated', 'Its author is signed out');
 }
 
 function asOpTransaction(transaction: Transaction, backend: Backend): OpTransaction {

@@ -8,6 +8,7 @@ import {
   type Query,
 } from 'firebase/firestore';
 import { fromDocument, toDocument } from '../../domain/stored';
+import { withDeadline } from './deadline';
 import type { Firebase } from './firebase';
 
 /** A member's way into their workspace on the server. */
@@ -43,7 +44,7 @@ export function recordsIn<T extends { id: string }>({ db, workspaceId }: Backend
 }
 
 export async function readAll<T>(query: Query<T>): Promise<T[]> {
-  return (await getDocsFromServer(query)).docs.map(snapshot => snapshot.data());
+  return (await withDeadline(getDocsFromServer(query))).docs.map(snapshot => snapshot.data());
 }
 
 // Offline, Firestore answers from its empty cache. These two report only what the server said.

@@ -1,6 +1,8 @@
 import { doc, updateDoc } from 'firebase/firestore';
 import type { Member } from '../../domain/model/member';
 import type { Stage, Workspace } from '../../domain/model/workspace';
+import { wellFormed } from '../../domain/wellFormed';
+import { withDeadline } from './deadline';
 import type { Firebase } from './firebase';
 import { asRecords, recordsIn, watchAll, watchOne, type Backend } from './records';
 
@@ -28,9 +30,9 @@ export function watchStages(backend: Backend) {
 
 export type Profile = Pick<Member, 'displayName' | 'phone' | 'timeZone' | 'language' | 'notify'>;
 
-/** Settles only once the server answers, so offer it only while online. */
+/** Needs the server's answer, so offer it only while online. */
 export function updateProfile(backend: Backend, changes: Partial<Profile>): Promise<void> {
-  return updateDoc(ownMember(backend), changes);
+  return withDeadline(updateDoc(ownMember(backend), wellFormed(changes)));
 }
 
 function ownMember(backend: Backend) {

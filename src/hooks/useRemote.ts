@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { watchWithDeadline } from '../api/deadline';
 import type { Watch } from '../api/records';
 import { useErrorText } from './useErrorText';
 import { useIsOnline } from './useStore';
@@ -20,7 +21,7 @@ export function useWatched<T>(watch: Watch<T>): Remote<T> {
 
   useEffect(() => {
     if (!isOnline) return undefined;
-    return watch({
+    return watchWithDeadline(watch)({
       next: data => setLatest({ watch, data }),
       error: error => setLatest({ watch, error }),
     });

@@ -9,6 +9,8 @@ export interface ConflictNote {
   leadId: string | null;
   subject: string;
   conflicts: Conflict[];
+  /** Set if the lead was to be deleted, and was kept. `mine` is then what the member had seen. */
+  isKeptLead?: boolean;
 }
 
 export const conflictNotesSlice = createSlice({
@@ -26,6 +28,7 @@ export const conflictNotesSlice = createSlice({
         leadId: op.payload.leadId,
         subject: op.subject,
         conflicts: outcome.conflicts,
+        isKeptLead: op.op === 'deleteLead',
       });
     }),
 });

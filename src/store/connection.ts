@@ -5,9 +5,11 @@ export interface ConnectionState {
   isOnline: boolean;
   /** Whether the leads are catching up with the server, following it, or failed to. */
   leads: 'catchingUp' | 'current' | 'failed';
+  /** How many requests have gone unanswered for long enough to say so. */
+  lateReplies: number;
 }
 
-const initialState: ConnectionState = { isOnline: true, leads: 'catchingUp' };
+const initialState: ConnectionState = { isOnline: true, leads: 'catchingUp', lateReplies: 0 };
 
 export const connectionSlice = createSlice({
   name: 'connection',

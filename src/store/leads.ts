@@ -3,7 +3,7 @@ import type { Departure, Lead } from '../../domain/model/lead';
 import { opSent } from './actions';
 import { carries, ownersChanged } from './feeds';
 import { byRecency, excluding, including } from './recency';
-import { allIn, findIn, withoutIds, withRecords, type Shards } from './shards';
+import { allIn, findIn, indexed, withoutIds, withRecords, type Shards } from './shards';
 
 const LEADS_PER_SHARD = 200;
 
@@ -51,8 +51,9 @@ function receive(state: LeadsState, leads: readonly Lead[], owners: readonly str
   const arriving: Lead[] = [];
   const replaced: Lead[] = [];
   const leaving: Leaving[] = [];
+  const heldLeads = indexed(state.shards);
   for (const lead of leads) {
-    const held = findIn(state.shards, lead.id);
+    const held = findIn(heldLeads, lead.id);
     if (lead.revision < (state.departed[lead.id] ?? 0) || (held && !supersedes(lead, held)))
       continue;
     if (lead.deletedAt !== null || !carries(owners, lead.ownerId)) {
@@ -82,7 +83,7 @@ function depart(state: LeadsState, leaving: readonly Leaving[]): LeadsState {
   const stale: Lead[] = [];
   for (const { leadId, revision } of leaving) {
     departed[leadId] = Math.max(revision, departed[leadId] ?? 0);
-    const held = findIn(state.shards, leadId);
+    const held = findIn(indexed(state.shards), leadId);
     if (held && held.revision < revision) stale.push(held);
   }
   return drop({ ...state, departed }, stale);

@@ -1,4 +1,5 @@
 import { createAction, type Action } from '@reduxjs/toolkit';
+import { withLastWord } from '../../domain/ops/lastWord';
 import type { Op } from '../../domain/ops/op';
 import type { RefusalReason } from '../../domain/refusal';
 import { opSent } from './actions';
@@ -26,52 +27,99 @@ export const opRefused = createAction<{ id: string; refusal: RefusalReason }>('q
 export const opRetried = createAction<string>('queue/retried');
 export const opDiscarded = createAction<string>('queue/discarded');
 
+const UNTRIED = { tries: 0, crashes: 0, refusal: null };
+
+/** Kept for each queue, so that a save adds one op to the order and sorts none. */
+const orders = new WeakMap<QueueState, PendingOp[]>();
+
 export function inQueueOrder(queue: QueueState): PendingOp[] {
-  return allIn(queue).sort((a, b) => a.position - b.position);
+  const order = orders.get(queue) ?? allIn(queue).sort((a, b) => a.position - b.position);
+  orders.set(queue, order);
+  return order;
 }
 
 export function queueReducer(queue: QueueState = [], action: Action): QueueState {
-  const put = (ops: PendingOp[]) => withRecords(queue, ops, OPS_PER_SHARD);
-
   if (opQueued.match(action)) {
     const { op, subject } = action.payload;
-    const position = (inQueueOrder(queue).at(-1)?.position ?? 0) + 1;
-    return put([{ ...op, position, subject, tries: 0, crashes: 0, refusal: null }]);
+    const queued = { ...op, ...UNTRIED, subject, position: nextPosition(queue) };
+    const longer = put(queue, [queued]);
+    orders.set(longer, inQueueOrder(queue).concat(queued));
+    return longer;
   }
   if (opFailed.match(action)) {
     const op = findIn(queue, action.payload.id);
     if (!op) return queue;
-    return put([
-      { ...op, tries: op.tries + 1, crashes: op.crashes + (action.payload.hasCrashed ? 1 : 0) },
-    ]);
+    const crashes = op.crashes + (action.payload.hasCrashed ? 1 : 0);
+    return put(queue, [{ ...op, tries: op.tries + 1, crashes }]);
   }
   if (opRefused.match(action)) {
-    const { id, refusal } = action.payload;
-    return put(withDependants(queue, id).map(op => ({ ...op, refusal })));
+    const op = findIn(queue, action.payload.id);
+    return op?.refusal === null ? setAside(queue, op, action.payload.refusal) : queue;
   }
   if (opRetried.match(action)) {
+    // It goes last, or it would undercut what the member has done since.
+    const position = nextPosition(queue);
+    const retried = withDependants(queue, action.payload);
     return put(
-      withDependants(queue, action.payload).map(op => ({
-        ...op,
-        tries: 0,
-        crashes: 0,
-        refusal: null,
-      })),
-    );
-  }
-  if (opDiscarded.match(action)) {
-    return withoutIds(
       queue,
-      withDependants(queue, action.payload).map(op => op.id),
+      retried.map((op, index) => ({ ...op, ...UNTRIED, position: position + index })),
     );
   }
+  if (opDiscarded.match(action)) return discard(queue, action.payload);
   if (opSent.match(action)) return withoutIds(queue, [action.payload.op.id]);
   return queue;
 }
 
-/** The ops on a lead that is not created yet share its create's fate. */
+function put(queue: QueueState, ops: PendingOp[]): QueueState {
+  return withRecords(queue, ops, OPS_PER_SHARD);
+}
+
+function nextPosition(queue: QueueState): number {
+  return (inQueueOrder(queue).at(-1)?.position ?? 0) + 1;
+}
+
+function discard(queue: QueueState, id: string): QueueState {
+  return withoutIds(
+    queue,
+    withDependants(queue, id).map(op => op.id),
+  );
+}
+
+/** Only what the member has not since changed again, or undone, is kept for them to retry. */
+function setAside(queue: QueueState, op: PendingOp, refusal: RefusalReason): QueueState {
+  const behind = inQueueOrder(queue).filter(
+    other => other.position > op.position && other.refusal === null,
+  );
+  let amended = queue;
+  let left = op;
+  for (const waiting of behind) {
+    const { failed, later } = withLastWord(left, waiting);
+    if (later !== waiting) amended = put(amended, [later]);
+    if (!failed) return discard(amended, op.id);
+    left = failed;
+  }
+  const refused = withDependants(put(amended, [left]), op.id);
+  return put(
+    amended,
+    refused.map(each => ({ ...each, refusal })),
+  );
+}
+
+/** The ops on a lead, a task or an entry that is not created yet share its create's fate. */
 function withDependants(queue: QueueState, id: string): PendingOp[] {
   const op = findIn(queue, id);
-  if (op?.op !== 'createLead') return op ? [op] : [];
-  return allIn(queue).filter(other => other.payload.leadId === op.payload.leadId);
+  return op ? inQueueOrder(queue).filter(other => other === op || dependsOn(other, op)) : [];
+}
+
+function dependsOn({ payload }: Op, create: Op): boolean {
+  switch (create.op) {
+    case 'createLead':
+      return payload.leadId === create.payload.leadId;
+    case 'createTask':
+      return 'taskId' in payload && payload.taskId === create.payload.taskId;
+    case 'logActivity':
+      return 'activityId' in payload && payload.activityId === create.id;
+    default:
+      return false;
+  }
 }

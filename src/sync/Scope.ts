@@ -40,6 +40,23 @@ export class Scope {
     if (this.open) this.onClose(watch({ next, error: this.fail }));
   }
 
+  /** Runs `work` after a delay, unless the scope has closed by then. */
+  after(delay: number, work: () => void): void {
+    const cancel = () => clearTimeout(timer);
+    const timer = setTimeout(() => {
+      this.stops.delete(cancel);
+      work();
+    }, delay);
+    this.onClose(cancel);
+  }
+
+  /** Resolves after a delay, or as soon as the scope closes. */
+  pause(delay: number): Promise<void> {
+    const pausing = this.inner();
+    pausing.after(delay, pausing.close);
+    return new Promise(resolve => pausing.onClose(resolve));
+  }
+
   inner(onFailure = this.fail): Scope {
     const scope = new Scope(onFailure);
     this.onClose(scope.close);
@@ -77,8 +94,7 @@ export class Scope {
       onFailure(error);
       const hadRecovered = Date.now() - startedAt > LONGEST_WAIT;
       const inARow = hadRecovered ? 1 : failures + 1;
-      const timer = setTimeout(() => this.keepTrying(work, onFailure, inARow), backOff(inARow));
-      this.onClose(() => clearTimeout(timer));
+      this.after(backOff(inARow), () => this.keepTrying(work, onFailure, inARow));
     });
     work(scope);
   }

@@ -2,7 +2,7 @@ import { codeOf } from '../api/failure';
 import type { Firebase } from '../api/firebase';
 import { watchNotifications } from '../api/notifications';
 import type { Backend, Watch } from '../api/records';
-import { endSignIn } from '../api/session';
+import { endSignIn, renewToken } from '../api/session';
 import { watchOpenTasks } from '../api/tasks';
 import {
   watchMembers,
@@ -26,6 +26,8 @@ export function followMembership(
   firebase: Firebase,
   uid: string,
 ): void {
+  let token: 'trusted' | 'doubted' | 'renewed' = 'trusted';
+
   function leave() {
     if (store.getState().account.workspaceId !== null) store.dispatch(accessEnded());
     store.dispatch(accountReceived({ isOutside: true }));
@@ -33,6 +35,7 @@ export function followMembership(
 
   function followMember(scope: Scope, workspaceId: string) {
     scope.watch(watchOwnMember({ ...firebase, uid, workspaceId }), me => {
+      token = 'trusted';
       if (!me?.active) return leave();
       const heldId = store.getState().account.workspaceId;
       if (heldId !== null && heldId !== workspaceId) store.dispatch(accessEnded());
@@ -42,11 +45,17 @@ export function followMembership(
 
   function onFailure(error: unknown) {
     reportError(error);
-    // A user is denied their own records only when their sign-in is no longer good.
-    if (codeOf(error) === 'permission-denied') endSignIn(firebase).catch(reportError);
+    if (codeOf(error) !== 'permission-denied') return;
+    // A phone that has just woken can be denied for a stale token, so only a second denial ends the sign-in.
+    if (token === 'renewed') endSignIn(firebase).catch(reportError);
+    else token = 'doubted';
   }
 
-  parent.keepTrying(scope => {
+  async function followUser(scope: Scope) {
+    if (token !== 'trusted') {
+      await renewToken(firebase);
+      token = 'renewed';
+    }
     let member: Scope | undefined;
     scope.watch(watchUser(firebase, uid), user => {
       member?.close();
@@ -54,7 +63,9 @@ export function followMembership(
       if (user) followMember(member, user.workspaceId);
       else leave();
     });
-  }, onFailure);
+  }
+
+  parent.keepTrying(scope => followUser(scope).catch(scope.fail), onFailure);
 }
 
 /** Follows the small collections that the phone holds whole. */

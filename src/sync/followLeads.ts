@@ -1,5 +1,6 @@
 import { isTooManyToCarry } from '../../domain/leads/carrying';
 import { readServerTime } from '../../domain/ops/calls';
+import { checkClock } from '../../domain/ops/clock';
 import { MINUTE, SECOND } from '../../domain/time';
 import { callServer } from '../api/callServer';
 import {
@@ -10,10 +11,12 @@ import {
   type Changes,
 } from '../api/leads';
 import type { Backend, Watch } from '../api/records';
+import { clockChecked } from '../store/clock';
 import { carries, feedAdvanced, limitExceeded } from '../store/feeds';
 import { departuresReceived, leadsReceived } from '../store/leads';
 import type { AppStore } from '../store/rootReducer';
 import { downloadMissing } from './download';
+import { noticeDelay } from './noticeDelay';
 import type { Scope } from './Scope';
 
 /** A write carries the time it was asked for, and may land after a later one. Listening starts this much early. */
@@ -26,8 +29,12 @@ const CLOCK_TIMEOUT = 30 * SECOND;
 
 /** Resolves once the phone's leads have caught up with the server. They then follow it until the scope closes. */
 export async function followLeads(scope: Scope, store: AppStore, backend: Backend): Promise<void> {
-  const serverTime = await callServer(backend, readServerTime, {}, CLOCK_TIMEOUT);
-  if (scope.isOpen()) await downloadMissing(scope, store, backend, serverTime);
+  const askedAt = Date.now();
+  const asking = callServer(backend, readServerTime, {}, CLOCK_TIMEOUT);
+  const serverTime = await noticeDelay(scope, store, asking);
+  if (!scope.isOpen()) return;
+  store.dispatch(clockChecked(checkClock(askedAt, serverTime, Date.now())));
+  await downloadMissing(scope, store, backend, serverTime);
   if (!scope.isOpen()) return;
   await Promise.all(
     store

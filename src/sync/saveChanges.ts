@@ -1,10 +1,14 @@
 import { changeSchema, type Change } from '../../domain/ops/op';
+import { sightingOf } from '../../domain/ops/sighting';
 import { refuse } from '../../domain/refusal';
+import { wellFormed } from '../../domain/wellFormed';
+import { selectTrueTime } from '../store/clock';
 import type { OpenStore } from '../store/openStore';
 import { opDiscarded, opQueued } from '../store/queue';
 import type { RootState } from '../store/rootReducer';
 import { selectLead } from '../store/selectors/leads';
-import { selectOpenTasks } from '../store/selectors/timeline';
+import { selectPreview } from '../store/selectors/pending';
+import { findIn } from '../store/shards';
 import { newId } from '../utils/newId';
 import type { Sender } from './sender';
 
@@ -17,10 +21,10 @@ export async function saveChanges(
   const { workspaceId } = store.getState().account;
   if (!workspaceId) throw refuse('notMember');
   const ops = changes.map(change => ({
-    ...asStored(change),
+    ...asStored(withSighting(change, store.getState())),
     id: newId(),
     workspaceId,
-    createdAt: Date.now(),
+    createdAt: selectTrueTime(store.getState()),
   }));
 
   for (const op of ops) {
@@ -39,9 +43,16 @@ export async function saveChanges(
   }
 }
 
+/** A deletion says what the member saw, so that it cannot take a colleague's newer work with it. */
+function withSighting(change: Change, state: RootState): Change {
+  if (change.op !== 'deleteLead') return change;
+  const lead = selectLead(state, change.payload.leadId);
+  return { ...change, payload: { ...change.payload, seen: lead && sightingOf(lead) } };
+}
+
 /** The change as it will read after a restart: valid, and with no undefined fields. */
 function asStored(change: Change): Change {
-  return changeSchema.parse(JSON.parse(JSON.stringify(change)));
+  return changeSchema.parse(wellFormed(JSON.parse(JSON.stringify(change))));
 }
 
 function subjectOf({ op, payload }: Change, state: RootState): string {
@@ -49,7 +60,7 @@ function subjectOf({ op, payload }: Change, state: RootState): string {
   if (op === 'createTask') return payload.title;
   const task =
     'taskId' in payload
-      ? selectOpenTasks(state).find(each => each.id === payload.taskId)
+      ? (selectPreview(state).tasks.get(payload.taskId) ?? findIn(state.tasks, payload.taskId))
       : undefined;
   return task?.title ?? selectLead(state, payload.leadId ?? '')?.name ?? '';
 }

@@ -1,26 +1,37 @@
-import { listReadBy } from '../../domain/ops/outcome';
+import { MOST_OPS_PER_CALL, type OpResult } from '../../domain/ops/calls';
+import { documentIdsOf } from '../../domain/ops/outcome';
+import { isOwnWrite } from '../../domain/ops/ownWrites';
 import { refuse } from '../../domain/refusal';
-import { failureOf } from '../api/failure';
+import { failureOf, isHandlerCrash } from '../api/failure';
 import type { Firebase } from '../api/firebase';
-import { sendOpToServer, writeOwnOp } from '../api/ops';
+import { sendOpsToServer, sendOpToServer, writeOwnOp } from '../api/ops';
 import { opSent } from '../store/actions';
 import { opFailed, opRefused, type PendingOp } from '../store/queue';
-import type { AppStore, RootState } from '../store/rootReducer';
-import { selectWaitingOps } from '../store/selectors/pending';
+import type { AppStore } from '../store/rootReducer';
+import { selectPreview, selectWaitingOps } from '../store/selectors/pending';
 import { findIn } from '../store/shards';
 import { reportError } from '../utils/reportError';
+import { reusingShown } from './lookalikes';
+import { noticeDelay } from './noticeDelay';
 import { backOff, type Scope } from './Scope';
 
 const MOST_CRASHES = 3;
 
-/** Sends the queue in order, one op at a time. */
+/** How long the answers to a batch may hold the screen before taps get a turn. */
+const SLICE_MS = 30;
+
+type Batch = [head: PendingOp, ...rest: PendingOp[]];
+
+/** Sends the queue in order: a lone op by itself, and a backlog in batches. */
 export class Sender {
   /** Ops still on their way into storage. Sending one whose save then fails would invite a duplicate. */
   readonly unstoredIds = new Set<string>();
 
   private scope?: Scope;
-  private isSending = false;
-  private retryTimer?: ReturnType<typeof setTimeout>;
+  /** Open while a request is under way. */
+  private sending?: Scope;
+  /** Open during the wait before the next try. */
+  private resting?: Scope;
 
   constructor(
     private readonly store: AppStore,
@@ -28,91 +39,93 @@ export class Sender {
     private readonly uid: string,
   ) {}
 
-  /** Sends for as long as the scope is open. */
+  /** Sends for as long as the scope is open. What is unanswered when it closes goes again in the next. */
   runIn(scope: Scope): void {
     this.scope = scope;
-    scope.onClose(() => clearTimeout(this.retryTimer));
     this.sendNow();
   }
 
   sendNow(): void {
-    clearTimeout(this.retryTimer);
-    if (!this.isSending) this.sendWaiting().catch(reportError);
+    this.resting?.close();
+    if (this.scope?.isOpen() && !this.sending?.isOpen())
+      this.sendWaiting(this.scope).catch(reportError);
   }
 
-  private async sendWaiting() {
-    this.isSending = true;
+  private async sendWaiting(scope: Scope) {
+    const sending = scope.inner();
+    this.sending = sending;
     try {
-      for (let op = this.next(); op; op = this.next()) {
-        if (await this.settle(op)) continue;
-        if (this.scope?.isOpen())
-          this.retryTimer = setTimeout(() => this.sendNow(), backOff(op.tries + 1));
+      for (let ops = this.nextBatch(); ops && sending.isOpen(); ops = this.nextBatch()) {
+        if (await this.settle(sending, ops)) continue;
+        this.resting = scope.inner();
+        this.resting.after(backOff(ops[0].tries + 1), () => this.sendNow());
         return;
       }
     } finally {
-      this.isSending = false;
+      sending.close();
     }
   }
 
-  private next(): PendingOp | undefined {
-    const [op] = selectWaitingOps(this.store.getState());
-    return op && this.scope?.isOpen() && !this.unstoredIds.has(op.id) ? op : undefined;
+  /** An op that has failed goes alone, so that neither a weak signal nor one bad op holds up the rest. */
+  private nextBatch(): Batch | undefined {
+    const [head, ...rest] = selectWaitingOps(this.store.getState()).slice(0, MOST_OPS_PER_CALL);
+    if (!head || this.unstoredIds.has(head.id)) return undefined;
+    if (head.tries > 0) return [head];
+    const end = rest.findIndex(op => this.unstoredIds.has(op.id));
+    return [head, ...(end === -1 ? rest : rest.slice(0, end))];
   }
 
-  /** False if the op keeps its place, to be sent again. */
-  private async settle(op: PendingOp): Promise<boolean> {
+  /** False if the first op keeps its place, to be sent again after a wait. */
+  private async settle(scope: Scope, ops: Batch): Promise<boolean> {
+    const results = await noticeDelay(scope, this.store, this.send(ops)).catch(error =>
+      scope.isOpen() ? this.resultsOfFailure(ops, error) : [],
+    );
+    let sliceEndsAt = Date.now() + SLICE_MS;
+    for (const [index, op] of ops.entries()) {
+      const result = results[index];
+      if (!result || !scope.isOpen()) break;
+      this.note(op, result);
+      if (Date.now() < sliceEndsAt) continue;
+      await scope.pause(1);
+      sliceEndsAt = Date.now() + SLICE_MS;
+    }
+    return results.length > 0 || !scope.isOpen();
+  }
+
+  private async send(ops: Batch): Promise<OpResult[]> {
+    const [op] = ops;
+    const backend = { ...this.firebase, uid: this.uid, workspaceId: op.workspaceId };
+    if (ops.length > 1) return sendOpsToServer(backend, ops);
+
+    const { leads, tasks } = this.store.getState();
+    const ids = documentIdsOf(op);
+    const held = {
+      lead: findIn(leads.shards, ids.lead ?? ''),
+      task: findIn(tasks, ids.task ?? ''),
+    };
+    const send = isOwnWrite(op, this.uid, held) ? writeOwnOp : sendOpToServer;
+    return [{ outcome: await send(backend, op) }];
+  }
+
+  private resultsOfFailure(ops: Batch, error: unknown): OpResult[] {
+    const failure = failureOf(error);
+    if (failure.kind === 'refused') return ops.map(() => ({ refusal: failure.reason }));
+    if (failure.kind === 'crashed') reportError(error);
+
+    const [{ id, crashes }] = ops;
+    const hasCrashed = isHandlerCrash(error);
+    this.store.dispatch(opFailed({ id, hasCrashed }));
+    const isHopeless = hasCrashed && crashes + 1 >= MOST_CRASHES;
+    return isHopeless ? [{ refusal: refuse('serverFault').reason }] : [];
+  }
+
+  private note(op: PendingOp, result: OpResult) {
     const { dispatch, getState } = this.store;
-    const send = isOwnWrite(op, getState(), this.uid) ? writeOwnOp : sendOpToServer;
-    try {
-      const outcome = await send(
-        { ...this.firebase, uid: this.uid, workspaceId: op.workspaceId },
-        op,
-      );
-      dispatch(opSent({ op, outcome }));
-      return true;
-    } catch (error) {
-      const failure = failureOf(error);
-      if (failure.kind === 'refused') {
-        dispatch(opRefused({ id: op.id, refusal: failure.reason }));
-        return true;
-      }
-      const hasCrashed = failure.kind === 'crashed';
-      if (hasCrashed) reportError(error);
-      dispatch(opFailed({ id: op.id, hasCrashed }));
-      if (!hasCrashed || op.crashes + 1 < MOST_CRASHES) return false;
-      dispatch(opRefused({ id: op.id, refusal: refuse('serverFault').reason }));
-      return true;
+    if ('refusal' in result) {
+      dispatch(opRefused({ id: op.id, refusal: result.refusal }));
+      return;
     }
-  }
-}
-
-/** Whether the op writes only what the member owns, and needs nothing else of the server. */
-function isOwnWrite(pending: PendingOp, state: RootState, uid: string): boolean {
-  const { op, payload } = pending;
-  if (listReadBy(pending) || ('recheck' in payload && payload.recheck)) return false;
-  if (op === 'createLead') return payload.ownerId === uid;
-  if (payload.leadId !== null && findIn(state.leads.shards, payload.leadId)?.ownerId !== uid)
-    return false;
-
-  switch (op) {
-    case 'undoMove':
-    case 'correctWonDate':
-    case 'reassignTask':
-      return false;
-    // The server stops a lost lead's sequences.
-    case 'editLead':
-      return payload.after.status !== 'lost';
-    // The server alerts those who are mentioned, and the giver of a task.
-    case 'logActivity':
-      return !payload.mentionIds?.length;
-    case 'createTask':
-      return payload.assigneeId === uid;
-    case 'editTask':
-    case 'deleteTask': {
-      const task = findIn(state.tasks, payload.taskId);
-      return task?.assigneeId === uid && task.createdById === uid;
-    }
-    default:
-      return true;
+    const shown = selectPreview(getState()).outcomes.find(each => each.op.id === op.id);
+    dispatch(opSent({ op, outcome: reusingShown(result.outcome, shown?.outcome ?? {}) }));
   }
 }

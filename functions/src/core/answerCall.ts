@@ -1,9 +1,22 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import { Refusal, refuse } from '../../../domain/refusal';
 import type { Services } from '../services';
 import type { Handler } from './handlers';
+import { hasStatus } from './retry';
+
+/** The database is away, overloaded, or closed to the server. No caller's input causes these. */
+const OUTAGES = [
+  GrpcStatus.ABORTED,
+  GrpcStatus.CANCELLED,
+  GrpcStatus.DEADLINE_EXCEEDED,
+  GrpcStatus.PERMISSION_DENIED,
+  GrpcStatus.RESOURCE_EXHAUSTED,
+  GrpcStatus.UNAUTHENTICATED,
+  GrpcStatus.UNAVAILABLE,
+];
 
 const envelopeSchema = z.object({ name: z.string(), input: z.unknown() });
 
@@ -27,6 +40,10 @@ export async function answerCall(
     if (error instanceof HttpsError) throw error;
     if (error instanceof Refusal) {
       throw new HttpsError('failed-precondition', error.message, { refusal: error.reason });
+    }
+    if (hasStatus(error, ...OUTAGES)) {
+      logger.error(`The call ${envelope?.name} could not reach the database`, error);
+      throw new HttpsError('unavailable', 'Try again later');
     }
     logger.error(`The call ${envelope?.name} crashed`, error);
     // Without the mark, the phone could not tell a crash from having no network.

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { Call } from '../../../domain/call';
 import type { Member, Role } from '../../../domain/model/member';
 import { refuse } from '../../../domain/refusal';
+import { wellFormed } from '../../../domain/wellFormed';
 import type { Services } from '../services';
 import { readOne } from './records';
 import { workspaceData, workspaceIdOf, type WorkspaceData } from './workspaceData';
@@ -41,13 +42,15 @@ export function forAnyone<Schema extends z.ZodType, Result>(
   return {
     group: call.group,
     name: call.name,
-    async run(services, visitor, input) {
-      const parsed = call.input.safeParse(input);
-      if (!parsed.success)
-        throw refuse('badInput', { field: parsed.error.issues[0]?.path.join('.') ?? '' });
-      return work(services, visitor, parsed.data);
-    },
+    run: async (services, visitor, input) => work(services, visitor, checked(call.input, input)),
   };
+}
+
+/** Input as its schema reads it. Throws a Refusal that names the first bad field. */
+export function checked<Schema extends z.ZodType>(schema: Schema, input: unknown) {
+  const parsed = schema.safeParse(wellFormed(input));
+  if (parsed.success) return parsed.data;
+  throw refuse('badInput', { field: parsed.error.issues[0]?.path.join('.') ?? '' });
 }
 
 export function forUser<Schema extends z.ZodType, Result>(

@@ -1,14 +1,16 @@
 import { ROLES } from '../../../domain/model/member';
-import { findDuplicates, readServerTime, submitOp } from '../../../domain/ops/calls';
+import { findDuplicates, readServerTime, submitOp, submitOps } from '../../../domain/ops/calls';
 import type { Feature } from '../core/feature';
-import { forMember, forUser } from '../core/handlers';
+import { forAnyone, forMember } from '../core/handlers';
 import { listDuplicates } from './duplicates';
 import { receiveOp } from './receiveOp';
+import { receiveOps } from './receiveOps';
 
 export const sync: Feature = {
   calls: [
-    forUser(readServerTime, async ({ clock }) => clock()),
+    forAnyone(readServerTime, async ({ clock }) => clock()),
     forMember(submitOp, ROLES, receiveOp),
+    forMember(submitOps, ROLES, receiveOps),
     forMember(findDuplicates, ROLES, listDuplicates),
   ],
 };

@@ -1,0 +1,34 @@
+import type { Change } from './op';
+import { listReadBy, type OpDocuments } from './outcome';
+
+/** Whether a change writes only what its author owns, and needs nothing else of the server. */
+export function isOwnWrite(
+  change: Change,
+  authorId: string,
+  { lead, task }: Pick<OpDocuments, 'lead' | 'task'>,
+): boolean {
+  const { op, payload } = change;
+  if (listReadBy(change) || ('recheck' in payload && payload.recheck)) return false;
+  if (op === 'createLead') return payload.ownerId === authorId;
+  if (payload.leadId !== null && lead?.ownerId !== authorId) return false;
+
+  switch (op) {
+    case 'undoMove':
+    case 'correctWonDate':
+    case 'reassignTask':
+      return false;
+    // The server stops a lost lead's sequences.
+    case 'editLead':
+      return payload.after.status !== 'lost';
+    // The server alerts those who are mentioned, and the giver of a task.
+    case 'logActivity':
+      return !payload.mentionIds?.length;
+    case 'createTask':
+      return payload.assigneeId === authorId;
+    case 'editTask':
+    case 'deleteTask':
+      return task?.assigneeId === authorId && task.createdById === authorId;
+    default:
+      return true;
+  }
+}

@@ -1,0 +1,107 @@
+import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
+import { canAssign, oversees } from '../../../domain/access';
+import type { Lead } from '../../../domain/model/lead';
+import type { Member } from '../../../domain/model/member';
+import { firstOpenStage } from '../../../domain/model/workspace';
+import { applyOp } from '../../../domain/ops/applyOp';
+import { checkPermission } from '../../../domain/ops/checkPermission';
+import { datedWithin } from '../../../domain/ops/clock';
+import type { Op, OpNamed } from '../../../domain/ops/op';
+import { listReadBy, type OpDocuments, type OpOutcome } from '../../../domain/ops/outcome';
+import { refuse } from '../../../domain/refusal';
+import type { Caller } from '../core/handlers';
+import { readAll, readOne } from '../core/records';
+import type { WorkspaceData } from '../core/workspaceData';
+import { rotationFor } from '../intake/rotation';
+import { findLossOfSight } from './formerReach';
+
+/** The server's transaction for one op. */
+export interface Hearing extends Caller {
+  transaction: Transaction;
+  now: number;
+}
+
+/** What an op writes, allowing for all that changed while its phone was away. Throws a Refusal. */
+export async function decideOp(
+  hearing: Hearing,
+  sent: Op,
+  documents: OpDocuments,
+): Promise<OpOutcome> {
+  const { transaction, data, member, now } = hearing;
+  const { lead, stageChange } = documents;
+  checkPermission(sent, member, documents, await findLossOfSight(hearing, lead, now));
+  const entry = entryAddedBy(sent, data);
+  if (entry && (await transaction.get(entry)).exists) throw refuse('badInput');
+
+  const op = datedWithin(sent, lead?.createdAt ?? member.joinedAt, now);
+  if (op.op === 'createLead') {
+    const stage = documents.stage ?? firstOpenStage(await readAll(data.stages));
+    const recipient = await ownerOfNewLead(hearing, op, documents.recipient);
+    return applyOp(op, member.id, { ...documents, stage, recipient });
+  }
+  if (op.op === 'moveLead' && lead && (await wasForcedOutOf(op.payload.fromStageId, lead, data))) {
+    const fromStage = await readOne(data.stages.doc(lead.stageId));
+    const payload = { ...op.payload, fromStageId: lead.stageId };
+    return applyOp({ ...op, payload }, member.id, { ...documents, fromStage });
+  }
+  // If a stage was deleted, the move started from another one than its phone thought.
+  if (op.op === 'undoMove' && stageChange?.fromStageId) {
+    const stage = await readOne(data.stages.doc(stageChange.fromStageId));
+    return applyOp(op, member.id, { ...documents, stage });
+  }
+  return applyOp(op, member.id, { ...documents, ...(await readList(hearing, op)) });
+}
+
+/** The sender chooses this id, so it must be checked: a taken one would rewrite a lead's history. */
+function entryAddedBy({ id, op, payload }: Op, data: WorkspaceData): DocumentReference | undefined {
+  switch (op) {
+    case 'createLead':
+      return data.stageChanges.doc(payload.leadId);
+    case 'moveLead':
+      return data.stageChanges.doc(id);
+    case 'logActivity':
+    case 'reassignLead':
+    case 'correctWonDate':
+      return data.activities.doc(id);
+    default:
+      return undefined;
+  }
+}
+
+async function readList({ transaction, data }: Hearing, op: Op) {
+  const ofLead = async <T>(collection: Query<T>) => {
+    const { docs } = await transaction.get(collection.where('leadId', '==', op.payload.leadId));
+    return docs.map(entry => entry.data());
+  };
+  const list = listReadBy(op);
+  if (list === 'activities') return { activities: await ofLead(data.activities) };
+  return list === 'tasks' ? { tasks: await ofLead(data.tasks) } : {};
+}
+
+/** A new lead is always kept. If its author may not give it as they asked, it is their own. */
+async function ownerOfNewLead(
+  { transaction, data, member, now }: Hearing,
+  { payload }: OpNamed<'createLead'>,
+  named: Member | undefined,
+) {
+  const mayGive = payload.ownerId === null ? canAssign(member) : oversees(member, payload.ownerId);
+  if (!mayGive) return member;
+  if (named?.active) return named;
+
+  const rotation = await rotationFor(data, [payload.fields], now);
+  const owner = rotation.nextOwner(payload.fields);
+  rotation.saveTurns(transaction);
+  return owner;
+}
+
+/** Whether a lead left this stage only because stages were deleted, and no member has moved it since. */
+async function wasForcedOutOf(stageId: string, lead: Lead, data: WorkspaceData): Promise<boolean> {
+  let changeId = lead.stageId === stageId ? null : lead.lastStageChangeId;
+  while (changeId !== null) {
+    const change = await readOne(data.stageChanges.doc(changeId));
+    if (change?.byMemberId !== null) return false;
+    if (change.fromStageId === stageId) return true;
+    changeId = change.before?.lastStageChangeId ?? null;
+  }
+  return false;
+}
