@@ -1,4 +1,4 @@
-import { addressOn, contactLink, mapLink } from './contactLinks';
+import { addressOn, contactLink, mapLink, placeOf } from './contactLinks';
 
 const AWKWARD = 'नमस्ते 🙏 50% off & more? a+b=c #1';
 
@@ -14,6 +14,12 @@ test('a lead with only a second phone is called on that', () => {
 
 test('any address reaches the map as it was written', () => {
   expect(new URL(mapLink(AWKWARD)).searchParams.get('query')).toBe(AWKWARD);
+});
+
+test('the map is also told the city that an address leaves out', () => {
+  expect(placeOf({ address: '12 Baner Road', area: 'Baner', city: 'Pune' })).toBe(
+    '12 Baner Road, Pune',
+  );
 });
 
 test('WhatsApp gets the number without its plus', () => {

@@ -1,4 +1,5 @@
 import type { Contact } from '../leadFields/addresses';
+import type { LeadFields } from '../leadFields/schema';
 
 export const CHANNELS = ['call', 'whatsapp', 'email'] as const;
 export type Channel = (typeof CHANNELS)[number];
@@ -16,6 +17,13 @@ export function addressesOn(channel: Channel, { phone, secondPhone, email }: Con
 
 export function addressOn(channel: Channel, contact: Contact): string | null {
   return addressesOn(channel, contact)[0] ?? null;
+}
+
+/** A lead's address for a map, with the area and city that it leaves out. */
+export function placeOf({ address, area, city }: LeadFields): string {
+  const isMissing = (part: string | null) =>
+    part !== null && !address?.toLowerCase().includes(part.toLowerCase());
+  return [address, ...[area, city].filter(isMissing)].filter(Boolean).join(', ');
 }
 
 /** Opens the Google Maps app where the phone has it, and otherwise the browser. */

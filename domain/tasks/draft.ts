@@ -1,10 +1,16 @@
 import { z } from 'zod';
-import { MAX_TASK_TITLE, type Task } from '../model/task';
+import { MAX_TASK_PLACE, MAX_TASK_TITLE, TASK_KINDS, type Task } from '../model/task';
 import type { Change } from '../ops/op';
 import { idSchema, textSchema, timeSchema } from '../schemas';
 
 export const taskDraftSchema = z.object({
+  kind: z.enum(TASK_KINDS),
   title: textSchema(MAX_TASK_TITLE),
+  place: z
+    .string()
+    .trim()
+    .max(MAX_TASK_PLACE)
+    .transform(text => text || null),
   dueAt: timeSchema,
   assigneeId: idSchema,
   leadId: idSchema.nullable(),
@@ -24,7 +30,7 @@ function changesToReassign({ assigneeId: toAssigneeId }: TaskDraft, task: Task):
 }
 
 function changesToEdit(draft: TaskDraft, task: Task): Change[] {
-  const changed = (['title', 'dueAt'] as const).filter(field => draft[field] !== task[field]);
+  const changed = (['kind', 'title', 'place', 'dueAt'] as const).filter(field => draft[field] !== task[field]);
   if (changed.length === 0) return [];
   const valuesOf = (source: TaskDraft) =>
     Object.fromEntries(changed.map(field => [field, source[field]]));

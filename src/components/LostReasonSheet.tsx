@@ -1,15 +1,16 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LEAD_LIMITS } from '../../domain/leadFields/schema';
-import { LOST_REASONS } from '../../domain/leads/lostReasons';
 import { tidyText } from '../../domain/readers/text';
+import { useTeam } from '../context/team';
+import { useLostReasonText } from '../hooks/useLostReasonText';
 import { Button } from './Button';
 import { Chip, ChipGroup } from './Chip';
 import { DraftSheet } from './DraftSheet';
 import { FormTextField } from './TextField';
 
 interface Props {
-  /** Gets a code from LOST_REASONS, typed text, or null for no reason. The caller closes the sheet. */
+  /** Gets one of the workspace's reasons, typed text, or null for no reason. The caller closes the sheet. */
   onDone(reason: string | null): void;
   /** The member thought better of the move. */
   onClose(): void;
@@ -17,18 +18,16 @@ interface Props {
 
 export function LostReasonSheet({ onDone, onClose }: Props) {
   const { t } = useTranslation();
+  const { lostReasons } = useTeam().workspace;
+  const lostReasonText = useLostReasonText();
   const { control, getValues, formState } = useForm({ defaultValues: { reason: '' } });
   const hasTyped = formState.isDirty;
 
   return (
     <DraftSheet title={t('pipeline.lost.title')} hasChanges={hasTyped} onClose={onClose}>
       <ChipGroup>
-        {LOST_REASONS.map(code => (
-          <Chip
-            key={code}
-            label={t(`pipeline.lost.reasons.${code}`)}
-            onPress={() => onDone(code)}
-          />
+        {lostReasons.map(reason => (
+          <Chip key={reason} label={lostReasonText(reason)} onPress={() => onDone(reason)} />
         ))}
       </ChipGroup>
       <FormTextField

@@ -1,15 +1,20 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isStageChange, type HistoryEntry } from '../../domain/leads/history';
 import type { Activity, ActivityEvent, StageChange } from '../../domain/model/timeline';
+import { isLoggedBy } from '../../domain/ops/activityOps';
+import { useTeam } from '../context/team';
 import { useFormat } from '../hooks/useFormat';
+import { useLostReasonText } from '../hooks/useLostReasonText';
 import { useNames } from '../hooks/useNames';
 import type { Tone } from '../theme/palettes';
 import { ACTIVITY_ICONS } from './activityIcons';
 import { IconTile } from './Icon';
+import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { PendingBadge } from './LeadBadges';
 import { Text } from './Text';
@@ -18,6 +23,8 @@ interface Props {
   entry: HistoryEntry;
   isPending?: boolean;
   now: number;
+  /** With this, an entry that the member logged has a button to correct it. */
+  onEdit?(entry: Activity): void;
 }
 
 interface Wording {
@@ -35,17 +42,23 @@ const EVENT_TONES: Partial<Record<ActivityEvent, Tone>> = {
   optedOut: 'danger',
 };
 
-export const TimelineEntry = memo(function TimelineEntryView({ entry, isPending, now }: Props) {
+export const TimelineEntry = memo(function TimelineEntryView({ entry, isPending, now, onEdit }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const names = useNames();
+  const lostReasonText = useLostReasonText();
+  const { me } = useTeam();
 
-  function wordMove({ fromStageId, toStageId }: StageChange): Wording {
-    const to = names.stage(toStageId);
-    const title = fromStageId
-      ? t('leadDetail.timeline.moved', { from: names.stage(fromStageId), to })
+  function wordMove(move: StageChange): Wording {
+    const from = move.fromStageId && (move.fromStageName ?? names.stage(move.fromStageId));
+    const to = move.toStageName ?? names.stage(move.toStageId);
+    const title = from
+      ? t('leadDetail.timeline.moved', { from, to })
       : t('leadDetail.timeline.added', { to });
-    return { icon: ArrowRightLeft, tone: 'info', title };
+    const text = move.lostReason
+      ? `${t('common.fields.lostReason')}: ${lostReasonText(move.lostReason)}`
+      : undefined;
+    return { icon: ArrowRightLeft, tone: 'info', title, text };
   }
 
   function wordActivity({ type, event, summary, outcome, durationMin }: Activity): Wording {
@@ -79,6 +92,15 @@ export const TimelineEntry = memo(function TimelineEntryView({ entry, isPending,
           {isPending && <PendingBadge />}
         </Row>
       </Column>
+      {onEdit && !isStageChange(entry) && isLoggedBy(entry, me.id) && (
+        <IconButton
+          bare
+          icon={Pencil}
+          color="muted"
+          label={t('leadDetail.entry.edit', { entry: title })}
+          onPress={() => onEdit(entry)}
+        />
+      )}
     </Row>
   );
 });

@@ -2,20 +2,28 @@ import { createAction, type Action } from '@reduxjs/toolkit';
 import { upserted } from '../../domain/lists';
 import type { Task } from '../../domain/model/task';
 import type { OpOutcome } from '../../domain/ops/outcome';
+import { lastDoneFirst } from '../../domain/tasks/groups';
 import { opSent } from './actions';
 import { allIn, withoutIds, withRecords, type Shards } from './shards';
 
 const TASKS_PER_SHARD = 500;
-const DONE_TASKS_KEPT = 20;
+export const DONE_TASKS_KEPT = 100;
 
-/** The member's open tasks. It has no shard at all until the server has sent them. */
+/** The member's open tasks, and those done last. It has no shard at all until the server has sent them. */
 export type TasksState = Shards<Task>;
 
 export const openTasksReceived = createAction<Task[]>('tasks/received');
+export const doneTasksReceived = createAction<Task[]>('tasks/doneReceived');
 
 export function tasksReducer(tasks: TasksState = [], action: Action): TasksState {
-  if (openTasksReceived.match(action))
-    return withRecords([{}], upserted(lastTickedOff(tasks), action.payload), TASKS_PER_SHARD);
+  if (openTasksReceived.match(action)) {
+    const done = lastDoneFirst(allIn(tasks)).slice(0, DONE_TASKS_KEPT);
+    return withRecords([{}], upserted(done, action.payload), TASKS_PER_SHARD);
+  }
+  if (doneTasksReceived.match(action)) {
+    const open = allIn(tasks).filter(task => !task.done);
+    return withRecords([{}], upserted(open, action.payload), TASKS_PER_SHARD);
+  }
   if (opSent.match(action)) {
     const { task, movedTasks, deletedTaskId } = action.payload.outcome;
     if (deletedTaskId) return withoutIds(tasks, [deletedTaskId]);
@@ -24,13 +32,6 @@ export function tasksReducer(tasks: TasksState = [], action: Action): TasksState
   return tasks;
 }
 
-/** These stay on the phone, so that undoing a tick shows at once. */
-function lastTickedOff(tasks: TasksState): Task[] {
-  return allIn(tasks)
-    .filter(task => task.done)
-    .sort((a, b) => (b.doneAt ?? 0) - (a.doneAt ?? 0))
-    .slice(0, DONE_TASKS_KEPT);
-}
 
 export function tasksAfter(
   tasks: readonly Task[],

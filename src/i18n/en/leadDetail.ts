@@ -9,6 +9,12 @@ export const leadDetail = {
   scoreOutOf: 'Score {{score}} out of 100',
   optedOut: 'Opted out',
   move: 'Move',
+lose: {
+title: 'Close this deal too?', move: 'Move it to {{stage}}', moveDetail: 'It leaves the open pipeline.', stay: 'Keep it in {{stage}}', stayDetail: 'Its follow-up and sequences still end.' },
+wonDate: {
+correct: 'Correct the won date', done: 'Won on {{day}}', future: 'A deal cannot be won on a day that has not come yet.' },
+entry: {
+edit: 'Edit: {{entry}}', remove: 'Remove', removeQuestion: 'Remove this entry?', removeWarning: 'It leaves the timeline and the figures for good.', confirmRemove: 'Remove entry', removed: 'Entry removed' },
   leaveWon: {
     title_one: 'Take this deal out of Won?',
     title_other: 'Take {{count, number}} deals out of Won?',
@@ -27,10 +33,12 @@ export const leadDetail = {
   } satisfies Record<ActivityType, string>,
   noPhone: 'This lead has no phone number. Edit it to add one.',
   noEmail: 'This lead has no email address. Edit it to add one.',
+openInMaps: 'Open in maps: {{place}}',
   noApp: {
     call: 'No app on this phone could make the call.',
     whatsapp: 'WhatsApp could not be opened on this phone.',
     email: 'No mail app could be opened on this phone.',
+map: 'No map could be opened on this phone.',
   },
   quickLog: { call: 'Log call', meeting: 'Log meeting', email: 'Log email', note: 'Add note' },
   outcomes: {
@@ -43,7 +51,7 @@ export const leadDetail = {
     noShow: 'Did not come',
     awaitingReply: 'Awaiting reply',
   } satisfies Record<Outcome, string>,
-  note: { hint: 'Only your team sees notes.', save: 'Save note', saved: 'Note saved' },
+  note: { mention: 'Mention someone', hint: 'Only your team sees notes.', save: 'Save note', saved: 'Note saved' },
   followUp: {
     set: 'Set a follow-up',
     overdue: 'Follow-up overdue by {{span}}',
@@ -93,6 +101,7 @@ export const leadDetail = {
   },
   facts: {
     won: 'Won on',
+wonBy: 'Won by', undated: 'Date unknown',
     lost: 'Lost on',
     lastContact: 'Last contact',
     origin: 'Origin',

@@ -1,16 +1,21 @@
 export const tasks = {
   add: 'Add task',
   editNamed: 'Edit task: {{title}}',
-  lists: { mine: 'My tasks', given: 'Given to others' },
+lists: { mine: 'My tasks', given: 'Given to others', team: 'Team', done: 'Done' },
+kinds: { todo: 'To-do', call: 'Call', meeting: 'Meeting', visit: 'Visit' },
   groups: {
     overdue: 'Overdue · {{count, number}}',
     today: 'Today · {{count, number}}',
     upcoming: 'Upcoming · {{count, number}}',
+done: 'Done lately · {{count, number}}',
   },
   givenTo: 'For {{name}}',
+givenBy: 'From {{name}}',
   doneOn: 'Done · {{day}}',
   justDone: 'Done: {{title}}',
-  undo: 'Undo',
+reopened: 'Reopened: {{title}}', markDone: 'Mark as done', openLead: 'Open the lead', gone: 'This task was deleted, or given to someone else', restWhenOnline: 'Tasks done on other phones will show when you are online.',
+book: {
+visit: 'Book a visit', meeting: 'Book a meeting', day: 'Day', time: 'Time', noTime: 'Choose a time.', confirm: 'Book', booked: { visit: 'Visit booked: {{when}}', meeting: 'Meeting booked: {{when}}' } },
   empty: {
     mine: {
       title: 'Nothing to do',
@@ -20,6 +25,7 @@ export const tasks = {
       title: 'Nothing is waiting on others',
       message: 'A task that you give to someone shows here until they finish it.',
     },
+done: { title: 'Nothing done yet', message: 'A task that you tick shows here, and can be reopened.' },
     lead: { title: 'No tasks yet', message: 'Add what has to be done to move this deal on.' },
   },
   form: {

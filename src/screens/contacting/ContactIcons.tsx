@@ -5,25 +5,31 @@ import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import { IconButton } from '../../components/IconButton';
 import { useContact } from './useContact';
 
-const BUTTONS = [
-  { channel: 'whatsapp', color: 'success' },
-  { channel: 'call', color: 'accent' },
-] as const;
+const COLORS = { whatsapp: 'success', call: 'accent' } as const;
 
-/** WhatsApp and Call, for the end of a row. It shows nothing for a lead with no phone. */
+/** WhatsApp and Call, for the end of a row. */
 export function ContactIcons({ lead }: { lead: Lead }) {
+  return (
+    <>
+      <ContactIcon lead={lead} channel="whatsapp" />
+      <ContactIcon lead={lead} channel="call" />
+    </>
+  );
+}
+
+/** Shows nothing for a lead with no phone. */
+export function ContactIcon({ lead, channel }: { lead: Lead; channel: keyof typeof COLORS }) {
   const { t } = useTranslation();
   const contact = useContact();
-  if (!addressOn('call', lead)) return null;
+  if (!addressOn(channel, lead)) return null;
 
-  return BUTTONS.map(({ channel, color }) => (
+  return (
     <IconButton
       bare
-      key={channel}
       icon={ACTIVITY_ICONS[channel]}
-      color={color}
+      color={COLORS[channel]}
       label={t(`contacting.named.${channel}`, { name: lead.name })}
       onPress={() => contact.reach(lead, channel)}
     />
-  ));
+  );
 }

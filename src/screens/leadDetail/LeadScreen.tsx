@@ -1,7 +1,9 @@
 import type { RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { addressOn } from '../../../domain/leads/contactLinks';
 import type { Lead } from '../../../domain/model/lead';
+import type { Activity } from '../../../domain/model/timeline';
 import { formatPhone } from '../../../domain/wording/format';
 import { Card } from '../../components/Card';
 import { ScrollScreen } from '../../components/Screen';
@@ -14,11 +16,12 @@ import { LeadSequences } from '../sequences/LeadSequences';
 import { SyncProblems } from '../sync/SyncProblems';
 import { LeadTasks } from '../tasks/LeadTasks';
 import { ContactButtons } from './ContactButtons';
-import { FollowUpCard } from './FollowUpCard';
+import { EditEntrySheet } from './EditEntrySheet';
 import { LeadActions } from './LeadActions';
 import { LeadFacts } from './LeadFacts';
 import { LeadStanding } from './LeadStanding';
 import { MissingLead } from './MissingLead';
+import { NextSteps } from './NextSteps';
 import { NoteSheet } from './NoteSheet';
 import { QuickLogBar } from './QuickLogBar';
 import type { LeadDetailRoutes } from './routes';
@@ -37,15 +40,17 @@ export function LeadScreen({ route }: { route: RouteProp<LeadDetailRoutes, 'Lead
 function LeadAndDrafts({ leadId }: { leadId: string }) {
   const lead = useStoreSelector(state => selectLead(state, leadId));
   const [isWritingNote, setIsWritingNote] = useState(false);
+  const [editing, setEditing] = useState<Activity | null>(null);
 
   return (
     <>
       {lead ? (
-        <OpenLead lead={lead} onNote={() => setIsWritingNote(true)} />
+        <OpenLead lead={lead} onNote={() => setIsWritingNote(true)} onEdit={setEditing} />
       ) : (
         <MissingLead leadId={leadId} />
       )}
       {isWritingNote && <NoteSheet leadId={leadId} onClose={() => setIsWritingNote(false)} />}
+      {editing && <EditEntrySheet entry={editing} onClose={() => setEditing(null)} />}
     </>
   );
 }
@@ -53,17 +58,19 @@ function LeadAndDrafts({ leadId }: { leadId: string }) {
 interface OpenLeadProps {
   lead: Lead;
   onNote(): void;
+  onEdit(entry: Activity): void;
 }
 
-function OpenLead({ lead, onNote }: OpenLeadProps) {
+function OpenLead({ lead, onNote, onEdit }: OpenLeadProps) {
   const { t } = useTranslation();
   const now = useNow();
   const [tab, setTab] = useState<Tab>('timeline');
+  const phone = addressOn('call', lead);
 
   return (
     <ScrollScreen
       title={lead.name}
-      subtitle={lead.phone ? formatPhone(lead.phone) : (lead.email ?? undefined)}
+      subtitle={phone ? formatPhone(phone) : (lead.email ?? undefined)}
       actions={<LeadActions lead={lead} />}
       footer={<QuickLogBar leadId={lead.id} onNote={onNote} />}
     >
@@ -73,14 +80,14 @@ function OpenLead({ lead, onNote }: OpenLeadProps) {
         <StageProgress lead={lead} />
         <ContactButtons lead={lead} />
       </Card>
-      <FollowUpCard lead={lead} now={now} />
+      <NextSteps lead={lead} now={now} />
       <Segmented<Tab>
         options={TABS.map(value => ({ value, label: t(`leadDetail.tabs.${value}`) }))}
         value={tab}
         onChange={setTab}
       />
       {tab !== 'details' && <HistoryNote leadId={lead.id} />}
-      {tab === 'timeline' && <Timeline leadId={lead.id} now={now} />}
+      {tab === 'timeline' && <Timeline leadId={lead.id} now={now} onEdit={onEdit} />}
       {tab === 'tasks' && <LeadTasks lead={lead} />}
       {tab === 'details' && (
         <>

@@ -3,27 +3,29 @@ import { useTranslation } from 'react-i18next';
 import type { Lead } from '../../../domain/model/lead';
 import { Badge } from '../../components/Badge';
 import { Column, Row } from '../../components/Layout';
-import { StatusBadge } from '../../components/LeadBadges';
 import { Text } from '../../components/Text';
 import { useTeam } from '../../context/team';
 import { useFormat } from '../../hooks/useFormat';
 import { useNames } from '../../hooks/useNames';
 import { ScoreRing } from './ScoreRing';
+import { StatusPicker } from './StatusPicker';
 
-/** What the deal is worth, how warm it is, and whose it is. */
+/** What the deal is, what it is worth, how warm it is, and whose it is. */
 export function LeadStanding({ lead }: { lead: Lead }) {
   const { t } = useTranslation();
   const format = useFormat();
   const names = useNames();
   const isMine = useTeam().me.id === lead.ownerId;
   const owner = isMine ? null : t('common.ownedBy', { name: names.member(lead.ownerId) });
+  const deal = [lead.dealName, lead.company].filter(Boolean).join(' · ');
 
   return (
     <Row gap="md">
-      <Column grow gap="xs">
+      <Column grow>
+        {deal !== '' && <Text variant="cardTitle">{deal}</Text>}
         <Row wrap>
           {lead.dealValue !== null && <Text variant="figure">{format.money(lead.dealValue)}</Text>}
-          <StatusBadge status={lead.status} />
+          <StatusPicker lead={lead} />
           {lead.optedOutAt !== null && (
             <Badge tone="danger" icon={BellOff} label={t('leadDetail.optedOut')} />
           )}

@@ -1,26 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { mentionableOn, mentionedIn } from '../../../domain/leads/mentions';
 import { ACTIVITY_LIMITS } from '../../../domain/model/timeline';
 import { textSchema } from '../../../domain/schemas';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DraftSheet } from '../../components/DraftSheet';
-import { FormTextField } from '../../components/TextField';
-import { showToast } from '../../components/Toasts';
-import { useSession } from '../../context/session';
+import { useTeam } from '../../context/team';
 import { useAction } from '../../hooks/useAction';
+import { useSaveWithUndo } from '../../hooks/useOfferUndo';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useStoreSelector } from '../../hooks/useStore';
+import { selectLead } from '../../store/selectors/leads';
+import { NoteField } from './NoteField';
 
 const noteSchema = z.object({ summary: textSchema(ACTIVITY_LIMITS.summary) });
 
 export function NoteSheet({ leadId, onClose }: { leadId: string; onClose(): void }) {
   const { t } = useTranslation();
-  const { save } = useSession();
+  const { me, members } = useTeam();
+  const saveWithUndo = useSaveWithUndo();
+  const lead = useStoreSelector(state => selectLead(state, leadId));
+  const colleagues = lead ? mentionableOn(lead, me, members) : [];
   const { control, handleSubmit, formState } = useSchemaForm(noteSchema, { summary: '' });
+
   const saveNote = useAction(
     handleSubmit(async ({ summary }) => {
-      await save({ op: 'logActivity', payload: { leadId, type: 'note', summary } });
-      showToast(t('leadDetail.note.saved'));
+      await saveWithUndo(t('leadDetail.note.saved'), {
+        op: 'logActivity',
+        payload: { leadId, type: 'note', summary, mentionIds: mentionedIn(summary, colleagues) },
+      });
       onClose();
     }),
   );
@@ -31,13 +40,7 @@ export function NoteSheet({ leadId, onClose }: { leadId: string; onClose(): void
       hasChanges={formState.isDirty}
       onClose={onClose}
     >
-      <FormTextField
-        multiline
-        control={control}
-        name="summary"
-        label={t('leadDetail.types.note')}
-        hint={t('leadDetail.note.hint')}
-      />
+      <NoteField control={control} colleagues={colleagues} />
       <ErrorBanner error={saveNote.error} />
       <Button label={t('leadDetail.note.save')} isBusy={saveNote.isBusy} onPress={saveNote.run} />
     </DraftSheet>

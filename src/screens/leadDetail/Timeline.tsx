@@ -2,6 +2,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { isStageChange } from '../../../domain/leads/history';
+import type { Activity } from '../../../domain/model/timeline';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -13,9 +14,10 @@ import { useHistory } from './useHistory';
 interface Props {
   leadId: string;
   now: number;
+  onEdit(entry: Activity): void;
 }
 
-export function Timeline({ leadId, now }: Props) {
+export function Timeline({ leadId, now, onEdit }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { entries, isKnown, pendingIds, hasOlder, needsServer, showOlder } = useHistory(leadId);
@@ -44,6 +46,7 @@ export function Timeline({ leadId, now }: Props) {
               entry={entry}
               isPending={pendingIds.has(entry.id)}
               now={now}
+              onEdit={onEdit}
             />
           ))}
         </Card>

@@ -1,10 +1,11 @@
-import { useState } from 'react';
-import { newestFirst } from '../../../domain/leads/history';
+import { useEffect, useState } from 'react';
+import { corrected, newestFirst } from '../../../domain/leads/history';
 import { upserted } from '../../../domain/lists';
 import { readTimeline } from '../../api/timeline';
 import { useAction } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
 import { useStoreSelector } from '../../hooks/useStore';
+import { selectWaitingOps } from '../../store/selectors/pending';
 import { selectTimeline } from '../../store/selectors/timeline';
 import { ENTRIES_KEPT, NO_ENTRIES } from '../../store/timelines';
 
@@ -16,6 +17,10 @@ export function useHistory(leadId: string) {
   const kept = useStoreSelector(state => selectTimeline(state, leadId));
   const [shownCount, setShownCount] = useState(PAGE);
   const [fetched, setFetched] = useState({ ...NO_ENTRIES, limit: ENTRIES_KEPT });
+
+  // The store knows nothing of the older pages, so the member's corrections are put to them here.
+  const waitingOps = useStoreSelector(selectWaitingOps);
+  useEffect(() => setFetched(older => waitingOps.reduce(corrected, older)), [waitingOps]);
 
   const activities = upserted(fetched.activities, kept.activities);
   const stageChanges = upserted(fetched.stageChanges, kept.stageChanges);

@@ -28,7 +28,7 @@ export function LeadTasks({ lead }: { lead: Lead }) {
         onPress={() => navigation.navigate('TaskForm', { leadId: lead.id })}
       />
       {tasks.map(task => (
-        <TaskRow key={task.id} task={task} now={now} />
+        <TaskRow isOnItsLead key={task.id} task={task} now={now} />
       ))}
       {isKnown && tasks.length === 0 && (
         <EmptyState

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { assignableMembers, oversees } from '../../../domain/access';
-import type { Task } from '../../../domain/model/task';
+import { assignableMembers, canDeleteTask, oversees } from '../../../domain/access';
+import { TASK_KINDS, type Task } from '../../../domain/model/task';
 import { changesToSave, changeToDelete, taskDraftSchema } from '../../../domain/tasks/draft';
+import { hasPlace } from '../../../domain/tasks/ticking';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/DateField';
 import { EditorScreen } from '../../components/EditorScreen';
+import { Segmented } from '../../components/Segmented';
 import { SelectField } from '../../components/SelectField';
 import { FormTextField } from '../../components/TextField';
 import { showToast } from '../../components/Toasts';
@@ -19,20 +21,32 @@ import { useStoreSelector } from '../../hooks/useStore';
 import { selectLead } from '../../store/selectors/leads';
 import { newId } from '../../utils/newId';
 import { LeadField } from './LeadField';
+import { TaskStanding } from './TaskStanding';
 
-/** Edits `task`, or with none adds one. */
-export function TaskForm({ task, leadId }: { task?: Task; leadId?: string }) {
+interface Props {
+  /** The task to edit, as it was when the form opened. With none, the form adds one. */
+  task?: Task;
+  /** The same task as it stands now. */
+  latest?: Task;
+  /** The lead of a new task. */
+  leadId?: string | null;
+}
+
+export function TaskForm({ task, latest, leadId }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useSession();
   const { me, members, membersById } = useTeam();
 
   const { control, handleSubmit, formState } = useSchemaForm(taskDraftSchema, {
+    kind: task?.kind ?? 'todo',
     title: task?.title ?? '',
+    place: task?.place ?? '',
     dueAt: task?.dueAt ?? dayjs().add(90, 'minutes').startOf('hour').valueOf(),
     assigneeId: task?.assigneeId ?? me.id,
     leadId: task?.leadId ?? leadId ?? null,
   });
+  const kindField = useController({ control, name: 'kind' }).field;
   const dueField = useController({ control, name: 'dueAt' }).field;
   const assigneeField = useController({ control, name: 'assigneeId' }).field;
   const leadField = useController({ control, name: 'leadId' }).field;
@@ -49,31 +63,40 @@ export function TaskForm({ task, leadId }: { task?: Task; leadId?: string }) {
 
   const save = useAction<[]>(
     handleSubmit(async draft => {
-      await session.save(...changesToSave(draft, task, newId()));
-      const isGiven = draft.assigneeId !== me.id && draft.assigneeId !== task?.assigneeId;
-      showToast(isGiven ? t('tasks.form.given', { name }) : t('common.saved'));
+      const place = hasPlace(draft.kind) ? draft.place : null;
+      await session.save(...changesToSave({ ...draft, place }, task, newId()));
+      const changesHands = draft.assigneeId !== (task?.assigneeId ?? me.id);
+      if (changesHands && latest?.done) showToast(t('tasks.form.doneMeanwhile'), 'warning');
+      else if (changesHands && draft.assigneeId !== me.id) showToast(t('tasks.form.given', { name }));
+      else showToast(t('common.saved'));
       navigation.goBack();
     }),
   );
 
-  const removal = task && {
+  const removalOf = (saved: Task) => ({
     action: t('tasks.form.delete'),
     title: t('tasks.form.deleteQuestion'),
-    message: t('tasks.form.deleteWarning', { title: task.title }),
+    message: t('tasks.form.deleteWarning', { title: saved.title }),
     async run() {
-      await session.save(changeToDelete(task));
+      await session.save(changeToDelete(saved));
       navigation.goBack();
     },
-  };
+  });
 
   return (
     <EditorScreen
       title={t(task ? 'tasks.form.editTitle' : 'tasks.form.addTitle')}
-      subtitle={lead?.name}
+      subtitle={task ? undefined : lead?.name}
       save={save}
       hasChanges={formState.isDirty}
-      removal={removal}
+      removal={latest && canDeleteTask(me, latest) ? removalOf(latest) : undefined}
     >
+      {latest && <TaskStanding task={latest} lead={lead} />}
+      <Segmented
+        options={TASK_KINDS.map(value => ({ value, label: t(`tasks.kinds.${value}`) }))}
+        value={kindField.value}
+        onChange={kindField.onChange}
+      />
       <Card>
         <FormTextField
           control={control}
@@ -89,6 +112,9 @@ export function TaskForm({ task, leadId }: { task?: Task; leadId?: string }) {
           value={dueField.value}
           onChange={dueField.onChange}
         />
+        {hasPlace(kindField.value) && (
+          <FormTextField control={control} name="place" label={t('tasks.form.place')} />
+        )}
         {!task && !leadId && <LeadField lead={lead} onChange={leadField.onChange} />}
         {choosesAssignee && (
           <SelectField

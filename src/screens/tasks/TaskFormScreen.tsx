@@ -2,30 +2,46 @@ import type { RouteProp } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { oversees } from '../../../domain/access';
+import { RemoteView } from '../../components/RemoteView';
+import { ScrollScreen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
-import { useSession } from '../../context/session';
-import { selectLeadTasks, selectOpenTasks } from '../../store/selectors/timeline';
+import { useTeam } from '../../context/team';
+import { useNow } from '../../hooks/useNow';
 import type { TasksRoutes } from './routes';
 import { TaskForm } from './TaskForm';
+import { TaskRow } from './TaskRow';
+import { useTask } from './useTask';
 
 export function TaskFormScreen({ route }: { route: RouteProp<TasksRoutes, 'TaskForm'> }) {
-  const { t } = useTranslation();
-  const { store } = useSession();
   const { taskId, leadId } = route.params ?? {};
-  // Read once: an edit carries the values that the member started from.
-  const [task] = useState(() => {
-    const state = store.getState();
-    const tasks = leadId ? selectLeadTasks(state, leadId) : selectOpenTasks(state);
-    return tasks.find(each => each.id === taskId);
-  });
+  if (!taskId) return <TaskForm leadId={leadId} />;
+  return <SavedTask key={taskId} taskId={taskId} leadId={leadId} />;
+}
 
-  if (taskId && !task) {
-    return (
-      <Screen title={t('tasks.form.editTitle')}>
-        <EmptyState icon={ListChecks} tone="muted" title={t('common.refusals.taskGone')} />
-      </Screen>
-    );
-  }
-  return <TaskForm task={task} leadId={leadId} />;
+/** An alert can open a task before it has reached the phone, so this waits for it. */
+function SavedTask({ taskId, leadId }: { taskId: string; leadId?: string | null }) {
+  const { t } = useTranslation();
+  const { me } = useTeam();
+  const now = useNow();
+  const remote = useTask(taskId, leadId);
+  // An edit carries the values that the member started from.
+  const [opened, setOpened] = useState(remote.data);
+  if (!opened && remote.data) setOpened(remote.data);
+
+  if (opened && oversees(me, opened.assigneeId))
+    return <TaskForm task={opened} latest={remote.data ?? opened} />;
+  return (
+    <ScrollScreen title={t('tasks.form.title')}>
+      <RemoteView remote={remote}>
+        {task =>
+          task ? (
+            <TaskRow task={task} now={now} />
+          ) : (
+            <EmptyState icon={ListChecks} tone="muted" title={t('tasks.gone')} />
+          )
+        }
+      </RemoteView>
+    </ScrollScreen>
+  );
 }

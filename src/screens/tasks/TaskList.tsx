@@ -8,8 +8,6 @@ import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingButton';
 import { ListGap } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
-import { useScreenSelector } from '../../hooks/useStore';
-import { selectLead } from '../../store/selectors/leads';
 import { space } from '../../theme/tokens';
 import { TaskRow } from './TaskRow';
 
@@ -18,13 +16,8 @@ interface Heading {
   count: number;
 }
 
-interface Props {
-  tasks: readonly Task[];
-  onDone(task: Task): void;
-}
-
-/** Open tasks under the headings Overdue, Today and Upcoming. */
-export function TaskList({ tasks, onDone }: Props) {
+/** Tasks under the headings Overdue, Today, Upcoming and Done. */
+export function TaskList({ tasks }: { tasks: readonly Task[] }) {
   const now = useNow();
   const rows = useMemo(() => {
     const groups = groupTasks(tasks, now);
@@ -40,11 +33,7 @@ export function TaskList({ tasks, onDone }: Props) {
       keyExtractor={row => row.id}
       getItemType={row => ('count' in row ? 'heading' : 'task')}
       renderItem={({ item }) =>
-        'count' in item ? (
-          <GroupHeading {...item} />
-        ) : (
-          <TaskWithLead task={item} now={now} onDone={onDone} />
-        )
+        'count' in item ? <GroupHeading {...item} /> : <TaskRow task={item} now={now} />
       }
       ItemSeparatorComponent={ListGap}
       // Otherwise a task that arrives at the top would be put above the edge of the screen.
@@ -66,14 +55,6 @@ function GroupHeading({ id, count }: Heading) {
       {t(`tasks.groups.${id}`, { count })}
     </Text>
   );
-}
-
-/** A lead that the member may not see is not on the phone, so its task shows nothing of it. */
-function TaskWithLead({ task, ...row }: { task: Task; now: number } & Pick<Props, 'onDone'>) {
-  const lead = useScreenSelector(state =>
-    task.leadId === null ? undefined : selectLead(state, task.leadId),
-  );
-  return <TaskRow {...row} task={task} lead={lead} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,41 +5,42 @@ import { StyleSheet } from 'react-native';
 import { oversees } from '../../../domain/access';
 import type { Lead } from '../../../domain/model/lead';
 import type { Task } from '../../../domain/model/task';
-import { changeToTick } from '../../../domain/tasks/draft';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { DueBadge } from '../../components/LeadBadges';
+import { MapButton } from '../../components/MapButton';
 import { Text } from '../../components/Text';
 import { Tick } from '../../components/Toggles';
 import { Touchable } from '../../components/Touchable';
-import { useSession } from '../../context/session';
 import { useTeam } from '../../context/team';
-import { useToastedAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useNames } from '../../hooks/useNames';
+import { useStoreSelector } from '../../hooks/useStore';
+import { selectLead } from '../../store/selectors/leads';
 import { space } from '../../theme/tokens';
+import { ContactIcon } from '../contacting/ContactIcons';
+import { TASK_ICONS } from './taskIcons';
+import { useTickTask } from './useTickTask';
 
 interface Props {
   task: Task;
   now: number;
-  /** Named on the row, and opened by a tap on it. */
-  lead?: Lead;
-  onDone?(task: Task): void;
+  /** Elsewhere the row names its lead, and a tap opens it. */
+  isOnItsLead?: boolean;
 }
 
-export function TaskRow({ task, now, lead, onDone }: Props) {
+export function TaskRow({ task, now, isOnItsLead }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { save } = useSession();
   const { me } = useTeam();
-  const tick = useToastedAction(async () => {
-    await save(changeToTick(task, !task.done));
-    if (!task.done) onDone?.(task);
-  });
-  const edit = () =>
-    navigation.navigate('TaskForm', { taskId: task.id, leadId: task.leadId ?? undefined });
+  const tick = useTickTask();
+  // A lead that the member may not see is not on the phone, so its task shows nothing of it.
+  const lead = useStoreSelector(state =>
+    task.leadId === null || isOnItsLead ? undefined : selectLead(state, task.leadId),
+  );
+  const edit = () => navigation.navigate('TaskForm', { taskId: task.id, leadId: task.leadId });
   const words = <TaskWords task={task} now={now} lead={lead} />;
 
   if (!oversees(me, task.assigneeId)) return <Card style={styles.readOnly}>{words}</Card>;
@@ -49,7 +50,7 @@ export function TaskRow({ task, now, lead, onDone }: Props) {
         role="checkbox"
         aria-checked={task.done}
         aria-label={task.title}
-        onPress={() => tick.run()}
+        onPress={() => tick(task)}
         style={styles.tick}
       >
         <Tick isChecked={task.done} />
@@ -60,6 +61,8 @@ export function TaskRow({ task, now, lead, onDone }: Props) {
       >
         {words}
       </Touchable>
+      {!task.done && task.kind === 'call' && lead && <ContactIcon lead={lead} channel="call" />}
+      {!task.done && task.place !== null && <MapButton place={task.place} />}
       <IconButton
         bare
         icon={Pencil}
@@ -71,25 +74,35 @@ export function TaskRow({ task, now, lead, onDone }: Props) {
   );
 }
 
-function TaskWords({ task, now, lead }: Props) {
+function TaskWords({ task, now, lead }: Props & { lead: Lead | undefined }) {
   const { t } = useTranslation();
   const { me } = useTeam();
-  const name = useNames().member(task.assigneeId);
-  const detail = [lead?.name, task.assigneeId !== me.id && t('tasks.givenTo', { name })]
-    .filter(Boolean)
-    .join(' · ');
+  const names = useNames();
+  const { kind, title, assigneeId, createdById } = task;
+  const kindName = t(`tasks.kinds.${kind}`);
+
+  function otherParty() {
+    if (assigneeId !== me.id) return t('tasks.givenTo', { name: names.member(assigneeId) });
+    if (createdById === null || createdById === me.id) return null;
+    return t('tasks.givenBy', { name: names.member(createdById) });
+  }
+  const detail = [lead?.name, task.place, otherParty()].filter(Boolean).join(' · ');
+
   return (
     <>
       <Text variant="body" color={task.done ? 'muted' : 'text'} style={task.done && styles.struck}>
-        {task.title}
+        {title}
       </Text>
       {detail !== '' && (
         <Text variant="caption" color="muted">
           {detail}
         </Text>
       )}
-      <Row style={styles.when}>
+      <Row wrap gap="xs" style={styles.when}>
         <WhenBadge task={task} now={now} />
+        {kind !== 'todo' && kindName !== title && (
+          <Badge tone="accent" icon={TASK_ICONS[kind]} label={kindName} />
+        )}
       </Row>
     </>
   );

@@ -1,7 +1,7 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { assignableMembers } from '../../../domain/access';
@@ -14,10 +14,10 @@ import { useTeam } from '../../context/team';
 import { useIsOnline, useScreenSelector, useStoreSelector } from '../../hooks/useStore';
 import { selectOpenTasks } from '../../store/selectors/timeline';
 import { space } from '../../theme/tokens';
+import { DoneTasks } from './DoneTasks';
 import { TaskList } from './TaskList';
-import { UndoBar } from './UndoBar';
 
-const LISTS = ['mine', 'given'] as const;
+const LISTS = ['mine', 'given', 'done'] as const;
 type List = (typeof LISTS)[number];
 
 export function TasksScreen() {
@@ -25,9 +25,6 @@ export function TasksScreen() {
   const navigation = useNavigation();
   const { me, members } = useTeam();
   const [chosen, setChosen] = useState<List>('mine');
-  // The latest first. A double tap also ticks the row that moves up, so each tick can be undone in turn.
-  const [justDone, setJustDone] = useState<Task[]>([]);
-  useFocusEffect(useCallback(() => () => setJustDone([]), []));
 
   const open = useScreenSelector(selectOpenTasks);
   const tasks = useMemo(
@@ -37,40 +34,26 @@ export function TasksScreen() {
     }),
     [open, me.id],
   );
-  const givesTasks = tasks.given.length > 0 || assignableMembers(me, members).length > 1;
-  const list = givesTasks ? chosen : 'mine';
+  const hasTeam = assignableMembers(me, members).length > 1;
+  const isOffered = { mine: true, given: hasTeam || tasks.given.length > 0, done: true };
+  const list = isOffered[chosen] ? chosen : 'mine';
 
   return (
-    <Screen
-      title={t('common.tabs.Tasks')}
-      footer={
-        justDone[0] && (
-          <UndoBar
-            task={justDone[0]}
-            onUndone={() => setJustDone(done => done.slice(1))}
-            onClose={() => setJustDone([])}
-          />
-        )
-      }
-    >
-      {givesTasks && (
-        <View style={styles.lists}>
-          <Segmented<List>
-            options={LISTS.map(value => ({ value, label: t(`tasks.lists.${value}`) }))}
-            value={list}
-            onChange={setChosen}
-          />
-        </View>
-      )}
-      {tasks[list].length > 0 ? (
-        <TaskList
-          key={list}
-          tasks={tasks[list]}
-          onDone={task => setJustDone(done => [task, ...done])}
+    <Screen title={t('common.tabs.Tasks')}>
+      <View style={styles.lists}>
+        <Segmented<List>
+          options={LISTS.filter(value => isOffered[value]).map(value => ({
+            value,
+            label: t(`tasks.lists.${value}`),
+          }))}
+          value={list}
+          onChange={setChosen}
         />
-      ) : (
-        <NoTasks list={list} />
+      </View>
+      {(list === 'mine' || list === 'given') && (
+        <OpenTasks key={list} list={list} tasks={tasks[list]} />
       )}
+      {list === 'done' && <DoneTasks />}
       <FloatingButton
         icon={Plus}
         label={t('tasks.add')}
@@ -80,18 +63,13 @@ export function TasksScreen() {
   );
 }
 
-function NoTasks({ list }: { list: List }) {
+function OpenTasks({ list, tasks }: { list: 'mine' | 'given'; tasks: Task[] }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const hasLoaded = useStoreSelector(state => state.tasks.length > 0);
+  if (tasks.length > 0) return <TaskList tasks={tasks} />;
   if (!hasLoaded) return isOnline ? <LoadingState /> : <OfflineState />;
-  return (
-    <EmptyState
-      icon={ListChecks}
-      title={t(`tasks.empty.${list}.title`)}
-      message={t(`tasks.empty.${list}.message`)}
-    />
-  );
+  return <EmptyState icon={ListChecks} {...t(`tasks.empty.${list}`, { returnObjects: true })} />;
 }
 
 const styles = StyleSheet.create({

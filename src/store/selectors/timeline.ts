@@ -30,7 +30,7 @@ export const selectTimeline = createSelector(
   },
 );
 
-const selectHeldTasks = createSelector(
+export const selectHeldTasks = createSelector(
   [(state: RootState) => state.tasks, selectPreview],
   (held, { outcomes }) => outcomes.map(({ outcome }) => outcome).reduce(tasksAfter, allIn(held)),
 );
@@ -49,13 +49,21 @@ const selectDeletedLeadIds = createSelector(
 );
 
 /**
- * The open tasks that the member has to do or gave to someone, with the pending
- * ops applied. A deleted lead's tasks are left out until it is restored.
+ * The tasks that the member has to do or gave to someone, with the pending ops
+ * applied. A deleted lead's tasks are left out until it is restored.
  */
-export const selectOpenTasks = createSelector(
+const selectShownTasks = createSelector(
   [selectHeldTasks, selectDeletedLeadIds],
   (tasks, deletedLeadIds) =>
-    tasks.filter(({ done, leadId }) => !done && (leadId === null || !deletedLeadIds.has(leadId))),
+    tasks.filter(({ leadId }) => leadId === null || !deletedLeadIds.has(leadId)),
+);
+
+export const selectOpenTasks = createSelector([selectShownTasks], tasks =>
+  tasks.filter(task => !task.done),
+);
+
+export const selectDoneTasks = createSelector([selectShownTasks], tasks =>
+  tasks.filter(task => task.done),
 );
 
 /** Open tasks whose lead is not on the phone. Only the server knows if it is deleted or someone else's. */

@@ -3,21 +3,18 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { openFollowUpAt } from '../../../domain/leads/followUp';
 import { followUpChanges } from '../../../domain/leads/nextDates';
 import type { Lead } from '../../../domain/model/lead';
 import { ErrorBanner } from '../../components/Banner';
-import { Card } from '../../components/Card';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { NextDateChips } from '../../components/NextDateChips';
 import { Sheet } from '../../components/Sheet';
 import { useSession } from '../../context/session';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
-import { space } from '../../theme/tokens';
 
-export function FollowUpCard({ lead, now }: { lead: Lead; now: number }) {
+export function FollowUpRow({ lead, now }: { lead: Lead; now: number }) {
   const { t } = useTranslation();
   const { save } = useSession();
   const format = useFormat();
@@ -42,7 +39,7 @@ export function FollowUpCard({ lead, now }: { lead: Lead; now: number }) {
   }
 
   return (
-    <Card style={styles.card}>
+    <>
       <ListRow {...describe(openFollowUpAt(lead))} onPress={() => setIsChanging(true)} />
       {isChanging && (
         <Sheet title={t('common.fields.nextFollowUpAt')} onClose={() => setIsChanging(false)}>
@@ -50,10 +47,7 @@ export function FollowUpCard({ lead, now }: { lead: Lead; now: number }) {
           <ErrorBanner error={change.error} />
         </Sheet>
       )}
-    </Card>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingVertical: space.sm },
-});

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Lead } from '../../../domain/model/lead';
+import { hasPlace } from '../../../domain/tasks/ticking';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Divider, Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { useToastedAction } from '../../hooks/useAction';
+import { useFormat } from '../../hooks/useFormat';
+import { useScreenSelector } from '../../hooks/useStore';
+import { selectLeadTasks } from '../../store/selectors/timeline';
+import { space } from '../../theme/tokens';
+import { useContact } from '../contacting/useContact';
+import { BookingSheet } from '../tasks/BookingSheet';
+import { TASK_ICONS } from '../tasks/taskIcons';
+import { FollowUpRow } from './FollowUpRow';
+
+interface Props {
+  lead: Lead;
+  now: number;
+}
+
+/** What is planned with the lead, and the ways to take it further. */
+export function NextSteps({ lead, now }: Props) {
+  const { t } = useTranslation();
+  const [isBooking, setIsBooking] = useState(false);
+  const sendFile = useToastedAction(useContact().sendFile);
+
+  return (
+    <Card style={styles.card}>
+      <FollowUpRow lead={lead} now={now} />
+      <NextVisit lead={lead} now={now} />
+      <Divider />
+      <Row wrap gap="xs">
+        <Button
+          grow
+          variant="quiet"
+          icon={TASK_ICONS.visit}
+          label={t('tasks.book.visit')}
+          onPress={() => setIsBooking(true)}
+        />
+        <Button
+          grow
+          variant="quiet"
+          icon={Paperclip}
+          label={t('contacting.sendFile')}
+          isBusy={sendFile.isBusy}
+          onPress={() => sendFile.run(lead)}
+        />
+      </Row>
+      {isBooking && <BookingSheet lead={lead} onClose={() => setIsBooking(false)} />}
+    </Card>
+  );
+}
+
+function NextVisit({ lead: { id: leadId }, now }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const visit = useScreenSelector(state =>
+    selectLeadTasks(state, leadId).find(({ done, kind }) => !done && hasPlace(kind)),
+  );
+  if (!visit) return null;
+
+  return (
+    <ListRow
+      icon={TASK_ICONS[visit.kind]}
+      tone={visit.dueAt > now ? 'accent' : 'danger'}
+      title={`${t(`tasks.kinds.${visit.kind}`)} · ${format.dayAndTime(visit.dueAt, now)}`}
+      detail={visit.place ?? undefined}
+      onPress={() => navigation.navigate('TaskForm', { taskId: visit.id, leadId })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, paddingTop: space.sm, paddingBottom: space.xs },
+});
