@@ -30,7 +30,9 @@ function changesToReassign({ assigneeId: toAssigneeId }: TaskDraft, task: Task):
 }
 
 function changesToEdit(draft: TaskDraft, task: Task): Change[] {
-  const changed = (['kind', 'title', 'place', 'dueAt'] as const).filter(field => draft[field] !== task[field]);
+  const changed = (['kind', 'title', 'place', 'dueAt'] as const).filter(
+    field => draft[field] !== task[field],
+  );
   if (changed.length === 0) return [];
   const valuesOf = (source: TaskDraft) =>
     Object.fromEntries(changed.map(field => [field, source[field]]));

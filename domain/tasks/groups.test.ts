@@ -14,6 +14,13 @@ test.each([
     overdue: [],
     today: [],
     upcoming: [],
+    done: [],
     [group]: [task],
   });
+});
+
+test('done tasks stand apart, the latest first', () => {
+  const [earlier, later] = [1, 2].map(doneAt => ({ dueAt: 0, done: true, doneAt }));
+
+  expect(groupTasks([earlier, later], 3)).toMatchObject({ overdue: [], done: [later, earlier] });
 });

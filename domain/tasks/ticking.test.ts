@@ -6,7 +6,8 @@ import { contactOfTick } from './ticking';
 const NOW = 10 * HOUR;
 const task = values =>
   newTask({ id: 't', leadId: 'lead', title: 'Site visit', assigneeId: 'priya', ...values });
-const callAt = at => newActivity({ id: 'a', leadId: 'lead', type: 'call', byMemberId: 'priya', at });
+const callAt = at =>
+  newActivity({ id: 'a', leadId: 'lead', type: 'call', byMemberId: 'priya', at });
 
 test('a visit is logged as a meeting, with its place', () => {
   expect(contactOfTick(task({ kind: 'visit', place: 'Baner' }), 'priya', [], NOW)).toEqual({

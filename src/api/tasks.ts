@@ -17,7 +17,9 @@ export function watchOpenTasks(backend: Backend) {
 }
 
 export function watchDoneTasks(backend: Backend, count: number) {
-  return watchAll(query(ownTasks(backend, { done: true }), orderBy('doneAt', 'desc'), limit(count)));
+  return watchAll(
+    query(ownTasks(backend, { done: true }), orderBy('doneAt', 'desc'), limit(count)),
+  );
 }
 
 /** Gives null for a task that was deleted, or that the member may no longer see. */

@@ -42,7 +42,12 @@ const EVENT_TONES: Partial<Record<ActivityEvent, Tone>> = {
   optedOut: 'danger',
 };
 
-export const TimelineEntry = memo(function TimelineEntryView({ entry, isPending, now, onEdit }: Props) {
+export const TimelineEntry = memo(function TimelineEntryView({
+  entry,
+  isPending,
+  now,
+  onEdit,
+}: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const names = useNames();

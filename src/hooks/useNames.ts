@@ -7,6 +7,7 @@ export function useNames() {
   const { membersById, stagesById, workspace } = useTeam();
   return {
     member: (id: string) => membersById.get(id)?.displayName ?? t('common.formerMember'),
-    stage: (id: string) => stagesById.get(id)?.name ?? workspace.formerStageNames[id] ?? t('common.deletedStage'),
+    stage: (id: string) =>
+      stagesById.get(id)?.name ?? workspace.formerStageNames[id] ?? t('common.deletedStage'),
   };
 }

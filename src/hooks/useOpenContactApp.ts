@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Contact } from '../../domain/leadFields/addresses';
-import { addressOn, contactLink, type Channel, type Draft } from '../../domain/leads/contactLinks';
+import { contactLink, type Channel, type Draft } from '../../domain/leads/contactLinks';
 import { showToast } from '../components/Toasts';
 import { useServices } from '../context/services';
 
@@ -28,10 +27,4 @@ export function useContactAppOpener() {
     },
     [t, links],
   );
-}
-
-/** The same, on a lead's main address. */
-export function useOpenContactApp(contact: Contact) {
-  const open = useContactAppOpener();
-  return (channel: Channel, draft?: Draft) => open(channel, addressOn(channel, contact), draft);
 }

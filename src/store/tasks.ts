@@ -32,7 +32,6 @@ export function tasksReducer(tasks: TasksState = [], action: Action): TasksState
   return tasks;
 }
 
-
 export function tasksAfter(
   tasks: readonly Task[],
   { task, movedTasks, deletedTaskId }: OpOutcome,

@@ -7,12 +7,26 @@ export const leadDetail: Translation<typeof english> = {
   scoreOutOf: 'स्कोर 100 में से {{score}}',
   optedOut: 'संदेश बंद कराए',
   move: 'चरण बदलें',
-lose: {
-title: 'यह डील भी बंद करें?', move: '{{stage}} में भेजें', moveDetail: 'यह खुली पाइपलाइन से हट जाएगी।', stay: '{{stage}} में रहने दें', stayDetail: 'इसका फ़ॉलो-अप और सीक्वेंस फिर भी बंद होंगे।' },
-wonDate: {
-correct: 'जीत की तारीख सुधारें', done: '{{day}} को जीती', future: 'आने वाले दिन की जीत दर्ज नहीं हो सकती।' },
-entry: {
-edit: 'बदलें: {{entry}}', remove: 'हटाएँ', removeQuestion: 'यह एंट्री हटाएँ?', removeWarning: 'यह टाइमलाइन और आँकड़ों से हमेशा के लिए हट जाएगी।', confirmRemove: 'एंट्री हटाएँ', removed: 'एंट्री हटा दी गई' },
+  lose: {
+    title: 'यह डील भी बंद करें?',
+    move: '{{stage}} में भेजें',
+    moveDetail: 'यह खुली पाइपलाइन से हट जाएगी।',
+    stay: '{{stage}} में रहने दें',
+    stayDetail: 'इसका फ़ॉलो-अप और सीक्वेंस फिर भी बंद होंगे।',
+  },
+  wonDate: {
+    correct: 'जीत की तारीख सुधारें',
+    done: '{{day}} को जीती',
+    future: 'आने वाले दिन की जीत दर्ज नहीं हो सकती।',
+  },
+  entry: {
+    edit: 'बदलें: {{entry}}',
+    remove: 'हटाएँ',
+    removeQuestion: 'यह एंट्री हटाएँ?',
+    removeWarning: 'यह टाइमलाइन और आँकड़ों से हमेशा के लिए हट जाएगी।',
+    confirmRemove: 'एंट्री हटाएँ',
+    removed: 'एंट्री हटा दी गई',
+  },
   leaveWon: {
     title_one: 'इस डील को जीती हुई से हटाएँ?',
     title_other: '{{count, number}} डील को जीती हुई से हटाएँ?',
@@ -31,12 +45,12 @@ edit: 'बदलें: {{entry}}', remove: 'हटाएँ', removeQuestion: '
   },
   noPhone: 'इस लीड का फ़ोन नंबर नहीं है। लीड में नंबर जोड़ें।',
   noEmail: 'इस लीड का ईमेल नहीं है। लीड में ईमेल जोड़ें।',
-openInMaps: 'नक्शे में खोलें: {{place}}',
+  openInMaps: 'नक्शे में खोलें: {{place}}',
   noApp: {
     call: 'इस फ़ोन का कोई ऐप कॉल नहीं लगा सका।',
     whatsapp: 'इस फ़ोन पर WhatsApp नहीं खुल सका।',
     email: 'इस फ़ोन पर कोई मेल ऐप नहीं खुल सका।',
-map: 'इस फ़ोन पर नक्शा नहीं खुल सका।',
+    map: 'इस फ़ोन पर नक्शा नहीं खुल सका।',
   },
   quickLog: { call: 'कॉल दर्ज', meeting: 'मीटिंग दर्ज', email: 'ईमेल दर्ज', note: 'नोट लिखें' },
   outcomes: {
@@ -49,7 +63,12 @@ map: 'इस फ़ोन पर नक्शा नहीं खुल सक�
     noShow: 'नहीं आए',
     awaitingReply: 'जवाब का इंतज़ार',
   },
-  note: { mention: 'किसी को बताएँ', hint: 'नोट सिर्फ़ आपकी टीम को दिखते हैं।', save: 'नोट सेव करें', saved: 'नोट सेव हो गया' },
+  note: {
+    mention: 'किसी को बताएँ',
+    hint: 'नोट सिर्फ़ आपकी टीम को दिखते हैं।',
+    save: 'नोट सेव करें',
+    saved: 'नोट सेव हो गया',
+  },
   followUp: {
     set: 'फ़ॉलो-अप तय करें',
     overdue: 'फ़ॉलो-अप {{span}} से बकाया',
@@ -99,7 +118,8 @@ map: 'इस फ़ोन पर नक्शा नहीं खुल सक�
   },
   facts: {
     won: 'कब जीती',
-wonBy: 'किसने जीती', undated: 'तारीख पता नहीं',
+    wonBy: 'किसने जीती',
+    undated: 'तारीख पता नहीं',
     lost: 'कब खोई',
     lastContact: 'पिछला संपर्क',
     origin: 'कैसे आई',

@@ -50,4 +50,3 @@ export function FollowUpRow({ lead, now }: { lead: Lead; now: number }) {
     </>
   );
 }
-

@@ -76,7 +76,9 @@ export function LeadFacts({ lead }: { lead: Lead }) {
   ];
 
   return (
-    <Card>{facts.map((fact, index) => fact.value !== null && <FactRow key={index} {...fact} />)}</Card>
+    <Card>
+      {facts.map((fact, index) => fact.value !== null && <FactRow key={index} {...fact} />)}
+    </Card>
   );
 }
 

@@ -34,7 +34,8 @@ export function WonDateButton({ leadId, wonAt }: { leadId: string; wonAt: number
     if (day.isSame(wonAt, 'day')) return;
     if (day.isAfter(Date.now())) return showToast(t('leadDetail.wonDate.future'), 'warning');
 
-    const corrected = Math.min(day.hour(HOUR_OF_WIN).valueOf(), Date.now());
+    const noon = day.hour(HOUR_OF_WIN);
+    const corrected = (noon.isAfter(Date.now()) ? day : noon).valueOf();
     await save(correction(wonAt, corrected));
     offerUndo(t('leadDetail.wonDate.done', { day: dayOf(corrected) }), [
       correction(corrected, wonAt),

@@ -67,7 +67,8 @@ export function TaskForm({ task, latest, leadId }: Props) {
       await session.save(...changesToSave({ ...draft, place }, task, newId()));
       const changesHands = draft.assigneeId !== (task?.assigneeId ?? me.id);
       if (changesHands && latest?.done) showToast(t('tasks.form.doneMeanwhile'), 'warning');
-      else if (changesHands && draft.assigneeId !== me.id) showToast(t('tasks.form.given', { name }));
+      else if (changesHands && draft.assigneeId !== me.id)
+        showToast(t('tasks.form.given', { name }));
       else showToast(t('common.saved'));
       navigation.goBack();
     }),

@@ -1,11 +1,10 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { upserted } from '../../../domain/lists';
 import { inWorkingOrder } from '../../../domain/tasks/groups';
 import type { RootState } from '../rootReducer';
 import { allIn, findIn } from '../shards';
-import { tasksAfter } from '../tasks';
 import { entriesAfter, NO_ENTRIES } from '../timelines';
-import { selectIsLeadPending } from './leads';
+import { haveSameItems, selectIsLeadPending } from './leads';
 import { selectPreview } from './pending';
 
 /** A lead's activities, stage changes and tasks, in no order, with the pending ops applied. */
@@ -30,9 +29,22 @@ export const selectTimeline = createSelector(
   },
 );
 
+/** A list with the same items stays the same list, so an op on something else draws nothing. */
+const KEEPING_SAME_LIST = {
+  memoize: lruMemoize,
+  memoizeOptions: { resultEqualityCheck: haveSameItems },
+};
+
+const selectServerTasks = createSelector([(state: RootState) => state.tasks], allIn);
+
 export const selectHeldTasks = createSelector(
-  [(state: RootState) => state.tasks, selectPreview],
-  (held, { outcomes }) => outcomes.map(({ outcome }) => outcome).reduce(tasksAfter, allIn(held)),
+  [selectServerTasks, selectPreview],
+  (held, { tasks: pending }) => {
+    if (pending.size === 0) return held;
+    const changed = [...pending.values()].filter(task => task !== null);
+    return held.filter(task => !pending.has(task.id)).concat(changed);
+  },
+  KEEPING_SAME_LIST,
 );
 
 const selectDeletedLeadIds = createSelector(
@@ -44,8 +56,9 @@ const selectDeletedLeadIds = createSelector(
   (reported, heldLeads, preview) => {
     const unrestored = reported.filter(id => !findIn(heldLeads, id));
     const pending = [...preview.leads.values()].filter(lead => lead.deletedAt !== null);
-    return new Set([...unrestored, ...pending.map(lead => lead.id)]);
+    return [...unrestored, ...pending.map(lead => lead.id)];
   },
+  KEEPING_SAME_LIST,
 );
 
 /**
@@ -54,8 +67,10 @@ const selectDeletedLeadIds = createSelector(
  */
 const selectShownTasks = createSelector(
   [selectHeldTasks, selectDeletedLeadIds],
-  (tasks, deletedLeadIds) =>
-    tasks.filter(({ leadId }) => leadId === null || !deletedLeadIds.has(leadId)),
+  (tasks, deletedLeadIds) => {
+    const deleted = new Set(deletedLeadIds);
+    return tasks.filter(({ leadId }) => leadId === null || !deleted.has(leadId));
+  },
 );
 
 export const selectOpenTasks = createSelector([selectShownTasks], tasks =>
