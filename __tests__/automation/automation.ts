@@ -4,10 +4,12 @@ import { mailTo } from '../../dev/standIns/client';
 import { enrolLeads, saveSequence } from '../../domain/sequences/calls';
 import { saveTrigger } from '../../domain/triggers/calls';
 import { saveWebhook } from '../../domain/webhooks/calls';
+import { proofsIn } from '../../functions/src/account/proofs';
 import { readAll } from '../../functions/src/core/records';
 import { enrolmentsIn } from '../../functions/src/sequences/collections';
 import { sendDueSteps } from '../../functions/src/sequences/sendDueSteps';
 import { onStageChange } from '../../functions/src/triggers/onStageChange';
+import { takeBackMove } from '../../functions/src/triggers/takeBackMove';
 import { callAs, createWorkspace, services } from '../support/server';
 
 export function emailStep(subject, delayDays = 0, body = 'Hello {firstName}') {
@@ -19,8 +21,10 @@ export function aSequence(steps = [emailStep('First'), emailStep('Second', 2)]) 
   return { id: randomUUID(), name: 'Welcome', steps };
 }
 
-export async function addSequence({ admin }, steps) {
+/** Also opens the sending hours to the whole day, so that a test passes at any time. */
+export async function addSequence({ admin, data }, steps) {
   const sequence = aSequence(steps);
+  await data.workspace.update({ sendingHours: { start: '00:00', end: '00:00' } });
   await callAs(admin, saveSequence, sequence);
   return sequence;
 }
@@ -29,6 +33,16 @@ export async function addSequence({ admin }, steps) {
 export async function enrol(member, sequence, ...leads) {
   const input = { sequenceId: sequence.id, leadIds: leads.map(lead => lead.id) };
   return (await callAs(member, enrolLeads, input)).refused.map(({ reason }) => reason.code);
+}
+
+export function enrolAgain(member, sequence, ...leads) {
+  const leadIds = leads.map(lead => lead.id);
+  return callAs(member, enrolLeads, { sequenceId: sequence.id, leadIds, again: true });
+}
+
+/** Leaves the member's address verified by Firebase, but by no code of ours. */
+export function unprove(member) {
+  return proofsIn(services.db).doc(member.id).delete();
 }
 
 export async function enrolmentOf({ data }, lead) {
@@ -94,5 +108,11 @@ export async function move({ data, admin, change, readLead }, { id: leadId }, to
   const { stageChange } = await change(admin, 'moveLead', { leadId, fromStageId, toStageId });
   const created = await data.workspace.collection('stageChanges').doc(stageChange.id).get();
   await onStageChange(services, created);
-  return { hearAgain: () => onStageChange(services, created) };
+
+  async function undo() {
+    const ids = { leadId, stageChangeId: stageChange.id };
+    await change(admin, 'undoMove', { ...ids, toStageId: fromStageId });
+    await takeBackMove(services, data, ids);
+  }
+  return { id: stageChange.id, undo, hearAgain: () => onStageChange(services, created) };
 }

@@ -3,6 +3,7 @@ import { Agent } from 'node:http';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { whatsAppLine } from '../../functions/src/integrations/whatsapp/line';
 import { createSmtpMailer } from '../../functions/src/mail/mailer';
 import type { Services } from '../../functions/src/services';
 import { LOOPBACK, ports, urls } from '../ports';
@@ -35,11 +36,13 @@ export function createDevServices(): Services & { close(): Promise<void> } {
     mailer,
     outbound: forwardedOutbound,
     outside: DEV_OUTSIDE,
+    whatsApp: whatsAppLine,
     push: forwardedPush,
     settings: {
       publicUrl: urls.functions,
       signingKey: 'dev-signing-key',
       dailyMailCap: 5000,
+      smtpDailyLimit: 1_000_000,
       operator: { name: 'DealDori Demo', email: 'privacy@dealdori.example' },
     },
     async close() {

@@ -10,7 +10,10 @@ export interface ReceivedMail {
   headers: Record<string, string>;
 }
 
-/** An SMTP server that keeps what it gets. It bounces mail to `bounce…@`, and defers mail to `defer…@`. */
+/**
+ * An SMTP server that keeps what it gets. It refuses `bounce…@` and defers `defer…@`. Mail to
+ * `overlimit…@` meets the account's daily limit, which a relay reports once it has the message.
+ */
 export function createMailStandIn(log: (line: string) => void) {
   const received: ReceivedMail[] = [];
 
@@ -28,12 +31,14 @@ export function createMailStandIn(log: (line: string) => void) {
     onData(stream, { envelope }, done) {
       simpleParser(stream, { skipTextToHtml: true }).then(
         ({ subject = '', text = '', headerLines }) => {
+          if (envelope.rcptTo.some(({ address }) => address.startsWith('overlimit')))
+            return done(smtpError(550, '5.4.5 Daily user sending limit exceeded'));
           const headers = Object.fromEntries(headerLines.map(({ key, line }) => [key, line]));
           for (const { address: to } of envelope.rcptTo) {
             received.push({ to, subject, text, headers });
             log(`Mail to ${to}: ${subject}`);
           }
-          done();
+          return done();
         },
         done,
       );

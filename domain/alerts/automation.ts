@@ -4,7 +4,8 @@ import type { Language } from '../model/member';
 export interface AutomationAlertParams {
   stageReached: { leadName: string; stageName: string };
   leadReplied: { leadName: string };
-  sequenceFailed: { leadName: string; sequenceName: string };
+  /** `hasMore` says that it failed for other leads of theirs too. */
+  sequenceFailed: { leadName: string; sequenceName: string; hasMore?: boolean };
   sequenceNeedsTemplate: { sequenceName: string };
   /** `detail` is the mail server's status, such as `SMTP 550 5.4.5`. */
   mailHeld: { detail: string };
@@ -35,7 +36,7 @@ const en: Wording = {
   }),
   leadReplied: p => ({ title: `${p.leadName} replied`, body: 'The message is on their timeline.' }),
   sequenceFailed: p => ({
-    title: `A sequence failed for ${p.leadName}`,
+    title: `A sequence failed for ${p.leadName}${p.hasMore ? ' and others' : ''}`,
     body: `A message of “${p.sequenceName}” could not be sent. Open the lead to resume it.`,
   }),
   sequenceNeedsTemplate: p => ({
@@ -67,7 +68,7 @@ const hi: Wording = {
   }),
   leadReplied: p => ({ title: `${p.leadName} ने जवाब दिया`, body: 'संदेश उनकी टाइमलाइन में है।' }),
   sequenceFailed: p => ({
-    title: `${p.leadName} का सीक्वेंस विफल रहा`,
+    title: `${p.leadName}${p.hasMore ? ' और दूसरी लीड' : ''} का सीक्वेंस विफल रहा`,
     body: `“${p.sequenceName}” का एक संदेश भेजा नहीं जा सका। आगे चलाने के लिए लीड खोलें।`,
   }),
   sequenceNeedsTemplate: p => ({

@@ -6,7 +6,13 @@ import { OAUTH_SERVICES, type Connection, type OAuthService, type Problem } from
 import type { WhatsAppTemplate } from './whatsAppTemplate';
 
 export type IntegrationRefusal =
-  Problem | 'noKeys' | 'mailSyncOff' | 'notConnected' | 'badCredentials' | 'unknownNumber';
+  | Problem
+  | 'mailSyncOff'
+  | 'notConnected'
+  | 'badCredentials'
+  | 'unknownNumber'
+  | 'needsPin'
+  | 'wrongPin';
 
 export const refuseIntegration = refusalsOf<IntegrationRefusal>('integrations');
 
@@ -52,18 +58,18 @@ export const connectWhatsApp = call(
     businessAccountId: metaIdSchema,
     accessToken: metaSecretSchema,
     appSecret: metaSecretSchema,
+    /** Registers the number with Meta. Blank for one that is registered. */
+    pin: z
+      .string()
+      .trim()
+      .regex(/^(\d{6})?$/)
+      .default(''),
   }),
 ).returning();
 
 /** The approved templates that a step can send. Null while WhatsApp is not connected. */
 export const listWhatsAppTemplates = call('listWhatsAppTemplates', z.object({})).returning<{
   templates: WhatsAppTemplate[] | null;
-}>();
-
-/** Ends the last key. Only its hash is stored, so this is the one time that it can be read. */
-export const issueInboundKey = call('issueInboundKey', z.object({})).returning<{
-  url: string;
-  key: string;
 }>();
 
 /** Keeps a write under Google's 2 MB, and 100,000 leads under its 60 writes a minute. */
@@ -76,6 +82,9 @@ const rowSchema = z
   .array(z.union([z.string().max(50_000), z.number(), z.null()]))
   .max(MOST_SHEET_COLUMNS);
 
+const spreadsheetId = z.string().regex(/^[\w-]{1,200}$/);
+
+/** A spreadsheet that never gets its last row is deleted. */
 export const createSheet = call(
   'createSheet',
   z.object({
@@ -88,8 +97,10 @@ export const createSheet = call(
 export const writeSheetRows = call(
   'writeSheetRows',
   z.object({
-    spreadsheetId: z.string().regex(/^[\w-]{1,200}$/),
+    spreadsheetId,
     leadsBefore: z.int().min(0).max(MOST_SHEET_ROWS),
     rows: z.array(rowSchema).min(1).max(SHEET_ROWS_PER_CALL),
   }),
 ).returning();
+
+export const discardSheet = call('discardSheet', z.object({ spreadsheetId })).returning();

@@ -5,7 +5,7 @@ export type MailService = (typeof MAIL_SERVICES)[number];
 export const OAUTH_SERVICES = ['leadAds', ...MAIL_SERVICES, 'sheets'] as const;
 export type OAuthService = (typeof OAUTH_SERVICES)[number];
 
-export type Service = OAuthService | 'whatsapp' | 'inbound';
+export type Service = OAuthService | 'whatsapp';
 
 export const SERVICE_NAMES: Record<Service, string> = {
   whatsapp: 'WhatsApp Business',
@@ -13,11 +13,28 @@ export const SERVICE_NAMES: Record<Service, string> = {
   gmail: 'Gmail',
   outlook: 'Outlook',
   sheets: 'Google Sheets',
-  inbound: 'Zapier',
 };
 
-/** Why a service failed. The first two last until someone acts. */
-export type Problem = 'revoked' | 'restricted' | 'rateLimited' | 'unreachable' | 'refused';
+/** These are the whole account's, so no other request would fare better. */
+const ACCOUNT_PROBLEMS = [
+  'revoked',
+  'restricted',
+  'noKeys',
+  'badKeys',
+  'notRegistered',
+  'nameUnapproved',
+  'marketingOff',
+  'maintenance',
+] as const;
+
+export type AccountProblem = (typeof ACCOUNT_PROBLEMS)[number];
+
+/** Why a service failed. */
+export type Problem = AccountProblem | 'rateLimited' | 'unreachable' | 'refused';
+
+export function isAccountWide(problem: Problem): problem is AccountProblem {
+  return ACCOUNT_PROBLEMS.some(each => each === problem);
+}
 
 /** A connected account's status. Its token is in `secrets`, under the same id. */
 export interface Connection {
@@ -33,6 +50,10 @@ export interface Connection {
   status: 'connected' | 'error';
   /** Null once a later try has worked. */
   problem: Problem | null;
+  /** The service's own name or number for it, which its support will ask for. */
+  problemCode: string | null;
+  /** When the first of the tries since the last success failed. */
+  firstFailedAt: number | null;
   lastTryAt: number;
   lastSyncAt: number | null;
 }

@@ -2,12 +2,13 @@ import { z } from 'zod';
 import { callsOf } from '../call';
 import { refusalsOf, type RefusalReason } from '../refusal';
 import { idSchema } from '../schemas';
-import type { Bar, MailHold } from './enrolment';
+import type { Bar, Hold } from './enrolment';
 import { sequenceSchema } from './sequence';
 
 export type SequenceRefusal =
   | Exclude<Bar, 'deleted'>
   | 'alreadyEnrolled'
+  | 'enrolledBefore'
   | 'needsTemplate'
   | 'noAddress'
   | 'sequenceGone'
@@ -33,12 +34,14 @@ export interface RefusedLead {
   reason: RefusalReason;
 }
 
-/** Enrols each lead that can be enrolled, and says why the others were not. */
+/** Enrols each lead that can be enrolled, and says why the others were not. One that had failed resumes. */
 export const enrolLeads = call(
   'enrolLeads',
   z.object({
     sequenceId: idSchema,
     leadIds: z.array(idSchema).min(1).max(MOST_ENROLLED_AT_ONCE),
+    /** Also those whose lead or address has had the sequence before. */
+    again: z.boolean().nullish(),
   }),
 ).returning<{ refused: RefusedLead[] }>();
 
@@ -53,6 +56,24 @@ export const optOutLead = call('optOutLead', z.object({ leadId: idSchema })).ret
 /** Marks a lead as opted out if one of its addresses opted out before the lead had it. */
 export const checkOptOut = call('checkOptOut', z.object({ leadId: idSchema })).returning();
 
-export const readMailHold = call('readMailHold', z.object({})).returning<{
-  hold: MailHold | null;
-}>();
+/** Carries on, each from its own step, with every lead for whom the sequence failed. */
+export const resumeFailed = call('resumeFailed', z.object({ sequenceId: idSchema })).returning();
+
+export interface SequenceHealth {
+  /** What holds up steps in the whole workspace. */
+  holds: Exclude<Hold, 'needsTemplate'>[];
+  /** Once it is, a drafted step waits for a template. */
+  isWhatsAppConnected: boolean;
+  /** By sequence id, for how many leads it has failed. */
+  failedCounts: Record<string, number>;
+}
+
+export const checkSequences = call('checkSequences', z.object({})).returning<SequenceHealth>();
+
+const timeOfDay = z.iso.time({ precision: -1 });
+
+/** The hours may run past midnight, and equal ends mean the whole day. */
+export const saveSendingHours = call(
+  'saveSendingHours',
+  z.object({ start: timeOfDay, end: timeOfDay }),
+).returning();

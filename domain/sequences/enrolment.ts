@@ -4,12 +4,13 @@ import type { Sequence, Step } from './sequence';
 /** What about a lead rules out any sequence. */
 export type Bar = 'deleted' | 'optedOut' | 'won' | 'lost';
 
-export type StopReason = Bar | 'replied' | 'byMember' | 'sequenceDeleted';
+export type StopReason = Bar | 'replied' | 'byMember' | 'sequenceDeleted' | 'moveUndone';
 
-/** Why a workspace's mail is waiting. */
-export type MailHold = 'addressUnproved' | 'mailCapReached';
+/** Why a step waits. None is the lead's fault, so none counts as a failure. */
+export type Hold =
+  'addressUnproved' | 'mailCapReached' | 'mailRefused' | 'whatsAppDown' | 'needsTemplate';
 
-/** A lead has one for each sequence. Enrolling the lead again starts it afresh. */
+/** A lead has one for each sequence. */
 export interface Enrolment {
   id: string;
   leadId: string;
@@ -32,7 +33,12 @@ export interface Enrolment {
   failures: number;
   /** Set while a run is sending that step. */
   claimedStepId: string | null;
-  heldBy: MailHold | null;
+  heldBy: Hold | null;
+  /** A member chose to send it to an address that had had it before. */
+  isRepeat: boolean;
+  /** The stage changes that began and stopped it. Undoing one takes that back. */
+  begunByMoveId: string | null;
+  stoppedByMoveId: string | null;
 }
 
 /** However a sequence is edited, a lead gets the steps it has not had, in their present order. */

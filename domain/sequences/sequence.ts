@@ -51,6 +51,12 @@ export function templatesOf(step: Step): string[] {
   return step.template?.variables.map(variable => variable.value) ?? [step.body];
 }
 
+/** The number, from one, of the first WhatsApp step that has no template. */
+export function firstDraftStep({ steps }: Sequence): number | null {
+  const index = steps.findIndex(step => step.channel === 'whatsapp' && !step.template);
+  return index < 0 ? null : index + 1;
+}
+
 export function lengthInDays({ steps }: Sequence): number {
   return steps.reduce((days, step) => days + step.delayDays, 0);
 }

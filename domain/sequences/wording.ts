@@ -11,6 +11,8 @@ const en = {
   mailFooter: (company: string) => `To get no more of these messages from ${company}, unsubscribe:`,
   noSuchMailbox: 'There is no such email address',
   notAccepted: 'The mail server did not take it',
+  hasGaps: (fields: string) =>
+    `The message would have a gap. Fill in ${fields} on the lead, or give it a fallback in the sequence`,
   unconfirmed: 'Sending was interrupted. It may have arrived, so it was not sent again.',
   unsubscribe: {
     ask: {
@@ -54,6 +56,7 @@ const hi: typeof en = {
   mailFooter: company => `${company} से ऐसे संदेश नहीं चाहिए, तो यहाँ बंद करें:`,
   noSuchMailbox: 'ऐसा कोई ईमेल पता नहीं है',
   notAccepted: 'मेल सर्वर ने इसे नहीं लिया',
+  hasGaps: fields => `संदेश में जगह खाली रह जाती। लीड में ${fields} भरें, या सीक्वेंस में इसका विकल्प लिखें`,
   unconfirmed: 'भेजते समय रुकावट आई। हो सकता है संदेश पहुँच गया हो, इसलिए दोबारा नहीं भेजा गया।',
   unsubscribe: {
     ask: {

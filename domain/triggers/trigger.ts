@@ -25,6 +25,7 @@ function triggerThat<Action extends (typeof TRIGGER_ACTIONS)[number], Params ext
 
 export const triggerSchema = z.discriminatedUnion('action', [
   triggerThat('createTask', {
+    /** A stored template. */
     title: textSchema(MAX_TASK_TITLE),
     dueInDays: z.int().min(0).max(TRIGGER_LIMITS.dueInDays),
     recipient: idSchema,
@@ -39,9 +40,10 @@ export function isRelative(recipient: string): recipient is (typeof RELATIVE_REC
   return RELATIVE_RECIPIENTS.some(each => each === recipient);
 }
 
-export function recipientId(recipient: string, owner: Member): string {
-  if (!isRelative(recipient)) return recipient;
-  return recipient === 'manager' ? (owner.managerId ?? owner.id) : owner.id;
+/** The id of the sequence or webhook that a trigger needs, if it needs one. */
+export function targetIdOf({ action, params }: Trigger): string | null {
+  if (action === 'enrolSequence') return params.sequenceId;
+  return action === 'webhook' ? params.webhookId : null;
 }
 
 /** The lead's owner stands in for a recipient who has gone, or who may not see the lead. */

@@ -4,7 +4,7 @@ import { refusalsOf } from '../refusal';
 import { idSchema } from '../schemas';
 import { webhookSchema } from './webhook';
 
-export type WebhookRefusal = 'notPublicHttps' | 'tooMany' | 'webhookGone';
+export type WebhookRefusal = 'notPublicHttps' | 'tooMany' | 'webhookGone' | 'webhookOff';
 
 export const refuseWebhook = refusalsOf<WebhookRefusal>('webhooks');
 
@@ -17,6 +17,9 @@ export const saveWebhook = call('saveWebhook', webhookSchema).returning();
 export const deleteWebhook = call('deleteWebhook', oneWebhook).returning();
 
 export const readSigningKey = call('readSigningKey', oneWebhook).returning<{ key: string }>();
+
+/** Gives each of the webhook's failed deliveries its tries afresh, under the same id. */
+export const resendDeliveries = call('resendDeliveries', oneWebhook).returning();
 
 /** Posts an example lead, once. */
 export const testWebhook = call('testWebhook', oneWebhook).returning<{ isDelivered: boolean }>();

@@ -26,7 +26,16 @@ export const webhookSchema = z.object({
   onNewLead: z.boolean(),
   enabled: z.boolean(),
 });
-export type Webhook = z.infer<typeof webhookSchema>;
+export type WebhookSettings = z.infer<typeof webhookSchema>;
+
+export interface Webhook extends WebhookSettings {
+  /** When the newest delivery that failed, and has not been resent, will be erased. */
+  unsentExpiresAt: number | null;
+}
+
+export function hasUnsent({ unsentExpiresAt }: Webhook, now: number): boolean {
+  return unsentExpiresAt !== null && unsentExpiresAt > now;
+}
 
 export type WebhookEvent = 'lead.created' | 'lead.stage_changed' | 'webhook.test';
 
@@ -38,7 +47,7 @@ export interface Delivery {
   /** Null for a test. */
   leadId: string | null;
   leadName: string;
-  /** The JSON to post. Null once the delivery has ended. */
+  /** The JSON to post. Null once it cannot be sent again. */
   body: string | null;
   status: 'pending' | 'delivered' | 'failed' | 'cancelled';
   tries: number;

@@ -5,6 +5,7 @@ import { defineInt, defineSecret, defineString } from 'firebase-functions/params
 import { createFunctions } from './core/createFunctions';
 import { FEATURES } from './features';
 import { liveOutside, vendorSecrets } from './integrations/liveOutside';
+import { whatsAppLine } from './integrations/whatsapp/line';
 import { createSmtpMailer } from './mail/mailer';
 import { createOutboundSender } from './outbound/sender';
 import type { Services } from './services';
@@ -18,6 +19,7 @@ const mailFrom = defineString('MAIL_FROM');
 const dailyMailCap = defineInt('DAILY_MAIL_CAP', { default: 500 });
 const smtpHost = defineString('SMTP_HOST');
 const smtpPort = defineInt('SMTP_PORT', { default: IMPLICIT_TLS_PORT });
+const smtpDailyLimit = defineInt('SMTP_DAILY_LIMIT', { default: 2000 });
 const smtpUser = defineString('SMTP_USER');
 const smtpPassword = defineSecret('SMTP_PASSWORD');
 const signingKey = defineSecret('SIGNING_KEY');
@@ -37,10 +39,12 @@ function buildServices(): Services {
     }),
     outbound: createOutboundSender(),
     outside: liveOutside(process.env),
+    whatsApp: whatsAppLine,
     settings: {
       publicUrl: publicUrl.value(),
       signingKey: signingKey.value(),
       dailyMailCap: dailyMailCap.value(),
+      smtpDailyLimit: smtpDailyLimit.value(),
       operator: { name: operatorName.value(), email: operatorEmail.value() },
     },
   };

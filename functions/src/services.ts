@@ -4,6 +4,7 @@ import type { PushGateway } from '../../domain/alerts/PushGateway';
 import type { Outside } from './integrations/outside';
 import type { Mailer } from './mail/mailer';
 import type { OutboundSender } from './outbound/sender';
+import type { WhatsAppLine } from './sequences/channel';
 
 /** Everything the server reaches outside its own code. An entry point builds it. */
 export interface Services {
@@ -14,6 +15,7 @@ export interface Services {
   mailer: Mailer;
   outbound: OutboundSender;
   outside: Outside;
+  whatsApp: WhatsAppLine;
   /** Absent until a push provider is chosen. */
   push?: Pick<PushGateway, 'send'>;
   settings: {
@@ -23,6 +25,8 @@ export interface Services {
     signingKey: string;
     /** Invites and sequence mail that one workspace may send in a day. */
     dailyMailCap: number;
+    /** What the mail provider lets the whole deployment send in 24 hours. */
+    smtpDailyLimit: number;
     /** Who runs this deployment, as the privacy notice names them. */
     operator: { name: string; email: string };
   };

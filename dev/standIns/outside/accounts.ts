@@ -7,6 +7,7 @@ export interface StoredMail {
   correspondent: string;
   subject: string;
   text: string;
+  writer: 'person' | 'responder';
   at: number;
 }
 
@@ -32,6 +33,11 @@ export interface Spreadsheet {
   rows: unknown[][];
 }
 
+/** What Exchange's and Gmail's out-of-office replies carry. */
+export function responderHeadersOf({ writer }: StoredMail) {
+  return writer === 'responder' ? [{ name: 'Auto-Submitted', value: 'auto-replied' }] : [];
+}
+
 type Fault = 'revoked' | 'rateLimited' | 'down';
 
 let lastStamp = 0;
@@ -51,6 +57,12 @@ export class Account {
   readonly whatsAppSent: SentWhatsApp[] = [];
   readonly spreadsheets: Spreadsheet[] = [];
   whatsAppHook?: string;
+  /** The number's two-step PIN, while it waits to be registered. */
+  awaitedPin?: string;
+  /** What Meta answers to each WhatsApp send and each read of ad leads. */
+  metaErrorCode = 0;
+  /** Of the last consent. */
+  scope = '';
   lastDelivery?: { url: string; headers: Record<string, string>; body: string };
   /** Tokens, and cursors, with a lower stamp no longer work. */
   tokensFrom = 0;

@@ -1,6 +1,13 @@
 import escapeHtml from 'escape-html';
 import { json, Router } from 'express';
-import { handlersFailingWith, pageOf, stamp, type Reply, type StoredMail } from './accounts';
+import {
+  handlersFailingWith,
+  pageOf,
+  responderHeadersOf,
+  stamp,
+  type Reply,
+  type StoredMail,
+} from './accounts';
 import { BY_HAND_URL } from './settings';
 
 const LABELS = { inbox: 'INBOX', sentitems: 'SENT', drafts: 'DRAFT' };
@@ -43,18 +50,23 @@ const listHistory = handle(({ mails, cursorsFrom }, { query }) => {
   return [200, { history: unlessEmpty(history), nextPageToken: next, historyId: String(stamp()) }];
 });
 
-const getMessage = handle(({ name, mails }, { params }) => {
+const getMessage = handle(({ name, mails }, { params, query }) => {
   const mail = mails.find(each => idOf(each) === params.id);
   if (!mail) return failure(404, 'notFound');
   const them = `"Surname, Name" <${mail.correspondent}>`;
   const [From, To] = mail.folder === 'inbox' ? [them, name] : [name, them];
-  const headers = { From, To, Subject: mail.subject, 'Message-Id': `<${mail.stamp}@example.com>` };
+  const usual = { From, To, Subject: mail.subject, 'Message-Id': `<${mail.stamp}@example.com>` };
+  const wanted = String(query.metadataHeaders).toLowerCase().split(',');
+  const headers = Object.entries(usual)
+    .map(([key, value]) => ({ name: key, value }))
+    .concat(responderHeadersOf(mail))
+    .filter(header => wanted.includes(header.name.toLowerCase()));
   const message = {
     id: params.id,
     labelIds: [LABELS[mail.folder]],
     snippet: escapeHtml(mail.text.slice(0, 200)),
     internalDate: String(mail.at),
-    payload: { headers: Object.entries(headers).map(([key, value]) => ({ name: key, value })) },
+    payload: { headers },
   };
   return [200, message];
 });
@@ -80,11 +92,27 @@ const updateValues = handle(({ spreadsheets }, { params, query, body }) => {
   return [200, { updatedRows: values.length }];
 });
 
-/** Gmail and Sheets, at the paths that Google's SDKs insist on. */
+const updateSpreadsheet = handle(({ spreadsheets }, { params, body }) => {
+  const sheet = spreadsheets.find(({ id }) => `${id}:batchUpdate` === params.idAndMethod);
+  if (!sheet) return failure(404, 'notFound');
+  sheet.title = body.requests[0].updateSpreadsheetProperties.properties.title;
+  return [200, { spreadsheetId: sheet.id, replies: [{}] }];
+});
+
+const deleteFile = handle(({ spreadsheets }, { params }) => {
+  const index = spreadsheets.findIndex(({ id }) => id === params.id);
+  if (index < 0) return failure(404, 'notFound');
+  spreadsheets.splice(index, 1);
+  return [204, undefined];
+});
+
+/** Gmail, Sheets and Drive, at the paths that Google's SDKs insist on. */
 export const googleRouter = Router()
   .get('/gmail/v1/users/me/profile', getProfile)
   .get('/gmail/v1/users/me/messages', listMessages)
   .get('/gmail/v1/users/me/messages/:id', getMessage)
   .get('/gmail/v1/users/me/history', listHistory)
   .post('/v4/spreadsheets', json(), createSpreadsheet)
+  .post('/v4/spreadsheets/:idAndMethod', json(), updateSpreadsheet)
+  .delete('/drive/v3/files/:id', deleteFile)
   .put('/v4/spreadsheets/:id/values/:range', json({ limit: '2mb' }), updateValues);

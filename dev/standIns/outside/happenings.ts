@@ -114,6 +114,7 @@ export const HAPPENINGS: Record<string, Happening> = {
       correspondent: text('lead@example.com'),
       subject: text('Site visit'),
       text: text('Saturday suits me.'),
+      writer: z.enum(['person', 'responder']).default('person'),
       copies: number(1),
     },
     (account, { copies, ...mail }) => {
@@ -131,6 +132,22 @@ export const HAPPENINGS: Record<string, Happening> = {
         body: new URLSearchParams(lead),
       };
       return (await fetch(`${urls.functions}/inbound`, request)).status;
+    },
+  ),
+
+  unregister: happening(
+    'Leave the WhatsApp number unregistered',
+    { pin: text('123456') },
+    (account, { pin }) => {
+      account.awaitedPin = pin;
+    },
+  ),
+
+  metaError: happening(
+    'Have Meta refuse sends and ad leads with a code, or 0 to relent',
+    { code: number(131037) },
+    (account, { code }) => {
+      account.metaErrorCode = code;
     },
   ),
 

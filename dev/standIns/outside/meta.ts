@@ -1,8 +1,9 @@
 import { createHmac } from 'node:crypto';
 import { json, Router, type Request, type RequestHandler } from 'express';
-import { handlersFailingWith, holderOf, pageOf, stamp, type Reply } from './accounts';
+import { handlersFailingWith, holderOf, pageOf, stamp, type Account, type Reply } from './accounts';
 import { FORM_QUESTIONS, TEMPLATES } from './metaSamples';
 import { redeemCode } from './oauth';
+import { DEV_APP } from './settings';
 
 /** Meta may give fewer items than were asked for. Short lists do so here, so that they have a second page. */
 const SHORT_PAGE = 2;
@@ -13,11 +14,23 @@ const failure = (code: number, status = 400): Reply => [
 ];
 const UNKNOWN_OBJECT = failure(100);
 
-const handle = handlersFailingWith({
+const handleAnyProof = handlersFailingWith({
   revoked: failure(190),
   rateLimited: failure(4, 429),
   down: failure(2, 500),
 });
+
+/** As an app with "Require app secret" on. Lead Ads use the deployment's app, and WhatsApp the account's own. */
+function handle(answer: (account: Account, request: Request) => Reply) {
+  return handleAnyProof((account, request) => {
+    const token = String(request.get('authorization')).replace('Bearer ', '');
+    const isProved = [DEV_APP.clientSecret, account.meta.appSecret].some(
+      secret =>
+        createHmac('sha256', secret).update(token).digest('hex') === request.query.appsecret_proof,
+    );
+    return isProved ? answer(account, request) : failure(100);
+  });
+}
 
 function listOf(all: unknown[], { query }: Request, size = Number(query.limit ?? 25)): Reply {
   const { items: data, next } = pageOf(all, query.after, size);
@@ -37,6 +50,8 @@ const listPages = handle((account, request) => {
     { id: account.meta.pageId, name: 'Sahyadri Homes' },
     { id: account.meta.quietPageId, name: 'Sahyadri Plots' },
   ];
+  // The second Page belongs to a Business Portfolio.
+  if (!account.scope.includes('business_management')) pages.pop();
   const withTokens = pages.map(page => ({ ...page, access_token: account.newToken() }));
   return listOf(withTokens, request, 1);
 });
@@ -46,25 +61,36 @@ const listForms = handle(({ meta }, request) => {
   return listOf(request.params.id === meta.pageId ? forms : [], request);
 });
 
-const listLeads = handle(({ meta, adLeads }, request) => {
+const listLeads = handle(({ meta, adLeads, metaErrorCode }, request) => {
+  if (metaErrorCode) return failure(metaErrorCode);
   if (request.params.id !== meta.formId) return UNKNOWN_OBJECT;
   const [{ value: seconds }] = JSON.parse(String(request.query.filtering));
   const later = adLeads.filter(lead => Date.parse(lead.created_time) > seconds * 1000);
   return listOf(later.reverse(), request);
 });
 
-const getFormOrLead = handle(({ meta, adLeads }, { params }) => {
+const getFormOrLead = handle(({ meta, adLeads, metaErrorCode }, { params }) => {
   if (params.id === meta.formId) return [200, { id: meta.formId, questions: FORM_QUESTIONS }];
+  if (metaErrorCode) return failure(metaErrorCode);
   const lead = adLeads.find(({ id }) => id === params.id);
   return lead ? [200, lead] : UNKNOWN_OBJECT;
 });
 
-const listNumbers = handle(({ meta }, request) => {
-  const token = String(request.get('authorization')).replace('Bearer ', '');
-  const proof = createHmac('sha256', meta.appSecret).update(token).digest('hex');
-  if ((request.query.appsecret_proof ?? proof) !== proof) return failure(100);
+const listNumbers = handle(({ meta, awaitedPin }, request) => {
   if (request.params.id !== meta.businessAccountId) return UNKNOWN_OBJECT;
-  return listOf([{ id: meta.phoneNumberId, display_phone_number: '+91 55555 00000' }], request);
+  const number = {
+    id: meta.phoneNumberId,
+    display_phone_number: '+91 55555 00000',
+    platform_type: awaitedPin ? 'NOT_APPLICABLE' : 'CLOUD_API',
+  };
+  return listOf([number], request);
+});
+
+const register = handle((account, { body }) => {
+  if (body.messaging_product !== 'whatsapp') return failure(100);
+  if (account.awaitedPin && body.pin !== account.awaitedPin) return failure(133005);
+  account.awaitedPin = undefined;
+  return [200, { success: true }];
 });
 
 const listTemplates = handle((_, request) => listOf(TEMPLATES, request, SHORT_PAGE));
@@ -73,6 +99,8 @@ const subscribe = handle(() => [200, { success: true }]);
 
 const sendTemplate = handle((account, { params, body }) => {
   if (params.id !== account.meta.phoneNumberId) return UNKNOWN_OBJECT;
+  if (account.awaitedPin) return failure(133010);
+  if (account.metaErrorCode) return failure(account.metaErrorCode);
   const template = TEMPLATES.find(({ name }) => name === body.template.name);
   if (template?.status !== 'APPROVED') return failure(132001, 404);
 
@@ -102,4 +130,5 @@ export const metaRouter = Router()
   .get('/:id/message_templates', listTemplates)
   .get('/:id', getFormOrLead)
   .post('/:id/subscribed_apps', subscribe)
+  .post('/:id/register', register)
   .post('/:id/messages', sendTemplate);

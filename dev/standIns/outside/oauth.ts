@@ -52,6 +52,7 @@ export const oauthRouter = Router()
     if (answer === 'allow') {
       const code = randomUUID();
       grants.set(code, { account, scope, challenge });
+      accountNamed(account).scope = scope;
       reply.set('code', code);
     } else {
       reply.set('error', 'access_denied');
@@ -59,6 +60,8 @@ export const oauthRouter = Router()
     response.redirect(303, `${REDIRECT_URI}?${reply}`);
   })
   .post('/:vendor/token', ({ body, params }, response) => {
+    if (body.client_secret !== DEV_APP.clientSecret)
+      return response.status(401).json({ error: 'invalid_client' });
     const isRefresh = body.grant_type === 'refresh_token';
     const grant = isRefresh ? undefined : redeemCode(body);
     const account = isRefresh ? holderOf(body.refresh_token) : grant?.account;

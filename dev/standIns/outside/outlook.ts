@@ -1,5 +1,12 @@
 import { Router } from 'express';
-import { handlersFailingWith, pageOf, stamp, type Reply, type StoredMail } from './accounts';
+import {
+  handlersFailingWith,
+  pageOf,
+  responderHeadersOf,
+  stamp,
+  type Reply,
+  type StoredMail,
+} from './accounts';
 import { DEV_OUTSIDE } from './settings';
 
 const failure = (status: number, code: string): Reply => [status, { error: { code } }];
@@ -42,6 +49,7 @@ function asMessage(mail: StoredMail, { name }: { name: string }) {
   return {
     id: String(mail.stamp),
     internetMessageId: `<${mail.stamp}@example.com>`,
+    internetMessageHeaders: responderHeadersOf(mail),
     isDraft: false,
     from: { emailAddress: { address: from } },
     toRecipients: [{ emailAddress: { address: to } }],

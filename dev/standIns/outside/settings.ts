@@ -16,12 +16,14 @@ export const DEV_OUTSIDE: Outside = {
     // Google's SDKs drop any path from these two.
     gmail: urls.standIns,
     sheets: urls.standIns,
+    drive: `${urls.standIns}/drive/v3`,
     microsoftConsent: `${urls.standIns}/oauth/Microsoft/consent`,
     microsoftToken: `${urls.standIns}/oauth/Microsoft/token`,
     microsoftGraph: `${urls.standIns}/outlook`,
     metaConsent: `${urls.standIns}/oauth/Meta/consent`,
     metaGraph: `${urls.standIns}/meta`,
   },
+  timeout: 20_000,
   apps: { google: DEV_APP, microsoft: DEV_APP, meta: DEV_APP },
   leadAdsVerifyToken: 'dev-verify-token',
 };

@@ -1,10 +1,27 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import type { Alert, AlertKind, AlertText } from '../../../domain/alerts/alert';
 import { alertText } from '../../../domain/alerts/wording';
 import type { Language, Member } from '../../../domain/model/member';
+import { DAY } from '../../../domain/time';
+import { keyedHash } from '../core/ids';
+import { recordsIn } from '../core/records';
+import { hasStatus } from '../core/retry';
+import { hasProvedAddress } from '../mail/allowance';
+import { queueMail } from '../mail/outbox';
 import type { Services } from '../services';
 
+const DAILY_MAILS_TO_UNPROVED = 3;
+
+/** A visitor is waiting for their thank-you while these are raised. */
+const ENQUIRY_KINDS: AlertKind[] = ['newLead', 'repeatEnquiry'];
+
 /** These also go by email, because a closed app gets no push until a provider is chosen. */
-const MAILED_KINDS: AlertKind[] = ['newLead', 'repeatEnquiry', 'leadsAssigned', 'overdueSummary'];
+const MAILED_KINDS: AlertKind[] = [
+  ...ENQUIRY_KINDS,
+  'leadsAssigned',
+  'overdueSummary',
+  'awayWithEnquiries',
+];
 
 const NAMELESS_ENQUIRY: Record<Language, AlertText> = {
   en: {
@@ -26,14 +43,28 @@ const HOW_TO_STOP_MAIL: Record<Language, string> = {
 export async function mailAlert(services: Services, member: Member, alert: Alert): Promise<void> {
   if (!member.notify.byEmail || !MAILED_KINDS.includes(alert.kind)) return;
   const { email, language } = member;
-  const hidesLead = 'leadName' in alert.params && !(await hasProvedAddress(services, member));
+  const isProved = await hasProvedAddress(services, member);
+  if (!isProved && !(await takeUnprovedSlot(services, email))) return;
+
+  const hidesLead = 'leadName' in alert.params && !isProved;
   const { title, body } = hidesLead ? NAMELESS_ENQUIRY[language] : alertText(alert, language);
-  const text = `${body}\n\n${HOW_TO_STOP_MAIL[language]}`;
-  await services.mailer.send({ to: email, subject: title, text });
+  const mail = { to: email, subject: title, text: `${body}\n\n${HOW_TO_STOP_MAIL[language]}` };
+  if (ENQUIRY_KINDS.includes(alert.kind)) await queueMail(services, mail);
+  else await services.mailer.send(mail);
 }
 
-/** An address that was typed at sign-up and never proved may be a stranger's. */
-async function hasProvedAddress({ auth }: Services, member: Member): Promise<boolean> {
-  const user = await auth.getUser(member.id);
-  return user.emailVerified && user.email === member.email;
+/** Each of a day's mails is a document of its own, so a burst has no counter to contend for. */
+async function takeUnprovedSlot({ db, clock, settings }: Services, email: string) {
+  const slots = recordsIn<{ id: string; expiresAt: number }>(db, 'unprovedMails');
+  const expiresAt = (Math.floor(clock() / DAY) + 1) * DAY;
+  for (let slot = 0; slot < DAILY_MAILS_TO_UNPROVED; slot++) {
+    const id = keyedHash(settings.signingKey, 'unprovedMail', email, `${expiresAt} ${slot}`);
+    try {
+      await slots.doc(id).create({ id, expiresAt });
+      return true;
+    } catch (error) {
+      if (!hasStatus(error, GrpcStatus.ALREADY_EXISTS)) throw error;
+    }
+  }
+  return false;
 }

@@ -4,6 +4,7 @@ import type { Alert, Notification } from '../../../domain/alerts/alert';
 import { alertText } from '../../../domain/alerts/wording';
 import type { Member } from '../../../domain/model/member';
 import { DAY } from '../../../domain/time';
+import { readAll } from '../core/records';
 import { hasStatus } from '../core/retry';
 import type { WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
@@ -53,5 +54,11 @@ export async function deliverAlert(
   for (const delivery of deliveries) {
     if (delivery.status === 'rejected')
       logger.error(`The alert ${alert.id} was not delivered`, delivery.reason);
+  }
+}
+
+export async function alertAdmins(services: Services, data: WorkspaceData, alert: Alert) {
+  for (const admin of await readAll(data.members.where('role', '==', 'admin'))) {
+    await sendAlert(services, data, admin, alert);
   }
 }

@@ -1,11 +1,14 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
-import { onCall, onRequest } from 'firebase-functions/https';
+import { onCall, onRequest, type Request } from 'firebase-functions/https';
 import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { CALL_TIMEOUT_SECONDS, FUNCTIONS_REGION } from '../../../domain/call';
 import type { Services } from '../services';
 import { answerCall } from './answerCall';
 import type { Feature, Job } from './feature';
+
+/** Bounds the bill under a flood. It still serves 1,600 requests, or 20 imports, at once. */
+const MOST_INSTANCES = 20;
 
 /** Cloud Run's own number of requests that share one instance, and so its memory. */
 const USUAL_CONCURRENCY = 80;
@@ -27,6 +30,7 @@ export function createFunctions(
   setGlobalOptions({
     region: FUNCTIONS_REGION,
     memory: '512MiB',
+    maxInstances: MOST_INSTANCES,
     timeoutSeconds: CALL_TIMEOUT_SECONDS,
     secrets,
   });
@@ -45,10 +49,15 @@ export function createFunctions(
 
   for (const { routes = {}, jobs = {}, watchers = {} } of features) {
     for (const [name, route] of Object.entries(routes)) {
-      functions[name] = onRequest((request, response) => route(services(), request, response));
+      functions[name] = onRequest((request, response) => {
+        dropOwnName(request, name);
+        return route(services(), request, response);
+      });
     }
     for (const [name, job] of Object.entries(jobs)) {
-      functions[name] = onSchedule(cronOf(job), () => job.run(services(), services().clock()));
+      functions[name] = onSchedule({ schedule: cronOf(job), maxInstances: 1 }, () =>
+        job.run(services(), services().clock()),
+      );
     }
     for (const [name, { document, run }] of Object.entries(watchers)) {
       functions[name] = onDocumentCreated(
@@ -58,6 +67,11 @@ export function createFunctions(
     }
   }
   return functions;
+}
+
+/** cloudfunctions.net takes a function's name off the path. A proxy on the operator's own domain leaves it on. */
+function dropOwnName(request: Request, name: string): void {
+  request.url = request.url.replace(new RegExp(`^/${name}(?:/|(?=\\?)|$)`), '/');
 }
 
 /** Cron's minutes end at 59. */

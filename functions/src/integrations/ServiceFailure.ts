@@ -22,7 +22,7 @@ export class ServiceFailure extends Refusal {
 
   /** Whether the same request may work later, with nobody doing anything. */
   get isPassing(): boolean {
-    return this.problem === 'rateLimited' || this.problem === 'unreachable';
+    return ['rateLimited', 'unreachable', 'maintenance'].includes(this.problem);
   }
 }
 

@@ -78,6 +78,8 @@ export function newConnection(
     connectedAt: now,
     status: 'connected',
     problem: null,
+    problemCode: null,
+    firstFailedAt: null,
     lastTryAt: now,
     lastSyncAt: null,
   };

@@ -1,25 +1,25 @@
 import { z } from 'zod';
-import { REQUEST_TIMEOUT } from './requestJson';
+import type { Outside } from './outside';
 import { problemOfStatus, ServiceFailure } from './ServiceFailure';
 
 // Each SDK is required where it is first used. Imported above, both would load in every function's cold start.
 
-export function gmailClient(rootUrl: string, accessToken: string) {
+export function gmailClient({ urls, timeout }: Outside, accessToken: string) {
   const sdk: typeof import('@googleapis/gmail') = require('@googleapis/gmail');
   const auth = new sdk.auth.OAuth2({ credentials: { access_token: accessToken } });
   // The next sync carries on from the same place, so nothing is retried here.
-  return sdk.gmail({ ...transport(rootUrl), version: 'v1', auth, retry: false });
+  return sdk.gmail({ ...transport(urls.gmail, timeout), version: 'v1', auth, retry: false });
 }
 
 /** It backs off and repeats a write of values that is answered with 429 or 5xx. */
-export function sheetsClient(rootUrl: string, accessToken: string) {
+export function sheetsClient({ urls, timeout }: Outside, accessToken: string) {
   const sdk: typeof import('@googleapis/sheets') = require('@googleapis/sheets');
   const auth = new sdk.auth.OAuth2({ credentials: { access_token: accessToken } });
-  return sdk.sheets({ ...transport(rootUrl), version: 'v4', auth });
+  return sdk.sheets({ ...transport(urls.sheets, timeout), version: 'v4', auth });
 }
 
-function transport(rootUrl: string) {
-  return { rootUrl, timeout: REQUEST_TIMEOUT, fetchImplementation: fetch };
+function transport(rootUrl: string, timeout: number) {
+  return { rootUrl, timeout, fetchImplementation: fetch };
 }
 
 const sdkErrorSchema = z.object({
@@ -38,10 +38,14 @@ export async function replyTo<T>(request: Promise<{ data: T }>): Promise<T> {
     const failed = sdkErrorSchema.safeParse(error).data;
     if (!failed) throw error;
     if (!failed.response) throw new ServiceFailure('unreachable');
-    const { status, data } = failed.response;
-    const code = reasonsSchema.safeParse(data).data?.error.errors[0]?.reason;
-    // Gmail reports some of its rate limits as 403.
-    const problem = code?.endsWith('LimitExceeded') ? 'rateLimited' : problemOfStatus(status);
-    throw new ServiceFailure(problem, { status, code });
+    throw googleFailureOf(failed.response.status, failed.response.data);
   }
+}
+
+export function googleFailureOf(status: number, body: unknown): ServiceFailure {
+  const code = reasonsSchema.safeParse(body).data?.error.errors[0]?.reason;
+  // Both come as 403. The first is an API that the deployment's project has not enabled.
+  if (code === 'accessNotConfigured') return new ServiceFailure('badKeys', { status, code });
+  const problem = code?.endsWith('LimitExceeded') ? 'rateLimited' : problemOfStatus(status);
+  return new ServiceFailure(problem, { status, code });
 }

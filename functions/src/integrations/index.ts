@@ -2,8 +2,8 @@ import {
   beginConsent,
   connectWhatsApp,
   createSheet,
+  discardSheet,
   disconnect,
-  issueInboundKey,
   listWhatsAppTemplates,
   readIntegrations,
   setMailSync,
@@ -13,8 +13,6 @@ import {
 import { ROLES } from '../../../domain/model/member';
 import type { Feature } from '../core/feature';
 import { forMember } from '../core/handlers';
-import { issueKey } from './inbound/keys';
-import { serveInbound } from './inbound/serveInbound';
 import { serveLeadAdsHook } from './leadAds/serveHook';
 import { switchMailSync } from './mailboxes/mailSwitch';
 import { describeIntegrations, pollNow, removeConnection } from './manage';
@@ -22,6 +20,7 @@ import { startConsent } from './oauth/consents';
 import { serveConsent } from './oauth/serveConsent';
 import { catchUpLeadAds, syncMailboxes } from './polling';
 import { createSpreadsheet, writeRows } from './sheets/spreadsheets';
+import { discardAbandonedSheets, discardSpreadsheet } from './sheets/unfinished';
 import { serveWhatsAppHook } from './whatsapp/serveHook';
 import { connectNumber } from './whatsapp/setup';
 import { listTemplates } from './whatsapp/templates';
@@ -35,18 +34,20 @@ export const integrations: Feature = {
     forMember(setMailSync, ['admin'], switchMailSync),
     forMember(connectWhatsApp, ['admin'], connectNumber),
     forMember(listWhatsAppTemplates, ['admin'], listTemplates),
-    forMember(issueInboundKey, ['admin'], issueKey),
     forMember(createSheet, ROLES, createSpreadsheet),
     forMember(writeSheetRows, ROLES, writeRows),
+    forMember(discardSheet, ROLES, (services, { data, member }, { spreadsheetId }) =>
+      discardSpreadsheet(services, data, member.id, spreadsheetId),
+    ),
   ],
   routes: {
     oauth: serveConsent,
     whatsAppHook: serveWhatsAppHook,
     leadAdsHook: serveLeadAdsHook,
-    inbound: serveInbound,
   },
   jobs: {
     syncMailboxes: { everyMinutes: 5, run: syncMailboxes },
     catchUpLeadAds: { everyMinutes: 15, run: catchUpLeadAds },
+    discardAbandonedSheets: { everyMinutes: 15, run: discardAbandonedSheets },
   },
 };

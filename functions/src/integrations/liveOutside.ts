@@ -1,20 +1,27 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseEnv } from 'node:util';
+import { SECOND } from '../../../domain/time';
 import { VENDORS, type Outside, type Vendor } from './outside';
 
 type Settings = Partial<Record<string, string>>;
+
+const TIMEOUT = 20 * SECOND;
+
+/** Lead Ads belong to the Marketing API, which drops a version about a year after its release. This one is of July 2026. */
+const META_VERSION = 'v26.0';
 
 const LIVE_URLS: Outside['urls'] = {
   googleConsent: 'https://accounts.google.com/o/oauth2/v2/auth',
   googleToken: 'https://oauth2.googleapis.com/token',
   gmail: 'https://gmail.googleapis.com',
   sheets: 'https://sheets.googleapis.com',
+  drive: 'https://www.googleapis.com/drive/v3',
   microsoftConsent: 'https://login.microsoftonline.com/common/oauth2/v2.0/authorize',
   microsoftToken: 'https://login.microsoftonline.com/common/oauth2/v2.0/token',
   microsoftGraph: 'https://graph.microsoft.com/v1.0',
-  metaConsent: 'https://www.facebook.com/v25.0/dialog/oauth',
-  metaGraph: 'https://graph.facebook.com/v25.0',
+  metaConsent: `https://www.facebook.com/${META_VERSION}/dialog/oauth`,
+  metaGraph: `https://graph.facebook.com/${META_VERSION}`,
 };
 
 const idName = (vendor: Vendor) => `${vendor.toUpperCase()}_CLIENT_ID`;
@@ -27,7 +34,12 @@ export function liveOutside(settings: Settings): Outside {
     const clientSecret = settings[secretName(vendor)];
     if (clientId && clientSecret) apps[vendor] = { clientId, clientSecret };
   }
-  return { urls: LIVE_URLS, apps, leadAdsVerifyToken: settings.META_VERIFY_TOKEN ?? '' };
+  return {
+    urls: LIVE_URLS,
+    timeout: TIMEOUT,
+    apps,
+    leadAdsVerifyToken: settings.META_VERIFY_TOKEN ?? '',
+  };
 }
 
 /**

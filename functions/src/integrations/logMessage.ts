@@ -1,60 +1,68 @@
-import type { Lead } from '../../../domain/model/lead';
+import { tracesOfEnquiry } from '../../../domain/leads/followUp';
+import { tracesOfAdding } from '../../../domain/leads/traces';
 import { ACTIVITY_LIMITS, newActivity } from '../../../domain/model/timeline';
-import { SECOND } from '../../../domain/time';
-import { sendAlert } from '../alerts/sendAlert';
+import { partsOf } from '../../../domain/readers/parts';
 import { derivedId } from '../core/ids';
-import { readOne } from '../core/records';
-import type { WorkspaceData } from '../core/workspaceData';
-import { stopEnrolments } from '../sequences/stop';
-import type { Services } from '../services';
+import { retryIfContended } from '../core/retry';
+import { leadUpdateOver, type WorkspaceData } from '../core/workspaceData';
 
 /** An email or a WhatsApp message between the team and a lead. */
 export interface Message {
   /** The same id is logged once on a lead. */
   id: string;
   type: 'email' | 'whatsapp';
-  event: 'messageReceived' | 'messageSent';
   text: string;
   at: number;
 }
 
-function entryOf(data: WorkspaceData, leadId: string, { type, id }: Message) {
-  return data.activities.doc(derivedId(type, id, leadId));
+interface Meaning {
+  event: 'messageReceived' | 'messageSent';
+  byMemberId?: string;
+  /** Puts the lead on the waiting list. */
+  awaitsAnswer?: boolean;
+}
+
+export function entryIdOf(leadId: string, { type, id }: Message): string {
+  return derivedId(type, id, leadId);
 }
 
 export async function isLogged(data: WorkspaceData, leadId: string, message: Message) {
-  return (await entryOf(data, leadId, message).get()).exists;
+  return (await data.activities.doc(entryIdOf(leadId, message)).get()).exists;
 }
 
-export async function putOnTimeline(data: WorkspaceData, leadId: string, message: Message) {
-  const { type, event, text, at } = message;
-  const entry = entryOf(data, leadId, message);
-  const summary = text.slice(0, ACTIVITY_LIMITS.summary);
-  await entry.set(newActivity({ id: entry.id, leadId, type, event, summary, at }));
-}
-
-/** Puts a message on a timeline, once. One from the lead also stops its sequences and alerts its owner. */
-export async function logMessage(
-  services: Services,
+/** Puts a message on a timeline, once, with what follows from it on the lead. */
+export function putOnTimeline(
   data: WorkspaceData,
-  lead: Lead,
+  leadId: string,
   message: Message,
+  { awaitsAnswer, ...meaning }: Meaning,
 ): Promise<void> {
-  if (await isLogged(data, lead.id, message)) return;
-  if (message.event === 'messageReceived') await actOnReply(services, data, lead, message);
-  // Last, so that a delivery which was cut off is done again in full.
-  await putOnTimeline(data, lead.id, message);
-}
+  const { type, text, at } = message;
+  const [summary = ''] = partsOf(text, ACTIVITY_LIMITS.summary);
+  const entry = newActivity({
+    ...meaning,
+    id: entryIdOf(leadId, message),
+    leadId,
+    type,
+    summary,
+    at,
+  });
 
-async function actOnReply(services: Services, data: WorkspaceData, lead: Lead, reply: Message) {
-  // WhatsApp and Outlook round a message's time down to the second.
-  await stopEnrolments(services, data, lead.id, 'replied', reply.at + SECOND);
-  const owner = await readOne(data.members.doc(lead.ownerId));
-  if (!owner) return;
-  await sendAlert(services, data, owner, {
-    id: entryOf(data, lead.id, reply).id,
-    kind: 'leadReplied',
-    params: { leadName: lead.name },
-    leadId: lead.id,
+  return retryIfContended(async () => {
+    const [found, isThere] = await Promise.all([
+      data.leads.doc(leadId).get(),
+      isLogged(data, leadId, message),
+    ]);
+    const lead = found.data();
+    if (!lead || isThere) return;
+    const traces = {
+      ...tracesOfAdding(lead, entry),
+      ...(awaitsAnswer && tracesOfEnquiry(lead, at)),
+    };
+    await data.db
+      .batch()
+      .create(data.activities.doc(entry.id), entry)
+      .update(found.ref, leadUpdateOver(lead, traces), { lastUpdateTime: found.updateTime })
+      .commit();
   });
 }

@@ -1,5 +1,5 @@
 import { refuseIntegration, type IntegrationsOverview } from '../../../domain/integrations/calls';
-import { isPolled, OAUTH_SERVICES } from '../../../domain/integrations/connection';
+import { isPolled, OAUTH_SERVICES, SERVICE_NAMES } from '../../../domain/integrations/connection';
 import { refuse } from '../../../domain/refusal';
 import type { Caller } from '../core/handlers';
 import { inTransaction } from '../core/inTransaction';
@@ -7,7 +7,6 @@ import { readAll, readOne } from '../core/records';
 import type { Services } from '../services';
 import { mayManage } from './access';
 import { connectionsIn, deleteConnection, readConnected } from './connections';
-import { revokeKey } from './inbound/keys';
 import { mailSwitchOf } from './mailboxes/mailSwitch';
 import { PROVIDERS } from './oauth/providers';
 import { poll } from './polling';
@@ -20,7 +19,7 @@ export async function describeIntegrations(
   { data, member }: Caller,
 ): Promise<IntegrationsOverview> {
   const isAdmin = member.role === 'admin';
-  const shared = connectionsIn(data).where('service', 'in', ['whatsapp', 'leadAds', 'inbound']);
+  const shared = connectionsIn(data).where('service', 'in', ['whatsapp', 'leadAds']);
   const [own, workspaces, mailSwitch] = await Promise.all([
     readAll(connectionsIn(data).where('memberId', '==', member.id)),
     isAdmin ? readAll(shared) : [],
@@ -37,9 +36,9 @@ export async function describeIntegrations(
 export function removeConnection(_: Services, { data, member }: Caller, { connectionId }: Input) {
   return inTransaction(data, async transaction => {
     const connection = (await transaction.get(connectionsIn(data).doc(connectionId))).data();
-    if (!connection?.service) return;
+    // The collection also holds documents that are no connection.
+    if (!connection || !(connection.service in SERVICE_NAMES)) return;
     if (!mayManage(member, connection)) throw refuse('notAllowed');
-    if (connection.service === 'inbound') await revokeKey(transaction, data);
     deleteConnection(transaction, data, connectionId);
   });
 }

@@ -20,16 +20,19 @@ export function catchUpLeadAds(services: Services, now: number): Promise<void> {
   return pollAll(services, ['leadAds'], now);
 }
 
-/** The longest untried go first, so those that a cut-off run did not reach lead the next. */
+/**
+ * The longest untried go first, so those that a cut-off run did not reach lead the next. One
+ * that needs attention is still tried, since most causes are mended at the service, not here.
+ */
 function pollAll(services: Services, polled: readonly Service[], now: number) {
   const due = connectionsEverywhere(services)
     .where('service', 'in', polled)
-    .where('status', '==', 'connected')
     .where('lastTryAt', '<', new Date(now))
     .orderBy('lastTryAt');
 
-  return forEachDue(due, async ({ id }, data) => {
-    const connected = await readConnected(data, id);
+  return forEachDue(due, async (found, data) => {
+    if (found.data().problem === 'revoked') return;
+    const connected = await readConnected(data, found.id);
     if (!connected || mustWait(services, connected)) return;
     await changeStatus(connected, { lastTryAt: now });
     await poll(services, connected);

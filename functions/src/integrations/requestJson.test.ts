@@ -7,7 +7,7 @@ test.each([
 ])('a reply that %s is a failure that the status can show', async (_, body) => {
   const reply = requestJson(
     `data:,${body}`,
-    {},
+    { timeout: 1000 },
     z.object({ data: z.array(z.string()) }),
     jest.fn(),
   );

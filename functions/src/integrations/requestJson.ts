@@ -1,19 +1,19 @@
 import type { z } from 'zod';
-import { SECOND } from '../../../domain/time';
 import { ServiceFailure } from './ServiceFailure';
 
-export const REQUEST_TIMEOUT = 20 * SECOND;
+const NO_CONTENT = 204;
 
 /** Asks a service once. `failureOf` reads its error replies, whose body is undefined unless it is JSON. */
 export async function requestJson<T>(
   url: string,
-  init: RequestInit,
+  { timeout, ...init }: RequestInit & { timeout: number },
   replySchema: z.ZodType<T>,
   failureOf: (status: number, body: unknown, headers: Headers) => ServiceFailure,
 ): Promise<T> {
   let response: Response;
   try {
-    response = await fetch(url, { ...init, signal: AbortSignal.timeout(REQUEST_TIMEOUT) });
+    response = await fetch(url, { ...init, signal: AbortSignal.timeout(timeout) });
+    if (response.status === NO_CONTENT) return replySchema.parse(undefined);
     if (response.ok) return replySchema.parse(await response.json());
   } catch (cause) {
     throw Object.assign(new ServiceFailure('unreachable'), { cause });

@@ -1,15 +1,16 @@
 import * as logger from 'firebase-functions/logger';
-import { SERVICE_NAMES, type Connection } from '../../../domain/integrations/connection';
-import { MINUTE } from '../../../domain/time';
-import { sendAlert } from '../alerts/sendAlert';
-import { derivedId } from '../core/ids';
+import { isAccountWide, isPolled, type Connection } from '../../../domain/integrations/connection';
+import { HOUR, MINUTE } from '../../../domain/time';
 import { inTransaction } from '../core/inTransaction';
-import { readAll, readOne, stored } from '../core/records';
+import { readOne, stored } from '../core/records';
 import { retryIfContended } from '../core/retry';
-import type { WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
+import { alertOfProblem } from './alertOfProblem';
 import { connectionsIn, secretsIn, type Connected, type Secret } from './connections';
 import { ServiceFailure } from './ServiceFailure';
+
+/** An outage or a rate limit that has gone on for this long is no longer waited out in silence. */
+const PASSES_WITHIN = 3 * HOUR;
 
 type Subject = Pick<Connected, 'data' | 'connection'>;
 
@@ -41,38 +42,37 @@ export async function recordSuccess({ clock }: Services, subject: Subject): Prom
   // A burst of messages would otherwise queue on this one document.
   const isUpToDate = problem === null && lastSyncAt !== null && clock() - lastSyncAt < MINUTE;
   if (isUpToDate) return;
-  await changeStatus(subject, { status: 'connected', problem: null, lastSyncAt: clock() });
+  await changeStatus(subject, {
+    status: 'connected',
+    problem: null,
+    problemCode: null,
+    firstFailedAt: null,
+    lastSyncAt: clock(),
+  });
 }
 
 export async function recordFailure(
   services: Services,
   subject: Subject,
-  { problem, status, code, cause }: ServiceFailure,
+  failure: ServiceFailure,
 ): Promise<void> {
+  const { problem, status, code, cause } = failure;
   const { data, connection } = subject;
   logger.warn(`${connection.id} of workspace ${data.id} failed`, { problem, status, code, cause });
-  const needsSomeone = problem === 'revoked' || problem === 'restricted';
+  const now = services.clock();
+  const firstFailedAt = connection.firstFailedAt ?? now;
+  // A service that is polled gets the same request each time, so its refusal will last too.
+  const stopsTheNews = !failure.isPassing || now - firstFailedAt >= PASSES_WITHIN;
+  const needsSomeone = isAccountWide(problem) || (isPolled(connection.service) && stopsTheNews);
   const isCurrent = await changeStatus(subject, {
     problem,
+    problemCode: code === undefined ? null : String(code),
+    firstFailedAt,
+    lastTryAt: now,
     ...(needsSomeone && { status: 'error' }),
   });
-  if (!isCurrent || !needsSomeone) return;
-
-  for (const member of await whoCanMend(data, connection)) {
-    await sendAlert(services, data, member, {
-      id: derivedId(connection.id, connection.connectedAt, problem),
-      kind: 'integrationError',
-      params: { service: SERVICE_NAMES[connection.service] },
-      leadId: null,
-    });
-  }
-}
-
-/** Whoever connected it, or the Admins if that member can no longer reconnect it. */
-async function whoCanMend(data: WorkspaceData, { connectedById, memberId }: Connection) {
-  const member = await readOne(data.members.doc(connectedById));
-  if (member && (memberId || (member.active && member.role === 'admin'))) return [member];
-  return readAll(data.members.where('role', '==', 'admin'));
+  if (isCurrent && needsSomeone)
+    await alertOfProblem(services, data, connection, { problem, firstFailedAt });
 }
 
 /** Says false, and changes nothing, if it has been disconnected or connected afresh meanwhile. */

@@ -1,6 +1,6 @@
 import type { Services } from '../services';
 
-export const LEGAL_PAGES = ['privacy', 'delete-account'] as const;
+export const LEGAL_PAGES = ['home', 'privacy', 'delete-account'] as const;
 
 export interface LegalPage {
   title: string;

@@ -1,5 +1,28 @@
 import type { LegalPage, LegalWords } from './LegalWords';
 
+const home = (operator: string): LegalPage => ({
+  title: 'DealDori',
+  introduction: `DealDori is a phone app in which small sales teams keep their leads, follow-ups and deals, with or without a signal. ${operator} runs it.`,
+  sections: [
+    {
+      heading: 'What it does',
+      points: [
+        'It gathers enquiries from your website, ads, portals and WhatsApp, and gives each to the right person.',
+        'It reminds you whom to call, and keeps each lead’s calls, messages and notes together.',
+        'It shows your pipeline, your wins and how the team is doing.',
+      ],
+    },
+    {
+      heading: 'Why it may ask for your Google or Microsoft account',
+      points: [
+        'If you connect Gmail or Outlook, it reads your mail to find messages with your leads, shows them on those leads’ timelines, and stops automatic follow-ups when a lead replies. It never sends, changes or deletes your mail.',
+        'If you connect Google Sheets, it creates a spreadsheet of the leads that you export. It can open only the files that it created.',
+        'Both are optional, and you can disconnect them in the app at any time.',
+      ],
+    },
+  ],
+});
+
 const privacy = (operator: string): LegalPage => ({
   title: 'DealDori privacy notice',
   introduction: `DealDori is an app in which sales teams keep their leads. ${operator} runs it and answers for members’ accounts. Each business decides what it records about its leads, and we keep that on its behalf.`,
@@ -9,6 +32,7 @@ const privacy = (operator: string): LegalPage => ({
       points: [
         'Your name, email address, role, language, time zone and notification settings, and your phone number if you give it. Passwords and sign-in codes are stored only as hashes.',
         'Your work: leads, notes, tasks, the calls and meetings that you log, imports, notifications, and the addresses of people you invite.',
+        'A log of exports, role changes and bulk deletions, which your workspace’s Admins see. It keeps your name until the workspace is deleted.',
         'On your phone, a copy of the leads that you may see, so that the app works offline. It is left out of the phone’s backups and erased when you sign out.',
         'Server logs, which include IP addresses, to find faults and abuse. To limit spam, asking for a sign-in code briefly stores a hash of your IP address.',
       ],
@@ -25,7 +49,7 @@ const privacy = (operator: string): LegalPage => ({
     {
       heading: 'If a service is connected',
       points: [
-        'Gmail or Outlook: we check the mailbox for mail to or from that member’s own leads, and put its subject, time and a short preview on the lead’s timeline. No other mail is stored.',
+        'Gmail or Outlook: we check the mailbox for mail to or from that member’s own leads, and from leads that were theirs within 90 days, and put its subject, time and a short preview on the lead’s timeline. No other mail is stored.',
         'WhatsApp Business, Facebook or Instagram: we store the messages exchanged with leads, a sender’s WhatsApp name, number and id, and the answers given on lead ads.',
         'Google Sheets: we write the leads that a member exports into a new spreadsheet, and can open none of their other files.',
         'The access token stays on our server, and disconnecting deletes it. Our use of information from Google APIs adheres to the Google API Services User Data Policy, including its Limited Use requirements.',
@@ -45,7 +69,7 @@ const privacy = (operator: string): LegalPage => ({
       points: [
         'An account, a lead or a workspace is kept until it is deleted.',
         'A deleted lead can be restored for 30 days, and is then erased with its history.',
-        'A hash of an address that opted out or bounced stays as long as the workspace does, so that it gets no more sequence messages. So does a hash of a WhatsApp number or id that asked for them again.',
+        'A hash of an address that opted out or bounced stays as long as the workspace does, so that it gets no more sequence messages. So does a hash of a WhatsApp number or id that asked for them again, and a hash of each address that a sequence has gone to, so that it is not sent twice.',
       ],
     },
     {
@@ -95,7 +119,7 @@ const deleteAccount = (operator: string): LegalPage => ({
 });
 
 export const en: LegalWords = ({ name }) => ({
-  pages: { privacy: privacy(name), 'delete-account': deleteAccount(name) },
+  pages: { home: home(name), privacy: privacy(name), 'delete-account': deleteAccount(name) },
   contact: 'Contact',
   notFound: 'There is no such page',
 });

@@ -9,16 +9,20 @@ const OTHER_LANGUAGE = {
   hi: html`<a href="?lang=en" lang="en">Read in English</a>`,
 };
 
-/** `/legal/privacy` and `/legal/delete-account`, which the app stores link to. */
-export const serveLegal: Route = async ({ settings: { operator } }, request, response) => {
+/** The pages that the app stores and Google's verification link to. With no path, it serves the home page. */
+export const serveLegal: Route = async (
+  { settings: { operator, publicUrl } },
+  request,
+  response,
+) => {
   const language = visitorLanguage(request);
   const { pages, contact, notFound } = { en, hi }[language](operator);
-  const name = LEGAL_PAGES.find(each => request.path === `/${each}`);
+  const name = LEGAL_PAGES.find(each => each === (request.path.slice(1) || 'home'));
   if (!name) return sendPage(response, { language, status: 404, title: notFound, body: html`` });
 
   const { title, introduction, sections } = pages[name];
   const otherPages = LEGAL_PAGES.filter(other => other !== name).map(
-    other => html`<a href="${other}?lang=${language}">${pages[other].title}</a>`,
+    other => html`<a href="${publicUrl}/legal/${other}?lang=${language}">${pages[other].title}</a>`,
   );
   const body = html`
     <nav>${OTHER_LANGUAGE[language]} ${otherPages}</nav>

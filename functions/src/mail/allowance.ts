@@ -1,22 +1,23 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import type { MailHold } from '../../../domain/sequences/enrolment';
+import type { Member } from '../../../domain/model/member';
 import { DAY } from '../../../domain/time';
+import { findProof } from '../account/proofs';
 import { readAll, recordsIn } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
 
-const MOST_USERS_PER_LOOKUP = 100;
+/** An address that was typed at sign-up and never proved may be a stranger's. */
+export async function hasProvedAddress(services: Services, { id, email }: Member) {
+  return (await findProof(services, { uid: id, email })) !== undefined;
+}
 
 /** A workspace may send invites and sequence mail only once an Admin has proved their address. */
-export async function hasProvedAdmin({ auth }: Services, data: WorkspaceData): Promise<boolean> {
-  const admins = await readAll(
-    data.members
-      .where('role', '==', 'admin')
-      .where('active', '==', true)
-      .limit(MOST_USERS_PER_LOOKUP),
-  );
-  const { users } = await auth.getUsers(admins.map(admin => ({ uid: admin.id })));
-  return users.some(user => user.emailVerified);
+export async function hasProvedAdmin(services: Services, data: WorkspaceData): Promise<boolean> {
+  const admins = data.members.where('role', '==', 'admin').where('active', '==', true);
+  for (const admin of await readAll(admins)) {
+    if (await hasProvedAddress(services, admin)) return true;
+  }
+  return false;
 }
 
 /** What is left of the workspace's cap for this UTC day, to be spent in the same transaction. */
@@ -37,8 +38,10 @@ export async function readMailAllowance(
   return {
     left: Math.max(0, settings.dailyMailCap - sent),
     renewsAt: (day + 1) * DAY,
+    /** A negative count gives back what was not sent after all. */
     spend(count: number) {
-      if (count > 0) transaction.set(counter, { id: counter.id, day, sent: sent + count });
+      if (count !== 0)
+        transaction.set(counter, { id: counter.id, day, sent: Math.max(0, sent + count) });
     },
   };
 }
@@ -56,17 +59,4 @@ export function takeMailAllowance(
     allowance.spend(granted);
     return granted;
   });
-}
-
-/** Why the workspace can send no mail just now, or null if it can. */
-export async function findMailHold(
-  services: Services,
-  data: WorkspaceData,
-): Promise<MailHold | null> {
-  if (!(await hasProvedAdmin(services, data))) return 'addressUnproved';
-  const { left } = await services.db.runTransaction(
-    transaction => readMailAllowance(services, data, transaction, services.clock()),
-    { readOnly: true },
-  );
-  return left === 0 ? 'mailCapReached' : null;
 }

@@ -33,8 +33,12 @@ export interface SmtpAccount {
   auth?: { user: string; pass: string };
 }
 
-export function createSmtpMailer(fromAddress: string, account: SmtpAccount): Mailer {
-  const transport = createTransport({ ...account, ...TIMEOUTS, pool: true });
+export function createSmtpMailer(
+  fromAddress: string,
+  account: SmtpAccount,
+  timeouts = TIMEOUTS,
+): Mailer {
+  const transport = createTransport({ ...account, ...timeouts, pool: true });
   return {
     async send({ to, fromName = 'DealDori', unsubscribeUrl, ...content }) {
       await transport.sendMail({

@@ -18,8 +18,10 @@ export interface OutboundSender {
  * Reaches only public HTTPS addresses, checked after DNS, and follows no
  * redirect. It cannot use fetch, which ignores the agent that does the checking.
  */
-export function createOutboundSender(): OutboundSender {
-  const agent = new RequestFilteringHttpsAgent();
+export function createOutboundSender(
+  agent = new RequestFilteringHttpsAgent(),
+  timeout = TIMEOUT,
+): OutboundSender {
   return {
     post: (url, headers, body) =>
       new Promise((resolve, reject) => {
@@ -27,7 +29,7 @@ export function createOutboundSender(): OutboundSender {
           method: 'POST',
           headers,
           agent,
-          signal: AbortSignal.timeout(TIMEOUT),
+          signal: AbortSignal.timeout(timeout),
         };
         request(url, options, response => {
           resolve({

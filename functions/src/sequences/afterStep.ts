@@ -1,14 +1,14 @@
 import { ended, type Enrolment } from '../../../domain/sequences/enrolment';
 import { SEQUENCE_WORDING } from '../../../domain/sequences/wording';
 import { HOUR, MINUTE } from '../../../domain/time';
-import { entryAbout, type EnrolmentChange } from './changeEnrolments';
-import type { ClaimedStep, StepFailure, StepResult } from './channel';
+import { entryAbout, quietly, type EnrolmentChange } from './changeEnrolments';
+import type { ClaimedStep, StepFailure, StepHold, StepResult } from './channel';
 import { scheduled } from './schedule';
 
 /** The waits after a step's first and second failure. The third is the last. */
 const BACKOFF = [15 * MINUTE, 2 * HOUR];
 
-type Around = Omit<ClaimedStep, 'step' | 'address'>;
+type Around = Pick<ClaimedStep, 'enrolment' | 'sequence' | 'owner' | 'workspace'>;
 
 /** What a step's result does to its enrolment, which `latest` gives as it now stands. */
 export function afterStep(
@@ -17,28 +17,34 @@ export function afterStep(
   result: StepResult,
   now: number,
 ): EnrolmentChange {
-  const entries = [entryFor(claimed, result, now)];
-  // It was stopped while the step was on its way.
-  if (latest.claimedStepId !== claimed.step.id) return { enrolment: latest, entries };
-  if (result.kind !== 'failed') {
-    return { enrolment: passed({ ...claimed, enrolment: latest }, claimed.step.id, now), entries };
-  }
+  const { step, sequence, workspace } = claimed;
+  const entries = entriesFor(claimed, result, now);
+  const isStillClaimed = latest.claimedStepId === step.id;
 
-  const failed = afterFailure(latest, result, now);
-  return { ...failed, entries: [...entries, ...failed.entries] };
+  if (result.kind === 'failed' || result.kind === 'held') {
+    const change = isStillClaimed ? afterSetback(latest, result, now) : quietly(latest);
+    return { ...change, entries: [...entries, ...change.entries] };
+  }
+  if (isStillClaimed)
+    return { enrolment: scheduled(passed(latest, step.id, now), sequence, workspace), entries };
+  // One that was stopped meanwhile may be resumed, and must not send this step again.
+  const isStopped = latest.status === 'stopped';
+  return { enrolment: isStopped ? passed(latest, step.id, now) : latest, entries };
 }
 
-/** Counts a failure against an enrolment's next step, which is then tried again or given up. */
-export function afterFailure(
+/** Holds an enrolment's next step, or counts a failure against it and tries again or gives up. */
+export function afterSetback(
   enrolment: Enrolment,
-  { isFinal, leastWait = 0 }: StepFailure,
+  setback: StepFailure | StepHold,
   now: number,
 ): EnrolmentChange {
-  const failed = { ...enrolment, failures: enrolment.failures + 1, claimedStepId: null };
-  const wait = isFinal ? undefined : BACKOFF[enrolment.failures];
-  if (wait) {
-    return { enrolment: { ...failed, nextRunAt: now + Math.max(wait, leastWait) }, entries: [] };
-  }
+  const unclaimed = { ...enrolment, claimedStepId: null };
+  if (setback.kind === 'held')
+    return quietly(unclaimed, { heldBy: setback.by, nextRunAt: now + setback.wait });
+
+  const failed = { ...unclaimed, failures: enrolment.failures + 1 };
+  const wait = setback.isFinal ? undefined : BACKOFF[enrolment.failures];
+  if (wait) return quietly(failed, { nextRunAt: now + Math.max(wait, setback.leastWait ?? 0) });
   return {
     enrolment: ended(failed, 'failed'),
     entries: [entryAbout(enrolment, 'sequenceFailed', now)],
@@ -46,32 +52,39 @@ export function afterFailure(
 }
 
 /** A crash left the step claimed. It may have gone, and a missed message does less harm than a repeat. */
-export function afterInterruption(around: Around, stepId: string, now: number): EnrolmentChange {
-  const { unconfirmed } = SEQUENCE_WORDING[around.owner?.language ?? 'en'];
+export function afterInterruption(
+  { enrolment, sequence, owner, workspace }: Around,
+  stepId: string,
+  now: number,
+): EnrolmentChange {
+  const { unconfirmed } = SEQUENCE_WORDING[owner?.language ?? 'en'];
   return {
-    enrolment: passed(around, stepId, now),
-    entries: [entryAbout(around.enrolment, 'stepFailed', now, unconfirmed)],
+    enrolment: scheduled(passed(enrolment, stepId, now), sequence, workspace),
+    entries: [entryAbout(enrolment, 'stepFailed', now, unconfirmed)],
   };
 }
 
-function passed({ enrolment, sequence, workspace }: Around, stepId: string, now: number) {
-  const moved = {
+function passed(enrolment: Enrolment, stepId: string, now: number): Enrolment {
+  const passedStepIds = [...enrolment.passedStepIds, stepId];
+  return {
     ...enrolment,
-    passedStepIds: [...enrolment.passedStepIds, stepId],
+    passedStepIds,
+    stepIndex: passedStepIds.length,
     lastStepAt: now,
     failures: 0,
     claimedStepId: null,
   };
-  return scheduled(moved, sequence, workspace.timeZone);
 }
 
-function entryFor({ enrolment, step }: ClaimedStep, result: StepResult, now: number) {
+function entriesFor({ enrolment, step }: ClaimedStep, result: StepResult, now: number) {
   switch (result.kind) {
     case 'sent':
-      return { ...entryAbout(enrolment, 'stepSent', now, result.text), type: step.channel };
+      return [{ ...entryAbout(enrolment, 'stepSent', now, result.text), type: step.channel }];
     case 'skipped':
-      return entryAbout(enrolment, result.event, now);
+      return [entryAbout(enrolment, result.event, now)];
     case 'failed':
-      return entryAbout(enrolment, 'stepFailed', now, result.detail);
+      return [entryAbout(enrolment, 'stepFailed', now, result.detail)];
+    case 'held':
+      return [];
   }
 }

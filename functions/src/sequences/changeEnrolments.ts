@@ -7,9 +7,10 @@ import {
   type Activity,
   type ActivityEvent,
 } from '../../../domain/model/timeline';
+import { partsOf } from '../../../domain/readers/parts';
 import type { Enrolment } from '../../../domain/sequences/enrolment';
 import { inTransaction } from '../core/inTransaction';
-import type { WorkspaceData } from '../core/workspaceData';
+import { leadUpdate, type WorkspaceData } from '../core/workspaceData';
 import { enrolmentsIn } from './collections';
 
 export const ENROLMENTS_PER_COMMIT = 250;
@@ -20,6 +21,11 @@ export interface EnrolmentChange {
   entries: Activity[];
 }
 
+/** A change that the timeline need not tell of. */
+export function quietly(enrolment: Enrolment, changes: Partial<Enrolment> = {}): EnrolmentChange {
+  return { enrolment: { ...enrolment, ...changes }, entries: [] };
+}
+
 /** A timeline entry whose summary is the sequence's name, then any detail. */
 export function entryAbout(
   { leadId, sequenceName }: Enrolment,
@@ -27,15 +33,9 @@ export function entryAbout(
   at: number,
   detail?: string,
 ): Activity {
-  const summary = detail ? `${sequenceName}: ${detail}` : sequenceName;
-  return newActivity({
-    id: randomUUID(),
-    leadId,
-    type: 'system',
-    event,
-    summary: summary.slice(0, ACTIVITY_LIMITS.summary),
-    at,
-  });
+  const text = detail ? `${sequenceName}: ${detail}` : sequenceName;
+  const [summary = ''] = partsOf(text, ACTIVITY_LIMITS.summary);
+  return newActivity({ id: randomUUID(), leadId, type: 'system', event, summary, at });
 }
 
 export async function readEnrolments(
@@ -57,6 +57,8 @@ export function writeChanges(
     transaction.set(enrolmentsIn(data).doc(enrolment.id), enrolment);
     for (const entry of entries) transaction.set(data.activities.doc(entry.id), entry);
   }
+  const leadIds = new Set(changes.flatMap(({ entries }) => entries.map(entry => entry.leadId)));
+  for (const leadId of leadIds) transaction.update(data.leads.doc(leadId), leadUpdate({}));
 }
 
 /** Changes enrolments from their latest state. `change` gives null to leave one be. */

@@ -1,8 +1,10 @@
+import type { MessageContext } from '../../../domain/leads/placeholders';
 import type { Lead } from '../../../domain/model/lead';
 import type { Member } from '../../../domain/model/member';
 import type { Workspace } from '../../../domain/model/workspace';
-import type { Enrolment } from '../../../domain/sequences/enrolment';
+import type { Enrolment, Hold } from '../../../domain/sequences/enrolment';
 import type { Sequence, Step } from '../../../domain/sequences/sequence';
+import { languageOf } from '../../../domain/sequences/wording';
 import type { WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
 
@@ -17,6 +19,16 @@ export interface ClaimedStep {
   workspace: Workspace;
   /** The lead's email or phone, as the step's channel needs. Null if it has none that works. */
   address: string | null;
+  /** The step's result, if that is known without sending anything. */
+  obstacle: StepResult | null;
+}
+
+/** What fills the placeholders of a message that reads as `text` does. */
+export function contextFor(
+  { lead, owner, workspace }: Pick<ClaimedStep, 'lead' | 'owner' | 'workspace'>,
+  text: string,
+): MessageContext {
+  return { lead, ownerName: owner?.displayName ?? '', workspace, language: languageOf(text) };
 }
 
 export interface StepFailure {
@@ -27,9 +39,22 @@ export interface StepFailure {
   leastWait?: number;
 }
 
+export interface StepHold {
+  kind: 'held';
+  by: Hold;
+  /** How long until it is tried again, unless something releases it sooner. */
+  wait: number;
+  /** The service's own status, for an Admin to pass on. */
+  detail?: string;
+}
+
 export type StepResult =
   | { kind: 'sent'; text: string }
-  | { kind: 'skipped'; event: 'stepSkippedNoAddress' | 'stepSkippedNoWhatsApp' }
+  | {
+      kind: 'skipped';
+      event: 'stepSkippedNoAddress' | 'stepSkippedNoWhatsApp' | 'stepSkippedRepeat';
+    }
+  | StepHold
   | StepFailure;
 
 /** Sends one step. If it rejects, nobody knows whether the step went, so it is not sent again. */
@@ -38,3 +63,12 @@ export type Channel = (
   data: WorkspaceData,
   claimed: ClaimedStep & { address: string },
 ) => Promise<StepResult>;
+
+/** `down` is a number whose whole account has lately been refused. */
+export type WhatsAppState = 'absent' | 'ready' | 'down';
+
+/** How sequences reach a workspace's WhatsApp number. */
+export interface WhatsAppLine {
+  stateOf(data: WorkspaceData, now: number): Promise<WhatsAppState>;
+  send: Channel;
+}

@@ -2,31 +2,40 @@ import type { Enrolment } from '../../../domain/sequences/enrolment';
 import { MINUTE } from '../../../domain/time';
 import { inTransaction } from '../core/inTransaction';
 import type { WorkspaceData } from '../core/workspaceData';
-import { hasProvedAdmin, readMailAllowance } from '../mail/allowance';
+import { hasProvedAdmin } from '../mail/allowance';
+import { readSequenceAllowance } from '../mail/sequenceAllowance';
 import type { Services } from '../services';
-import { readEnrolments, writeChanges, type EnrolmentChange } from './changeEnrolments';
-import type { ClaimedStep } from './channel';
+import { quietly, readEnrolments, writeChanges } from './changeEnrolments';
+import type { ClaimedStep, StepResult } from './channel';
+import { awaitedProofs, MENDING_RECHECKED_AFTER } from './holds';
 import { reviewDue } from './reviewDue';
+import { readStepLog } from './stepLog';
 
 /** Longer than a run can live. A claim that is still there after this was left by a crash. */
 const CLAIM_LASTS = 10 * MINUTE;
 
-const PROOF_RECHECKED_AFTER = 30 * MINUTE;
+const REPEAT: StepResult = { kind: 'skipped', event: 'stepSkippedRepeat' };
 
-type Claimer = (enrolmentIds: string[], now: number) => Promise<ClaimedStep[]>;
+type Claimer = (data: WorkspaceData, enrolmentIds: string[], now: number) => Promise<ClaimedStep[]>;
 
-/** Makes one run's claims on a workspace one at a time, since they all spend from its mail counter. */
-export function createClaimer(services: Services, data: WorkspaceData): Claimer {
-  let isProved: boolean | undefined;
+/** Makes one run's claims one at a time, since they all spend from the same mail counter. */
+export function createClaimer(services: Services): Claimer {
+  const proofs = new Map<string, boolean>();
   let latest = Promise.resolve<ClaimedStep[]>([]);
-  return (enrolmentIds, now) => {
+  return (data, enrolmentIds, now) => {
     async function claim() {
-      isProved ??= await hasProvedAdmin(services, data);
+      const isProved = proofs.get(data.id) ?? (await hasProvedAdmin(services, data));
+      proofs.set(data.id, isProved);
       return claimSteps(services, data, enrolmentIds, { now, isProved });
     }
     latest = latest.then(claim, claim);
     return latest;
   };
+}
+
+/** Whether a step spends from the mail allowance. */
+export function isMailToSend({ step, address, obstacle }: ClaimedStep): boolean {
+  return step.channel === 'email' && address !== null && obstacle === null;
 }
 
 /**
@@ -42,31 +51,48 @@ function claimSteps(
   return inTransaction(data, async transaction => {
     const [enrolments, allowance] = await Promise.all([
       readEnrolments(transaction, data, enrolmentIds),
-      readMailAllowance(services, data, transaction, now),
+      readSequenceAllowance(services, data, transaction, now),
     ]);
     const due = enrolments.filter(({ nextRunAt }) => nextRunAt !== null && nextRunAt <= now);
-    const reviewed = await reviewDue(data, due, now);
+    const reviewed = await reviewDue(services, data, due, now);
     const steps = reviewed.filter(each => 'step' in each);
+    const log = await readStepLog(
+      transaction,
+      data,
+      steps.flatMap(({ sequence, address }) =>
+        address ? { sequenceId: sequence.id, address } : [],
+      ),
+    );
 
-    const mails = steps.filter(({ step, address }) => step.channel === 'email' && address !== null);
-    const held = mails.slice(isProved ? allowance.left : 0);
-    const hold: Partial<Enrolment> = isProved
-      ? { heldBy: 'mailCapReached', nextRunAt: allowance.renewsAt }
-      : { heldBy: 'addressUnproved', nextRunAt: now + PROOF_RECHECKED_AFTER };
-    const claimed = steps.filter(each => !held.includes(each));
+    const mostMails = isProved ? allowance.left : 0;
+    const claimed: ClaimedStep[] = [];
+    const held: Enrolment[] = [];
+    for (const each of steps) {
+      const { enrolment, step, address, obstacle } = each;
+      if (address === null || obstacle) {
+        claimed.push(each);
+      } else if (log.wouldRepeat({ enrolment, step, address })) {
+        claimed.push({ ...each, obstacle: REPEAT });
+      } else if (isMailToSend(each) && claimed.filter(isMailToSend).length >= mostMails) {
+        held.push(enrolment);
+      } else {
+        log.add({ enrolment, step, address }, now);
+        claimed.push(each);
+      }
+    }
 
-    allowance.spend(mails.length - held.length);
+    const recheckAt = isProved ? allowance.renewsAt : now + MENDING_RECHECKED_AFTER;
+    const heldBy = isProved ? 'mailCapReached' : 'addressUnproved';
+    if (!isProved && held.length > 0)
+      transaction.set(awaitedProofs(data).doc(data.id), { id: data.id, recheckAt });
+    allowance.spend(claimed.filter(isMailToSend).length);
     writeChanges(transaction, data, [
       ...reviewed.filter(each => 'entries' in each),
-      ...held.map(({ enrolment }) => quietly(enrolment, hold)),
+      ...held.map(enrolment => quietly(enrolment, { heldBy, nextRunAt: recheckAt })),
       ...claimed.map(({ enrolment, step }) =>
         quietly(enrolment, { claimedStepId: step.id, nextRunAt: now + CLAIM_LASTS, heldBy: null }),
       ),
     ]);
     return claimed;
   });
-}
-
-function quietly(enrolment: Enrolment, changes: Partial<Enrolment>): EnrolmentChange {
-  return { enrolment: { ...enrolment, ...changes }, entries: [] };
 }

@@ -16,6 +16,14 @@ export function enrolmentId(leadId: string, sequenceId: string): string {
   return derivedId(leadId, sequenceId);
 }
 
+export function enrolmentsOfLead(data: WorkspaceData, leadId: string) {
+  return enrolmentsIn(data).where('leadId', '==', leadId);
+}
+
+export function failedEnrolments(data: WorkspaceData, sequenceId: string) {
+  return enrolmentsIn(data).where('sequenceId', '==', sequenceId).where('status', '==', 'failed');
+}
+
 export function activeEnrolments(data: WorkspaceData, field: 'leadId' | 'sequenceId', id: string) {
   return enrolmentsIn(data).where(field, '==', id).where('status', '==', 'active');
 }

@@ -1,26 +1,35 @@
 import { unknownPlaceholders } from '../../../domain/leads/placeholders';
+import type { Workspace } from '../../../domain/model/workspace';
 import { refuseSequence } from '../../../domain/sequences/calls';
 import type { Enrolment } from '../../../domain/sequences/enrolment';
-import { SEQUENCE_LIMITS, templatesOf, type Sequence } from '../../../domain/sequences/sequence';
+import {
+  firstDraftStep,
+  SEQUENCE_LIMITS,
+  templatesOf,
+  type Sequence,
+} from '../../../domain/sequences/sequence';
 import type { Caller } from '../core/handlers';
 import { hasRoomFor } from '../core/hasRoomFor';
 import { readAll } from '../core/records';
-import { readWorkspace } from '../core/workspaceData';
-import { readWhatsApp } from '../integrations/whatsapp/setup';
+import { readWorkspace, type WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
-import { changeEnrolments } from './changeEnrolments';
+import { changeEnrolments, quietly } from './changeEnrolments';
 import { activeEnrolments, sequencesIn } from './collections';
-import { scheduled } from './schedule';
+import { scheduled, type Hours } from './schedule';
 import { stopping } from './stop';
 
-export async function writeSequence(_: Services, { data }: Caller, sequence: Sequence) {
+export async function writeSequence(
+  { whatsApp, clock }: Services,
+  { data }: Caller,
+  sequence: Sequence,
+) {
   const workspace = await readWorkspace(data);
   const templates = sequence.steps.flatMap(templatesOf);
   const [name] = templates.flatMap(template => unknownPlaceholders(template, workspace));
   if (name) throw refuseSequence('unknownPlaceholder', { name });
-  const draft = sequence.steps.findIndex(step => step.channel === 'whatsapp' && !step.template);
-  if (draft >= 0 && (await readWhatsApp(data))) {
-    throw refuseSequence('needsTemplate', { number: draft + 1 });
+  const number = firstDraftStep(sequence);
+  if (number !== null && (await whatsApp.stateOf(data, clock())) !== 'absent') {
+    throw refuseSequence('needsTemplate', { number });
   }
   const max = SEQUENCE_LIMITS.sequences;
   if (!(await hasRoomFor(sequencesIn(data), sequence.id, max))) {
@@ -28,17 +37,34 @@ export async function writeSequence(_: Services, { data }: Caller, sequence: Seq
   }
 
   await sequencesIn(data).doc(sequence.id).set(sequence);
-  const active = await readAll(activeEnrolments(data, 'sequenceId', sequence.id));
-  await changeEnrolments(data, active, enrolment =>
-    isWaitingOutDelay(enrolment)
-      ? { enrolment: scheduled(enrolment, sequence, workspace.timeZone), entries: [] }
+  await reschedule(data, sequence, workspace);
+}
+
+export async function writeSendingHours(
+  _: Services,
+  { data }: Caller,
+  sendingHours: Workspace['sendingHours'],
+) {
+  await data.workspace.update({ sendingHours });
+  const workspace = await readWorkspace(data);
+  for (const sequence of await readAll(sequencesIn(data))) {
+    await reschedule(data, sequence, workspace);
+  }
+}
+
+async function reschedule(data: WorkspaceData, sequence: Sequence, hours: Hours) {
+  const { docs } = await activeEnrolments(data, 'sequenceId', sequence.id).select().get();
+  await changeEnrolments(data, docs, enrolment =>
+    isTimedByItsStep(enrolment)
+      ? quietly(scheduled(enrolment, sequence, hours), { heldBy: null })
       : null,
   );
 }
 
-/** One that is being sent, retried or held keeps its time, and meets the edit when it next runs. */
-function isWaitingOutDelay({ status, claimedStepId, failures, heldBy }: Enrolment): boolean {
-  return status === 'active' && claimedStepId === null && failures === 0 && heldBy === null;
+/** One that is being sent, retried or held by a service keeps its time, and meets the edit when it next runs. */
+function isTimedByItsStep({ status, claimedStepId, failures, heldBy }: Enrolment): boolean {
+  if (heldBy !== null) return heldBy === 'needsTemplate';
+  return status === 'active' && claimedStepId === null && failures === 0;
 }
 
 export async function removeSequence(

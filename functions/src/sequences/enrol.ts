@@ -1,12 +1,14 @@
 import type { Transaction } from 'firebase-admin/firestore';
+import type { z } from 'zod';
 import { oversees } from '../../../domain/access';
+import { addressesOf } from '../../../domain/leadFields/addresses';
 import { byId, chunksOf } from '../../../domain/lists';
 import type { Lead } from '../../../domain/model/lead';
-import { refuse, type Refusal } from '../../../domain/refusal';
-import { refuseSequence, type RefusedLead } from '../../../domain/sequences/calls';
-import { barTo, type Bar, type Enrolment } from '../../../domain/sequences/enrolment';
-import type { Sequence } from '../../../domain/sequences/sequence';
+import { Refusal, refuse } from '../../../domain/refusal';
+import { refuseSequence, type enrolLeads, type RefusedLead } from '../../../domain/sequences/calls';
+import { barTo, type Enrolment } from '../../../domain/sequences/enrolment';
 import type { Caller } from '../core/handlers';
+import { derivedId } from '../core/ids';
 import { inTransaction } from '../core/inTransaction';
 import { readExisting, readOne } from '../core/records';
 import { readWorkspace, type WorkspaceData } from '../core/workspaceData';
@@ -20,22 +22,23 @@ import {
 } from './changeEnrolments';
 import { enrolmentId, sequencesIn } from './collections';
 import { readOptOuts } from './optOuts';
+import { resuming, type Occasion } from './resume';
 import { scheduled } from './schedule';
+import { readStepLog } from './stepLog';
 
-interface Start {
-  sequence: Sequence;
-  timeZone: string;
-  /** Null for a stage trigger. */
-  byMemberId: string | null;
-  now: number;
+interface Start extends Occasion {
+  /** The stage change whose trigger enrols. */
+  moveId: string | null;
+  /** Whether a member has agreed that it goes to people who have had it. */
+  again: boolean;
 }
 
 export async function enrolForMember(
   { clock }: Services,
   { data, member }: Caller,
-  { sequenceId, leadIds }: { sequenceId: string; leadIds: string[] },
+  { sequenceId, leadIds, again }: z.output<typeof enrolLeads.input>,
 ): Promise<{ refused: RefusedLead[] }> {
-  const [sequence, { timeZone }, found] = await Promise.all([
+  const [sequence, hours, found] = await Promise.all([
     readOne(sequencesIn(data).doc(sequenceId)),
     readWorkspace(data),
     readExisting(data.leads, leadIds).then(byId),
@@ -50,7 +53,14 @@ export async function enrolForMember(
     else refused.push({ leadId, reason: refuse(lead ? 'notAllowed' : 'leadGone').reason });
   }
 
-  const start = { sequence, timeZone, byMemberId: member.id, now: clock() };
+  const start = {
+    sequence,
+    hours,
+    byMemberId: member.id,
+    now: clock(),
+    moveId: null,
+    again: again ?? false,
+  };
   for (const leads of chunksOf(allowed, ENROLMENTS_PER_COMMIT)) {
     const turnedAway = await inTransaction(data, async transaction => {
       const plan = await planEnrolments(transaction, data, leads, start);
@@ -70,28 +80,47 @@ export async function planEnrolments(
   start: Start,
 ) {
   const ids = leads.map(lead => enrolmentId(lead.id, start.sequence.id));
-  const [earlier, hasOptedOut] = await Promise.all([
+  const recipientsOf = (lead: Lead) =>
+    addressesOf(lead).map(address => ({ sequenceId: start.sequence.id, address }));
+  const [enrolments, hasOptedOut, log] = await Promise.all([
     readEnrolments(transaction, data, ids),
     readOptOuts(data, leads),
+    readStepLog(transaction, data, leads.flatMap(recipientsOf)),
   ]);
-  const active = new Set(earlier.filter(each => each.status === 'active').map(each => each.leadId));
+  const earlierByLead = new Map(enrolments.map(enrolment => [enrolment.leadId, enrolment]));
+
+  function planFor(lead: Lead): EnrolmentChange | Refusal {
+    const bar = barTo(lead, hasOptedOut(lead));
+    if (bar) return bar === 'deleted' ? refuse('leadGone') : refuseSequence(bar);
+    const earlier = earlierByLead.get(lead.id);
+    if (earlier?.status === 'active') return refuseSequence('alreadyEnrolled');
+    if (earlier && resumes(earlier, start))
+      return resuming({ ...earlier, begunByMoveId: start.moveId }, start);
+    const hasHadIt = earlier !== undefined || recipientsOf(lead).some(log.hasHadAny);
+    return hasHadIt && !start.again ? refuseSequence('enrolledBefore') : starting(lead.id, start);
+  }
 
   const changes: EnrolmentChange[] = [];
   const refused: RefusedLead[] = [];
   for (const lead of leads) {
-    const refusal = refusalFor(barTo(lead, hasOptedOut(lead)), active.has(lead.id));
-    if (refusal) refused.push({ leadId: lead.id, reason: refusal.reason });
-    else changes.push(starting(lead.id, start));
+    const plan = planFor(lead);
+    if (plan instanceof Refusal) refused.push({ leadId: lead.id, reason: plan.reason });
+    else changes.push(plan);
   }
   return { changes, refused };
 }
 
-function refusalFor(bar: Bar | null, isEnrolled: boolean): Refusal | null {
-  if (bar) return bar === 'deleted' ? refuse('leadGone') : refuseSequence(bar);
-  return isEnrolled ? refuseSequence('alreadyEnrolled') : null;
+/** Only a member resumes one that failed, since only they know that its cause is mended. */
+function resumes({ status, stopReason }: Enrolment, { byMemberId }: Start): boolean {
+  return stopReason === 'moveUndone' || (status === 'failed' && byMemberId !== null);
 }
 
-function starting(leadId: string, { sequence, timeZone, byMemberId, now }: Start): EnrolmentChange {
+export function enrolledEntryId({ id, enrolledAt }: Enrolment): string {
+  return derivedId('enrolled', id, enrolledAt);
+}
+
+function starting(leadId: string, start: Start): EnrolmentChange {
+  const { sequence, hours, byMemberId, now } = start;
   const fresh: Enrolment = {
     id: enrolmentId(leadId, sequence.id),
     leadId,
@@ -108,9 +137,12 @@ function starting(leadId: string, { sequence, timeZone, byMemberId, now }: Start
     failures: 0,
     claimedStepId: null,
     heldBy: null,
+    isRepeat: start.again,
+    begunByMoveId: start.moveId,
+    stoppedByMoveId: null,
   };
   return {
-    enrolment: scheduled(fresh, sequence, timeZone),
-    entries: [{ ...entryAbout(fresh, 'enrolled', now), byMemberId }],
+    enrolment: scheduled(fresh, sequence, hours),
+    entries: [{ ...entryAbout(fresh, 'enrolled', now), id: enrolledEntryId(fresh), byMemberId }],
   };
 }

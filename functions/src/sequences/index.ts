@@ -1,19 +1,22 @@
 import { ROLES } from '../../../domain/model/member';
 import {
   checkOptOut,
+  checkSequences,
   deleteSequence,
   enrolLeads,
   optOutLead,
-  readMailHold,
+  resumeFailed,
+  saveSendingHours,
   saveSequence,
   stopEnrolment,
 } from '../../../domain/sequences/calls';
 import type { Feature } from '../core/feature';
 import { forMember } from '../core/handlers';
-import { findMailHold } from '../mail/allowance';
-import { removeSequence, writeSequence } from './editSequences';
+import { removeSequence, writeSendingHours, writeSequence } from './editSequences';
 import { enrolForMember } from './enrol';
+import { describeHealth } from './health';
 import { copyOptOutToLead, optOutForMember, stopForMember } from './leadCalls';
+import { resumeAllFailed } from './resume';
 import { sendDueSteps } from './sendDueSteps';
 import { serveResubscribe, serveUnsubscribe } from './unsubscribePage';
 
@@ -21,9 +24,9 @@ export const sequences: Feature = {
   calls: [
     forMember(saveSequence, ['admin'], writeSequence),
     forMember(deleteSequence, ['admin'], removeSequence),
-    forMember(readMailHold, ['admin'], async (services, { data }) => ({
-      hold: await findMailHold(services, data),
-    })),
+    forMember(saveSendingHours, ['admin'], writeSendingHours),
+    forMember(checkSequences, ['admin'], describeHealth),
+    forMember(resumeFailed, ['admin'], resumeAllFailed),
     forMember(enrolLeads, ROLES, enrolForMember),
     forMember(stopEnrolment, ROLES, stopForMember),
     forMember(optOutLead, ROLES, optOutForMember),

@@ -7,10 +7,10 @@ import { inTransaction } from '../core/inTransaction';
 import { readOne } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
-import { afterFailure } from './afterStep';
-import { alertOfFailure } from './alertOfFailure';
+import { afterSetback } from './afterStep';
+import { alertOfFailures } from './alertOfTrouble';
 import { entryAbout, readEnrolments, writeChanges } from './changeEnrolments';
-import type { ClaimedStep, StepFailure } from './channel';
+import type { ClaimedStep, StepFailure, StepHold } from './channel';
 import { enrolmentsIn } from './collections';
 
 /** Goes out with a message and comes back with news of it, to say which try of which step it was. */
@@ -26,7 +26,7 @@ type Try = z.infer<typeof tagSchema>;
 interface LateFailure {
   messageId: string;
   tag: string;
-  describe(language: Language): StepFailure;
+  describe(language: Language): StepFailure | StepHold;
 }
 
 /** Counts a failure against a step that had seemed sent, once. A message that no sequence sent is ignored. */
@@ -48,13 +48,16 @@ export async function recordLateFailure(
     const [latest] = await readEnrolments(transaction, data, [tried.id]);
     if (!latest || (await transaction.get(data.activities.doc(id))).exists) return undefined;
     const entry = { ...entryAbout(latest, 'stepFailed', now, failure.detail), id };
-    transaction.set(data.activities.doc(id), entry);
-    if (!isStillAt(latest, tried)) return undefined;
-    const change = afterFailure(steppedBack(latest, tried), failure, now);
-    writeChanges(transaction, data, [change]);
-    return change.enrolment;
+    const change = isStillAt(latest, tried)
+      ? afterSetback(steppedBack(latest, tried), failure, now)
+      : undefined;
+    writeChanges(transaction, data, [
+      { enrolment: change?.enrolment ?? latest, entries: [entry, ...(change?.entries ?? [])] },
+    ]);
+    return change?.enrolment;
   });
-  if (counted?.status === 'failed') await alertOfFailure(services, data, counted, { lead, owner });
+  if (counted?.status === 'failed')
+    await alertOfFailures(services, data, [{ enrolment: counted, lead, owner }], now);
 }
 
 /** False once it has been stopped or begun afresh, or has gone on to a later step. */

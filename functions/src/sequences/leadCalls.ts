@@ -18,7 +18,7 @@ export async function stopForMember(
 ) {
   const lead = await readOverseenLead(caller, leadId);
   await changeEnrolments(caller.data, [{ id: enrolmentId(lead.id, sequenceId) }], enrolment =>
-    enrolment.status === 'active'
+    enrolment.status === 'active' || enrolment.status === 'failed'
       ? stopping(enrolment, 'byMember', clock(), caller.member.id)
       : null,
   );

@@ -7,6 +7,7 @@ import { readOne, stored } from '../core/records';
 import { readWorkspace, type WorkspaceData } from '../core/workspaceData';
 import { findMatches } from '../intake/findMatches';
 import { hasProvedAdmin, readMailAllowance } from '../mail/allowance';
+import { queueMail } from '../mail/outbox';
 import type { Services } from '../services';
 import { bouncesIn, optInsIn, optOutsIn } from './addressLists';
 import { refreshMark } from './optOuts';
@@ -26,7 +27,7 @@ export async function askToResubscribe(
 
   const { name } = await readWorkspace(data);
   const { subject, text } = SEQUENCE_WORDING[language].resubscribeMail;
-  await services.mailer.send({
+  await queueMail(services, {
     to: email,
     subject: subject(name),
     text: text(name, resubscribeUrlFor(services, data.id, email, language), RESUBSCRIBE_DAYS),

@@ -5,10 +5,10 @@ import { newActivity } from '../../../domain/model/timeline';
 import { inTransaction } from '../core/inTransaction';
 import { leadUpdate, type WorkspaceData } from '../core/workspaceData';
 import { findMatches } from '../intake/findMatches';
-import { userIdsOf } from '../integrations/whatsapp/people';
 import type { Services } from '../services';
 import { optInsIn, optOutsIn } from './addressLists';
 import { stopEnrolments } from './stop';
+import { userIdsOf } from './whatsAppSenders';
 
 /** Reads the opt-outs of these contacts, and gives a test for whether one of them has any. */
 export async function readOptOuts(data: WorkspaceData, contacts: readonly Contact[]) {

@@ -1,41 +1,59 @@
+import pMap from 'p-map';
 import { byId } from '../../../domain/lists';
-import { barTo, stepsAhead, type Enrolment } from '../../../domain/sequences/enrolment';
+import type { Lead } from '../../../domain/model/lead';
+import { barTo, ended, stepsAhead, type Enrolment } from '../../../domain/sequences/enrolment';
+import type { Step } from '../../../domain/sequences/sequence';
 import { readExisting } from '../core/records';
 import { readWorkspace, type WorkspaceData } from '../core/workspaceData';
+import type { Services } from '../services';
 import { bouncesIn } from './addressLists';
 import { afterInterruption } from './afterStep';
-import type { EnrolmentChange } from './changeEnrolments';
+import { quietly, type EnrolmentChange } from './changeEnrolments';
 import type { ClaimedStep } from './channel';
 import { sequencesIn } from './collections';
+import { obstacleTo } from './obstacles';
 import { readOptOuts } from './optOuts';
-import { scheduled } from './schedule';
-import { stopping } from './stop';
+import { goesAtAnyHour, scheduled, withinHours } from './schedule';
+import { stopping, stoppingAtBar } from './stop';
+import { userIdsOf } from './whatsAppSenders';
+
+type Reviewed = ClaimedStep | EnrolmentChange;
 
 /** The last check before sending. Each due enrolment gives its step, or a change in place of one. */
 export async function reviewDue(
+  services: Services,
   data: WorkspaceData,
   due: Enrolment[],
   now: number,
-): Promise<(ClaimedStep | EnrolmentChange)[]> {
-  const { workspace, sequences, leads, owners, hasOptedOut, bounced } = await readAround(data, due);
-  const { timeZone } = workspace;
+): Promise<Reviewed[]> {
+  const [{ workspace, sequences, leads, owners, hasOptedOut, bounced }, whatsApp] =
+    await Promise.all([readAround(data, due), services.whatsApp.stateOf(data, now)]);
+  const opensAt = withinHours(now, workspace);
 
-  return due.map(enrolment => {
+  async function addressFor({ channel }: Step, { id, email, phone, secondPhone }: Lead) {
+    if (channel === 'email') return email && !bounced.has(email) ? email : null;
+    return phone ?? secondPhone ?? (await userIdsOf(data, id))[0] ?? null;
+  }
+
+  return pMap(due, async (enrolment): Promise<Reviewed> => {
     const lead = leads.get(enrolment.leadId);
-    if (!lead) return stopping(enrolment, 'deleted', now);
+    if (!lead) return quietly(ended(enrolment, 'stopped', 'deleted'));
     const bar = barTo(lead, hasOptedOut(lead));
-    if (bar) return stopping(enrolment, bar, now);
+    if (bar) return stoppingAtBar(enrolment, lead, bar, now);
     const sequence = sequences.get(enrolment.sequenceId);
     if (!sequence) return stopping(enrolment, 'sequenceDeleted', now);
 
-    const owner = owners.get(lead.ownerId);
-    const around = { enrolment, sequence, lead, owner, workspace };
+    const around = { enrolment, sequence, lead, owner: owners.get(lead.ownerId), workspace };
     if (enrolment.claimedStepId) return afterInterruption(around, enrolment.claimedStepId, now);
 
     const [step] = stepsAhead(enrolment, sequence);
-    if (!step) return { enrolment: scheduled(enrolment, sequence, timeZone), entries: [] };
-    const address = step.channel === 'email' ? lead.email : lead.phone;
-    return { ...around, step, address: address && !bounced.has(address) ? address : null };
+    if (!step) return quietly(scheduled(enrolment, sequence, workspace));
+    // A retry, or the end of a hold, can fall at any hour.
+    if (opensAt > now && !goesAtAnyHour(enrolment, step, now))
+      return quietly(enrolment, { nextRunAt: opensAt });
+
+    const obstacle = obstacleTo({ ...around, step }, whatsApp);
+    return { ...around, step, obstacle, address: await addressFor(step, lead) };
   });
 }
 

@@ -3,14 +3,11 @@ import pMap from 'p-map';
 import { chunksOf } from '../../../domain/lists';
 import { MINUTE } from '../../../domain/time';
 import { pagesOf } from '../core/records';
-import { workspaceAround, workspaceData, type WorkspaceData } from '../core/workspaceData';
+import { workspaceAround, workspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
-import { afterStep } from './afterStep';
-import { alertOfFailure } from './alertOfFailure';
-import { changeEnrolments } from './changeEnrolments';
-import type { ClaimedStep, StepResult } from './channel';
 import { createClaimer } from './claimSteps';
-import { sendStep } from './sendStep';
+import { releaseProvedWorkspaces } from './holds';
+import { sendClaimed } from './sendClaimed';
 
 /** Few, so that a lead is checked moments before its send, and a crash interrupts little. */
 const STEPS_PER_TURN = 50;
@@ -24,13 +21,15 @@ const LAST_TURN_AFTER = 2 * MINUTE;
 export async function sendDueSteps(services: Services, now: number): Promise<void> {
   const startedAt = services.clock();
   const elapsed = () => services.clock() - startedAt;
+  const claim = createClaimer(services);
 
+  await releaseProvedWorkspaces(services, now);
   await pMap(
     await findTurns(services, now),
-    async ({ data, claim, enrolmentIds }) => {
+    async ({ data, enrolmentIds }) => {
       if (elapsed() > LAST_TURN_AFTER) return;
       try {
-        const claimedSteps = await claim(enrolmentIds, now + elapsed());
+        const claimedSteps = await claim(data, enrolmentIds, now + elapsed());
         await sendClaimed(services, data, claimedSteps, now + elapsed());
       } catch (error) {
         logger.error(`Sequence steps in the workspace ${data.id} failed`, error);
@@ -44,10 +43,8 @@ export async function sendDueSteps(services: Services, now: number): Promise<voi
 async function findTurns(services: Services, now: number) {
   const turns = [...(await findDue(services, now))].flatMap(([workspaceId, ids]) => {
     const data = workspaceData(services.db, workspaceId);
-    const claim = createClaimer(services, data);
     return chunksOf(ids, STEPS_PER_TURN).map((enrolmentIds, round) => ({
       data,
-      claim,
       enrolmentIds,
       round,
     }));
@@ -73,31 +70,4 @@ async function findDue({ db }: Services, now: number) {
     }
   }
   return idsByWorkspace;
-}
-
-async function sendClaimed(
-  services: Services,
-  data: WorkspaceData,
-  claimedSteps: ClaimedStep[],
-  now: number,
-) {
-  const tried = new Map<string, { claimed: ClaimedStep; result: StepResult }>();
-  await pMap(claimedSteps, async claimed => {
-    try {
-      tried.set(claimed.enrolment.id, { claimed, result: await sendStep(services, data, claimed) });
-    } catch (error) {
-      logger.error(`A step of the enrolment ${claimed.enrolment.id} was interrupted`, error);
-    }
-  });
-
-  const enrolments = claimedSteps.map(({ enrolment }) => enrolment);
-  const settled = await changeEnrolments(data, enrolments, latest => {
-    const attempt = tried.get(latest.id);
-    return attempt ? afterStep(latest, attempt.claimed, attempt.result, now) : null;
-  });
-
-  for (const enrolment of settled.filter(({ status }) => status === 'failed')) {
-    const attempt = tried.get(enrolment.id);
-    if (attempt) await alertOfFailure(services, data, enrolment, attempt.claimed);
-  }
 }

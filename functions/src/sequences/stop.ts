@@ -1,27 +1,69 @@
-import { ended, type Enrolment, type StopReason } from '../../../domain/sequences/enrolment';
-import { readAll } from '../core/records';
+import { byId, chunksOf } from '../../../domain/lists';
+import type { Lead } from '../../../domain/model/lead';
+import {
+  barTo,
+  ended,
+  type Bar,
+  type Enrolment,
+  type StopReason,
+} from '../../../domain/sequences/enrolment';
+import { readAll, readExisting } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
+import { VALUES_PER_QUERY } from '../intake/findMatches';
 import type { Services } from '../services';
-import { changeEnrolments, entryAbout, type EnrolmentChange } from './changeEnrolments';
-import { activeEnrolments } from './collections';
+import { changeEnrolments, entryAbout, quietly, type EnrolmentChange } from './changeEnrolments';
+import { activeEnrolments, enrolmentsIn, enrolmentsOfLead } from './collections';
 
-/**
- * Stops every sequence that a lead is in. News of a move or a reply can come
- * late, so with `causeAt` an enrolment that began after the cause goes on.
- */
+/** Stops every sequence that a lead is in. */
 export async function stopEnrolments(
-  services: Services,
+  { clock }: Services,
   data: WorkspaceData,
   leadId: string,
   reason: StopReason,
-  causeAt = Infinity,
 ): Promise<void> {
   const active = await readAll(activeEnrolments(data, 'leadId', leadId));
   await changeEnrolments(data, active, enrolment =>
-    enrolment.status === 'active' && enrolment.enrolledAt <= causeAt
-      ? stopping(enrolment, reason, services.clock())
-      : null,
+    enrolment.status === 'active' ? stopping(enrolment, reason, clock()) : null,
   );
+}
+
+/** Stops the sequences of those of the leads that are now won, lost or deleted. */
+export async function stopClosedEnrolments(
+  { clock }: Services,
+  data: WorkspaceData,
+  leadIds: readonly string[],
+): Promise<void> {
+  for (const ids of chunksOf(leadIds, VALUES_PER_QUERY)) {
+    const active = await readAll(
+      enrolmentsIn(data).where('leadId', 'in', ids).where('status', '==', 'active'),
+    );
+    const enrolledIds = active.map(({ leadId }) => leadId);
+    const leads = byId(await readExisting(data.leads, enrolledIds));
+    await changeEnrolments(data, active, enrolment => {
+      const lead = leads.get(enrolment.leadId)?.data();
+      const bar = lead && enrolment.status === 'active' && barTo(lead, false);
+      return bar ? stoppingAtBar(enrolment, lead, bar, clock()) : null;
+    });
+  }
+}
+
+/**
+ * Stops a lead's sequences, and keeps those that have paused from being resumed.
+ * News of a reply can come late, so an enrolment that began after it goes on.
+ */
+export async function stopForReply(
+  { clock }: Services,
+  data: WorkspaceData,
+  leadId: string,
+  repliedAt: number,
+): Promise<void> {
+  await changeEnrolments(data, await readAll(enrolmentsOfLead(data, leadId)), enrolment => {
+    const { enrolledAt, status, stopReason, stoppedByMoveId } = enrolment;
+    if (enrolledAt > repliedAt) return null;
+    if (status === 'active' || status === 'failed') return stopping(enrolment, 'replied', clock());
+    if (stopReason === 'moveUndone') return quietly(enrolment, { stopReason: 'replied' });
+    return stoppedByMoveId === null ? null : quietly(enrolment, { stoppedByMoveId: null });
+  });
 }
 
 export function stopping(
@@ -34,4 +76,11 @@ export function stopping(
     enrolment: ended(enrolment, 'stopped', reason),
     entries: [{ ...entryAbout(enrolment, 'sequenceStopped', now), byMemberId }],
   };
+}
+
+/** A deal that a move closed keeps that move's id, so that undoing it resumes the sequence. */
+export function stoppingAtBar(enrolment: Enrolment, lead: Lead, bar: Bar, now: number) {
+  const isByMove = bar === 'won' || (bar === 'lost' && lead.lostAt !== null);
+  const stoppedByMoveId = isByMove ? lead.lastStageChangeId : null;
+  return stopping({ ...enrolment, stoppedByMoveId }, bar, now);
 }

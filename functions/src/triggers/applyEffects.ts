@@ -2,6 +2,7 @@ import { byId } from '../../../domain/lists';
 import { DAY } from '../../../domain/time';
 import { asNotification, deliverAlert } from '../alerts/sendAlert';
 import { inTransaction } from '../core/inTransaction';
+import { leadUpdate } from '../core/workspaceData';
 import { writeChanges } from '../sequences/changeEnrolments';
 import { planEnrolments } from '../sequences/enrol';
 import type { Services } from '../services';
@@ -13,29 +14,38 @@ import type { Effect, Move } from './effects';
 /** Far longer than Cloud Functions goes on redelivering an event. */
 const FIRING_KEPT_FOR = 30 * DAY;
 
-/** Writes all of a move's effects in one commit, unless that was done before, and then sends them. */
+/** Writes all of a move's effects in one commit, unless that was done before or the move is undone, and then sends them. */
 export async function applyEffects(services: Services, move: Move, effects: Effect[]) {
   const { data, changeId, lead, workspace, now } = move;
   const { tasks, notices, sequences, deliveries } = gathered(effects);
 
-  const isFirstTime = await inTransaction(data, async transaction => {
+  const hasFired = await inTransaction(data, async transaction => {
     const firing = firingsIn(data).doc(changeId);
     if ((await transaction.get(firing)).exists) return false;
-    const start = { timeZone: workspace.timeZone, byMemberId: null, now };
+    if (!(await transaction.get(data.stageChanges.doc(changeId))).exists) return false;
+    const start = { hours: workspace, byMemberId: null, now, moveId: changeId, again: false };
     const plans = await Promise.all(
       sequences.map(sequence => planEnrolments(transaction, data, [lead], { ...start, sequence })),
     );
 
-    transaction.create(firing, { id: changeId, expiresAt: now + FIRING_KEPT_FOR });
+    transaction.create(firing, {
+      id: changeId,
+      leadId: lead.id,
+      taskIds: tasks.map(({ id }) => id),
+      alerts: notices.map(({ member, id }) => ({ memberId: member.id, id })),
+      deliveryIds: deliveries.map(({ id }) => id),
+      expiresAt: now + FIRING_KEPT_FOR,
+    });
     for (const { changes } of plans) writeChanges(transaction, data, changes);
     for (const task of tasks) transaction.set(data.tasks.doc(task.id), task);
+    if (tasks.length > 0) transaction.update(data.leads.doc(lead.id), leadUpdate({}));
     for (const each of deliveries) transaction.set(deliveriesIn(data).doc(each.id), each);
     for (const { member, alert } of notices) {
       transaction.set(data.notificationsOf(member.id).doc(alert.id), asNotification(alert, now));
     }
     return true;
   });
-  if (!isFirstTime) return;
+  if (!hasFired) return;
 
   await Promise.all([
     ...notices.map(({ member, alert }) => deliverAlert(services, member, alert)),

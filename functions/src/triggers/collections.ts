@@ -1,3 +1,4 @@
+import type { Firing } from '../../../domain/triggers/firing';
 import type { Trigger } from '../../../domain/triggers/trigger';
 import { recordsIn } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
@@ -6,7 +7,7 @@ export function triggersIn(data: WorkspaceData) {
   return recordsIn<Trigger>(data.workspace, 'triggers');
 }
 
-/** One for each stage change that has been acted on, under its id. A TTL policy clears them away. */
+/** A TTL policy clears them away. */
 export function firingsIn(data: WorkspaceData) {
-  return recordsIn<{ id: string; expiresAt: number }>(data.workspace, 'firings');
+  return recordsIn<Firing>(data.workspace, 'firings');
 }

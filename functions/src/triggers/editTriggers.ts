@@ -1,3 +1,4 @@
+import { unknownPlaceholders } from '../../../domain/leads/placeholders';
 import { refuse } from '../../../domain/refusal';
 import { refuseSequence } from '../../../domain/sequences/calls';
 import { refuseTrigger } from '../../../domain/triggers/calls';
@@ -6,7 +7,7 @@ import { refuseWebhook } from '../../../domain/webhooks/calls';
 import type { Caller } from '../core/handlers';
 import { hasRoomFor } from '../core/hasRoomFor';
 import { readOne } from '../core/records';
-import type { WorkspaceData } from '../core/workspaceData';
+import { readWorkspace, type WorkspaceData } from '../core/workspaceData';
 import { sequencesIn } from '../sequences/collections';
 import type { Services } from '../services';
 import { webhooksIn } from '../webhooks/collections';
@@ -17,6 +18,10 @@ export async function writeTrigger(_: Services, { data }: Caller, trigger: Trigg
   if (!stage) throw refuse('stageGone');
   if (trigger.action === 'enrolSequence' && stage.kind !== 'open') {
     throw refuseTrigger('closedStage');
+  }
+  if (trigger.action === 'createTask') {
+    const [name] = unknownPlaceholders(trigger.params.title, await readWorkspace(data));
+    if (name) throw refuseSequence('unknownPlaceholder', { name });
   }
   await checkTarget(data, trigger);
   const max = TRIGGER_LIMITS.triggers;

@@ -1,15 +1,20 @@
 import type { Alert } from '../../../domain/alerts/alert';
+import { fillTemplate } from '../../../domain/leads/placeholders';
 import type { Member } from '../../../domain/model/member';
-import { newTask, type Task } from '../../../domain/model/task';
+import { MAX_TASK_TITLE, newTask, type Task } from '../../../domain/model/task';
+import { partsOf } from '../../../domain/readers/parts';
+import { tidyText } from '../../../domain/readers/text';
 import type { Sequence } from '../../../domain/sequences/sequence';
 import { DAY, HOUR, MINUTE } from '../../../domain/time';
-import { recipientId, recipientOrOwner, type Trigger } from '../../../domain/triggers/trigger';
+import { recipientOrOwner, type Trigger } from '../../../domain/triggers/trigger';
 import type { StageEntry } from '../../../domain/webhooks/payload';
 import type { Delivery, Webhook, WebhookEvent } from '../../../domain/webhooks/webhook';
 import { derivedId } from '../core/ids';
 import { readOne } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
+import { contextFor } from '../sequences/channel';
 import { sequencesIn } from '../sequences/collections';
+import { readSuperior } from '../team/members';
 import { webhooksIn } from '../webhooks/collections';
 import { newDelivery } from '../webhooks/delivery';
 
@@ -54,15 +59,23 @@ export function deliveryTo(webhook: Webhook | undefined, type: WebhookEvent, mov
   return { delivery: newDelivery({ id, webhookId: webhook.id, type }, move, move.now) };
 }
 
-async function findRecipient(recipient: string, { data, owner }: Move): Promise<Member> {
-  return recipientOrOwner(await readOne(data.members.doc(recipientId(recipient, owner))), owner);
+async function findRecipient(recipient: string, { data, owner, now }: Move): Promise<Member> {
+  if (recipient === 'owner') return owner;
+  const wanted =
+    recipient === 'manager'
+      ? await readSuperior(data, owner, now)
+      : await readOne(data.members.doc(recipient));
+  return recipientOrOwner(wanted, owner);
 }
 
 function taskFor(
   member: Member,
-  { id, title, dueInDays }: { id: string; title: string; dueInDays: number },
-  { lead, now }: Move,
+  { id, title: template, dueInDays }: { id: string; title: string; dueInDays: number },
+  move: Move,
 ): Effect {
+  const { lead, now } = move;
+  const filled = tidyText(fillTemplate(template, contextFor(move, template)));
+  const [title = lead.name] = partsOf(filled, MAX_TASK_TITLE);
   const thisMinute = now - (now % MINUTE);
   return {
     task: newTask({

@@ -4,8 +4,8 @@ import type { Stage } from '../../../domain/model/workspace';
 import { fromDocument } from '../../../domain/stored';
 import { readOne } from '../core/records';
 import { workspaceAround, type WorkspaceData } from '../core/workspaceData';
+import { stopForMove } from '../sequences/moves';
 import { inheritOptOut } from '../sequences/optOuts';
-import { stopEnrolments } from '../sequences/stop';
 import type { Services } from '../services';
 import { webhooksIn } from '../webhooks/collections';
 import { applyEffects } from './applyEffects';
@@ -28,10 +28,10 @@ export async function onStageChange(services: Services, created: DocumentSnapsho
     isNewLead ? thoseMadeBy(storedAt, webhooksIn(data).where('onNewLead', '==', true)) : [],
   ]);
   if (!stage) return;
-  if (stage.kind !== 'open') {
-    await stopEnrolments(services, data, change.leadId, stage.kind, storedAt);
-  }
-  if (triggers.length + webhooks.length === 0) return;
+  if (stage.kind !== 'open') await stopForMove(services, data, { ...change, storedAt }, stage.kind);
+  // Deleting a stage moves its leads in nobody's name, and none of them has got any further.
+  const isForced = !isNewLead && change.byMemberId === null;
+  if (isForced || triggers.length + webhooks.length === 0) return;
 
   const move = await readMove(data, change, stage, now);
   if (!move) return;

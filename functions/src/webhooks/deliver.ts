@@ -2,15 +2,15 @@ import * as logger from 'firebase-functions/logger';
 import { Webhook as Signer } from 'standardwebhooks';
 import { MINUTE, SECOND } from '../../../domain/time';
 import { hostOf, type Delivery, type Webhook } from '../../../domain/webhooks/webhook';
-import { sendAlert } from '../alerts/sendAlert';
 import { forEachDue } from '../core/forEachDue';
 import { inTransaction } from '../core/inTransaction';
-import { readAll, readOne } from '../core/records';
+import { readOne } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
 import type { OutboundReply } from '../outbound/sender';
 import type { Services } from '../services';
 import { deliveriesIn, signingKeyOf, webhooksIn } from './collections';
-import { afterTry, ended, GONE } from './delivery';
+import { afterTry, ended } from './delivery';
+import { giveUp } from './giveUp';
 
 /** Longer than a run can live. After a crash the delivery goes again, under the same id. */
 const CLAIM_LASTS = 10 * MINUTE;
@@ -50,8 +50,12 @@ export async function tryDelivery(
   }
 
   const reply = await postSigned(services, data, webhook, delivery);
-  if (reply?.status === GONE) await switchOff(services, data, webhook, delivery);
-  await reference.set(afterTry(delivery, reply, Math.max(now, services.clock())));
+  const tried = afterTry(delivery, reply, Math.max(now, services.clock()));
+  if (tried.status === 'failed') return giveUp(services, data, webhook, tried);
+  await inTransaction(data, async transaction => {
+    const isCancelled = (await transaction.get(reference)).data()?.status === 'cancelled';
+    if (!isCancelled || tried.status === 'delivered') transaction.set(reference, tried);
+  });
 }
 
 /** Posts as the Standard Webhooks specification says. Null if no reply comes. */
@@ -76,30 +80,5 @@ export async function postSigned(
   } catch (error) {
     logger.warn(`The delivery ${id} got no reply from ${hostOf(webhook.url)}`, error);
     return null;
-  }
-}
-
-async function switchOff(
-  services: Services,
-  data: WorkspaceData,
-  { id, url }: Webhook,
-  cause: Delivery,
-) {
-  const reference = webhooksIn(data).doc(id);
-  const wasOn = await inTransaction(data, async transaction => {
-    const latest = (await transaction.get(reference)).data();
-    if (!latest?.enabled || latest.url !== url) return false;
-    transaction.set(reference, { ...latest, enabled: false });
-    return true;
-  });
-  if (!wasOn) return;
-
-  for (const admin of await readAll(data.members.where('role', '==', 'admin'))) {
-    await sendAlert(services, data, admin, {
-      id: cause.id,
-      kind: 'webhookDisabled',
-      params: { host: hostOf(url) },
-      leadId: null,
-    });
   }
 }

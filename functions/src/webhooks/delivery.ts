@@ -49,8 +49,10 @@ export function afterTry(before: Delivery, reply: OutboundReply | null, now: num
   return { ...tried, nextTryAt: now + Math.max(backoff, asked) };
 }
 
+/** Only one that can be resent goes on holding the lead's details. */
 export function ended(delivery: Delivery, status: Delivery['status']): Delivery {
-  return { ...delivery, status, body: null, nextTryAt: null };
+  const canBeResent = status === 'failed' && delivery.type !== 'webhook.test';
+  return { ...delivery, status, body: canBeResent ? delivery.body : null, nextTryAt: null };
 }
 
 /** Retry-After is a number of seconds, or a date. */

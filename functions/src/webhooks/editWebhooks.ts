@@ -1,6 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { refuseWebhook } from '../../../domain/webhooks/calls';
-import { isPublicHttpsUrl, WEBHOOK_LIMITS, type Webhook } from '../../../domain/webhooks/webhook';
+import {
+  isPublicHttpsUrl,
+  WEBHOOK_LIMITS,
+  type WebhookSettings,
+} from '../../../domain/webhooks/webhook';
 import type { Caller } from '../core/handlers';
 import { hasRoomFor } from '../core/hasRoomFor';
 import { inTransaction } from '../core/inTransaction';
@@ -10,7 +14,7 @@ import { signingKeyOf, webhooksIn } from './collections';
 
 const KEY_BYTES = 32;
 
-export async function writeWebhook(_: Services, { data }: Caller, webhook: Webhook) {
+export async function writeWebhook(_: Services, { data }: Caller, webhook: WebhookSettings) {
   if (!isPublicHttpsUrl(webhook.url)) throw refuseWebhook('notPublicHttps');
   const max = WEBHOOK_LIMITS.webhooks;
   if (!(await hasRoomFor(webhooksIn(data), webhook.id, max))) {
@@ -19,11 +23,13 @@ export async function writeWebhook(_: Services, { data }: Caller, webhook: Webho
 
   const secret = signingKeyOf(data, webhook.id);
   await inTransaction(data, async transaction => {
+    const reference = webhooksIn(data).doc(webhook.id);
+    const unsentExpiresAt = (await transaction.get(reference)).data()?.unsentExpiresAt ?? null;
     if (!(await transaction.get(secret)).exists) {
       const key = `whsec_${randomBytes(KEY_BYTES).toString('base64')}`;
       transaction.create(secret, { id: secret.id, key });
     }
-    transaction.set(webhooksIn(data).doc(webhook.id), webhook);
+    transaction.set(reference, { ...webhook, unsentExpiresAt });
   });
 }
 

@@ -1,6 +1,7 @@
 import {
   deleteWebhook,
   readSigningKey,
+  resendDeliveries,
   saveWebhook,
   testWebhook,
 } from '../../../domain/webhooks/calls';
@@ -8,6 +9,7 @@ import type { Feature } from '../core/feature';
 import { forMember } from '../core/handlers';
 import { retryDeliveries } from './deliver';
 import { removeWebhook, showSigningKey, writeWebhook } from './editWebhooks';
+import { resendFailed } from './resend';
 import { sendTest } from './sendTest';
 
 export const webhooks: Feature = {
@@ -16,6 +18,7 @@ export const webhooks: Feature = {
     forMember(deleteWebhook, ['admin'], removeWebhook),
     forMember(readSigningKey, ['admin'], showSigningKey),
     forMember(testWebhook, ['admin'], sendTest),
+    forMember(resendDeliveries, ['admin'], resendFailed),
   ],
   jobs: { retryDeliveries: { everyMinutes: 1, run: retryDeliveries } },
 };

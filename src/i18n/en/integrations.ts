@@ -18,10 +18,6 @@ export const integrations = {
       title: 'Lead Ads',
       detail: 'Everyone who fills in the form of a Facebook or Instagram ad becomes a lead.',
     },
-    inbound: {
-      title: 'Zapier and lead portals',
-      detail: 'With a key, Zapier or a portal can add leads to this workspace.',
-    },
     gmail: { title: 'Gmail', detail: MAILBOX },
     outlook: { title: 'Outlook', detail: MAILBOX },
     sheets: {
@@ -37,17 +33,14 @@ export const integrations = {
   reconnect: 'Reconnect',
   syncNow: 'Sync now',
   share: 'Share or copy: {{label}}',
+  leadAccess:
+    'If your business uses Leads Access Manager, give DealDori access there. The leads that it missed then arrive.',
+  problemCode: 'The service’s error code: {{code}}',
   disconnect: {
     action: 'Disconnect',
     title: 'Disconnect {{account}}?',
     message: 'DealDori deletes its access. Leads and timelines stay as they are.',
     confirm: 'Yes, disconnect',
-  },
-  revoke: {
-    action: 'Revoke key',
-    title: 'Revoke the key {{account}}?',
-    message: 'Whatever uses it stops adding leads at once. You can then create a new key.',
-    confirm: 'Yes, revoke it',
   },
   mailSync: {
     title: 'Mailbox sync',
@@ -71,6 +64,10 @@ export const integrations = {
       hint: 'A system user’s permanent token, with both WhatsApp permissions.',
     },
     appSecret: { label: 'App secret', hint: 'Under App settings, Basic.' },
+    pin: {
+      label: 'Two-step PIN, for a new number',
+      hint: 'Six digits, which register the number with Meta. Leave it blank if the number already sends.',
+    },
     connect: 'Connect',
   },
   whatsAppHook: {
@@ -81,15 +78,6 @@ export const integrations = {
     url: 'Callback URL',
     verifyToken: 'Verify token',
   },
-  inbound: {
-    create: 'Create a key',
-    title: 'Your new key',
-    shownOnce: 'Copy it now. It cannot be shown again, and anyone who has it can add leads.',
-    howTo: 'Have Zapier or your portal POST a name, and a phone or an email, to this address.',
-    url: 'Address, with the key',
-    key: 'Key',
-    out: { title: 'Send leads to Zapier', detail: 'Add a Catch Hook address as a webhook.' },
-  },
   sheetsOffline: 'Google Sheets needs a connection. Excel and CSV work without one.',
   refusals: {
     revoked: 'Access was withdrawn or has expired. Reconnect to carry on.',
@@ -98,6 +86,17 @@ export const integrations = {
     unreachable: 'The service did not answer. It should work again in a few minutes.',
     refused: 'The service refused the last request. If that goes on, reconnect.',
     noKeys: 'This is not set up on your DealDori server. Whoever runs it can add the keys.',
+    badKeys:
+      'The service no longer accepts your DealDori server’s keys. Whoever runs the server must renew them.',
+    notRegistered:
+      'This number is not registered with Meta. Verify it in WhatsApp Manager, then connect it with its two-step PIN.',
+    nameUnapproved: 'Meta has not approved this number’s display name. See WhatsApp Manager.',
+    marketingOff:
+      'This account has marketing templates switched off for the Cloud API. Switch them on at Meta.',
+    maintenance: 'Meta is doing maintenance on this account. It carries on by itself afterwards.',
+    needsPin:
+      'This number is not registered with Meta yet. Enter its two-step PIN, or choose six digits if it has none.',
+    wrongPin: 'That is not this number’s two-step PIN. You can change it in WhatsApp Manager.',
     mailSyncOff: 'An Admin must switch on mailbox sync first.',
     notConnected: 'This is no longer connected. Connect it again.',
     badCredentials: 'Meta did not accept these. Check the account ID, the token and the secret.',

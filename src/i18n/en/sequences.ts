@@ -1,5 +1,5 @@
 import type { SequenceRefusal } from '../../../domain/sequences/calls';
-import type { MailHold, StopReason } from '../../../domain/sequences/enrolment';
+import type { Hold, StopReason } from '../../../domain/sequences/enrolment';
 
 export const sequences = {
   title: 'Sequences',
@@ -45,19 +45,6 @@ export const sequences = {
     title: 'Delete this sequence?',
     message: 'It stops for every lead in it. What was sent stays on their timelines.',
   },
-  placeholders: {
-    name: 'Name',
-    firstName: 'First name',
-    phone: 'Phone',
-    email: 'Email',
-    city: 'City',
-    area: 'Area',
-    source: 'Source',
-    dealValue: 'Deal value',
-    closeDate: 'Close date',
-    owner: 'Owner',
-    company: 'Your company',
-  },
   insert: 'Insert {{placeholder}} in {{field}}',
   preview: 'Preview, for an example lead',
   enrol: 'Enrol in a sequence',
@@ -67,7 +54,13 @@ export const sequences = {
   notEnrolled: 'Not in any sequence.',
   needsConnection: 'Sequences show when you are online.',
   needsSync: 'Sequences show once this lead has reached the server.',
-  statuses: { active: 'Running', done: 'Finished', stopped: 'Stopped', failed: 'Failed' },
+  statuses: {
+    held: 'Waiting',
+    active: 'Running',
+    done: 'Finished',
+    stopped: 'Stopped',
+    failed: 'Failed',
+  },
   progress: 'Steps done: {{done}} of {{total}}',
   nextStep: 'Next: {{when}}',
   nextStepNow: 'The next step goes out shortly.',
@@ -80,12 +73,47 @@ export const sequences = {
     optedOut: 'They opted out.',
     replied: 'They replied.',
     byMember: 'A member stopped it.',
+    moveUndone: 'The move that began it was undone.',
     sequenceDeleted: 'The sequence was deleted.',
   } satisfies Record<StopReason, string>,
   holds: {
     addressUnproved: 'Emails are waiting until an Admin proves their email address.',
+    mailRefused: 'The mail server is not taking mail. Emails are waiting, and go once it does.',
+    whatsAppDown: 'WhatsApp Business needs an Admin’s attention. Its messages are waiting.',
+    needsTemplate: 'The next step is waiting until an Admin chooses its WhatsApp template.',
     mailCapReached: 'Today’s mail limit is used up. Emails are waiting until it renews.',
-  } satisfies Record<MailHold, string>,
+  } satisfies Record<Hold, string>,
+  hours: {
+    title: 'Sending hours',
+    span: '{{start}} to {{end}}',
+    allDay: 'At any hour',
+    start: 'From',
+    end: 'Until',
+    explanation:
+      'Steps wait for these hours, in the time zone {{timeZone}}. A first step with no delay goes at once.',
+  },
+  needsTemplate: 'Step {{number}} needs a template',
+  failedFor_one: 'Failed for {{count}} lead. Its timeline says why.',
+  failedFor_other: 'Failed for {{count}} leads. Their timelines say why.',
+  resume: {
+    action: 'Resume',
+    label: 'Resume {{name}}',
+    title: 'Resume “{{name}}”?',
+    message:
+      'Each lead that it failed for carries on from the step that did not go. Nothing is sent twice.',
+    confirm_one: 'Resume for {{count}} lead',
+    confirm_other: 'Resume for {{count}} leads',
+  },
+  again: {
+    title: 'Send it again?',
+    message:
+      'This person has been in “{{name}}” before. They would get it again, from its first step.',
+    confirm: 'Send again',
+    forMany: {
+      title: 'Also to those who have had it',
+      detail: 'They get it again, from its first step.',
+    },
+  },
   stop: {
     action: 'Stop',
     label: 'Stop {{name}}',
@@ -108,6 +136,7 @@ export const sequences = {
     lost: 'A lost lead cannot be enrolled.',
     alreadyEnrolled: 'This lead is already in that sequence.',
     needsTemplate: 'Choose a WhatsApp template for step {{number}}.',
+    enrolledBefore: 'This person has had that sequence before.',
     noAddress: 'This lead has no phone or email.',
     sequenceGone: 'That sequence was deleted.',
     tooMany: 'A workspace can have {{max}} sequences. Delete one first.',

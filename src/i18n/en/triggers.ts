@@ -24,12 +24,18 @@ export const triggers = {
   dueIn: 'Due in',
   anHour: '1 hour',
   recipient: 'For',
-  recipientHint: 'If that person has left, or cannot see the lead, it goes to the lead’s owner.',
+  recipientHint:
+    'An Admin stands in where there is no Manager. The lead’s owner stands in for anyone who has left, or cannot see the lead.',
   recipients: { owner: 'The lead’s owner', manager: 'The owner’s Manager' },
   sequence: 'Sequence',
-  sequenceHint: 'Write new ones under Settings, Sequences.',
+  sequenceHint:
+    'A trigger never sends a sequence to the same person twice. Write new ones under Settings, Sequences.',
   webhook: 'Webhook',
   webhookHint: 'Add new ones under Settings, Webhooks.',
+  broken: 'Not working',
+  webhookOff: '{{name}} is switched off.',
+  willBreak_one: 'The trigger on {{stages}} uses it, and will stop working.',
+  willBreak_other: 'The triggers on {{stages}} use it, and will stop working.',
   remove: {
     action: 'Delete trigger',
     title: 'Delete this trigger?',

@@ -19,6 +19,13 @@ export const webhooks = {
   offNote: 'This webhook is switched off. Edit it to switch it on.',
   getsNewLeads: 'Gets every new lead',
   getsTriggersOnly: 'Called only by stage triggers',
+  unsent: {
+    mark: 'Needs attention',
+    title: 'Some deliveries never arrived',
+    detail: 'Check the address with a test, then resend them. They are kept for 30 days.',
+    resend: 'Resend',
+    resent: 'They go again within a minute.',
+  },
   test: {
     send: 'Send a test',
     delivered: 'The test was delivered.',
@@ -51,6 +58,7 @@ export const webhooks = {
     notPublicHttps:
       'Use a public address that starts with https://, with a name rather than an IP address.',
     tooMany: 'A workspace can have {{max}} webhooks. Delete one first.',
+    webhookOff: 'This webhook is switched off. Switch it on first.',
     webhookGone: 'That webhook was deleted.',
   } satisfies Record<WebhookRefusal, string>,
 };

@@ -18,10 +18,6 @@ export const integrations: Translation<typeof english> = {
       title: 'Lead Ads',
       detail: 'Facebook या Instagram के विज्ञापन का फ़ॉर्म भरते ही लीड बन जाती है।',
     },
-    inbound: {
-      title: 'Zapier और लीड पोर्टल',
-      detail: 'कुंजी से Zapier या कोई पोर्टल इस वर्कस्पेस में लीड जोड़ सकता है।',
-    },
     gmail: { title: 'Gmail', detail: MAILBOX },
     outlook: { title: 'Outlook', detail: MAILBOX },
     sheets: {
@@ -37,17 +33,14 @@ export const integrations: Translation<typeof english> = {
   reconnect: 'फिर से जोड़ें',
   syncNow: 'अभी सिंक करें',
   share: 'शेयर या कॉपी करें: {{label}}',
+  leadAccess:
+    'आपका कारोबार Leads Access Manager इस्तेमाल करता है, तो वहाँ DealDori को एक्सेस दें। छूटी हुई लीड फिर आ जाएँगी।',
+  problemCode: 'सेवा का एरर कोड: {{code}}',
   disconnect: {
     action: 'डिस्कनेक्ट करें',
     title: '{{account}} को डिस्कनेक्ट करें?',
     message: 'DealDori अपना एक्सेस मिटा देगा। लीड और टाइमलाइन जैसी हैं, वैसी रहेंगी।',
     confirm: 'हाँ, डिस्कनेक्ट करें',
-  },
-  revoke: {
-    action: 'कुंजी बंद करें',
-    title: 'कुंजी {{account}} बंद करें?',
-    message: 'इससे लीड आना तुरंत रुक जाएगा। इसके बाद आप नई कुंजी बना सकते हैं।',
-    confirm: 'हाँ, बंद करें',
   },
   mailSync: {
     title: 'मेलबॉक्स सिंक',
@@ -68,6 +61,10 @@ export const integrations: Translation<typeof english> = {
       hint: 'सिस्टम यूज़र का स्थायी टोकन, WhatsApp की दोनों अनुमतियों के साथ।',
     },
     appSecret: { label: 'ऐप सीक्रेट', hint: 'App settings, Basic में मिलेगा।' },
+    pin: {
+      label: 'टू-स्टेप PIN, नए नंबर के लिए',
+      hint: 'छह अंक, जिनसे नंबर Meta में रजिस्टर होता है। नंबर से पहले ही संदेश जाते हैं, तो खाली छोड़ें।',
+    },
     connect: 'जोड़ें',
   },
   whatsAppHook: {
@@ -78,15 +75,6 @@ export const integrations: Translation<typeof english> = {
     url: 'कॉलबैक URL',
     verifyToken: 'वेरिफ़ाई टोकन',
   },
-  inbound: {
-    create: 'कुंजी बनाएँ',
-    title: 'आपकी नई कुंजी',
-    shownOnce: 'इसे अभी कॉपी करें। यह दोबारा नहीं दिखेगी, और जिसके पास यह हो, वह लीड जोड़ सकता है।',
-    howTo: 'Zapier या अपने पोर्टल से इस पते पर नाम और फ़ोन या ईमेल POST करवाएँ।',
-    url: 'पता, कुंजी के साथ',
-    key: 'कुंजी',
-    out: { title: 'Zapier को लीड भेजें', detail: 'Catch Hook का पता वेबहुक के रूप में जोड़ें।' },
-  },
   sheetsOffline: 'Google Sheets के लिए इंटरनेट चाहिए। Excel और CSV उसके बिना भी बनते हैं।',
   refusals: {
     revoked: 'एक्सेस वापस ले लिया गया या खत्म हो गया है। जारी रखने के लिए फिर से जोड़ें।',
@@ -95,6 +83,14 @@ export const integrations: Translation<typeof english> = {
     unreachable: 'सेवा ने जवाब नहीं दिया। कुछ मिनट में यह फिर चलना चाहिए।',
     refused: 'सेवा ने पिछला अनुरोध नहीं माना। ऐसा होता रहे, तो फिर से जोड़ें।',
     noKeys: 'यह आपके DealDori सर्वर पर सेट नहीं है। सर्वर चलाने वाले इसकी कुंजियाँ जोड़ सकते हैं।',
+    badKeys: 'सेवा अब आपके DealDori सर्वर की कुंजियाँ नहीं मान रही। सर्वर चलाने वाले को इन्हें नया करना होगा।',
+    notRegistered:
+      'यह नंबर Meta में रजिस्टर नहीं है। WhatsApp Manager में इसकी पुष्टि करें, फिर टू-स्टेप PIN के साथ जोड़ें।',
+    nameUnapproved: 'Meta ने इस नंबर का डिस्प्ले नाम मंज़ूर नहीं किया है। WhatsApp Manager देखें।',
+    marketingOff: 'इस खाते में Cloud API के लिए मार्केटिंग टेम्पलेट बंद हैं। इन्हें Meta में चालू करें।',
+    maintenance: 'Meta इस खाते का रखरखाव कर रहा है। उसके बाद यह अपने-आप चलने लगेगा।',
+    needsPin: 'यह नंबर अभी Meta में रजिस्टर नहीं है। इसका टू-स्टेप PIN डालें, या PIN न हो तो छह अंक चुनें।',
+    wrongPin: 'यह इस नंबर का टू-स्टेप PIN नहीं है। इसे WhatsApp Manager में बदल सकते हैं।',
     mailSyncOff: 'पहले किसी एडमिन को मेलबॉक्स सिंक चालू करना होगा।',
     notConnected: 'यह अब जुड़ा नहीं है। इसे फिर से जोड़ें।',
     badCredentials: 'Meta ने इन्हें नहीं माना। अकाउंट ID, टोकन और सीक्रेट जाँचें।',

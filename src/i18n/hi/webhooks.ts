@@ -19,6 +19,13 @@ export const webhooks: Translation<typeof english> = {
   offNote: 'यह वेबहुक बंद है। चालू करने के लिए इसे बदलें।',
   getsNewLeads: 'हर नई लीड यहाँ जाती है',
   getsTriggersOnly: 'सिर्फ़ चरण ट्रिगर से चलता है',
+  unsent: {
+    mark: 'ध्यान दें',
+    title: 'कुछ डिलीवरी नहीं पहुँचीं',
+    detail: 'टेस्ट भेजकर पता जाँचें, फिर इन्हें दोबारा भेजें। ये 30 दिन तक रखी जाती हैं।',
+    resend: 'फिर भेजें',
+    resent: 'ये एक मिनट में फिर जाएँगी।',
+  },
   test: {
     send: 'टेस्ट भेजें',
     delivered: 'टेस्ट पहुँच गया।',
@@ -50,6 +57,7 @@ export const webhooks: Translation<typeof english> = {
   refusals: {
     notPublicHttps: 'https:// से शुरू होने वाला सार्वजनिक पता लिखें, जिसमें IP की जगह नाम हो।',
     tooMany: 'एक वर्कस्पेस में {{max}} वेबहुक हो सकते हैं। पहले कोई एक हटाएँ।',
+    webhookOff: 'यह वेबहुक बंद है। पहले इसे चालू करें।',
     webhookGone: 'वह वेबहुक हटा दिया गया है।',
   },
 };

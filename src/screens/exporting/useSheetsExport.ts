@@ -1,8 +1,9 @@
 import dayjs from 'dayjs';
 import { useEffect, useRef, useState } from 'react';
-import { exportColumns, exportRows } from '../../../domain/exporting/columns';
+import { exportColumns, exportRows, type ExportColumn } from '../../../domain/exporting/columns';
 import {
   createSheet,
+  discardSheet,
   LONGEST_SHEET_TITLE,
   SHEET_ROWS_PER_CALL,
   writeSheetRows,
@@ -15,8 +16,12 @@ import { useServices } from '../../context/services';
 import { useTeam } from '../../context/team';
 import { useAction } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
+import { reportError } from '../../utils/reportError';
 
-/** Writes a file's rows into a new Google spreadsheet, and opens it. It stops when told to, or when its screen closes. */
+/**
+ * Writes a file's rows into a new Google spreadsheet, and opens it. It stops when told
+ * to, or when its screen closes. A spreadsheet that is not whole is deleted.
+ */
 export function useSheetsExport() {
   const { links } = useServices();
   const { language } = usePreferences();
@@ -30,6 +35,17 @@ export function useSheetsExport() {
   }
   useEffect(() => stop, []);
 
+  async function fill(spreadsheetId: string, leads: readonly Lead[], columns: ExportColumn[]) {
+    let leadsBefore = 0;
+    for (const part of chunksOf(leads, SHEET_ROWS_PER_CALL)) {
+      if (!isWanted.current) return;
+      const rows = exportRows(part, columns);
+      await callServer(backend, writeSheetRows, { spreadsheetId, leadsBefore, rows });
+      leadsBefore += part.length;
+      setFraction(leadsBefore / leads.length);
+    }
+  }
+
   const action = useAction(async (leads: readonly Lead[], scope: string) => {
     isWanted.current = true;
     setFraction(0);
@@ -40,15 +56,15 @@ export function useSheetsExport() {
       leadCount: leads.length,
     });
 
-    let leadsBefore = 0;
-    for (const part of chunksOf(leads, SHEET_ROWS_PER_CALL)) {
-      if (!isWanted.current) return;
-      const rows = exportRows(part, columns);
-      await callServer(backend, writeSheetRows, { spreadsheetId, leadsBefore, rows });
-      leadsBefore += part.length;
-      setFraction(leadsBefore / leads.length);
+    let isWhole = false;
+    try {
+      await fill(spreadsheetId, leads, columns);
+      isWhole = isWanted.current;
+    } finally {
+      // If this cannot get through, the server deletes it at the next export, or by itself.
+      if (!isWhole) callServer(backend, discardSheet, { spreadsheetId }).catch(reportError);
     }
-    if (isWanted.current) await links.open(url);
+    if (isWhole) await links.open(url);
   });
   return { ...action, stop, fraction };
 }

@@ -21,7 +21,8 @@ export function AwaitSheets({ children }: { children: ReactNode }) {
   }
 
   const [connection] = connectionsTo('sheets', overview);
-  if (connection?.status === 'connected') return children;
+  // Any other problem is mended at Google, and only another export can show that it was.
+  if (connection && connection.problem !== 'revoked') return children;
   const problem = connection?.problem ? t(`integrations.refusals.${connection.problem}`) : null;
   return (
     <>

@@ -11,7 +11,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
-const BLANK = { phoneNumberId: '', businessAccountId: '', accessToken: '', appSecret: '' };
+const BLANK = { phoneNumberId: '', businessAccountId: '', accessToken: '', appSecret: '', pin: '' };
 
 const ID = { inputMode: 'numeric' } as const;
 const SECRET = {
@@ -25,7 +25,10 @@ export function ConnectWhatsAppScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const backend = useBackend();
-  const { control, handleSubmit, formState } = useSchemaForm(connectWhatsApp.input, BLANK);
+  const { control, handleSubmit, formState } = useSchemaForm(
+    connectWhatsApp.input.required(),
+    BLANK,
+  );
 
   const save = useAction(
     handleSubmit(async credentials => {
@@ -56,6 +59,7 @@ export function ConnectWhatsAppScreen() {
         <FormTextField {...field('businessAccountId')} {...ID} />
         <FormTextField {...field('accessToken')} {...SECRET} />
         <FormTextField {...field('appSecret')} {...SECRET} />
+        <FormTextField {...field('pin')} {...ID} {...SECRET} />
       </Card>
     </ScrollScreen>
   );

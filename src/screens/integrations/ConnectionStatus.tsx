@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Divider, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
 import { useToastedAction } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
 import { useFormat } from '../../hooks/useFormat';
@@ -27,7 +28,6 @@ export function ConnectionStatus({ connection, onReconnect, onChange }: Props) {
   const { id: connectionId, service, accountName, status, problem, lastSyncAt } = connection;
   const isBroken = status === 'error';
   const use = isPolled(service) ? 'synced' : 'used';
-  const ending = service === 'inbound' ? 'revoke' : 'disconnect';
 
   const sync = useToastedAction(() =>
     callServer(backend, syncNow, { connectionId }).finally(onChange),
@@ -52,14 +52,9 @@ export function ConnectionStatus({ connection, onReconnect, onChange }: Props) {
           />
         }
       />
-      {problem && (
-        <Banner
-          tone={isBroken ? 'danger' : 'warning'}
-          text={t(`integrations.refusals.${problem}`)}
-        />
-      )}
+      <ProblemBanner {...connection} />
       <Row wrap>
-        {onReconnect && (isBroken || problem === 'refused' || !isPolled(service)) && (
+        {onReconnect && (isBroken || !isPolled(service)) && (
           <Button
             grow
             variant={isBroken ? 'primary' : 'secondary'}
@@ -79,20 +74,40 @@ export function ConnectionStatus({ connection, onReconnect, onChange }: Props) {
         <Button
           grow
           variant="secondary"
-          {...named(t(`integrations.${ending}.action`))}
+          {...named(t('integrations.disconnect.action'))}
           onPress={() => setIsDisconnecting(true)}
         />
       </Row>
       {isDisconnecting && (
         <ConfirmSheet
           isDestructive
-          title={t(`integrations.${ending}.title`, { account: accountName })}
-          message={t(`integrations.${ending}.message`)}
-          confirmLabel={t(`integrations.${ending}.confirm`)}
+          title={t('integrations.disconnect.title', { account: accountName })}
+          message={t('integrations.disconnect.message')}
+          confirmLabel={t('integrations.disconnect.confirm')}
           onConfirm={() => callServer(backend, disconnect, { connectionId }).then(onChange)}
           onClose={() => setIsDisconnecting(false)}
         />
       )}
     </>
+  );
+}
+
+function ProblemBanner({ service, status, problem, problemCode }: Connection) {
+  const { t } = useTranslation();
+  if (!problem) return null;
+  const mayLackLeadAccess =
+    service === 'leadAds' && (problem === 'refused' || problem === 'revoked');
+  return (
+    <Banner
+      tone={status === 'error' ? 'danger' : 'warning'}
+      text={t(`integrations.refusals.${problem}`)}
+    >
+      {mayLackLeadAccess && <Text variant="caption">{t('integrations.leadAccess')}</Text>}
+      {problemCode && (
+        <Text selectable variant="caption">
+          {t('integrations.problemCode', { code: problemCode })}
+        </Text>
+      )}
+    </Banner>
   );
 }

@@ -5,7 +5,6 @@ import { ScrollScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useTeam } from '../../context/team';
 import { ConsentCard } from './ConsentCard';
-import { InboundCard } from './InboundCard';
 import { MailSyncCard } from './MailSyncCard';
 import { useIntegrations } from './useIntegrations';
 import { WhatsAppCard } from './WhatsAppCard';
@@ -27,7 +26,6 @@ export function IntegrationsScreen() {
                   <Heading text={t('integrations.forWorkspace')} />
                   <WhatsAppCard {...card} />
                   <ConsentCard {...card} service="leadAds" />
-                  <InboundCard {...card} />
                   <MailSyncCard {...card} />
                   <Heading text={t('integrations.forYou')} />
                 </>

@@ -3,7 +3,6 @@ import Mail from 'lucide-react-native/icons/mail';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sheet from 'lucide-react-native/icons/sheet';
-import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IntegrationsOverview } from '../../../domain/integrations/calls';
@@ -28,7 +27,6 @@ interface Props extends CardProps {
 const ICONS = {
   whatsapp: MessageCircle,
   leadAds: Megaphone,
-  inbound: Zap,
   gmail: Mail,
   outlook: Inbox,
   sheets: Sheet,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Lead } from '../../../domain/model/lead';
 import { Refusal } from '../../../domain/refusal';
@@ -5,6 +6,8 @@ import { enrolLeads } from '../../../domain/sequences/calls';
 import type { Sequence } from '../../../domain/sequences/sequence';
 import { callServer } from '../../api/callServer';
 import { ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
 import { LoadingState } from '../../components/States';
 import { Text } from '../../components/Text';
@@ -18,19 +21,35 @@ export function EnrolSheet({ lead, onClose }: { lead: Lead; onClose(): void }) {
   const { t } = useTranslation();
   const backend = useBackend();
   const isOnServer = useServerCopy(lead) !== undefined;
-  const enrol = useAction(async ({ id: sequenceId, name }: Sequence) => {
-    const { refused } = await callServer(backend, enrolLeads, { sequenceId, leadIds: [lead.id] });
-    if (refused[0]) throw new Refusal(refused[0].reason);
-    showToast(t('sequences.enrolled', { name }));
-    onClose();
+  const [hadBefore, setHadBefore] = useState<Sequence>();
+  const enrol = useAction(async (sequence: Sequence) => {
+    const input = { sequenceId: sequence.id, leadIds: [lead.id], again: sequence === hadBefore };
+    const [refused] = (await callServer(backend, enrolLeads, input)).refused;
+    if (refused?.reason.code === 'enrolledBefore') return setHadBefore(sequence);
+    if (refused) throw new Refusal(refused.reason);
+    showToast(t('sequences.enrolled', { name: sequence.name }));
+    return onClose();
   });
 
+  function content() {
+    if (!isOnServer) return <Text color="muted">{t('sequences.needsSync')}</Text>;
+    if (enrol.isBusy) return <LoadingState message={t('sequences.enrolling')} />;
+    if (!hadBefore) return <SequenceChoices onPick={enrol.run} />;
+    return (
+      <>
+        <Text color="muted">{t('sequences.again.message', { name: hadBefore.name })}</Text>
+        <Row wrap>
+          <Button grow variant="secondary" label={t('common.cancel')} onPress={onClose} />
+          <Button grow label={t('sequences.again.confirm')} onPress={() => enrol.run(hadBefore)} />
+        </Row>
+      </>
+    );
+  }
+
   return (
-    <Sheet title={t('sequences.enrol')} onClose={onClose}>
+    <Sheet title={t(hadBefore ? 'sequences.again.title' : 'sequences.enrol')} onClose={onClose}>
       <ErrorBanner error={enrol.error} />
-      {!isOnServer && <Text color="muted">{t('sequences.needsSync')}</Text>}
-      {enrol.isBusy && <LoadingState message={t('sequences.enrolling')} />}
-      {isOnServer && !enrol.isBusy && <SequenceChoices onPick={enrol.run} />}
+      {content()}
     </Sheet>
   );
 }

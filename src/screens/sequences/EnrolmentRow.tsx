@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { stopEnrolment } from '../../../domain/sequences/calls';
+import { Refusal } from '../../../domain/refusal';
+import { enrolLeads, stopEnrolment } from '../../../domain/sequences/calls';
 import type { Enrolment } from '../../../domain/sequences/enrolment';
 import { MINUTE } from '../../../domain/time';
 import { callServer } from '../../api/callServer';
@@ -11,11 +12,18 @@ import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
+import { useToastedAction } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 
-const TONES = { active: 'info', done: 'success', stopped: 'muted', failed: 'danger' } as const;
+const TONES = {
+  active: 'info',
+  held: 'warning',
+  done: 'success',
+  stopped: 'muted',
+  failed: 'danger',
+} as const;
 
 export function EnrolmentRow({ enrolment }: { enrolment: Enrolment }) {
   const { t } = useTranslation();
@@ -23,15 +31,20 @@ export function EnrolmentRow({ enrolment }: { enrolment: Enrolment }) {
   const note = useNote(enrolment);
   const [isStopping, setIsStopping] = useState(false);
   const { leadId, sequenceId, sequenceName: name, status, stepIndex, stepCount } = enrolment;
+  const standing = enrolment.heldBy ? 'held' : status;
+  const resume = useToastedAction(async () => {
+    const { refused } = await callServer(backend, enrolLeads, { sequenceId, leadIds: [leadId] });
+    if (refused[0]) throw new Refusal(refused[0].reason);
+  });
 
   return (
     <Column gap="xs">
       <ListRow
         title={name}
         detail={t('sequences.progress', { done: stepIndex, total: stepCount })}
-        badge={<Badge tone={TONES[status]} label={t(`sequences.statuses.${status}`)} />}
+        badge={<Badge tone={TONES[standing]} label={t(`sequences.statuses.${standing}`)} />}
       />
-      <ProgressBar fraction={stepIndex / stepCount} tone={TONES[status]} />
+      <ProgressBar fraction={stepIndex / stepCount} tone={TONES[standing]} />
       {note && (
         <Row>
           <Column grow>
@@ -39,7 +52,7 @@ export function EnrolmentRow({ enrolment }: { enrolment: Enrolment }) {
               {note}
             </Text>
           </Column>
-          {status === 'active' && (
+          {(status === 'active' || status === 'failed') && (
             <Button
               variant="quiet"
               label={t('sequences.stop.action')}
@@ -48,6 +61,14 @@ export function EnrolmentRow({ enrolment }: { enrolment: Enrolment }) {
             />
           )}
         </Row>
+      )}
+      {status === 'failed' && (
+        <Button
+          label={t('sequences.resume.action')}
+          aria-label={t('sequences.resume.label', { name })}
+          isBusy={resume.isBusy}
+          onPress={resume.run}
+        />
       )}
       {isStopping && (
         <ConfirmSheet

@@ -16,6 +16,7 @@ import { showToast } from '../../components/Toasts';
 import { useAction } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
 import { useLoaded } from '../../hooks/useRemote';
+import { useTriggerWarning } from '../triggers/useTriggers';
 import type { SequencesRoutes } from './routes';
 import { StepCard } from './StepCard';
 import { blankStep, useSequenceForm } from './useSequenceForm';
@@ -44,8 +45,10 @@ export function SequenceFormScreen({
       navigation.goBack();
     }),
   );
+  const triggerWarning = useTriggerWarning(sequence?.id);
   const removal = sequence && {
     ...t('sequences.remove', { returnObjects: true }),
+    message: `${t('sequences.remove.message')} ${triggerWarning}`.trim(),
     async run() {
       await callServer(backend, deleteSequence, { sequenceId: sequence.id });
       navigation.goBack();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { lengthInDays, type Sequence } from '../../../domain/sequences/sequence';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 
-interface Props extends Pick<ListRowProps, 'onPress'> {
+interface Props extends Pick<ListRowProps, 'onPress' | 'badge'> {
   sequence: Sequence;
 }
 

@@ -1,9 +1,9 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Mails from 'lucide-react-native/icons/mails';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readMailHold } from '../../../domain/sequences/calls';
+import { checkSequences, type SequenceHealth } from '../../../domain/sequences/calls';
 import { callServer } from '../../api/callServer';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -11,13 +11,21 @@ import { RemoteListScreen } from '../../components/RemoteListScreen';
 import { Text } from '../../components/Text';
 import { useBackend } from '../../hooks/useBackend';
 import { useLoaded } from '../../hooks/useRemote';
-import { SequenceRow } from './SequenceRow';
+import { SendingHoursCard } from './SendingHoursCard';
+import { SequenceItem } from './SequenceItem';
 import { useSequences } from './useSequences';
 
 export function SequencesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
+  const backend = useBackend();
+  const {
+    data: health,
+    error,
+    reload,
+  } = useLoaded(useCallback(() => callServer(backend, checkSequences, {}), [backend]));
+  useEffect(() => navigation.addListener('focus', reload), [navigation, reload]);
+
   return (
     <RemoteListScreen
       title={t('sequences.title')}
@@ -33,16 +41,21 @@ export function SequencesScreen() {
     >
       {sequences => (
         <>
-          {isFocused && <MailHoldBanner />}
+          <ErrorBanner error={error} onRetry={reload} />
+          {health?.holds.map(hold => (
+            <HoldBanner key={hold} hold={hold} />
+          ))}
           <Card>
             {sequences.map(sequence => (
-              <SequenceRow
+              <SequenceItem
                 key={sequence.id}
                 sequence={sequence}
-                onPress={() => navigation.navigate('SequenceForm', { sequence })}
+                health={health}
+                onResumed={reload}
               />
             ))}
           </Card>
+          <SendingHoursCard />
           <Text variant="caption" color="muted">
             {t('sequences.stopsWhen')}
           </Text>
@@ -52,23 +65,21 @@ export function SequencesScreen() {
   );
 }
 
-/** Asks the server each time it is mounted, so it clears once the Admin has proved their address. */
-function MailHoldBanner() {
+function HoldBanner({ hold }: { hold: SequenceHealth['holds'][number] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const backend = useBackend();
-  const { data, error, reload } = useLoaded(
-    useCallback(() => callServer(backend, readMailHold, {}), [backend]),
-  );
-  if (!data?.hold) return <ErrorBanner error={error} onRetry={reload} />;
+  const mend = {
+    addressUnproved: () => navigation.navigate('ProveAddress'),
+    whatsAppDown: () => navigation.navigate('Integrations'),
+    mailCapReached: undefined,
+    mailRefused: undefined,
+  };
   return (
     <Banner
       tone="warning"
       icon={Hourglass}
-      text={t(`sequences.holds.${data.hold}`)}
-      onPress={
-        data.hold === 'addressUnproved' ? () => navigation.navigate('ProveAddress') : undefined
-      }
+      text={t(`sequences.holds.${hold}`)}
+      onPress={mend[hold]}
     />
   );
 }

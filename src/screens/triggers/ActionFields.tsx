@@ -2,7 +2,7 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RELATIVE_RECIPIENTS, type Trigger } from '../../../domain/triggers/trigger';
 import { RemoteView } from '../../components/RemoteView';
-import { FormTextField } from '../../components/TextField';
+import { TemplateField } from '../../components/TemplateField';
 import { useTeam } from '../../context/team';
 import { useSequences } from '../sequences/useSequences';
 import { useWebhooks } from '../webhooks/useWebhooks';
@@ -36,7 +36,7 @@ function TaskFields({ control }: Props) {
   }));
   return (
     <>
-      <FormTextField control={control} name="params.title" label={t('triggers.taskTitle')} />
+      <TemplateField control={control} name="params.title" label={t('triggers.taskTitle')} />
       <TriggerSelect
         control={control}
         name="params.dueInDays"
@@ -92,7 +92,10 @@ function WebhookField({ control }: Props) {
           name="params.webhookId"
           label={t('triggers.webhook')}
           hint={t('triggers.webhookHint')}
-          options={optionsOf(webhooks)}
+          options={webhooks.map(({ id, name, enabled }) => ({
+            value: id,
+            label: enabled ? name : `${name} (${t('webhooks.off')})`,
+          }))}
         />
       )}
     </RemoteView>

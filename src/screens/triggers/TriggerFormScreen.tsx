@@ -1,8 +1,7 @@
 import { useNavigation, type RouteProp } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteTrigger, saveTrigger } from '../../../domain/triggers/calls';
-import { TRIGGER_ACTIONS, triggerSchema } from '../../../domain/triggers/trigger';
+import { TRIGGER_ACTIONS } from '../../../domain/triggers/trigger';
 import { callServer } from '../../api/callServer';
 import { Card } from '../../components/Card';
 import { EditorScreen } from '../../components/EditorScreen';
@@ -10,14 +9,10 @@ import { showToast } from '../../components/Toasts';
 import { useTeam } from '../../context/team';
 import { useAction } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { newId } from '../../utils/newId';
 import { ActionFields } from './ActionFields';
 import type { TriggersRoutes } from './routes';
 import { optionsOf, TriggerSelect } from './TriggerSelect';
-
-/** The form holds the params of every action, so trying another action loses nothing. */
-const BLANK_PARAMS = { title: '', dueInDays: 1, recipient: 'owner', sequenceId: '', webhookId: '' };
+import { useTriggerForm } from './useTriggerForm';
 
 export function TriggerFormScreen({ route }: { route: RouteProp<TriggersRoutes, 'TriggerForm'> }) {
   const { t } = useTranslation();
@@ -25,11 +20,7 @@ export function TriggerFormScreen({ route }: { route: RouteProp<TriggersRoutes, 
   const backend = useBackend();
   const { stages } = useTeam();
   const { trigger } = route.params;
-  const [id] = useState(newId);
-  const { control, handleSubmit, formState } = useSchemaForm(triggerSchema, {
-    ...(trigger ?? { id, onStageId: '', action: 'createTask' }),
-    params: { ...BLANK_PARAMS, ...trigger?.params },
-  });
+  const { control, handleSubmit, formState } = useTriggerForm(trigger);
 
   const save = useAction(
     handleSubmit(async edited => {

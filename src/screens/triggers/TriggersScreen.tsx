@@ -1,27 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import Zap from 'lucide-react-native/icons/zap';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Trigger } from '../../../domain/triggers/trigger';
-import { watchTriggers } from '../../api/triggers';
+import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { RemoteListScreen } from '../../components/RemoteListScreen';
 import { Text } from '../../components/Text';
 import { useTeam } from '../../context/team';
-import { useBackend } from '../../hooks/useBackend';
-import { useWatched } from '../../hooks/useRemote';
 import { useDescribeTrigger } from './useDescribeTrigger';
+import { useTriggers } from './useTriggers';
 
 export function TriggersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const backend = useBackend();
   return (
     <RemoteListScreen
       title={t('triggers.title')}
       subtitle={t('triggers.subtitle')}
-      remote={useWatched(useMemo(() => watchTriggers(backend), [backend]))}
+      remote={useTriggers()}
       empty={{ icon: Zap, ...t('triggers.empty', { returnObjects: true }) }}
       addLabel={t('triggers.add')}
       onAdd={() => navigation.navigate('TriggerForm', {})}
@@ -47,13 +44,17 @@ function TriggersByStage({ triggers }: { triggers: Trigger[] }) {
     <>
       {groups.map(({ stage, own }) => (
         <Card key={stage?.id ?? ''} title={stage?.name ?? t('common.deletedStage')}>
-          {own.map(trigger => (
-            <ListRow
-              key={trigger.id}
-              {...describe(trigger)}
-              onPress={() => navigation.navigate('TriggerForm', { trigger })}
-            />
-          ))}
+          {own.map(trigger => {
+            const { isBroken, ...row } = describe(trigger);
+            return (
+              <ListRow
+                key={trigger.id}
+                {...row}
+                badge={(isBroken || !stage) && <Badge tone="danger" label={t('triggers.broken')} />}
+                onPress={() => navigation.navigate('TriggerForm', { trigger })}
+              />
+            );
+          })}
         </Card>
       ))}
       <Text variant="caption" color="muted">

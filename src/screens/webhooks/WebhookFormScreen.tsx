@@ -1,10 +1,11 @@
 import { useNavigation, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { deleteWebhook, saveWebhook } from '../../../domain/webhooks/calls';
 import { isPublicHttpsUrl, webhookSchema } from '../../../domain/webhooks/webhook';
 import { callServer } from '../../api/callServer';
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { EditorScreen } from '../../components/EditorScreen';
 import { FormTextField } from '../../components/TextField';
@@ -14,6 +15,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { newId } from '../../utils/newId';
+import { useTriggerWarning } from '../triggers/useTriggers';
 import type { WebhooksRoutes } from './routes';
 
 const SWITCHES = ['onNewLead', 'enabled'] as const;
@@ -42,8 +44,11 @@ export function WebhookFormScreen({ route }: { route: RouteProp<WebhooksRoutes, 
       navigation.goBack();
     }),
   );
+  const isOn = useWatch({ control, name: 'enabled' });
+  const triggerWarning = useTriggerWarning(webhook?.id);
   const removal = webhook && {
     ...t('webhooks.remove', { returnObjects: true }),
+    message: `${t('webhooks.remove.message')} ${triggerWarning}`.trim(),
     async run() {
       await callServer(backend, deleteWebhook, { webhookId: webhook.id });
       navigation.navigate('Webhooks', undefined, { pop: true });
@@ -85,6 +90,7 @@ export function WebhookFormScreen({ route }: { route: RouteProp<WebhooksRoutes, 
             )}
           />
         ))}
+        {!isOn && triggerWarning !== '' && <Banner tone="warning" text={triggerWarning} />}
       </Card>
     </EditorScreen>
   );

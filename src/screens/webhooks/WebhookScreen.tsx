@@ -2,6 +2,7 @@ import { useNavigation, type RouteProp } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import WebhookIcon from 'lucide-react-native/icons/webhook';
 import { useTranslation } from 'react-i18next';
+import { hasUnsent } from '../../../domain/webhooks/webhook';
 import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
 import { RemoteView } from '../../components/RemoteView';
@@ -9,6 +10,7 @@ import { ScrollScreen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { DeliveryLog } from './DeliveryLog';
 import type { WebhooksRoutes } from './routes';
+import { UnsentBanner } from './UnsentBanner';
 import { useWebhooks } from './useWebhooks';
 import { WebhookCard } from './WebhookCard';
 
@@ -40,6 +42,7 @@ export function WebhookScreen({ route }: { route: RouteProp<WebhooksRoutes, 'Web
       }
     >
       {!webhook.enabled && <Banner tone="warning" text={t('webhooks.offNote')} />}
+      {hasUnsent(webhook, Date.now()) && <UnsentBanner webhookId={webhook.id} />}
       <WebhookCard webhook={webhook} />
       <DeliveryLog webhookId={webhook.id} />
     </ScrollScreen>

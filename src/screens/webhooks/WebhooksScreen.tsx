@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import WebhookIcon from 'lucide-react-native/icons/webhook';
 import { useTranslation } from 'react-i18next';
-import { hostOf } from '../../../domain/webhooks/webhook';
+import { hasUnsent, hostOf, type Webhook } from '../../../domain/webhooks/webhook';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -11,6 +11,14 @@ import { useWebhooks } from './useWebhooks';
 export function WebhooksScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+
+  function badgeOf(webhook: Webhook) {
+    if (!webhook.enabled) return <Badge label={t('webhooks.off')} />;
+    return (
+      hasUnsent(webhook, Date.now()) && <Badge tone="danger" label={t('webhooks.unsent.mark')} />
+    );
+  }
+
   return (
     <RemoteListScreen
       title={t('webhooks.title')}
@@ -22,14 +30,14 @@ export function WebhooksScreen() {
     >
       {webhooks => (
         <Card>
-          {webhooks.map(({ id, name, url, enabled }) => (
+          {webhooks.map(webhook => (
             <ListRow
-              key={id}
+              key={webhook.id}
               icon={WebhookIcon}
-              title={name}
-              detail={hostOf(url)}
-              badge={!enabled && <Badge label={t('webhooks.off')} />}
-              onPress={() => navigation.navigate('Webhook', { webhookId: id })}
+              title={webhook.name}
+              detail={hostOf(webhook.url)}
+              badge={badgeOf(webhook)}
+              onPress={() => navigation.navigate('Webhook', { webhookId: webhook.id })}
             />
           ))}
         </Card>

@@ -37,7 +37,7 @@ export const adLeadSchema = z.object({
 });
 type AdLead = z.infer<typeof adLeadSchema>;
 
-type Field = 'name' | 'phone' | 'email' | 'city';
+type Field = 'name' | 'phone' | 'secondPhone' | 'email' | 'city' | 'company' | 'address';
 
 /** By a question's type, since its key can be renamed or translated. */
 const FIELD_OF_TYPE: Partial<Record<string, Field>> = {
@@ -51,6 +51,8 @@ const FIELD_OF_TYPE: Partial<Record<string, Field>> = {
   EMAIL: 'email',
   WORK_EMAIL: 'email',
   CITY: 'city',
+  COMPANY_NAME: 'company',
+  STREET_ADDRESS: 'address',
 };
 
 /** Nobody can be asked to correct an ad lead, so every answer that fills no field goes in its note. */
@@ -67,7 +69,9 @@ export function asEnquiry(lead: AdLead, form: AdForm, workspace: Workspace): Enq
   );
 
   const notWhole = new Set<string | undefined>(problems.map(({ field }) => field));
-  if (listedPhones(texts.phone ?? '').length > 1) notWhole.add('phone');
+  for (const field of ['phone', 'secondPhone'] as const) {
+    if (listedPhones(texts[field] ?? '').length > 1) notWhole.add(field);
+  }
   if (listedEmails(texts.email ?? '').length > 1) notWhole.add('email');
   const others = answers.filter(
     answer => notWhole.has(answer.field) || !(used.includes(answer) || answer.field === 'name'),
@@ -98,7 +102,10 @@ function answersOf(lead: AdLead, form: AdForm) {
       value: values.map(wordingOf).join(', '),
     };
   });
-  return answers.filter(({ value }) => value !== '');
+  const given = answers.filter(({ value }) => value !== '');
+  const [, secondPhone] = given.filter(({ field }) => field === 'phone');
+  if (secondPhone) secondPhone.field = 'secondPhone';
+  return given;
 }
 
 function nameIn(answers: { type: string; value: string }[]): string {

@@ -5,9 +5,9 @@ import { receiveEnquiries } from '../../intake/receiveEnquiries';
 import { ENQUIRIES_PER_COMMIT } from '../../intake/storeEnquiries';
 import type { Services } from '../../services';
 import type { Connected } from '../connections';
-import { graphOf } from '../meta/graph';
 import { changeSecret } from '../status';
 import { AD_LEAD_FIELDS, adLeadSchema, asEnquiry, FORM_FIELDS, formSchema } from './adLead';
+import { leadAdsGraph } from './pages';
 
 /** A lead can show in a form's list some time after it was made. */
 const OVERLAP = 30 * MINUTE;
@@ -16,7 +16,7 @@ const OVERLAP = 30 * MINUTE;
 export async function catchUpPage(services: Services, connected: Connected): Promise<void> {
   const { data, connection, secret } = connected;
   const startedAt = services.clock();
-  const graph = graphOf(services, secret.token);
+  const graph = leadAdsGraph(services, secret.token);
   const [workspace, forms] = await Promise.all([
     readWorkspace(data),
     graph.list(`${connection.accountId}/leadgen_forms`, { fields: FORM_FIELDS }, formSchema),

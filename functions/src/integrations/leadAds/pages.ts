@@ -11,6 +11,8 @@ export const LEAD_ADS_SCOPES = [
   'pages_manage_metadata',
   'pages_manage_ads',
   'ads_management',
+  // Without it, Meta leaves out the Pages that someone manages through a Business Portfolio.
+  'business_management',
 ];
 
 const tokenSchema = z.object({ access_token: z.string() });
@@ -19,6 +21,11 @@ const pageSchema = z.object({
   name: z.string(),
   access_token: z.string().optional(),
 });
+
+/** The Graph API, with a token of the deployment's own Meta app. */
+export function leadAdsGraph(services: Services, token: string) {
+  return graphOf(services, { token, appSecret: appOf(services, 'meta').clientSecret });
+}
 
 /** A Page's token never expires if it is read with a long-lived user token, which is then let go. */
 export async function pagesGranted(services: Services, grant: Grant): Promise<Account[]> {
@@ -31,10 +38,12 @@ export async function pagesGranted(services: Services, grant: Grant): Promise<Ac
   const brief = await exchange({ code: grant.code, redirect_uri: grant.redirectUri });
   const lasting = await exchange({ grant_type: 'fb_exchange_token', fb_exchange_token: brief });
   const fields = 'id,name,access_token';
-  const pages = await graphOf(services, lasting).list('me/accounts', { fields }, pageSchema);
+  const pages = await leadAdsGraph(services, lasting).list('me/accounts', { fields }, pageSchema);
   return pages.flatMap(({ id, name, access_token: token }) => (token ? { id, name, token } : []));
 }
 
 export async function subscribeToLeads(services: Services, { id, token }: Account): Promise<void> {
-  await graphOf(services, token).post(`${id}/subscribed_apps`, { subscribed_fields: 'leadgen' });
+  await leadAdsGraph(services, token).post(`${id}/subscribed_apps`, {
+    subscribed_fields: 'leadgen',
+  });
 }

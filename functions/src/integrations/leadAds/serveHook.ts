@@ -6,11 +6,12 @@ import { readWorkspace, workspaceAround } from '../../core/workspaceData';
 import { receiveEnquiry } from '../../intake/receiveEnquiries';
 import type { Services } from '../../services';
 import { connectionsEverywhere, readConnected, type Connected } from '../connections';
-import { graphOf, metaIdSchema } from '../meta/graph';
+import { metaIdSchema } from '../meta/graph';
 import { answerChallenge, changesIn, isSignedWith } from '../meta/webhook';
 import { ServiceFailure } from '../ServiceFailure';
 import { withStatus } from '../status';
 import { AD_LEAD_FIELDS, adLeadSchema, asEnquiry, FORM_FIELDS, formSchema } from './adLead';
+import { leadAdsGraph } from './pages';
 
 const noticeSchema = z.object({ leadgen_id: metaIdSchema, page_id: metaIdSchema });
 
@@ -53,7 +54,7 @@ async function tryToTake(services: Services, connected: Connected, adLeadId: str
 }
 
 async function take(services: Services, { data, secret }: Connected, adLeadId: string) {
-  const graph = graphOf(services, secret.token);
+  const graph = leadAdsGraph(services, secret.token);
   const lead = await graph.get(adLeadId, { fields: AD_LEAD_FIELDS }, adLeadSchema);
   const [form, workspace] = await Promise.all([
     graph.get(lead.form_id, { fields: FORM_FIELDS }, formSchema),

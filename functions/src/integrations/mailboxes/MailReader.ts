@@ -8,6 +8,8 @@ export interface Mail {
   /** Its Message-ID, which is the same in every mailbox that holds it. */
   id: string;
   isSent: boolean;
+  /** No person wrote it for this occasion, as with an out-of-office reply. */
+  isAutomatic: boolean;
   /** The recipients of sent mail, and the sender of any other. */
   correspondents: string[];
   subject: string;

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { SECOND } from '../../../../domain/time';
 import { gmailClient, replyTo } from '../googleSdk';
 import { wasAnswered } from '../ServiceFailure';
+import { AUTOMATIC_HEADERS, isAutomaticMail } from './automaticMail';
 import {
   MAILS_PER_PAGE,
   type Mail,
@@ -16,7 +17,7 @@ import {
 type Gmail = gmail_v1.Gmail;
 type Listing = Omit<MailPage, 'mails'> & { ids: string[] };
 
-const HEADERS = ['From', 'To', 'Cc', 'Bcc', 'Subject', 'Message-ID'];
+const HEADERS = ['From', 'To', 'Cc', 'Bcc', 'Subject', 'Message-ID', ...AUTOMATIC_HEADERS];
 const SKIPPED_LABELS = ['DRAFT', 'SPAM'];
 const START_AGAIN: Listing = { ids: [], cursor: {}, hasMore: true };
 
@@ -33,11 +34,11 @@ export const gmailReader: MailReader = {
   vendor: 'google',
 
   async readAddress({ outside }, accessToken) {
-    return (await readProfile(gmailClient(outside.urls.gmail, accessToken))).emailAddress;
+    return (await readProfile(gmailClient(outside, accessToken))).emailAddress;
   },
 
   async readPage({ outside }, accessToken, place) {
-    const gmail = gmailClient(outside.urls.gmail, accessToken);
+    const gmail = gmailClient(outside, accessToken);
     const { historyId, historyPage, listPage } = place.cursor;
     const listing = historyId && !listPage ? listAdded(gmail, place) : listByDate(gmail, place);
     const { ids, ...next } = await listing.catch(error => {
@@ -113,6 +114,7 @@ async function readMail(gmail: Gmail, id: string): Promise<Mail | undefined> {
   return {
     id: header('Message-ID') || id,
     isSent,
+    isAutomatic: isAutomaticMail(header('Subject'), headers),
     correspondents: (isSent ? ['To', 'Cc', 'Bcc'] : ['From'])
       .flatMap(name => addressparser(header(name), { flatten: true }))
       .flatMap(({ address }) => address ?? []),

@@ -3,13 +3,19 @@ import { z } from 'zod';
 import { SECOND } from '../../../../domain/time';
 import { requestJson } from '../requestJson';
 import { problemOfStatus, ServiceFailure } from '../ServiceFailure';
+import { isAutomaticMail } from './automaticMail';
 import { MAILS_PER_PAGE, type Mail, type MailPage, type MailReader } from './MailReader';
 
 const FOLDERS = ['inbox', 'sentitems'] as const;
 type Folder = (typeof FOLDERS)[number];
 
 const SELECTED =
-  'subject,from,toRecipients,ccRecipients,bccRecipients,bodyPreview,receivedDateTime,internetMessageId,isDraft';
+  'subject,from,toRecipients,ccRecipients,bccRecipients,bodyPreview,receivedDateTime,internetMessageId,internetMessageHeaders,isDraft';
+
+interface Access {
+  accessToken: string;
+  timeout: number;
+}
 
 const userSchema = z.object({ mail: z.string().nullish(), userPrincipalName: z.string() });
 const deltaSchema = z.object({
@@ -24,7 +30,8 @@ export const outlookReader: MailReader = {
   vendor: 'microsoft',
 
   async readAddress({ outside }, accessToken) {
-    const user = await get(`${outside.urls.microsoftGraph}/me`, accessToken, userSchema);
+    const access = { accessToken, timeout: outside.timeout };
+    const user = await get(`${outside.urls.microsoftGraph}/me`, access, userSchema);
     return user.mail ?? user.userPrincipalName;
   },
 
@@ -32,7 +39,7 @@ export const outlookReader: MailReader = {
     const page: MailPage = { mails: [], cursor: {}, hasMore: false };
     for (const folder of FOLDERS) {
       const link = cursor[folder] ?? firstLink(outside.urls.microsoftGraph, folder, since);
-      const delta = await readDelta(link, accessToken);
+      const delta = await readDelta(link, { accessToken, timeout: outside.timeout });
       const nextLink = delta?.['@odata.nextLink'] ?? delta?.['@odata.deltaLink'];
       if (nextLink) page.cursor[folder] = nextLink;
       page.hasMore ||= !delta?.['@odata.deltaLink'];
@@ -48,9 +55,9 @@ function firstLink(graphUrl: string, folder: Folder, since: number): string {
 }
 
 /** Undefined if the link has expired. */
-async function readDelta(link: string, accessToken: string) {
+async function readDelta(link: string, access: Access) {
   try {
-    return await get(link, accessToken, deltaSchema);
+    return await get(link, access, deltaSchema);
   } catch (error) {
     const hasExpired =
       error instanceof ServiceFailure &&
@@ -69,6 +76,7 @@ function asMail(message: Message & { id: string }, folder: Folder): Mail | undef
   return {
     id: message.internetMessageId ?? message.id,
     isSent,
+    isAutomatic: isAutomaticMail(message.subject ?? '', message.internetMessageHeaders ?? []),
     correspondents: people.flatMap(person => person?.emailAddress?.address ?? []),
     subject: message.subject ?? '',
     preview: message.bodyPreview ?? '',
@@ -76,12 +84,12 @@ function asMail(message: Message & { id: string }, folder: Folder): Mail | undef
   };
 }
 
-function get<T>(url: string, accessToken: string, schema: z.ZodType<T>): Promise<T> {
+function get<T>(url: string, { accessToken, timeout }: Access, schema: z.ZodType<T>): Promise<T> {
   const headers = {
     authorization: `Bearer ${accessToken}`,
     prefer: `IdType="ImmutableId", odata.maxpagesize=${MAILS_PER_PAGE}`,
   };
-  return requestJson(url, { headers }, schema, (status, body, replyHeaders) => {
+  return requestJson(url, { headers, timeout }, schema, (status, body, replyHeaders) => {
     const code = errorSchema.safeParse(body).data?.error.code;
     const wait = Number(replyHeaders.get('retry-after')) * SECOND;
     return new ServiceFailure(problemOfStatus(status), { status, code, wait });

@@ -1,3 +1,4 @@
+import { createHmac } from 'node:crypto';
 import { z } from 'zod';
 import type { Problem } from '../../../../domain/integrations/connection';
 import type { Services } from '../../services';
@@ -8,9 +9,13 @@ import { problemOfStatus, ServiceFailure } from '../ServiceFailure';
 export const metaIdSchema = z.union([z.string().regex(/^\d+$/), z.int().transform(String)]);
 
 const PROBLEM_CODES: [Problem, number[]][] = [
-  ['revoked', [0, 10, 102, 190]],
-  ['restricted', [368, 131031, 131042, 131048]],
-  ['rateLimited', [4, 17, 32, 613, 80005, 80007, 130429, 131056]],
+  ['revoked', [0, 3, 10, 102, 190, 131005]],
+  ['restricted', [368, 131031, 131042, 131048, 131064]],
+  ['notRegistered', [131045, 133010]],
+  ['nameUnapproved', [131037]],
+  ['marketingOff', [131063]],
+  ['maintenance', [131057]],
+  ['rateLimited', [4, 17, 32, 613, 80001, 80004, 80005, 80007, 130429, 131056]],
   ['unreachable', [1, 2, 131000, 131016]],
 ];
 
@@ -35,13 +40,26 @@ function failureOf(status: number, body: unknown): ServiceFailure {
 
 type Params = Record<string, string>;
 
+/** A token, and the secret of the Meta app that it was issued to. */
+interface Access {
+  token: string;
+  appSecret: string;
+}
+
+/** An app that has "Require app secret" on refuses any call without this. */
+function proofOf({ token, appSecret }: Access): Params {
+  return { appsecret_proof: createHmac('sha256', appSecret).update(token).digest('hex') };
+}
+
 /** Meta's Graph API, as the holder of a token. */
-export function graphOf({ outside }: Services, token?: string) {
-  const headers: Params = token ? { authorization: `Bearer ${token}` } : {};
+export function graphOf({ outside: { urls, timeout } }: Services, access?: Access) {
+  const headers: Params = access ? { authorization: `Bearer ${access.token}` } : {};
+  const proof = access ? proofOf(access) : {};
+  const urlOf = (path: string, params: Params = {}) =>
+    `${urls.metaGraph}/${path}?${new URLSearchParams({ ...params, ...proof })}`;
 
   function get<T>(path: string, params: Params, schema: z.ZodType<T>): Promise<T> {
-    const url = `${outside.urls.metaGraph}/${path}?${new URLSearchParams(params)}`;
-    return requestJson(url, { headers }, schema, failureOf);
+    return requestJson(urlOf(path, params), { headers, timeout }, schema, failureOf);
   }
 
   function post(path: string, body: object): Promise<unknown> {
@@ -49,8 +67,9 @@ export function graphOf({ outside }: Services, token?: string) {
       method: 'POST',
       headers: { ...headers, 'content-type': 'application/json' },
       body: JSON.stringify(body),
+      timeout,
     };
-    return requestJson(`${outside.urls.metaGraph}/${path}`, init, z.unknown(), failureOf);
+    return requestJson(urlOf(path), init, z.unknown(), failureOf);
   }
 
   async function* pagesOf<T>(path: string, params: Params, itemSchema: z.ZodType<T>) {

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { refuseIntegration } from '../../../../domain/integrations/calls';
 import type { Services } from '../../services';
 import type { Connected } from '../connections';
 import type { Vendor, VendorApp } from '../outside';
@@ -26,7 +25,7 @@ const errorSchema = z.object({ error: z.string() });
 
 export function appOf({ outside }: Services, vendor: Vendor): VendorApp {
   const app = outside.apps[vendor];
-  if (!app) throw refuseIntegration('noKeys');
+  if (!app) throw new ServiceFailure('noKeys');
   return app;
 }
 
@@ -69,8 +68,13 @@ function requestTokens(
 ) {
   const { clientId, clientSecret } = appOf(services, vendor);
   const body = new URLSearchParams({ ...fields, client_id: clientId, client_secret: clientSecret });
-  const url = services.outside.urls[`${vendor}Token`];
-  return requestJson(url, { method: 'POST', body }, tokensSchema, failureOf);
+  const { urls, timeout } = services.outside;
+  return requestJson(
+    urls[`${vendor}Token`],
+    { method: 'POST', body, timeout },
+    tokensSchema,
+    failureOf,
+  );
 }
 
 function failureOf(status: number, body: unknown): ServiceFailure {
@@ -78,6 +82,7 @@ function failureOf(status: number, body: unknown): ServiceFailure {
   if (code === 'invalid_grant' || code === 'interaction_required') {
     return new ServiceFailure('revoked', { status, code });
   }
-  // A 401 here faults the deployment's keys, which no member can mend by reconnecting.
-  return new ServiceFailure(status === 401 ? 'refused' : problemOfStatus(status), { status, code });
+  // These fault the deployment's keys, as when a client secret has expired.
+  const isClient = status === 401 || code === 'invalid_client' || code === 'unauthorized_client';
+  return new ServiceFailure(isClient ? 'badKeys' : problemOfStatus(status), { status, code });
 }

@@ -76,7 +76,6 @@ export function asMessage(wire: WireMessage): Message {
   return {
     id: wire.id,
     type: 'whatsapp',
-    event: 'messageReceived',
     text: words ?? `[${wire.type}] ${caption}`.trim(),
     at: wire.timestamp,
   };

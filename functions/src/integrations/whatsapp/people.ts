@@ -1,26 +1,16 @@
 import { NO_CONTACT } from '../../../../domain/leadFields/addresses';
 import type { Lead } from '../../../../domain/model/lead';
 import { derivedId } from '../../core/ids';
-import { readAll, readOne, recordsIn } from '../../core/records';
+import { readOne } from '../../core/records';
 import type { WorkspaceData } from '../../core/workspaceData';
 import { findMatches } from '../../intake/findMatches';
+import { sendersIn } from '../../sequences/whatsAppSenders';
 
 /** Someone on WhatsApp. One who has a username may come with no phone, and only a business-scoped id. */
 export interface Person {
   phone: string | null;
   userId: string | null;
 }
-
-/** The lead that a person's messages last went to. */
-interface Sender {
-  id: string;
-  userId: string | null;
-  /** Absent while their first lead is being made. */
-  leadId?: string;
-  at: number;
-}
-
-const sendersIn = (data: WorkspaceData) => recordsIn<Sender>(data.workspace, 'whatsAppSenders');
 
 function idOf({ userId, phone }: Person): string {
   return derivedId(userId ?? phone ?? '');
@@ -54,10 +44,4 @@ export async function leadsOf(data: WorkspaceData, person: Person): Promise<Lead
   const leadId = await lastLeadIdOf(data, person);
   const lead = leadId ? await readOne(data.leads.doc(leadId)) : undefined;
   return lead?.deletedAt === null ? [lead] : [];
-}
-
-/** The business-scoped ids that a lead has written under, latest first. */
-export async function userIdsOf(data: WorkspaceData, leadId: string): Promise<string[]> {
-  const senders = await readAll(sendersIn(data).where('leadId', '==', leadId));
-  return senders.sort((a, b) => b.at - a.at).flatMap(({ userId }) => userId ?? []);
 }

@@ -4,7 +4,8 @@ import type { WorkspaceData } from '../../core/workspaceData';
 import { receiveEnquiry } from '../../intake/receiveEnquiries';
 import { refreshMark } from '../../sequences/optOuts';
 import type { Services } from '../../services';
-import { isLogged, logMessage, putOnTimeline, type Message } from '../logMessage';
+import { isLogged, putOnTimeline, type Message } from '../logMessage';
+import { receiveReply } from '../receiveReply';
 import { enquiryIdOf, lastLeadIdOf, leadsOf, remember, type Person } from './people';
 import { preferenceIn, recordPreference } from './preferences';
 
@@ -24,7 +25,7 @@ export async function receiveMessage(
   // Read first, so that a lead which another message makes meanwhile is not taken for a deleted one.
   const lastLeadId = await lastLeadIdOf(data, sender);
   const leads = await leadsOf(data, sender);
-  for (const lead of leads) await logMessage(services, data, lead, message);
+  await receiveReply(services, data, leads, message);
   const [known] = leads;
   if (known) await remember(data, sender, known.id, message.at);
   else if (preference !== 'stop') await makeLead(services, data, sender, message, lastLeadId);
@@ -48,5 +49,5 @@ async function makeLead(
   });
   await remember(data, sender, leadId, message.at);
   await refreshMark(services, data, leadId);
-  await putOnTimeline(data, leadId, message);
+  await putOnTimeline(data, leadId, message, { event: 'messageReceived' });
 }

@@ -1,3 +1,4 @@
+import { isAccountWide } from '../../../../domain/integrations/connection';
 import { idSchema } from '../../../../domain/schemas';
 import { SECOND } from '../../../../domain/time';
 import type { Route } from '../../core/feature';
@@ -9,7 +10,7 @@ import { problemOfCode } from '../meta/graph';
 import { answerChallenge, changesIn, isSignedWith } from '../meta/webhook';
 import { ServiceFailure } from '../ServiceFailure';
 import { recordFailure, recordSuccess } from '../status';
-import { asStepFailure, STOPPED_BY_PERSON } from './failures';
+import { asLateSetback, STOPPED_BY_PERSON } from './failures';
 import {
   asMessage,
   nameOfSender,
@@ -83,11 +84,10 @@ async function takeFailure(services: Services, whatsApp: Connected, status: Wire
   }
   // Old news must not undo a reconnection. Its time is rounded down to the second.
   const isRecent = status.timestamp + SECOND > whatsApp.connection.connectedAt;
-  if (failure.problem === 'restricted' && isRecent)
-    await recordFailure(services, whatsApp, failure);
+  if (isAccountWide(failure.problem) && isRecent) await recordFailure(services, whatsApp, failure);
   await recordLateFailure(services, whatsApp.data, {
     messageId: status.id,
     tag: status.biz_opaque_callback_data ?? '',
-    describe: language => asStepFailure(failure, language),
+    describe: language => asLateSetback(failure, language),
   });
 }

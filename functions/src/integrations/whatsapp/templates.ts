@@ -27,7 +27,7 @@ export async function listTemplates(services: Services, { data }: Caller) {
   const whatsApp = await readWhatsApp(data);
   if (!whatsApp) return { templates: null };
   const listed = await noticingFailure(services, whatsApp, () =>
-    graphOf(services, whatsApp.secret.token).list(
+    graphOf(services, whatsApp).list(
       `${whatsApp.businessAccountId}/message_templates`,
       { fields: Object.keys(listedSchema.shape).join() },
       listedSchema,

@@ -1,0 +1,71 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { byId } from '../../../domain/lists';
+import type { Lead } from '../../../domain/model/lead';
+import type { StageChange } from '../../../domain/model/timeline';
+import { barTo } from '../../../domain/sequences/enrolment';
+import { inTransaction } from '../core/inTransaction';
+import { readExisting } from '../core/records';
+import { leadUpdate, readWorkspace, type WorkspaceData } from '../core/workspaceData';
+import type { Services } from '../services';
+import { writeChanges, type EnrolmentChange } from './changeEnrolments';
+import { activeEnrolments, enrolmentsIn, enrolmentsOfLead, sequencesIn } from './collections';
+import { enrolledEntryId } from './enrol';
+import { resuming } from './resume';
+import { stopping } from './stop';
+
+/** News of a move can come late. So one that is undone stops nothing, nor does one from before an enrolment. */
+export function stopForMove(
+  { clock }: Services,
+  data: WorkspaceData,
+  move: Pick<StageChange, 'id' | 'leadId'> & { storedAt: number },
+  reason: 'won' | 'lost',
+): Promise<void> {
+  return inTransaction(data, async transaction => {
+    const { docs } = await transaction.get(activeEnrolments(data, 'leadId', move.leadId));
+    const earlier = docs.map(each => each.data()).filter(each => each.enrolledAt <= move.storedAt);
+    if (earlier.length === 0) return;
+    if (!(await transaction.get(data.stageChanges.doc(move.id))).exists) return;
+    const changes = earlier.map(enrolment =>
+      stopping({ ...enrolment, stoppedByMoveId: move.id }, reason, clock()),
+    );
+    writeChanges(transaction, data, changes);
+  });
+}
+
+/**
+ * Resumes the sequences that an undone move stopped, and ends those that it began.
+ * One that has sent nothing leaves no trace. It reads before it writes.
+ */
+export async function takeBackEnrolments(
+  transaction: Transaction,
+  data: WorkspaceData,
+  { lead, moveId, now }: { lead: Lead; moveId: string; now: number },
+): Promise<void> {
+  const { docs } = await transaction.get(enrolmentsOfLead(data, lead.id));
+  const affected = docs
+    .map(each => each.data())
+    .filter(each => each.begunByMoveId === moveId || each.stoppedByMoveId === moveId);
+  if (affected.length === 0) return;
+  const sequenceIds = affected.map(({ sequenceId }) => sequenceId);
+  const [hours, sequences] = await Promise.all([
+    readWorkspace(data),
+    readExisting(sequencesIn(data), sequenceIds).then(byId),
+  ]);
+
+  const changes: EnrolmentChange[] = [];
+  for (const enrolment of affected) {
+    const { status, passedStepIds, claimedStepId } = enrolment;
+    const sequence = sequences.get(enrolment.sequenceId)?.data();
+    if (enrolment.stoppedByMoveId === moveId) {
+      if (sequence && !barTo(lead, false))
+        changes.push(resuming(enrolment, { sequence, hours, byMemberId: null, now }));
+    } else if (status === 'active' && passedStepIds.length === 0 && claimedStepId === null) {
+      transaction.delete(enrolmentsIn(data).doc(enrolment.id));
+      transaction.delete(data.activities.doc(enrolledEntryId(enrolment)));
+      transaction.update(data.leads.doc(lead.id), leadUpdate({}));
+    } else if (status === 'active' || status === 'failed') {
+      changes.push(stopping(enrolment, 'moveUndone', now));
+    }
+  }
+  writeChanges(transaction, data, changes);
+}

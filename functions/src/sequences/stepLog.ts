@@ -1,0 +1,52 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { byId } from '../../../domain/lists';
+import { derivedId } from '../core/ids';
+import { recordsIn } from '../core/records';
+import type { WorkspaceData } from '../core/workspaceData';
+import type { ClaimedStep } from './channel';
+
+/** The steps of one sequence that one address has had. Its id is a hash of the two. */
+interface StepsHad {
+  id: string;
+  /** By step id, the enrolment that last took it, and when. */
+  steps: Record<string, { enrolmentId: string; time: number }>;
+}
+
+interface Recipient {
+  sequenceId: string;
+  address: string;
+}
+
+type AddressedStep = Pick<ClaimedStep, 'enrolment' | 'step'> & { address: string };
+
+const idOf = (sequenceId: string, address: string) => derivedId(sequenceId, address);
+
+/** Leads can share an address, so what has been sent is kept by address too. */
+export async function readStepLog(
+  transaction: Transaction,
+  data: WorkspaceData,
+  recipients: Recipient[],
+) {
+  const log = recordsIn<StepsHad>(data.workspace, 'stepsHad');
+  const ids = new Set(recipients.map(({ sequenceId, address }) => idOf(sequenceId, address)));
+  const found = ids.size === 0 ? [] : await transaction.getAll(...[...ids].map(id => log.doc(id)));
+  const records = byId(found.flatMap(snapshot => snapshot.data() ?? []));
+
+  return {
+    hasHadAny: ({ sequenceId, address }: Recipient) => records.has(idOf(sequenceId, address)),
+
+    /** An enrolment may try its own step again, and one that was asked for again may repeat older ones. */
+    wouldRepeat({ enrolment, step, address }: AddressedStep): boolean {
+      const taken = records.get(idOf(enrolment.sequenceId, address))?.steps[step.id];
+      if (!taken || taken.enrolmentId === enrolment.id) return false;
+      return !enrolment.isRepeat || taken.time >= enrolment.enrolledAt;
+    },
+
+    add({ enrolment, step, address }: AddressedStep, time: number): void {
+      const id = idOf(enrolment.sequenceId, address);
+      const steps = { ...records.get(id)?.steps, [step.id]: { enrolmentId: enrolment.id, time } };
+      records.set(id, { id, steps });
+      transaction.set(log.doc(id), { id, steps });
+    },
+  };
+}
