@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { STARTING_STAGES } from '../../domain/model/workspace';
 import { COLUMN_PITCH } from '../../src/screens/pipeline/boardGeometry';
@@ -17,6 +17,11 @@ export async function openLead(member) {
   await tap(/^Kiran Rao/);
   await screen.findByRole('tab', { name: 'Timeline' });
   return phone;
+}
+
+/** Waits until the app has opened another with this link, and no other. */
+export function expectOpened(phone, link) {
+  return waitFor(() => expect(phone.openedLinks).toEqual([link]));
 }
 
 /** Lifts a card and drops it on a column. The hold that comes first is tested in Chromium. */

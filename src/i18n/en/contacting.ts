@@ -14,7 +14,7 @@ export const contacting = {
   howDidItGoWith: 'How did it go with {{name}}?',
   remark: 'Remark',
   minutes: 'Minutes',
-  badMinutes: 'Enter 0 to {{max, number}}.',
+  badMinutes: 'Whole minutes, up to {{max, number}}.',
   stillDue: 'Still due: {{when}}. If this was it, choose what comes next.',
   nextAt: 'Follow-up: {{when}}',
   retryAt: 'Try again: {{when}}',

@@ -17,7 +17,7 @@ export const contacting: Translation<typeof english> = {
   howDidItGoWith: '{{name}} के साथ क्या नतीजा रहा?',
   remark: 'टिप्पणी',
   minutes: 'मिनट',
-  badMinutes: '0 से {{max, number}} तक लिखें।',
+  badMinutes: 'पूरे मिनट, {{max, number}} तक।',
   stillDue: 'फ़ॉलो-अप अब भी तय है: {{when}}। वह यही था, तो अगला चुनें।',
   nextAt: 'फ़ॉलो-अप: {{when}}',
   retryAt: 'फिर कॉल: {{when}}',

@@ -1,20 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { DAY } from '../../domain/time';
 import { expectGone, pickDate, tap, type } from '../support/app';
-import { eventually } from '../support/eventually';
-import { openLead } from '../support/leadScreens';
+import { expectOpened } from '../support/leadScreens';
 import { at } from '../support/samples';
-import { createWorkspace } from '../support/server';
-
-async function openKiran(values = {}) {
-  const { admin, addLead, activitiesOf } = await createWorkspace();
-  const lead = await addLead({ phone: '+919876543210', email: 'kiran@example.com', ...values });
-  return {
-    phone: await openLead(admin),
-    expectOnServer: activities =>
-      eventually(async () => expect(await activitiesOf(lead.id)).toMatchObject(activities)),
-  };
-}
+import { openKiran } from './openKiran';
 
 describe('reaching a lead', () => {
   test.each([
@@ -25,12 +14,32 @@ describe('reaching a lead', () => {
     const { phone, expectOnServer } = await openKiran();
 
     await tap(button);
+    await expectOpened(phone, link);
     expect(screen.queryByText('Log this activity?')).not.toBeOnTheScreen();
     phone.comeBack();
     await tap('Log it');
 
-    expect(phone.openedLinks).toEqual([link]);
     await expectOnServer([{ type: button.toLowerCase() }]);
+  });
+
+  test('the second phone can be called', async () => {
+    const { phone } = await openKiran({ secondPhone: '+919876500001' });
+
+    await tap('Call');
+    await tap(/Second phone/);
+
+    await expectOpened(phone, 'tel:+919876500001');
+  });
+
+  test('a file goes to the share sheet, and its name is logged', async () => {
+    const { phone, expectOnServer } = await openKiran();
+    phone.offerFile('Brochure.pdf', '%PDF');
+
+    await tap('Send a file');
+    await tap('Log it');
+
+    expect(phone.shared).toMatchObject([{ name: 'Brochure.pdf' }]);
+    await expectOnServer([{ type: 'whatsapp', summary: 'Sent a file: Brochure.pdf' }]);
   });
 
   test('a phone with no mail app says so, and has nothing to log', async () => {
@@ -59,9 +68,8 @@ describe('the quick log', () => {
 
     await tap('Log call');
     await tap('Interested');
-    await tap('Add details');
-    await type('Note', 'Wants a sea view');
-    await type('Duration in minutes', '12');
+    await type('Remark', 'Wants a sea view');
+    await type('Minutes', '12');
     await tap('Done');
 
     expect(await screen.findByText('Call · Interested · 12 min')).toBeOnTheScreen();
@@ -72,11 +80,10 @@ describe('the quick log', () => {
     await openKiran();
 
     await tap('Log call');
-    await tap('Add details');
-    await type('Duration in minutes', '1.5');
+    await type('Minutes', '1.5');
     await tap('Done');
 
-    expect(await screen.findByText('Enter whole minutes, up to 1,440.')).toBeOnTheScreen();
+    expect(await screen.findByText('Whole minutes, up to 1,440.')).toBeOnTheScreen();
   });
 
   test('closing a half-written note asks first, and keeps the text', async () => {
@@ -107,7 +114,7 @@ describe('the follow-up', () => {
     await openKiran({ nextFollowUpAt: at('2999-04-03 16:00') });
 
     await tap('Log call');
-    await screen.findByText(/^A follow-up is still set: 3 Apr 2999, 4:00 pm/);
+    await screen.findByText(/^Still due: 3 Apr 2999, 4:00 pm/);
     await tap('In a week');
 
     expect(await screen.findByRole('button', { name: /, 10:00 am$/ })).toBeOnTheScreen();

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { readAll } from '../../functions/src/core/records';
 import { openApp, openTab, tap, type } from '../support/app';
 import { eventually } from '../support/eventually';
-import { openLead } from '../support/leadScreens';
+import { expectOpened, openLead } from '../support/leadScreens';
 import { at } from '../support/samples';
 import { createTeam, createWorkspace } from '../support/server';
 
@@ -51,6 +52,48 @@ test('Details shows the custom fields in use, and hides a removed one', async ()
 
   expect(screen.getByLabelText('Project: Palm Grove')).toBeOnTheScreen();
   expect(screen.queryByText('Third')).not.toBeOnTheScreen();
+});
+
+test('the address opens in maps', async () => {
+  const { admin, addLead } = await createWorkspace();
+  await addLead({ address: '12 MG Road', city: 'Pune' });
+  const phone = await openLead(admin);
+
+  await openTab('Details');
+  await tap(/^Open in maps/);
+
+  await expectOpened(
+    phone,
+    'https://www.google.com/maps/search/?api=1&query=12%20MG%20Road%2C%20Pune',
+  );
+});
+
+test('someone who works alone sees no Owner and no Reassign', async () => {
+  const { admin, addLead } = await createWorkspace();
+  await addLead();
+  await openLead(admin);
+
+  await openTab('Details');
+  await tap('More');
+  await screen.findByText('Enrol in a sequence');
+
+  expect(screen.queryByText(/^(Owner|Reassign)$/, { includeHiddenElements: true })).toBeNull();
+});
+
+test('a note offers those who see the lead, and alerts the one who is mentioned', async () => {
+  const { data, agent, manager, leadId } = await agentsLead();
+  await openLead(agent);
+  await tap('Add note');
+
+  await type('Note', 'Needs a discount @');
+  expect(screen.queryByText('Rohan Shetty')).not.toBeOnTheScreen();
+  await tap('Manoj Verma');
+  await tap('Save note');
+
+  expect(await screen.findByText('Needs a discount @Manoj Verma')).toBeOnTheScreen();
+  await eventually(async () =>
+    expect(await readAll(data.notificationsOf(manager.id))).toMatchObject([{ leadId }]),
+  );
 });
 
 test('a Manager reassigns a lead within the team', async () => {
@@ -159,8 +202,7 @@ test('the details of a call can still be saved after its lead was reassigned awa
   const { admin, agent, otherAgent, leadId, change, activitiesOf } = await agentsLead();
   await openLead(agent);
   await tap('Log call');
-  await tap('Add details');
-  await type('Note', 'Will visit on Sunday');
+  await type('Remark', 'Will visit on Sunday');
 
   await change(admin, 'reassignLead', { leadId, fromOwnerId: agent.id, toOwnerId: otherAgent.id });
   await leadGoesBehindSheet();

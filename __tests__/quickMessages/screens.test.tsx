@@ -3,7 +3,7 @@ import { saveQuickMessage } from '../../domain/quickMessages/calls';
 import { readWorkspace } from '../../functions/src/core/workspaceData';
 import { openApp, openTab, tap, type } from '../support/app';
 import { eventually } from '../support/eventually';
-import { openLead } from '../support/leadScreens';
+import { expectOpened, openLead } from '../support/leadScreens';
 import { callAs, createWorkspace } from '../support/server';
 
 const GREETING = {
@@ -33,12 +33,10 @@ describe('sending', () => {
 
     await tap('WhatsApp');
     await tap(/^Greeting/);
+    await expectOpened(phone, 'https://wa.me/919876543210?text=Hi%20Kiran%20%26%20family');
     phone.comeBack();
     await tap('Log it');
 
-    expect(phone.openedLinks).toEqual([
-      'https://wa.me/919876543210?text=Hi%20Kiran%20%26%20family',
-    ]);
     await eventually(async () =>
       expect(await workspace.activitiesOf(lead.id)).toMatchObject([
         { type: 'whatsapp', summary: 'Hi Kiran & family' },
@@ -54,9 +52,22 @@ describe('sending', () => {
     await tap('Email');
     await tap(/^Greeting/);
 
-    expect(phone.openedLinks).toEqual([
+    await expectOpened(
+      phone,
       'mailto:kiran@example.com?subject=From%20Sahyadri%20Realty&body=Dear%20Kiran%20Rao',
-    ]);
+    );
+  });
+
+  test('a value that the lead lacks is shown, and asked for, before WhatsApp opens', async () => {
+    await callAs(workspace.admin, saveQuickMessage, { ...GREETING, body: 'Homes in {city}.' });
+    const phone = await openLead(workspace.admin);
+
+    await tap('WhatsApp');
+    await tap(/Missing: City/);
+    await type('City', 'Pune');
+    await tap('Open WhatsApp');
+
+    await expectOpened(phone, 'https://wa.me/919876543210?text=Homes%20in%20Pune.');
   });
 
   test('a member can still write their own', async () => {
@@ -65,7 +76,7 @@ describe('sending', () => {
     await tap('WhatsApp');
     await tap('Write my own');
 
-    expect(phone.openedLinks).toEqual(['https://wa.me/919876543210']);
+    await expectOpened(phone, 'https://wa.me/919876543210');
   });
 });
 
