@@ -5,7 +5,8 @@ beforeEach(() => {
   startedAt += 10_000;
 });
 
-const touch = (after, pageX = 100) => isSecondTap({ pageX, pageY: 700, timestamp: startedAt + after });
+const touch = (after, pageX = 100) =>
+  isSecondTap({ pageX, pageY: 700, timestamp: startedAt + after });
 
 test.each([150, 200])('a touch on the same spot %i ms later is a second tap', after => {
   expect([touch(0), touch(after, 108)]).toEqual([false, true]);
