@@ -6,12 +6,9 @@ import { App } from './App';
 import { name } from './app.json';
 import { FUNCTIONS_REGION } from './domain/call';
 import { openFirebase } from './src/api/firebase';
+import { catchUpInBackground } from './src/background/catchUp';
 import { createPhoneServices } from './src/services/phone';
 import { keychainPersistence } from './src/services/phone/keychainPersistence';
-
-if (!FIREBASE_API_KEY || !FIREBASE_APP_ID || !FIREBASE_PROJECT_ID) {
-  throw new Error('This build has no Firebase settings. Copy .env.example to .env and fill it in.');
-}
 
 const app = initializeApp({
   apiKey: FIREBASE_API_KEY,
@@ -21,4 +18,5 @@ const app = initializeApp({
 const functionsUrl = `https://${FUNCTIONS_REGION}-${FIREBASE_PROJECT_ID}.cloudfunctions.net`;
 const services = createPhoneServices(openFirebase(app, functionsUrl, keychainPersistence));
 
+services.background.runRegularly(timeUp => catchUpInBackground(services, timeUp));
 AppRegistry.registerComponent(name, () => () => <App services={services} />);

@@ -1,15 +1,13 @@
+import type { Language } from '../domain/model/member';
 import {
   PHONE_LIMIT,
+  snoozed,
   type Notice,
   type Reminder,
   type Subject,
+  type Tap,
 } from '../domain/reminders/reminder';
-import type {
-  ChannelNames,
-  ReminderAccess,
-  Reminders,
-  SystemSetting,
-} from '../src/services/Reminders';
+import type { ReminderAccess, Reminders, SystemSetting } from '../src/services/Reminders';
 import { Relay } from '../src/services/Relay';
 
 /** An Android phone's notifications, in memory. It refuses what notifee refuses. */
@@ -19,14 +17,15 @@ export class FakeReminders implements Reminders {
   readonly shown: Notice[] = [];
   readonly openedSettings: SystemSetting[] = [];
   access: ReminderAccess = { isAllowed: true, hasExactAlarms: true, isBatteryLimited: false };
-  channelNames?: ChannelNames;
+  /** The language of the channels' names. */
+  language?: Language;
   /** How the member answers the system's question. */
   allowsWhenAsked = true;
   timesAsked = 0;
-  private readonly taps = new Relay<Subject>();
+  private readonly taps = new Relay<Tap>();
 
-  async nameChannels(names: ChannelNames): Promise<void> {
-    this.channelNames = names;
+  async setUp(language: Language): Promise<void> {
+    this.language = language;
   }
 
   async readAccess(): Promise<ReminderAccess> {
@@ -47,7 +46,7 @@ export class FakeReminders implements Reminders {
   }
 
   async schedule(reminder: Reminder): Promise<void> {
-    if (!this.channelNames) throw new Error('The reminder has no channel');
+    if (!this.language) throw new Error('The reminder has no channel');
     if (reminder.at <= Date.now()) throw new Error('A reminder must be in the future');
     if (this.scheduled.size >= PHONE_LIMIT && !this.scheduled.has(reminder.id))
       throw new Error('The phone holds no more reminders');
@@ -66,7 +65,7 @@ export class FakeReminders implements Reminders {
     this.scheduled.clear();
   }
 
-  onTap(listener: (subject: Subject) => void): () => void {
+  onTap(listener: (tap: Tap) => void): () => void {
     return this.taps.listen(listener);
   }
 
@@ -79,7 +78,15 @@ export class FakeReminders implements Reminders {
   }
 
   /** The member taps a notification, whether or not the app is open. */
-  tap({ kind, leadId }: Subject): void {
-    this.taps.report({ kind, leadId });
+  tap(subject: Subject): void {
+    this.taps.report({ subject, isCall: false });
+  }
+
+  /** The member presses one of a notification's buttons. */
+  async press(notice: Notice, label: string): Promise<void> {
+    const button = notice.buttons?.find(each => each.label === label);
+    if (!button) throw new Error(`The notification has no ${label} button`);
+    if (button.id === 'snooze') await this.schedule(snoozed(notice, Date.now()));
+    else this.taps.report({ subject: notice, isCall: true });
   }
 }

@@ -2,6 +2,7 @@ import 'react-native-get-random-values';
 import { AppRegistry, NativeModules } from 'react-native';
 import { App } from '../App';
 import { name } from '../app.json';
+import { catchUpInBackground } from '../src/background/catchUp';
 import { createPhoneServices } from '../src/services/phone';
 import { keychainPersistence } from '../src/services/phone/keychainPersistence';
 import { emulatedFirebase } from './emulatedFirebase';
@@ -16,4 +17,5 @@ const services = {
   push: new FakePushGateway(),
 };
 
+services.background.runRegularly(timeUp => catchUpInBackground(services, timeUp));
 AppRegistry.registerComponent(name, () => () => <App services={services} />);

@@ -21,6 +21,9 @@ export class AppPhone extends Phone {
   cachedFiles = [];
   openedFiles = new Relay();
   returnListeners = new Set();
+  clipboard = { text: '', read: async () => this.clipboard.text };
+  isInFront = true;
+  background = { isInFront: () => this.isInFront };
 
   files = {
     pick: async () => this.fileToPick,
@@ -57,22 +60,8 @@ export class AppPhone extends Phone {
 
   async start() {
     await super.start();
-    const { firebase, storage, network, reminders, push, links, files, sharing } = this;
-    this.view = render(
-      <App
-        services={{
-          firebase,
-          storage,
-          network,
-          reminders,
-          push,
-          links,
-          files,
-          sharing,
-          DatePicker,
-        }}
-      />,
-    );
+    this.services = { ...this, DatePicker };
+    this.view = render(<App services={this.services} />);
   }
 
   async quit() {
@@ -97,6 +86,7 @@ export class AppPhone extends Phone {
 
   /** The member comes back from the dialer, or another app. */
   comeBack() {
+    this.isInFront = true;
     act(() => this.returnListeners.forEach(listener => listener()));
   }
 }

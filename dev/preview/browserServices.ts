@@ -1,4 +1,5 @@
-import type { Files, Links, Network, Sharing } from '../../src/services/Services';
+import { MINUTE } from '../../domain/time';
+import type { Background, Files, Links, Network, Sharing } from '../../src/services/Services';
 
 export const network: Network = {
   watch(listener) {
@@ -8,6 +9,14 @@ export const network: Network = {
     addEventListener('offline', report, { signal: watching.signal });
     report();
     return () => watching.abort();
+  },
+};
+
+/** A tab that is out of sight stands for the phone in a pocket. */
+export const background: Background = {
+  isInFront: () => !document.hidden,
+  runRegularly(task) {
+    setInterval(() => task(AbortSignal.timeout(MINUTE / 2)), 15 * MINUTE);
   },
 };
 

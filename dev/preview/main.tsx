@@ -3,12 +3,13 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
 import { TextInput } from 'react-native';
 import { App } from '../../App';
+import { catchUpInBackground } from '../../src/background/catchUp';
 import type { Services } from '../../src/services/Services';
 import { emulatedFirebase } from '../emulatedFirebase';
 import { FakePushGateway } from '../FakePushGateway';
 import type { Ports } from '../project';
 import './boardDrag';
-import { files, links, network, sharing } from './browserServices';
+import { background, files, links, network, sharing } from './browserServices';
 import { DatePicker } from './DatePicker';
 import { reminders } from './reminders';
 
@@ -22,11 +23,14 @@ const services: Services = {
   storage: createAsyncStorage('dealdori'),
   push: new FakePushGateway(),
   network,
+  background,
   reminders,
   files,
   sharing,
   links,
+  clipboard: { read: () => navigator.clipboard.readText() },
   DatePicker,
 };
 
+background.runRegularly(timeUp => catchUpInBackground(services, timeUp));
 createRoot(document.getElementById('phone') ?? document.body).render(<App services={services} />);

@@ -1,12 +1,13 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useEffect, useEffectEvent, type ReactNode } from 'react';
+import { createContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
@@ -16,6 +17,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -23,6 +25,10 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { useCoverScreen } from './SheetHost';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const OPENING_TIME_MS = 1000;
+const MOST_REMOUNTS = 2;
 
 export const InSheetContext = createContext(false);
 
@@ -50,6 +56,7 @@ export function Sheet({ title, onClose, holdsInput = false, children }: Props) {
   useEffect(() => (isInSight ? coverScreen() : undefined), [coverScreen, isInSight]);
   useEffect(() => Keyboard.dismiss(), [isInSight]);
   useBackButton(onClose, isInSight);
+  const { attempt, animatedIndex, onLayout } = useRemountUntilSeen();
 
   return (
     <Portal>
@@ -58,6 +65,8 @@ export function Sheet({ title, onClose, holdsInput = false, children }: Props) {
         style={[StyleSheet.absoluteFill, styles.layer, !isInSight && styles.away]}
       >
         <BottomSheet
+          key={attempt}
+          animatedIndex={animatedIndex}
           accessible={false}
           topInset={insets.top}
           maxDynamicContentSize={height * 0.85}
@@ -73,6 +82,7 @@ export function Sheet({ title, onClose, holdsInput = false, children }: Props) {
               gap="md"
               role="dialog"
               aria-label={title}
+              onLayout={onLayout}
               style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
             >
               <Row>
@@ -90,6 +100,28 @@ export function Sheet({ title, onClose, holdsInput = false, children }: Props) {
   );
 }
 
+/**
+ * A sheet that mounts while JavaScript is busy can miss all of its animations, and stay below the
+ * screen (gorhom/react-native-bottom-sheet#2721). One that has not begun to rise is mounted afresh.
+ */
+function useRemountUntilSeen() {
+  const animatedIndex = useSharedValue(-1);
+  const [attempt, setAttempt] = useState(0);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timer.current), []);
+
+  // It cannot rise before its content is measured, so the time counts from then.
+  function onLayout() {
+    if (timer.current !== undefined || attempt === MOST_REMOUNTS) return;
+    timer.current = setTimeout(() => {
+      if (animatedIndex.get() > -1) return;
+      timer.current = undefined;
+      setAttempt(attempt + 1);
+    }, OPENING_TIME_MS);
+  }
+  return { attempt, animatedIndex, onLayout };
+}
+
 function useBackButton(onBack: () => void, isEnabled: boolean) {
   const back = useEffectEvent(onBack);
   useEffect(() => {
@@ -102,13 +134,23 @@ function useBackButton(onBack: () => void, isEnabled: boolean) {
   }, [isEnabled]);
 }
 
+/** It closes through a Touchable, which ignores the second half of the double tap that opened the sheet. */
 function ClosingBackdrop(props: BottomSheetBackdropProps) {
+  const { close } = useBottomSheet();
   return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+    <InertBackdrop {...props}>
+      <Touchable
+        aria-hidden
+        accessible={false}
+        focusable={false}
+        onPress={() => close()}
+        style={StyleSheet.absoluteFill}
+      />
+    </InertBackdrop>
   );
 }
 
-function InertBackdrop(props: BottomSheetBackdropProps) {
+function InertBackdrop(props: BottomSheetBackdropProps & { children?: ReactNode }) {
   return (
     <BottomSheetBackdrop
       {...props}

@@ -1,8 +1,9 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { endSignIn, watchSignedInUid } from '../api/session';
 import { wipeCopies, wipeUser } from '../store/partsStorage';
-import { openSession, type Session } from '../sync/session';
+import type { Session } from '../sync/session';
+import { holdSession } from '../sync/sharedSession';
 import { reportError } from '../utils/reportError';
 import { usePreferences } from './PreferencesProvider';
 import { useServices } from './services';
@@ -15,9 +16,14 @@ export type SessionStatus =
 
 /** Opens the signed-in user's store, and tells its child how far that has got. */
 export function SessionProvider({ children }: { children(status: SessionStatus): ReactNode }) {
-  const { firebase, storage } = useServices();
+  const { firebase, storage, sharing } = useServices();
   const { uid, hasExpired, forget } = useSignedInUid();
   const { session, hasFailed, retry } = useOpenSession(uid);
+
+  // An exported file holds leads, so it outlives neither this run of the app nor this sign-in.
+  useEffect(() => {
+    sharing.removeCopies().catch(reportError);
+  }, [sharing, uid]);
 
   const signedIn = useMemo(
     () =>
@@ -79,20 +85,18 @@ function useOpenSession(uid?: string | null) {
   const services = useServices();
   const [result, setResult] = useState<{ uid: string; session?: Session }>();
   const [attempt, setAttempt] = useState(0);
-  const lastClosed = useRef<Promise<unknown>>(Promise.resolve());
 
   useEffect(() => {
     if (!uid) return undefined;
     let isWanted = true;
-    const opening = lastClosed.current
-      .then(() => wipeCopies(services.storage, other => other !== uid))
-      .then(() => openSession(services, uid))
-      .catch(reportError);
-    opening.then(session => isWanted && setResult({ uid, session: session ?? undefined }));
+    const hold = holdSession(services, uid);
+    hold.opening
+      .catch(reportError)
+      .then(session => isWanted && setResult({ uid, session: session ?? undefined }));
     return () => {
       isWanted = false;
       setResult(undefined);
-      lastClosed.current = opening.then(session => session?.close()).catch(reportError);
+      hold.release().catch(reportError);
     };
   }, [services, uid, attempt]);
 

@@ -4,13 +4,17 @@ import type { SessionStatus } from '../context/SessionProvider';
 import { TeamContext } from '../context/team';
 import { useStoreSelector } from '../hooks/useStore';
 import { authScreens } from '../screens/auth/routes';
-import { AlertWatcher } from '../screens/notifications/AlertWatcher';
+import { ContactSheets } from '../screens/contacting/ContactSheets';
+import { ExactAlarmSheet } from '../screens/notifications/ExactAlarmSheet';
 import { onboardingScreens } from '../screens/onboarding/routes';
+import { DamageSheet } from '../screens/storage/DamageSheet';
 import { LaunchScreen } from '../screens/sync/LaunchScreen';
 import { syncScreens } from '../screens/sync/routes';
-import { UnreadableScreen } from '../screens/sync/UnreadableScreen';
-import { Upkeep } from '../screens/sync/Upkeep';
+import { UnreadableScreen } from '../screens/storage/UnreadableScreen';
 import { selectTeam } from '../store/selectors/account';
+import { AlertWatcher } from '../upkeep/AlertWatcher';
+import { Openings } from '../upkeep/Openings';
+import { Upkeep } from '../upkeep/Upkeep';
 import { reportError } from '../utils/reportError';
 import { ScreenStack } from './ScreenStack';
 import { dailyScreens, workspaceScreens } from './workspaceScreens';
@@ -62,6 +66,10 @@ function SignedInNavigator() {
       >
         <Upkeep />
         <AlertWatcher />
+        <Openings />
+        <ExactAlarmSheet />
+        <ContactSheets />
+        <DamageSheet />
       </ScreenStack>
     </TeamContext>
   );

@@ -1,4 +1,5 @@
-import type { Notice, Reminder, Subject } from '../../domain/reminders/reminder';
+import type { Language } from '../../domain/model/member';
+import type { Notice, Reminder, Tap } from '../../domain/reminders/reminder';
 
 /** What the phone's settings let reminders do. Null where this phone has no such setting. */
 export interface ReminderAccess {
@@ -9,28 +10,22 @@ export interface ReminderAccess {
 
 export type SystemSetting = 'notifications' | 'exactAlarms' | 'battery';
 
-/** The names under which the phone's settings list the app's two kinds of notification. */
-export interface ChannelNames {
-  reminders: string;
-  alerts: string;
-}
-
 /** The phone's own notifications. */
 export interface Reminders {
-  /** Must come before anything is scheduled or shown. */
-  nameChannels(names: ChannelNames): Promise<void>;
+  /** Names the channels and buttons. It must come before anything is scheduled or shown. */
+  setUp(language: Language): Promise<void>;
   readAccess(): Promise<ReminderAccess>;
   /** Shows the system's question, if the phone still lets the app ask. */
   askPermission(): Promise<void>;
   openSettings(setting: SystemSetting): Promise<void>;
   /** The reminders that are scheduled and not shown yet. */
   pendingIds(): Promise<string[]>;
-  /** Rejects if its time has passed. */
+  /** Rejects if its time has passed. Its Snooze button schedules it again, without opening the app. */
   schedule(reminder: Reminder): Promise<void>;
   show(notice: Notice): Promise<void>;
   cancel(id: string): Promise<void>;
   /** Also takes away those that are showing. */
   cancelAll(): Promise<void>;
   /** Reports each tap, the one that started the app included. Returns a function that stops it. */
-  onTap(listener: (subject: Subject) => void): () => void;
+  onTap(listener: (tap: Tap) => void): () => void;
 }

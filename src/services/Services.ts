@@ -12,8 +12,17 @@ export interface Storage {
 }
 
 export interface Network {
-  /** Reports the present state, then each change. Returns a function that stops it. */
-  watch(listener: (isOnline: boolean) => void): () => void;
+  /**
+   * Reports the present state, then each change. `hasSwitched` tells of a move to
+   * another network, as from Wi-Fi to mobile data. Returns a function that stops it.
+   */
+  watch(listener: (isOnline: boolean, hasSwitched?: boolean) => void): () => void;
+}
+
+export interface Background {
+  isInFront(): boolean;
+  /** Has the phone run the task now and then, also while the app is closed. Call it as the bundle loads. */
+  runRegularly(task: (timeUp: AbortSignal) => Promise<void>): void;
 }
 
 export interface PickedFile {
@@ -58,6 +67,11 @@ export interface Links {
   onReturn(listener: () => void): () => void;
 }
 
+export interface Clipboard {
+  /** Empty if it holds no text. */
+  read(): Promise<string>;
+}
+
 export interface DatePickerProps {
   title: string;
   mode: 'date' | 'time' | 'datetime';
@@ -71,12 +85,14 @@ export interface Services {
   firebase: Firebase;
   storage: Storage;
   network: Network;
+  background: Background;
   reminders: Reminders;
   /** Absent until a push provider is chosen. */
   push?: PushGateway;
   files: Files;
   sharing: Sharing;
   links: Links;
+  clipboard: Clipboard;
   /** Open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -3,15 +3,17 @@ import type { Notification } from '../../domain/alerts/alert';
 import type { ReminderAccess } from '../services/Reminders';
 import { opSent } from './actions';
 
-/** Several times what a phone can have scheduled. */
-const HANDLED_IDS_KEPT = 300;
+/** One reminder can stand for hundreds of follow-ups that are due together. */
+const HANDLED_IDS_KEPT = 1000;
 
 export interface NotificationsState {
   /** Newest first. Null until the server has sent them. */
   inbox: Notification[] | null;
   /** When each was read, for those that the server has not been told of. */
   unsentReads: Record<string, number>;
-  /** Alerts that this phone has scheduled or shown, and so does not show again when they are pushed. */
+  /** Alerts that have just joined the inbox, and may need a notification. */
+  unannouncedIds: string[];
+  /** Alerts that this phone has scheduled or shown, and so does not show again. */
   handledIds: string[];
   /** Deleted leads, whose tasks must neither show nor remind. */
   deletedLeadIds: string[];
@@ -23,6 +25,7 @@ export interface NotificationsState {
 const initialState: NotificationsState = {
   inbox: null,
   unsentReads: {},
+  unannouncedIds: [],
   handledIds: [],
   deletedLeadIds: [],
   access: null,
@@ -34,6 +37,7 @@ export const notificationsSlice = createSlice({
   initialState,
   reducers: {
     notificationsReceived(state, { payload }: PayloadAction<Notification[]>) {
+      if (state.inbox) state.unannouncedIds.push(...idsOfArrivals(state.inbox, payload));
       state.inbox = payload.map(each => ({
         ...each,
         readAt: each.readAt ?? state.unsentReads[each.id] ?? null,
@@ -53,8 +57,12 @@ export const notificationsSlice = createSlice({
     readsSent(state, { payload: ids }: PayloadAction<string[]>) {
       for (const id of ids) delete state.unsentReads[id];
     },
+    arrivalsAnnounced(state) {
+      state.unannouncedIds = [];
+    },
     alertsHandled(state, { payload: ids }: PayloadAction<string[]>) {
-      const others = state.handledIds.filter(id => !ids.includes(id));
+      const added = new Set(ids);
+      const others = state.handledIds.filter(id => !added.has(id));
       state.handledIds = [...others, ...ids].slice(-HANDLED_IDS_KEPT);
     },
     remindersCancelled(state, { payload: ids }: PayloadAction<string[]>) {
@@ -71,8 +79,9 @@ export const notificationsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(opSent, (state, { payload: { op } }) => {
-      if (op.op === 'deleteLead') state.deletedLeadIds.push(op.payload.leadId);
+    builder.addCase(opSent, (state, { payload: { op, outcome } }) => {
+      if (op.op === 'deleteLead' && !outcome.conflicts?.length)
+        state.deletedLeadIds.push(op.payload.leadId);
     }),
 });
 
@@ -80,9 +89,18 @@ export const {
   notificationsReceived,
   notificationsRead,
   readsSent,
+  arrivalsAnnounced,
   alertsHandled,
   remindersCancelled,
   deletedLeadsFound,
   accessRead,
   permissionAsked,
 } = notificationsSlice.actions;
+
+/** An old alert that moves up into the inbox, when a newer one is erased, is no arrival. */
+function idsOfArrivals(before: Notification[], after: Notification[]): string[] {
+  const oldestAt = before.at(-1)?.createdAt ?? 0;
+  return after
+    .filter(({ id, createdAt }) => createdAt >= oldestAt && !before.some(held => held.id === id))
+    .map(({ id }) => id);
+}

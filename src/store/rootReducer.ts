@@ -10,7 +10,12 @@ import { notificationsSlice, type NotificationsState } from './notifications';
 import { queueReducer, type QueueState } from './queue';
 import { findIn } from './shards';
 import { tasksReducer, type TasksState } from './tasks';
-import { timelinesReducer, type TimelinesState } from './timelines';
+import {
+  timelinesReducer,
+  timelinesRestored,
+  withoutTimelines,
+  type TimelinesState,
+} from './timelines';
 
 /** What the server said, and the queue. Screens read both together, through `selectors/`. */
 export interface RootState {
@@ -18,6 +23,8 @@ export interface RootState {
   feeds: FeedsState;
   leads: LeadsState;
   timelines: TimelinesState;
+  /** False for the moment after launch in which they are still being read from storage. */
+  areTimelinesRestored: boolean;
   tasks: TasksState;
   notifications: NotificationsState;
   conflictNotes: ConflictNote[];
@@ -35,13 +42,17 @@ export function rootReducer(whole: Partial<RootState> = {}, action: Action): Roo
   const feeds = feedsSlice.reducer(state.feeds, action);
   const leads = leadsReducer(state.leads, action, feeds.owners);
   const timelines = timelinesReducer(state.timelines, action);
-  const mayHaveLostLeads = leads.departed !== state.leads?.departed || ownersChanged.match(action);
+  const mayHaveLostLeads =
+    leads.departed !== state.leads?.departed ||
+    ownersChanged.match(action) ||
+    timelinesRestored.match(action);
 
   return {
     account: accountSlice.reducer(state.account, action),
     feeds,
     leads,
     timelines: mayHaveLostLeads ? timelinesOfHeld(timelines, leads) : timelines,
+    areTimelinesRestored: whole.areTimelinesRestored || timelinesRestored.match(action),
     tasks: tasksReducer(state.tasks, action),
     notifications: notificationsSlice.reducer(state.notifications, action),
     conflictNotes: conflictNotesSlice.reducer(state.conflictNotes, action),
@@ -52,7 +63,6 @@ export function rootReducer(whole: Partial<RootState> = {}, action: Action): Roo
 }
 
 function timelinesOfHeld(timelines: TimelinesState, leads: LeadsState): TimelinesState {
-  return Object.fromEntries(
-    Object.entries(timelines).filter(([leadId]) => findIn(leads.shards, leadId)),
-  );
+  const lostIds = Object.keys(timelines).filter(leadId => !findIn(leads.shards, leadId));
+  return withoutTimelines(timelines, lostIds);
 }

@@ -4,7 +4,6 @@ import { leadsStateOf } from './leads';
 import type { PendingOp } from './queue';
 import type { RootState } from './rootReducer';
 import type { Shards } from './shards';
-import type { Timeline } from './timelines';
 import { upgradedPart } from './upgradeParts';
 
 /** Raise this, and migrate in `fromParts`, with any change to what is stored. See docs/stored-formats.md. */
@@ -15,9 +14,14 @@ export type Parts = Record<string, unknown>;
 
 const WHOLE_SLICES = ['account', 'feeds', 'notifications', 'conflictNotes', 'kept'] as const;
 
-/** Whether a part is the member's own unsent work, which no download can bring back. */
+/** `leads` for `leads/3`, and `account` for `account`. */
+export function folderOf(name: string): string {
+  return name.replace(/\/.*/, '');
+}
+
+/** Whether a part holds what the member typed and the server lacks, which no download can bring back. */
 export function isUnsentWork(name: string): boolean {
-  return name.startsWith('queue/') || name === 'version';
+  return ['queue', 'conflictNotes', 'version'].includes(folderOf(name));
 }
 
 export function toParts(state: Omit<RootState, 'connection'>): Parts {
@@ -26,7 +30,6 @@ export function toParts(state: Omit<RootState, 'connection'>): Parts {
 
   const split = {
     leads: state.leads.shards,
-    timelines: state.timelines,
     tasks: state.tasks,
     queue: state.queue,
   };
@@ -43,7 +46,6 @@ export function fromParts(stored: Parts): Partial<RootState> {
       WHOLE_SLICES.filter(name => name in parts).map(name => [name, parts[name]]),
     ),
     leads: leadsStateOf(shardsIn<Lead>(parts, 'leads')),
-    timelines: Object.fromEntries(piecesIn<Timeline>(parts, 'timelines')),
     tasks: shardsIn<Task>(parts, 'tasks'),
     queue: shardsIn<PendingOp>(parts, 'queue'),
   };
@@ -59,14 +61,14 @@ function inPresentFormat(parts: Parts): Parts {
   );
 }
 
-function piecesIn<T>(parts: Parts, folder: string): [key: string, piece: T][] {
+export function piecesIn<T>(parts: Parts, folder: string): [key: string, piece: T][] {
   const prefix = `${folder}/`;
   return Object.entries(parts)
     .filter(([name]) => name.startsWith(prefix))
     .map(([name, piece]) => [name.slice(prefix.length), piece as T]);
 }
 
-function shardsIn<T>(parts: Parts, folder: string): Shards<T> {
+export function shardsIn<T>(parts: Parts, folder: string): Shards<T> {
   return piecesIn<Record<string, T>>(parts, folder)
     .sort(([a], [b]) => Number(a) - Number(b))
     .map(([, shard]) => shard);

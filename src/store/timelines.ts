@@ -1,20 +1,11 @@
 import { createAction, type Action } from '@reduxjs/toolkit';
+import type { TimelineEntries } from '../../domain/history/calls';
 import { upserted } from '../../domain/lists';
-import type { Task } from '../../domain/model/task';
-import type { Activity, StageChange } from '../../domain/model/timeline';
 import type { OpOutcome } from '../../domain/ops/outcome';
 import { opSent } from './actions';
 import { tasksAfter } from './tasks';
 
-/** How many of a lead's activities, stage changes and tasks the phone keeps. Older ones are read online. */
-export const ENTRIES_KEPT = 60;
-export const TIMELINES_KEPT = 300;
-
-export interface TimelineEntries {
-  activities: readonly Activity[];
-  stageChanges: readonly StageChange[];
-  tasks: readonly Task[];
-}
+export { ENTRIES_KEPT, type TimelineEntries } from '../../domain/history/calls';
 
 export interface Timeline extends TimelineEntries {
   /** The lead's revision when this was read. 0 if it never was, and holds only what this phone sent. */
@@ -27,22 +18,30 @@ export type TimelinesState = Readonly<Record<string, Timeline>>;
 
 export const NO_ENTRIES: TimelineEntries = { activities: [], stageChanges: [], tasks: [] };
 
-export const timelineReceived = createAction<{ leadId: string; timeline: Timeline }>(
-  'timelines/received',
-);
+export const timelinesReceived = createAction<TimelinesState>('timelines/received');
+export const timelinesRestored = createAction<TimelinesState>('timelines/restored');
+export const timelinesDropped = createAction<string[]>('timelines/dropped');
 
 export function timelinesReducer(timelines: TimelinesState = {}, action: Action): TimelinesState {
-  if (timelineReceived.match(action))
-    return withTimeline(timelines, action.payload.leadId, action.payload.timeline);
+  if (timelinesReceived.match(action)) return { ...timelines, ...action.payload };
+  if (timelinesRestored.match(action)) return withNewer(action.payload, timelines);
+  if (timelinesDropped.match(action)) return withoutTimelines(timelines, action.payload);
   if (opSent.match(action)) {
     const { op, outcome } = action.payload;
     const { leadId } = op.payload;
     if (leadId === null || !outcome.lead) return timelines;
     const leadRevision = op.op === 'createLead' ? 1 : 0;
     const timeline = timelines[leadId] ?? { ...NO_ENTRIES, leadRevision, readAt: op.createdAt };
-    return withTimeline(timelines, leadId, { ...timeline, ...entriesAfter(timeline, outcome) });
+    return { ...timelines, [leadId]: { ...timeline, ...entriesAfter(timeline, outcome) } };
   }
   return timelines;
+}
+
+export function withoutTimelines(timelines: TimelinesState, leadIds: string[]): TimelinesState {
+  if (leadIds.length === 0) return timelines;
+  const rest = { ...timelines };
+  for (const leadId of leadIds) delete rest[leadId];
+  return rest;
 }
 
 export function entriesAfter(entries: TimelineEntries, outcome: OpOutcome): TimelineEntries {
@@ -62,13 +61,18 @@ function listAfter<T extends { id: string }>(list: readonly T[], written?: T, de
   return deletedId ? list.filter(entry => entry.id !== deletedId) : list;
 }
 
-function withTimeline(
-  timelines: TimelinesState,
-  leadId: string,
-  timeline: Timeline,
-): TimelinesState {
-  const latestFirst = Object.entries({ ...timelines, [leadId]: timeline }).sort(
-    ([, a], [, b]) => b.readAt - a.readAt,
-  );
-  return Object.fromEntries(latestFirst.slice(0, TIMELINES_KEPT));
+/** The stored timelines, with what was read or sent while they were being restored. */
+function withNewer(stored: TimelinesState, newer: TimelinesState): TimelinesState {
+  const all = { ...stored, ...newer };
+  for (const [leadId, sent] of Object.entries(newer)) {
+    const older = stored[leadId];
+    if (!older || sent.leadRevision > 0) continue;
+    all[leadId] = {
+      ...older,
+      activities: upserted(older.activities, sent.activities),
+      stageChanges: upserted(older.stageChanges, sent.stageChanges),
+      tasks: upserted(older.tasks, sent.tasks),
+    };
+  }
+  return all;
 }

@@ -13,8 +13,8 @@ export function upgradedPart(name: string, part: unknown): unknown {
       return mapShard<object>(part, record => upgraded(folder, record));
     case 'queue':
       return mapShard<PendingOp>(part, upgradedOp);
-    case 'timelines':
-      return upgradedTimeline(part as Timeline);
+    case 'notifications':
+      return { unannouncedIds: [], ...(part as object) };
     case 'account':
       return upgradedAccount(part as AccountState);
     default:
@@ -27,9 +27,11 @@ function mapShard<T>(shard: unknown, upgrade: (record: T) => T) {
   return Object.fromEntries(entries.map(([id, record]) => [id, upgrade(record)]));
 }
 
-function upgradedTimeline(timeline: Timeline): Timeline {
+export function upgradedTimeline(timeline: Timeline): Timeline {
   return {
     ...timeline,
+    // Format 1 added entries without raising the lead's revision, so each counts as behind.
+    leadRevision: Math.max(timeline.leadRevision - 1, 0),
     stageChanges: timeline.stageChanges.map(change => upgraded('stageChanges', change)),
     tasks: timeline.tasks.map(task => upgraded('tasks', task)),
   };

@@ -6,10 +6,11 @@ import { connectionChanged } from '../store/connection';
 import { ownersChanged } from '../store/feeds';
 import type { AppStore, RootState } from '../store/rootReducer';
 import { reportError } from '../utils/reportError';
+import { sendReads } from './alerts/sendReads';
 import { followMembership, followWorkspace } from './followAccount';
 import { followLeads } from './followLeads';
+import { keepHistories } from './keepHistories';
 import type { Scope } from './Scope';
-import { fetchDueTimelines } from './timelines';
 
 /** Drops or wants an owner's leads as the member's role, team or choice changes. Needs no network. */
 export function trackCarriedOwners(scope: Scope, store: AppStore): void {
@@ -39,6 +40,7 @@ export function followServer(
       if (workspaceId === null) return;
       const backend = { ...firebase, uid, workspaceId };
       followWorkspace(inWorkspace, store, backend);
+      sendReads(inWorkspace, store, backend);
       inWorkspace.track(
         store,
         ({ feeds }) => (feeds.isOverLimit ? '' : feeds.owners.join()),
@@ -55,10 +57,7 @@ function keepLeadsCurrent(parent: Scope, store: AppStore, backend: Backend) {
     await followLeads(scope, store, backend);
     if (!scope.isOpen()) return;
     store.dispatch(connectionChanged({ leads: 'current' }));
-    scope.keepTrying(
-      inner => fetchDueTimelines(inner, store, backend).catch(inner.fail),
-      reportUnlessUnreachable,
-    );
+    scope.keepTrying(inner => keepHistories(inner, store, backend), reportUnlessUnreachable);
   }
 
   store.dispatch(connectionChanged({ leads: 'catchingUp' }));

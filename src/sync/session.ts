@@ -6,6 +6,7 @@ import { openStore } from '../store/openStore';
 import { opDiscarded, opRetried } from '../store/queue';
 import type { AppStore } from '../store/rootReducer';
 import { reportError } from '../utils/reportError';
+import { sendExportReports } from './exportReports';
 import { followServer, trackCarriedOwners } from './followServer';
 import { saveChanges } from './saveChanges';
 import { Scope } from './Scope';
@@ -23,12 +24,16 @@ export interface Session {
   discard(opId: string): void;
   /** Cuts short every wait before the next try. */
   syncNow(): void;
+  /** A scope for work that must end when the session does. */
+  newScope(): Scope;
   close(): Promise<void>;
 }
 
+export type SessionServices = Pick<Services, 'firebase' | 'storage' | 'network'>;
+
 /** Opens from the phone's storage alone. Syncing runs whenever that user is signed in and online. */
 export async function openSession(
-  { firebase, storage, network }: Pick<Services, 'firebase' | 'storage' | 'network'>,
+  { firebase, storage, network }: SessionServices,
   uid: string,
 ): Promise<Session> {
   const opened = await openStore(storage, uid);
@@ -46,12 +51,14 @@ export async function openSession(
     if (hasRunBefore) reconnect(firebase).catch(syncing.fail);
     followServer(syncing, store, firebase, uid);
     sender.runIn(syncing);
+    sendExportReports({ firebase, storage }).catch(syncing.fail);
   }
 
   trackCarriedOwners(session, store);
   session.onClose(
-    network.watch(isOnline => {
-      if (isOnline === store.getState().connection.isOnline) return;
+    network.watch((isOnline, hasSwitched) => {
+      // The connections of the network that the phone has left would hang, and not fail.
+      if (isOnline === store.getState().connection.isOnline && !hasSwitched) return;
       store.dispatch(connectionChanged({ isOnline }));
       restart();
     }),
@@ -74,6 +81,7 @@ export async function openSession(
     },
     discard: opId => store.dispatch(opDiscarded(opId)),
     syncNow: restart,
+    newScope: () => session.inner(),
     close() {
       session.close();
       return opened.close();

@@ -1,5 +1,4 @@
 export const notifications = {
-  channels: { reminders: 'Follow-up and task reminders', alerts: 'New leads and team alerts' },
   off: {
     message: 'Notifications are off, so reminders show only here on Home.',
     turnOn: 'Turn on',

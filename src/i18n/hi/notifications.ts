@@ -2,7 +2,6 @@ import type { notifications as english } from '../en/notifications';
 import type { Translation } from '../Translation';
 
 export const notifications: Translation<typeof english> = {
-  channels: { reminders: 'फ़ॉलो-अप और काम के रिमाइंडर', alerts: 'नई लीड और टीम के अलर्ट' },
   off: {
     message: 'सूचनाएँ बंद हैं, इसलिए रिमाइंडर सिर्फ़ यहाँ होम पर दिखेंगे।',
     turnOn: 'चालू करें',

@@ -9,7 +9,7 @@ import { useWatched } from '../../hooks/useRemote';
 import { useIsOnline, useStoreSelector } from '../../hooks/useStore';
 import { findIn } from '../../store/shards';
 import { Scope } from '../../sync/Scope';
-import { followTimeline } from '../../sync/timelines';
+import { followTimeline } from '../../sync/followTimeline';
 
 /**
  * Keeps the store's copy of a lead's timeline and tasks up to date, for as long

@@ -1,3 +1,4 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -13,7 +14,7 @@ import { selectOpenTasks } from '../../store/selectors/timeline';
 import { askPermission } from '../../sync/alerts/keepReminders';
 import { useOpenSubject } from './useOpenSubject';
 
-/** Shows nothing while the phone allows notifications. */
+/** Shows nothing while the phone lets reminders come, and on time. */
 export function NotificationsOffBanner() {
   const { t } = useTranslation();
   const { reminders } = useServices();
@@ -25,7 +26,7 @@ export function NotificationsOffBanner() {
     hasAsked ? reminders.openSettings('notifications') : askPermission(store, reminders),
   );
 
-  if (!isOff) return null;
+  if (!isOff) return <LateRemindersBanner />;
   return (
     <Banner tone="warning" icon={BellOff} text={t('notifications.off.message')}>
       <Row wrap>
@@ -33,6 +34,23 @@ export function NotificationsOffBanner() {
         <DueTasksButton />
       </Row>
     </Banner>
+  );
+}
+
+function LateRemindersBanner() {
+  const { t } = useTranslation();
+  const { reminders } = useServices();
+  const isLate = useStoreSelector(state => state.notifications.access?.hasExactAlarms === false);
+  const allow = useToastedAction(() => reminders.openSettings('exactAlarms'));
+
+  if (!isLate) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={AlarmClock}
+      text={t('pocket.exactAlarms.banner')}
+      onPress={allow.run}
+    />
   );
 }
 

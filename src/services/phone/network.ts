@@ -5,5 +5,12 @@ import type { Network } from '../Services';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const network: Network = {
-  watch: listener => NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+  watch(listener) {
+    let lastType: string | undefined;
+    return NetInfo.addEventListener(({ isConnected, type }) => {
+      const hasSwitched = lastType !== undefined && type !== lastType;
+      lastType = type;
+      listener(isConnected !== false, hasSwitched);
+    });
+  },
 };

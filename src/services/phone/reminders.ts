@@ -6,13 +6,19 @@ import notifee, {
   EventType,
   TriggerType,
   type Event,
-  type Notification,
+  type EventDetail,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
-import type { Notice, Subject } from '../../../domain/reminders/reminder';
+import type { Language } from '../../../domain/model/member';
+import { reminderButtons } from '../../../domain/reminders/notices';
+import { snoozed, type Notice, type Reminder, type Tap } from '../../../domain/reminders/reminder';
+import { REMINDER_WORDING } from '../../../domain/reminders/wording';
 import { reportError } from '../../utils/reportError';
-import type { ChannelNames, Reminders, SystemSetting } from '../Reminders';
 import { Relay } from '../Relay';
+import type { ReminderAccess, Reminders, SystemSetting } from '../Reminders';
+import type { Storage } from '../Services';
+import { TapLog } from '../TapLog';
+import { asNotification, categoryOf, noticeIn } from './notification';
 
 const isAndroid = Platform.OS === 'android';
 
@@ -22,39 +28,35 @@ const SETTINGS: Record<SystemSetting, () => Promise<void>> = {
   battery: () => notifee.openBatteryOptimizationSettings(),
 };
 
-const taps = new Relay<Subject>();
-/** The tap that starts the app can come both as an event and as the initial notification. */
-const tappedIds = new Set<string | undefined>();
+export class PhoneReminders implements Reminders {
+  private readonly taps = new Relay<Tap>();
+  private readonly tapLog: TapLog;
+  /** Scheduling takes two calls, and a `cancelAll` between them would leave its reminder behind. */
+  private lastScheduling: Promise<void> = Promise.resolve();
 
-function reportTap({ id, data }: Notification) {
-  if (typeof data?.subject !== 'string' || tappedIds.has(id)) return;
-  tappedIds.add(id);
-  taps.report(JSON.parse(data.subject));
-}
+  /** Notifee wants its listeners as the bundle loads, before any screen exists. */
+  constructor(storage: Storage) {
+    this.tapLog = new TapLog(storage);
+    const onEvent = (event: Event) => this.answer(event).catch(reportError);
+    notifee.onBackgroundEvent(onEvent);
+    notifee.onForegroundEvent(onEvent);
+  }
 
-async function onEvent({ type, detail }: Event) {
-  if (type === EventType.PRESS && detail.notification) reportTap(detail.notification);
-}
-
-// Notifee wants these registered as the bundle loads, before any screen exists.
-notifee.onBackgroundEvent(onEvent);
-notifee.onForegroundEvent(onEvent);
-
-/** Scheduling takes two calls, and a `cancelAll` between them would leave its reminder behind. */
-let lastScheduling: Promise<void> = Promise.resolve();
-
-export const reminders: Reminders = {
-  nameChannels: names =>
-    notifee.createChannels(
-      Object.entries(names).map(([id, name]) => ({
+  async setUp(language: Language): Promise<void> {
+    await notifee.createChannels(
+      Object.entries(REMINDER_WORDING[language].channels).map(([id, name]) => ({
         id,
         name,
         importance: AndroidImportance.HIGH,
         sound: 'default',
       })),
-    ),
+    );
+    await notifee.setNotificationCategories(
+      [true, false].map(canCall => categoryOf(reminderButtons(canCall, language))),
+    );
+  }
 
-  async readAccess() {
+  async readAccess(): Promise<ReminderAccess> {
     const { authorizationStatus } = await notifee.getNotificationSettings();
     const isBlocked = await notifee.isChannelBlocked('reminders');
     return {
@@ -62,72 +64,73 @@ export const reminders: Reminders = {
       hasExactAlarms: isAndroid ? await hasExactAlarms() : null,
       isBatteryLimited: isAndroid ? await notifee.isBatteryOptimizationEnabled() : null,
     };
-  },
+  }
 
-  async askPermission() {
+  async askPermission(): Promise<void> {
     await notifee.requestPermission();
-  },
+  }
 
-  openSettings: setting => SETTINGS[setting](),
+  openSettings(setting: SystemSetting): Promise<void> {
+    return SETTINGS[setting]();
+  }
 
-  pendingIds: () => notifee.getTriggerNotificationIds(),
+  pendingIds(): Promise<string[]> {
+    return notifee.getTriggerNotificationIds();
+  }
 
-  schedule(reminder) {
-    lastScheduling = createTrigger(reminder, reminder.at);
-    return lastScheduling;
-  },
+  schedule(reminder: Reminder): Promise<void> {
+    this.lastScheduling = createTrigger(reminder);
+    return this.lastScheduling;
+  }
 
-  async show(notice) {
+  async show(notice: Notice): Promise<void> {
     await notifee.displayNotification(asNotification(notice, 'alerts'));
-  },
+  }
 
-  cancel: id => notifee.cancelTriggerNotification(id),
+  cancel(id: string): Promise<void> {
+    return notifee.cancelTriggerNotification(id);
+  }
 
-  async cancelAll() {
-    await Promise.allSettled([lastScheduling]);
+  async cancelAll(): Promise<void> {
+    await Promise.allSettled([this.lastScheduling]);
     await notifee.cancelAllNotifications();
-  },
+  }
 
-  onTap(listener) {
+  onTap(listener: (tap: Tap) => void): () => void {
     notifee
       .getInitialNotification()
-      .then(initial => initial && reportTap(initial.notification), reportError);
-    return taps.listen(listener);
-  },
-};
+      .then(initial => initial && this.answerPress(initial))
+      .catch(reportError);
+    return this.taps.listen(listener);
+  }
+
+  private async answer({ type, detail }: Event) {
+    if (type === EventType.PRESS || type === EventType.ACTION_PRESS) await this.answerPress(detail);
+  }
+
+  private async answerPress({ notification, pressAction }: EventDetail) {
+    const notice = notification && noticeIn(notification);
+    if (!notice || !(await this.tapLog.isNew(String(notification.data?.mark ?? notice.id)))) return;
+    if (pressAction?.id === 'snooze') await this.schedule(snoozed(notice, Date.now()));
+    else this.taps.report({ subject: notice, isCall: pressAction?.id === 'call' });
+    // Android leaves a notification in the tray when one of its buttons is pressed.
+    await notifee.cancelDisplayedNotification(notice.id);
+  }
+}
 
 async function hasExactAlarms(): Promise<boolean> {
   const { android } = await notifee.getNotificationSettings();
   return android.alarm !== AndroidNotificationSetting.DISABLED;
 }
 
-async function createTrigger(notice: Notice, timestamp: number) {
+async function createTrigger(reminder: Reminder) {
   // Without the permission, Android drops an exact alarm and says nothing.
   const type = (await hasExactAlarms())
     ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
-  await notifee.createTriggerNotification(asNotification(notice, 'reminders'), {
+  await notifee.createTriggerNotification(asNotification(reminder, 'reminders'), {
     type: TriggerType.TIMESTAMP,
-    timestamp,
+    timestamp: reminder.at,
     alarmManager: { type },
   });
-}
-
-function asNotification(
-  { id, title, body, kind, leadId }: Notice,
-  channelId: keyof ChannelNames,
-): Notification {
-  return {
-    id,
-    title: asPlainText(title),
-    body: asPlainText(body),
-    data: { subject: JSON.stringify({ kind, leadId }) },
-    android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
-    ios: { sound: 'default' },
-  };
-}
-
-/** On Android, notifee reads a title and a body as HTML. */
-function asPlainText(text: string): string {
-  return isAndroid ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 }

@@ -6,24 +6,17 @@ import { deletedLeadsFound } from '../../store/notifications';
 import type { AppStore } from '../../store/rootReducer';
 import { selectTasksOfAbsentLeads } from '../../store/selectors/timeline';
 import type { Scope } from '../Scope';
-import { afterChanges } from './afterChanges';
+import { afterChanges } from '../afterChanges';
 
 /** Learns which tasks are of deleted leads: at each sync, and whenever a task's lead leaves the phone. */
 export function followDeletedLeads(parent: Scope, store: AppStore, backend: Backend): void {
   function follow(scope: Scope) {
     let askedAbout: string | undefined;
     afterChanges(scope, store, async () => {
-      const taskIds = selectTasksOfAbsentLeads(store.getState())
-        .map(task => task.id)
-        .sort();
-      if (taskIds.join() === askedAbout) return;
-      askedAbout = taskIds.join();
-      const answers = await Promise.all(
-        chunksOf(taskIds, MOST_TASKS_PER_CHECK).map(chunk =>
-          callServer(backend, findDeletedLeadsOfTasks, { taskIds: chunk }),
-        ),
-      );
-      if (scope.isOpen()) store.dispatch(deletedLeadsFound(answers.flat()));
+      const taskIds = tasksInDoubt(store).join();
+      if (taskIds === askedAbout) return;
+      askedAbout = taskIds;
+      await findDeletedLeads(scope, store, backend);
     });
   }
 
@@ -34,4 +27,23 @@ export function followDeletedLeads(parent: Scope, store: AppStore, backend: Back
       if (isCurrent) scope.keepTrying(follow, scope.fail);
     },
   );
+}
+
+export async function findDeletedLeads(
+  scope: Scope,
+  store: AppStore,
+  backend: Backend,
+): Promise<void> {
+  const answers = await Promise.all(
+    chunksOf(tasksInDoubt(store), MOST_TASKS_PER_CHECK).map(taskIds =>
+      callServer(backend, findDeletedLeadsOfTasks, { taskIds }),
+    ),
+  );
+  if (scope.isOpen()) store.dispatch(deletedLeadsFound(answers.flat()));
+}
+
+function tasksInDoubt(store: AppStore): string[] {
+  return selectTasksOfAbsentLeads(store.getState())
+    .map(task => task.id)
+    .sort();
 }

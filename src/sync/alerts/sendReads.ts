@@ -4,7 +4,7 @@ import { readsSent } from '../../store/notifications';
 import type { AppStore } from '../../store/rootReducer';
 import type { Scope } from '../Scope';
 
-/** Tells the server which notifications were read, whenever the phone is online. */
+/** Tells the server which notifications were read, until the scope closes. */
 export function sendReads(parent: Scope, store: AppStore, backend: Backend): void {
   async function send() {
     const { unsentReads } = store.getState().notifications;
@@ -14,8 +14,7 @@ export function sendReads(parent: Scope, store: AppStore, backend: Backend): voi
 
   parent.track(
     store,
-    ({ connection, notifications }) =>
-      connection.isOnline ? Object.keys(notifications.unsentReads).join() : '',
+    state => Object.keys(state.notifications.unsentReads).join(),
     (scope, ids) => {
       if (ids !== '') scope.keepTrying(attempt => send().catch(attempt.fail), scope.fail);
     },

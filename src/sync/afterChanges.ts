@@ -1,5 +1,5 @@
-import type { AppStore } from '../../store/rootReducer';
-import type { Scope } from '../Scope';
+import type { AppStore } from '../store/rootReducer';
+import type { Scope } from './Scope';
 
 /** Long enough for the screen to have drawn a change, and too short for the member to leave the app. */
 const DELAY_MS = 250;

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { MINUTE } from '../../../domain/time';
-import { updateProfile } from '../../api/workspace';
-import { usePreferences } from '../../context/PreferencesProvider';
-import { useServices } from '../../context/services';
-import { useSession } from '../../context/session';
-import { useBackend } from '../../hooks/useBackend';
-import { reportError } from '../../utils/reportError';
+import { MINUTE } from '../../domain/time';
+import { updateProfile } from '../api/workspace';
+import { usePreferences } from '../context/PreferencesProvider';
+import { useServices } from '../context/services';
+import { useSession } from '../context/session';
+import { useBackend } from '../hooks/useBackend';
+import { reportError } from '../utils/reportError';
 
 const STALE_AFTER = 10 * MINUTE;
 
@@ -19,7 +19,7 @@ export function Upkeep() {
   useEffect(() => {
     let syncedAt = Date.now();
     return links.onReturn(() => {
-      if (Date.now() - syncedAt < STALE_AFTER) return;
+      if (Math.abs(Date.now() - syncedAt) < STALE_AFTER) return;
       syncedAt = Date.now();
       syncNow();
     });

@@ -1,0 +1,41 @@
+import { AppRegistry, AppState } from 'react-native';
+import BackgroundFetch from 'react-native-background-fetch';
+import { reportError } from '../../utils/reportError';
+import type { Background } from '../Services';
+
+/** The least that either system accepts. */
+const INTERVAL_MINUTES = 15;
+
+// MainActivity starts and ends this task, which keeps timers running while the app is not in front.
+AppRegistry.registerHeadlessTask('KeepTimersRunning', () => () => new Promise(() => {}));
+
+export const background: Background = {
+  isInFront: () => AppState.currentState === 'active',
+
+  runRegularly(task) {
+    let running = new AbortController();
+
+    async function run(taskId: string) {
+      running = new AbortController();
+      await task(running.signal).catch(reportError);
+      BackgroundFetch.finish(taskId);
+    }
+
+    function cutShort(taskId: string) {
+      running.abort();
+      BackgroundFetch.finish(taskId);
+    }
+
+    // Android comes this way once the app has been closed.
+    BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
+      timeout ? cutShort(taskId) : run(taskId),
+    );
+    const settings = {
+      minimumFetchInterval: INTERVAL_MINUTES,
+      stopOnTerminate: false,
+      startOnBoot: true,
+      enableHeadless: true,
+    };
+    BackgroundFetch.configure(settings, run, cutShort).catch(reportError);
+  },
+};
