@@ -16,3 +16,18 @@ export function upserted<T extends { id: string }>(
 ): T[] {
   return [...byId([...items, ...changed]).values()];
 }
+
+/** The items under each key, in their order. No group is empty. */
+export function groupedBy<T, Key>(
+  items: readonly T[],
+  keyOf: (item: T) => Key,
+): Map<Key, [T, ...T[]]> {
+  const groups = new Map<Key, [T, ...T[]]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

@@ -1,6 +1,7 @@
+import { Firestore } from 'firebase-admin/firestore';
 import { DAY } from '../../domain/time';
 import { readAll } from '../../functions/src/core/records';
-import { createTeam, createWorkspace, takeTurnsOn } from '../support/server';
+import { createTeam, createWorkspace, services, takeTurnsOn } from '../support/server';
 import { inIndia, runLate, runOnTime, titlesPushedTo } from './jobs';
 
 const JOB = 'alertDueFollowUps';
@@ -72,4 +73,37 @@ test('an alert expires from the inbox after 30 days', async () => {
 
   const [{ createdAt, expiresAt }] = await readAll(data.notificationsOf(admin.id));
   expect(expiresAt - createdAt).toBe(30 * DAY);
+});
+
+describe('when a thousand follow-ups fall due together', () => {
+  const crowdAt = time => Array(1001).fill({ nextFollowUpAt: inIndia(time, 12) });
+
+  test('their owner gets one alert, and another workspace’s does not wait for it', async () => {
+    const [crowded, quiet] = await Promise.all([createWorkspace(), createWorkspace()]);
+    await crowded.addLeads(crowdAt('10:59:30'));
+    await quiet.addLead({ nextFollowUpAt: inIndia('11:00', 12) });
+    const titles = [];
+    const push = { send: async (_, title) => titles.push(title) };
+
+    await runOnTime(JOB, inIndia('11:00', 12), { push });
+
+    expect(titles).toEqual([ALERT, '1001 follow-ups are due now']);
+  });
+
+  test('a run that was cut off after a page is carried on, and not begun again', async () => {
+    const { admin, addLeads } = await createWorkspace();
+    await addLeads(crowdAt('15:00'));
+    const cutOff = jest.spyOn(services.db, 'batch');
+    const batch = Firestore.prototype.batch.bind(services.db);
+    cutOff.mockImplementationOnce(batch).mockImplementationOnce(() => {
+      throw new Error('A cut-off that this test causes');
+    });
+    await expect(runOnTime(JOB, inIndia('15:00', 12))).rejects.toThrow('cut-off');
+    cutOff.mockRestore();
+    expect((await services.db.doc(`jobs/${JOB}`).get()).data()).toHaveProperty('lastPath');
+
+    await runLate(JOB, inIndia('15:01', 12));
+
+    expect(await titlesPushedTo(admin)).toEqual(['1001 follow-ups are due now']);
+  });
 });

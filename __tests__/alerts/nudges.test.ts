@@ -30,7 +30,7 @@ test('the owner is nudged after 15 minutes and the manager after 60, once each',
 });
 
 test.each([
-  ['has been contacted', { firstContactAt: inIndia('11:05') }],
+  ['has been contacted', { lastContactAt: inIndia('11:05') }],
   ['was imported', { origin: 'import' }],
   ['is lost', { status: 'lost' }],
   ['is deleted', { deletedAt: Date.now() }],
@@ -76,4 +76,50 @@ test('a held nudge is dropped if contact is made meanwhile', async () => {
 
   expect(await titlesPushedTo(admin)).toEqual([]);
   expect((await data.workspace.collection('heldNudges').get()).size).toBe(0);
+});
+
+test('an old lead who enquires again is nudged about from that time', async () => {
+  const { admin, addLead } = await createWorkspace();
+  const lastWeek = inIndia('11:00', '03');
+  await addLead({ createdAt: lastWeek, lastContactAt: lastWeek, enquiredAt: inIndia('11:00') });
+
+  await runThrough('11:00', '11:15');
+
+  expect(await pushesTo(admin.id)).toMatchObject([
+    { body: 'No contact yet, 15 minutes after their enquiry.' },
+  ]);
+});
+
+test('the first nudge for an owner who is away goes to her Manager', async () => {
+  const { data, manager, agent, addLead } = await createTeam();
+  await data.members.doc(agent.id).update({ backAt: new Date(inIndia('00:00', 12)) });
+  await addLead(enquiryAt('11:00', agent));
+
+  await runThrough('11:00', '11:15');
+
+  expect(await titlesPushedTo(agent)).toEqual([]);
+  expect(await titlesPushedTo(manager)).toEqual(['Kiran Rao is still waiting']);
+});
+
+test('the enquiries of a night come as one alert for the owner, and one for her Manager', async () => {
+  const { manager, agent, addLeads } = await createTeam();
+  await addLeads(['21:00', '21:20', '21:40', '22:00', '22:20'].map(time => enquiryAt(time, agent)));
+  await runThrough('21:00', '22:00');
+  await runLate(JOB, inIndia('23:30'));
+
+  await runLate(JOB, inIndia('08:00', 11));
+
+  expect(await titlesPushedTo(agent)).toEqual(['5 enquiries are waiting']);
+  expect(await titlesPushedTo(manager)).toEqual(['5 of your team’s enquiries are still waiting']);
+});
+
+test('a nudge that 1.0 held is still sent', async () => {
+  const { data, admin, addLead } = await createWorkspace();
+  const lead = await addLead(enquiryAt('22:00', admin));
+  const held = { leadId: lead.id, whom: 'owner', dueAt: new Date(inIndia('08:00', 11)) };
+  await data.workspace.collection('heldNudges').add(held);
+
+  await runOnTime(JOB, inIndia('08:00', 11));
+
+  expect(await titlesPushedTo(admin)).toEqual(['Kiran Rao is waiting']);
 });

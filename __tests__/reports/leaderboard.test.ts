@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { writeRecords } from '../../dev/sample/writeRecords';
+import { deactivateMember } from '../../domain/members/calls';
+import { UNDATED } from '../../domain/model/lead';
 import { newActivity } from '../../domain/model/timeline';
-import { readLeaderboard } from '../../domain/reports/calls';
+import { listMovedWins, readLeaderboard } from '../../domain/reports/calls';
 import { callAs, createTeam, refusal } from '../support/server';
 
 const MARCH = { from: Date.UTC(2026, 2, 1), until: Date.UTC(2026, 3, 1) };
@@ -44,10 +46,12 @@ test('deals that are deleted, or were won outside the range, do not count', asyn
   expect((await boardFor(team.admin)).map(row => row.won)).toEqual([0, 0, 0, 0]);
 });
 
-test('a member’s activities are those they logged in the range, not automatic entries', async () => {
+test('a member’s activities are their contacts in the range, not notes or automatic entries', async () => {
   const entries = [
     { type: 'call' },
+    { type: 'email', event: 'messageSent' },
     { type: 'note' },
+    { type: 'note', event: 'imported' },
     { type: 'call', at: MARCH.until },
     { type: 'system', event: 'reassigned' },
   ];
@@ -89,4 +93,44 @@ test('a range that ends before it starts is refused', async () => {
   await expect(callAs(team.admin, readLeaderboard, backwards)).rejects.toMatchObject(
     refusal('badInput'),
   );
+});
+
+test('an undated win falls in no range, however early it starts', async () => {
+  await team.addLead(win(team.agent, { wonAt: UNDATED }));
+  const board = await callAs(team.manager, readLeaderboard, { from: 0, until: MARCH.until });
+  expect(board.map(row => row.won)).toEqual([0, 0]);
+});
+
+test('a win stays on its Manager’s board after its winner has left', async () => {
+  await team.addLead(win(team.agent));
+  await callAs(team.admin, deactivateMember, { memberId: team.agent.id, heirIds: [team.admin.id] });
+  expect((await boardFor(team.manager))[0]).toMatchObject({ name: 'Priya Nair', won: 1 });
+});
+
+describe('a won deal that is given to someone outside the team', () => {
+  const movedWins = (caller, winner) =>
+    callAs(caller, listMovedWins, { winnerIds: [winner.id], range: MARCH });
+
+  beforeEach(async () => {
+    const [moved] = await team.addLeads([win(team.agent, { dealValue: 900 }), win(team.agent)]);
+    const owners = { fromOwnerId: team.agent.id, toOwnerId: team.otherAgent.id };
+    await team.change(team.admin, 'reassignLead', { leadId: moved.id, ...owners });
+  });
+
+  test('stays with its winner on the leaderboard', async () => {
+    const winners = (await boardFor(team.admin)).filter(row => row.won > 0);
+    expect(winners).toMatchObject([{ name: 'Priya Nair', won: 2 }]);
+  });
+
+  test('reaches its winner’s figures with nothing that names the lead', async () => {
+    expect(await movedWins(team.agent, team.agent)).toEqual([
+      { wonAt: MARCH.from, wonById: team.agent.id, dealValue: 900, source: 'Other' },
+    ]);
+  });
+
+  test('is not told to another Agent', async () => {
+    await expect(movedWins(team.otherAgent, team.agent)).rejects.toMatchObject(
+      refusal('notAllowed'),
+    );
+  });
 });

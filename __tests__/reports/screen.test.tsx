@@ -111,3 +111,37 @@ test('a phone that leaves out one Agent’s leads names its scope, and still ran
   await expectLabel('Deals won: 0');
   expect(screen.getByText(/^Only the leads of/)).toBeOnTheScreen();
 });
+
+test('a stage of the funnel opens the leads that are in it', async () => {
+  await team.addLeads([{ name: 'Anil', stageId: 'demo' }, { name: 'Bhavna' }]);
+  await openReports();
+  await tap('Demo: 1 (50%)');
+
+  expect(await screen.findByText('Anil')).toBeOnTheScreen();
+  expect(screen.queryByText('Bhavna')).not.toBeOnTheScreen();
+});
+
+test('a leaderboard row opens that member’s figures for the same dates', async () => {
+  const won = { stageId: 'won', wonAt: lastMonth.valueOf() };
+  await team.addLeads([
+    { ...won, ownerId: team.agent.id, dealValue: 900 },
+    { ...won, dealValue: 50 },
+  ]);
+  await openReports();
+  await choose('Date range', 'Last month');
+  await tap(/^1\. Priya Nair/);
+
+  await expectLabel('Won value: ₹900');
+  await expectLabel('Calls answered: 0');
+});
+
+test('an Agent’s figures count what she won, and not a won deal that she inherited', async () => {
+  const { agent, otherAgent } = team;
+  await team.addLeads([
+    { stageId: 'won', dealValue: 900, wonById: agent.id, ownerId: otherAgent.id },
+    { stageId: 'won', dealValue: 50, wonById: otherAgent.id, ownerId: agent.id },
+  ]);
+  await openReports(agent);
+
+  await expectLabel('Won value: ₹900');
+});

@@ -21,11 +21,11 @@ const en: WordingOf<TeamAlertParams> = {
   taskDone: p => ({ title: `${p.byName} finished a task`, body: taskLine(p, 'en') }),
   clash: p => ({
     title: `${p.byName} also has ${p.leadName}`,
-    body: 'They saved a lead with the same phone or email. Agree who follows up.',
+    body: 'Their lead has the same phone or email as yours. Agree who follows up.',
   }),
   teamClash: p => ({
     title: `Two members have ${p.leadName}`,
-    body: `${p.byName} saved a lead that ${p.ownerName} already has. Merge, reassign or dismiss it.`,
+    body: `${p.ownerName} had this buyer, and now ${p.byName} has too. Merge, reassign or dismiss it.`,
   }),
   awayWithEnquiries: p => ({
     title: `${p.memberName} is away, with ${counted(p.count, 'enquiry', 'enquiries')} waiting`,
@@ -45,11 +45,11 @@ const hi: WordingOf<TeamAlertParams> = {
   taskDone: p => ({ title: `${p.byName} ने काम पूरा किया`, body: taskLine(p, 'hi') }),
   clash: p => ({
     title: `${p.leadName} की लीड ${p.byName} के पास भी है`,
-    body: 'उन्होंने इसी फ़ोन या ईमेल वाली लीड सेव की है। आपस में तय कर लें कि फ़ॉलो-अप कौन करेगा।',
+    body: 'उनकी लीड का फ़ोन या ईमेल वही है जो आपकी लीड का। आपस में तय कर लें कि फ़ॉलो-अप कौन करेगा।',
   }),
   teamClash: p => ({
     title: `${p.leadName} की लीड दो सदस्यों के पास है`,
-    body: `${p.byName} ने वह लीड सेव की जो ${p.ownerName} के पास पहले से है। इसे मिलाएँ, सौंपें या रहने दें।`,
+    body: `यह ग्राहक ${p.ownerName} के पास था, और अब ${p.byName} के पास भी है। इसे मिलाएँ, सौंपें या रहने दें।`,
   }),
   awayWithEnquiries: p => ({
     title: `${p.memberName} छुट्टी पर हैं, और ${p.count} पूछताछ इंतज़ार में हैं`,

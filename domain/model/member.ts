@@ -26,6 +26,8 @@ export interface Member {
   phone: string | null;
   role: Role;
   managerId: string | null;
+  /** For a member who has left: their Manager then, in whose figures they stay. */
+  lastManagerId: string | null;
   /** The members whose `managerId` is this member. */
   teamIds: string[];
   active: boolean;
@@ -40,7 +42,11 @@ export interface Member {
   joinedAt: number;
 }
 
-export const MEMBER_DEFAULTS = { backAt: null, target: null } satisfies Partial<Member>;
+export const MEMBER_DEFAULTS = {
+  lastManagerId: null,
+  backAt: null,
+  target: null,
+} satisfies Partial<Member>;
 
 type Joiner = Pick<
   Member,

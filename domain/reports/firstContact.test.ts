@@ -1,15 +1,17 @@
-import { contactSpeeds } from './firstContact';
+import { reportOf } from './report';
 
 const enquiry = (wait, values) => ({
   ownerId: 'priya',
   origin: 'form',
+  source: 'Website',
   status: 'new',
   wonAt: null,
   createdAt: 150,
   firstContactAt: wait === null ? null : 150 + wait,
   ...values,
 });
-const speedsOf = (...leads) => contactSpeeds(leads, { from: 100, until: 200 });
+const speedsOf = (...leads) =>
+  reportOf(leads, [], { from: 100, until: 200, now: 0, ownerId: null, winnerIds: null }).speeds;
 
 test.each([
   [[900, 5, 20], 20],

@@ -1,6 +1,5 @@
 import { isAwaitingContact, isInbound } from '../leads/followUp';
 import type { Lead } from '../model/lead';
-import { isWithin, type DateRange } from './range';
 
 export interface ContactSpeed {
   ownerId: string;
@@ -10,28 +9,37 @@ export interface ContactSpeed {
   waiting: number;
 }
 
-/** How soon each owner answered the enquiries that came in a range, quickest first. */
-export function contactSpeeds(leads: readonly Lead[], range: DateRange): ContactSpeed[] {
+/** How soon each owner answered their enquiries, quickest first. */
+export function countContactSpeeds() {
   const byOwner = new Map<string, { waits: number[]; waiting: number }>();
-  for (const lead of leads) {
-    if (!isWithin(range, lead.createdAt) || !isInbound(lead)) continue;
-    if (lead.firstContactAt === null && !isAwaitingContact(lead)) continue;
 
-    const enquiries = byOwner.get(lead.ownerId) ?? { waits: [], waiting: 0 };
-    byOwner.set(lead.ownerId, enquiries);
-    if (lead.firstContactAt === null) enquiries.waiting++;
-    // A contact is timed by the phone, whose clock may be behind the server's.
-    else enquiries.waits.push(Math.max(0, lead.firstContactAt - lead.createdAt));
+  function begin(ownerId: string) {
+    const enquiries = { waits: [] as number[], waiting: 0 };
+    byOwner.set(ownerId, enquiries);
+    return enquiries;
   }
 
-  return [...byOwner]
-    .map(([ownerId, { waits, waiting }]) => ({
-      ownerId,
-      medianWait: median(waits),
-      contacted: waits.length,
-      waiting,
-    }))
-    .sort((a, b) => (a.medianWait ?? Number.MAX_VALUE) - (b.medianWait ?? Number.MAX_VALUE));
+  return {
+    add(lead: Lead) {
+      if (!isInbound(lead)) return;
+      const { ownerId, firstContactAt } = lead;
+      if (firstContactAt === null && !isAwaitingContact(lead)) return;
+
+      const enquiries = byOwner.get(ownerId) ?? begin(ownerId);
+      if (firstContactAt === null) enquiries.waiting++;
+      // A contact is timed by the phone, whose clock may be behind the server's.
+      else enquiries.waits.push(Math.max(0, firstContactAt - lead.createdAt));
+    },
+    result: (): ContactSpeed[] =>
+      [...byOwner]
+        .map(([ownerId, { waits, waiting }]) => ({
+          ownerId,
+          medianWait: median(waits),
+          contacted: waits.length,
+          waiting,
+        }))
+        .sort((a, b) => (a.medianWait ?? Number.MAX_VALUE) - (b.medianWait ?? Number.MAX_VALUE)),
+  };
 }
 
 function median(values: readonly number[]): number | null {

@@ -7,6 +7,9 @@ export interface DateRange {
 }
 
 export const RANGE_PRESETS = [
+  'today',
+  'yesterday',
+  'thisWeek',
   'thisMonth',
   'lastMonth',
   'last7Days',
@@ -20,11 +23,17 @@ export type RangePreset = (typeof RANGE_PRESETS)[number];
 /** India's financial year starts in April. Months count from 0. */
 const APRIL = 3;
 
-/** Whole days, in this device's zone. */
+/** Whole days, in this device's zone. A week starts on Monday. */
 export function presetRange(preset: RangePreset, now: number): DateRange {
   const today = dayjs(now).startOf('day');
   const month = today.startOf('month');
   switch (preset) {
+    case 'today':
+      return lasting(today, 1, 'day');
+    case 'yesterday':
+      return lasting(today.subtract(1, 'day'), 1, 'day');
+    case 'thisWeek':
+      return lasting(today.subtract((today.day() + 6) % 7, 'day'), 7, 'day');
     case 'thisMonth':
       return lasting(month, 1, 'month');
     case 'lastMonth':
@@ -50,8 +59,8 @@ export function rangeOfDays(first: number, last: number): DateRange {
   };
 }
 
-export function isWithin(range: DateRange, at: number | null): boolean {
-  return at !== null && at >= range.from && at < range.until;
+export function isWithin(range: DateRange, at: number): boolean {
+  return at >= range.from && at < range.until;
 }
 
 function lasting(start: Dayjs, count: number, unit: 'day' | 'month'): DateRange {

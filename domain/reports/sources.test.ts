@@ -1,5 +1,6 @@
 import { filterLeads } from '../leads/filter';
-import { conversionRate, slicesOf, tallyBySource } from './sources';
+import { reportOf } from './report';
+import { conversionRate, slicesOf } from './sources';
 
 const RANGE = { from: 100, until: 200 };
 const lead = (source, values) => ({
@@ -9,6 +10,8 @@ const lead = (source, values) => ({
   dealValue: null,
   ...values,
 });
+const tallyBySource = (leads, range) =>
+  reportOf(leads, [], { ...range, now: 0, ownerId: null, winnerIds: null }).sources;
 const fromSources = count => Array.from({ length: count }, (_, n) => lead(`Source ${n}`));
 const slice = leads => slicesOf(tallyBySource(leads, RANGE), 8);
 

@@ -1,5 +1,4 @@
-import type { Lead } from '../model/lead';
-import { isWithin, type DateRange } from './range';
+import type { Win } from './credit';
 
 /** Leads created in a range, and leads won in it whenever they were created. */
 export interface Tally {
@@ -12,15 +11,35 @@ export interface SourceTally extends Tally {
   source: string;
 }
 
-/** Largest first. Spellings that differ only in case count as one, under the commonest. */
-export function tallyBySource(leads: readonly Lead[], range: DateRange): SourceTally[] {
+export function countSources() {
   const tallies = new Map<string, SourceTally>();
-  for (const spelling of tallyBySpelling(leads, range).sort(bySize)) {
-    const key = spelling.source.toLowerCase();
-    const known = tallies.get(key);
-    tallies.set(key, known ? { ...known, ...totalOf([known, spelling]) } : spelling);
+
+  function begin(source: string) {
+    const tally = { source, created: 0, won: 0, wonValue: 0 };
+    tallies.set(source, tally);
+    return tally;
   }
-  return [...tallies.values()].sort(bySize);
+
+  return {
+    addCreated(source: string) {
+      (tallies.get(source) ?? begin(source)).created++;
+    },
+    addWon({ source, dealValue }: Win) {
+      const tally = tallies.get(source) ?? begin(source);
+      tally.won++;
+      tally.wonValue += dealValue ?? 0;
+    },
+    /** Largest first. Spellings that differ only in case count as one, under the commonest. */
+    result(): SourceTally[] {
+      const merged = new Map<string, SourceTally>();
+      for (const spelling of [...tallies.values()].sort(bySize)) {
+        const key = spelling.source.toLowerCase();
+        const known = merged.get(key);
+        merged.set(key, known ? { ...known, ...totalOf([known, spelling]) } : spelling);
+      }
+      return [...merged.values()].sort(bySize);
+    },
+  };
 }
 
 export function totalOf(tallies: readonly Tally[]): Tally {
@@ -50,27 +69,6 @@ export function slicesOf(tallies: readonly SourceTally[], most: number): Slice[]
   return groups
     .filter(group => group.length > 0)
     .map(group => ({ sources: group.map(tally => tally.source), count: totalOf(group).created }));
-}
-
-function tallyBySpelling(leads: readonly Lead[], range: DateRange): SourceTally[] {
-  const tallies = new Map<string, SourceTally>();
-  leads.forEach(lead => {
-    const isCreated = isWithin(range, lead.createdAt);
-    const isWon = lead.wonAt !== null && isWithin(range, lead.wonAt);
-    if (!isCreated && !isWon) return;
-
-    let tally = tallies.get(lead.source);
-    if (!tally) {
-      tally = { source: lead.source, created: 0, won: 0, wonValue: 0 };
-      tallies.set(lead.source, tally);
-    }
-    if (isCreated) tally.created++;
-    if (isWon) {
-      tally.won++;
-      tally.wonValue += lead.dealValue ?? 0;
-    }
-  });
-  return [...tallies.values()];
 }
 
 function bySize(a: SourceTally, b: SourceTally): number {

@@ -1,9 +1,11 @@
 import { DAY } from '../time';
-import { trendOf } from './trend';
+import { reportOf } from './report';
 
 const inIndia = time => Date.parse(`${time}+05:30`);
 const NOW = inIndia('2027-01-15T12:00');
 const createdAt = (...times) => times.map(time => ({ createdAt: inIndia(time), wonAt: null }));
+const trendOf = (leads, now) =>
+  reportOf(leads, [], { from: 1, until: 2, now, ownerId: null, winnerIds: null }).trend;
 const createdByMonth = leads => trendOf(leads, NOW).map(month => month.created);
 
 test('a month turns at midnight in the phone’s zone', () => {

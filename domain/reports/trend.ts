@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import type { Lead } from '../model/lead';
 import { DAY } from '../time';
 import { presetRange } from './range';
 
@@ -14,7 +13,7 @@ export interface TrendMonth {
 }
 
 /** Leads created and leads won in the month of `now` and the eleven before it, oldest first. */
-export function trendOf(leads: readonly Lead[], now: number): TrendMonth[] {
+export function countMonths(now: number) {
   const { from, until } = presetRange('last12Months', now);
   const months = Array.from({ length: MONTHS }, (_, index) => ({
     from: dayjs(from).add(index, 'month').valueOf(),
@@ -30,11 +29,15 @@ export function trendOf(leads: readonly Lead[], now: number): TrendMonth[] {
     return next && at >= next.from ? next : months[index];
   }
 
-  leads.forEach(({ createdAt, wonAt }) => {
-    const createdIn = monthOf(createdAt);
-    if (createdIn) createdIn.created++;
-    const wonIn = wonAt !== null && monthOf(wonAt);
-    if (wonIn) wonIn.won++;
-  });
-  return months;
+  return {
+    addCreated(at: number) {
+      const month = monthOf(at);
+      if (month) month.created++;
+    },
+    addWon(at: number) {
+      const month = monthOf(at);
+      if (month) month.won++;
+    },
+    result: (): TrendMonth[] => months,
+  };
 }

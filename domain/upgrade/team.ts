@@ -19,6 +19,7 @@ export const TEAM_UPGRADES: Upgrades = {
     const { field, value, ...rule } = stored;
     return { ...rule, conditions: [{ field, values: [value] }] };
   },
+  heldNudges: (stored: { leadId?: string }) => ({ leadIds: [stored.leadId], ...stored }),
   members: adding<Member>(MEMBER_DEFAULTS),
   workspaces: (stored: Workspace) => ({
     ...WORKSPACE_DEFAULTS,

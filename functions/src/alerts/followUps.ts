@@ -1,28 +1,38 @@
+import pMap from 'p-map';
 import { followUpAlert } from '../../../domain/alerts/alert';
 import { openFollowUpAt } from '../../../domain/leads/followUp';
+import { groupedBy } from '../../../domain/lists';
 import type { Lead } from '../../../domain/model/lead';
-import { asRecords, readOne } from '../core/records';
+import type { WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
-import { sendAlert } from './sendAlert';
-import { sinceLastRun } from './sinceLastRun';
+import { readMembers } from '../team/members';
+import { runDueLeadsJob } from './dueLeads';
+import { sendGrouped } from './sendGrouped';
 
-/** Alerts each owner whose follow-up has fallen due. */
+/** Alerts each owner whose follow-ups have fallen due. */
 export function alertDueFollowUps(services: Services, now: number): Promise<void> {
-  return sinceLastRun(services.db, 'alertDueFollowUps', now, run => {
-    const fallenDue = services.db
-      .collectionGroup('leads')
-      .withConverter(asRecords<Lead>())
-      .where('deletedAt', '==', null)
-      .where('nextFollowUpAt', '>', new Date(run.since))
-      .where('nextFollowUpAt', '<=', new Date(now))
-      .orderBy('nextFollowUpAt');
-
-    return run.forEach(fallenDue, async (snapshot, data) => {
-      const lead = snapshot.data();
+  async function tell(data: WorkspaceData, leads: Lead[]) {
+    const due = leads.flatMap(lead => {
       const dueAt = openFollowUpAt(lead);
-      if (dueAt === null) return;
-      const owner = await readOne(data.members.doc(lead.ownerId));
-      if (owner) await sendAlert(services, data, owner, followUpAlert(lead, dueAt));
+      return dueAt !== null && dueAt <= now ? { lead, dueAt } : [];
     });
+    const byOwner = groupedBy(due, ({ lead }) => lead.ownerId);
+    await pMap(
+      await readMembers(data, [...byOwner.keys()]),
+      owner => {
+        const alerts = byOwner.get(owner.id)?.map(({ lead, dueAt }) => followUpAlert(lead, dueAt));
+        return sendGrouped(services, data, owner, alerts ?? [], 'followUpsDue');
+      },
+      { concurrency: 10 },
+    );
+    return [];
+  }
+
+  return runDueLeadsJob(services.db, now, {
+    name: 'alertDueFollowUps',
+    collection: 'dueFollowUps',
+    timeField: 'nextFollowUpAt',
+    delays: [{ whom: 'owner', after: 0 }],
+    tell,
   });
 }

@@ -1,106 +1,111 @@
-import type { AlertContent } from '../../../domain/alerts/alert';
+import pMap from 'p-map';
+import type { Alert } from '../../../domain/alerts/alert';
 import { minutesUntilWelcome } from '../../../domain/alerts/times';
-import { longestServingAdmin } from '../../../domain/leads/assignment';
-import { isAwaitingContact } from '../../../domain/leads/followUp';
-import type { Lead, LeadOrigin } from '../../../domain/model/lead';
+import { waitingSince } from '../../../domain/leads/followUp';
+import { groupedBy } from '../../../domain/lists';
+import type { Lead } from '../../../domain/model/lead';
 import type { Member } from '../../../domain/model/member';
+import { isAway } from '../../../domain/team/away';
 import { MINUTE } from '../../../domain/time';
-import { forEachDue } from '../core/forEachDue';
-import { asRecords, readAll, readOne, recordsIn } from '../core/records';
 import { wallClockIn } from '../core/timeZones';
 import type { WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
-import { sendAlert } from './sendAlert';
-import { sinceLastRun } from './sinceLastRun';
+import { readMembers, readSuperior } from '../team/members';
+import { runDueLeadsJob, type Held, type Whom } from './dueLeads';
+import { sendGrouped } from './sendGrouped';
 
-const NUDGES = [
-  { whom: 'owner', after: 15 * MINUTE },
-  { whom: 'manager', after: 60 * MINUTE },
-] as const;
-type Whom = (typeof NUDGES)[number]['whom'];
+const AFTER: Record<Whom, number> = { owner: 15 * MINUTE, manager: 60 * MINUTE };
+const MEMBERS_AT_ONCE = 10;
 
-/** Named in the query, so that an import's leads are never read. */
-const INBOUND_ORIGINS: LeadOrigin[] = ['form', 'ad', 'webhook', 'whatsapp'];
+interface Wait {
+  lead: Lead;
+  since: number;
+}
 
-/** A nudge that waits for its member's hours to begin. */
-interface HeldNudge {
-  id: string;
-  leadId: string;
-  whom: Whom;
-  dueAt: number;
+interface Nudge extends Wait {
+  owner: Member;
+  /** Who is nudged. */
+  member: Member;
 }
 
 /** Nudges the owner of an enquiry that nobody has answered, and later their manager. */
-export async function sendNudges(services: Services, now: number): Promise<void> {
-  const { db } = services;
-  await sinceLastRun(db, 'sendNudges', now, async run => {
-    for (const { whom, after } of NUDGES) {
-      const uncontacted = db
-        .collectionGroup('leads')
-        .withConverter(asRecords<Lead>())
-        .where('firstContactAt', '==', null)
-        .where('origin', 'in', INBOUND_ORIGINS)
-        .where('createdAt', '>', new Date(run.since - after))
-        .where('createdAt', '<=', new Date(now - after))
-        .orderBy('createdAt');
-      await run.forEach(uncontacted, async (lead, data) => {
-        await nudgeOrHold(services, data, lead.data(), whom, now);
-      });
-    }
-  });
-  await releaseHeldNudges(services, now);
-}
-
-/** Each is decided afresh, since its lead may have been contacted or reassigned meanwhile. */
-function releaseHeldNudges(services: Services, now: number) {
-  const due = services.db
-    .collectionGroup('heldNudges')
-    .withConverter(asRecords<HeldNudge>())
-    .where('dueAt', '<=', new Date(now))
-    .orderBy('dueAt');
-
-  return forEachDue(due, async (held, data) => {
-    const { leadId, whom } = held.data();
-    const lead = await readOne(data.leads.doc(leadId));
-    const result = lead && (await nudgeOrHold(services, data, lead, whom, now));
-    if (result !== 'held') await held.ref.delete();
+export function sendNudges(services: Services, now: number): Promise<void> {
+  return runDueLeadsJob(services.db, now, {
+    name: 'sendNudges',
+    collection: 'heldNudges',
+    timeField: 'openEnquiryAt',
+    delays: [
+      { whom: 'owner', after: AFTER.owner },
+      { whom: 'manager', after: AFTER.manager },
+    ],
+    tell: (data, leads, whom) => nudgeAbout(services, data, leads, whom, now),
   });
 }
 
-async function nudgeOrHold(
+async function nudgeAbout(
   services: Services,
   data: WorkspaceData,
-  lead: Lead,
+  leads: Lead[],
   whom: Whom,
   now: number,
-): Promise<'sent' | 'held' | 'needless'> {
-  if (lead.deletedAt !== null || !isAwaitingContact(lead)) return 'needless';
-  const owner = await readOne(data.members.doc(lead.ownerId));
-  if (!owner) return 'needless';
-  const member = whom === 'owner' ? owner : await managerOf(data, owner);
-  if (!member) return 'needless';
-
-  const id = `${whom}Nudge-${lead.id}`;
-  const wait = minutesUntilWelcome(member.notify, wallClockIn(member.timeZone, now).time);
-  if (wait > 0) {
-    const dueAt = (Math.floor(now / MINUTE) + wait) * MINUTE;
-    const held = recordsIn<HeldNudge>(data.workspace, 'heldNudges').doc(id);
-    await held.set({ id, leadId: lead.id, whom, dueAt });
-    return 'held';
+): Promise<Held[]> {
+  const held: Held[] = [];
+  const waits: Wait[] = [];
+  for (const lead of leads) {
+    const since = waitingSince(lead);
+    if (since === null) continue;
+    if (since + AFTER[whom] > now)
+      held.push({ leadId: lead.id, dueAt: onTheMinute(since + AFTER[whom]) });
+    else waits.push({ lead, since });
   }
 
-  const params = { leadName: lead.name, minutes: Math.floor((now - lead.createdAt) / MINUTE) };
-  const content: AlertContent =
-    whom === 'owner'
-      ? { kind: 'leadWaiting', params }
-      : { kind: 'teamLeadWaiting', params: { ...params, ownerName: owner.displayName } };
-  await sendAlert(services, data, member, { ...content, id, leadId: lead.id });
-  return 'sent';
+  /** Outside the member's hours, their nudges wait for those to begin. */
+  async function sendOrHold(nudges: [Nudge, ...Nudge[]]) {
+    const [{ member, owner }] = nudges;
+    const minutes = minutesUntilWelcome(member.notify, wallClockIn(member.timeZone, now).time);
+    if (minutes > 0) {
+      const dueAt = (Math.floor(now / MINUTE) + minutes) * MINUTE;
+      for (const { lead } of nudges) held.push({ leadId: lead.id, dueAt });
+      return;
+    }
+    const alerts = nudges.map(nudge => alertOf(nudge, whom, now));
+    const kind = member.id === owner.id ? 'leadsWaiting' : 'teamLeadsWaiting';
+    await sendGrouped(services, data, member, alerts, kind);
+  }
+
+  const nudges = await nudgesOf(data, waits, whom, now);
+  const groups = groupedBy(nudges, ({ member, owner }) => `${member.id} ${member.id === owner.id}`);
+  await pMap(groups.values(), sendOrHold, { concurrency: MEMBERS_AT_ONCE });
+  return held;
 }
 
-/** An Agent with no manager answers to the longest-serving Admin, as in most small teams. */
-async function managerOf(data: WorkspaceData, owner: Member): Promise<Member | undefined> {
-  if (owner.managerId !== null) return readOne(data.members.doc(owner.managerId));
-  if (owner.role !== 'agent') return undefined;
-  return longestServingAdmin(await readAll(data.members.where('role', '==', 'admin')));
+const onTheMinute = (at: number) => Math.ceil(at / MINUTE) * MINUTE;
+
+async function nudgesOf(data: WorkspaceData, waits: Wait[], whom: Whom, now: number) {
+  const byOwner = groupedBy(waits, ({ lead }) => lead.ownerId);
+  const nudges = await pMap(
+    await readMembers(data, [...byOwner.keys()]),
+    async (owner): Promise<Nudge[]> => {
+      const member = await whoIsNudged(data, owner, whom, now);
+      const theirs = byOwner.get(owner.id) ?? [];
+      return member ? theirs.map(wait => ({ ...wait, owner, member })) : [];
+    },
+    { concurrency: MEMBERS_AT_ONCE },
+  );
+  return nudges.flat();
+}
+
+/** The first nudge too goes to the Manager of an owner who is away. */
+async function whoIsNudged(data: WorkspaceData, owner: Member, whom: Whom, now: number) {
+  const goesUp = isAway(owner, now) || (whom === 'manager' && owner.role === 'agent');
+  const superior = goesUp ? await readSuperior(data, owner, now) : undefined;
+  return whom === 'owner' ? (superior ?? owner) : superior;
+}
+
+function alertOf({ lead, since, owner, member }: Nudge, whom: Whom, now: number): Alert {
+  const about = { id: `${whom}Nudge-${lead.id}-${since}`, leadId: lead.id };
+  const params = { leadName: lead.name, minutes: Math.floor((now - since) / MINUTE) };
+  return member.id === owner.id
+    ? { ...about, kind: 'leadWaiting', params }
+    : { ...about, kind: 'teamLeadWaiting', params: { ...params, ownerName: owner.displayName } };
 }

@@ -4,7 +4,7 @@ import { forEachDue } from '../core/forEachDue';
 import { readOne, recordsIn } from '../core/records';
 
 /** After a longer outage an alert would be stale. Its lead still shows on Home. */
-const LONGEST_CATCH_UP = 12 * HOUR;
+export const LONGEST_CATCH_UP = 12 * HOUR;
 const RETRIED_FOR = 15 * MINUTE;
 
 export interface Run {

@@ -1,18 +1,18 @@
 import type { Query } from 'firebase-admin/firestore';
-import { isOverdue } from '../../../domain/leads/followUp';
+import { chunksOf } from '../../../domain/lists';
+import type { Lead } from '../../../domain/model/lead';
 import type { Member } from '../../../domain/model/member';
-import { asRecords, pagesOf, readAll, readOne } from '../core/records';
+import { asRecords, readAll, readOne } from '../core/records';
 import { wallClockIn } from '../core/timeZones';
 import type { WorkspaceData } from '../core/workspaceData';
+import { VALUES_PER_QUERY } from '../intake/findMatches';
 import type { Services } from '../services';
+import { countOf, overdueLeads, waitingLeads } from '../team/counts';
 import { deletedLeadIdsOf } from './deletedLeads';
 import { sendAlert } from './sendAlert';
 import { sinceLastRun } from './sinceLastRun';
 
-/** Each follow-up counted is a read, so beyond this many the summary says "at least". */
-const ENOUGH_FOLLOW_UPS = 100;
-
-/** Tells each member whose summary time has come, in their own zone, what they have overdue. */
+/** Tells each member whose summary time has come, in their own zone, what they and their team have overdue. */
 export function sendOverdueSummaries(services: Services, now: number): Promise<void> {
   const members = services.db
     .collectionGroup('members')
@@ -67,33 +67,36 @@ async function summarise(
   // A run that takes over from one that was cut off counts nobody's work again.
   if (await readOne(data.notificationsOf(member.id).doc(id))) return;
 
-  const [{ followUps }, tasks] = await Promise.all([
-    countOverdueFollowUps(data, member, now),
+  const [followUps, tasks, teamFollowUps, enquiries] = await Promise.all([
+    countOf(overdueLeads(data, now).where('ownerId', '==', member.id)),
     countOverdueTasks(data, member, now),
+    countInTeam(member, overdueLeads(data, now)),
+    countInTeam(member, waitingLeads(data)),
   ]);
-  if (followUps + tasks === 0) return;
+  const ofTeam = teamFollowUps + enquiries > 0 && { team: { followUps: teamFollowUps, enquiries } };
+  if (followUps + tasks === 0 && !ofTeam) return;
   await sendAlert(services, data, member, {
     id,
     kind: 'overdueSummary',
-    params: { followUps, tasks },
+    params: { followUps, tasks, ...ofTeam },
     leadId: null,
   });
 }
 
-/** A query cannot tell whether a contact has met a follow-up, so the leads are read. */
-async function countOverdueFollowUps(data: WorkspaceData, member: Member, now: number) {
-  const past = data.leads
-    .where('ownerId', '==', member.id)
-    .where('deletedAt', '==', null)
-    .where('nextFollowUpAt', '<=', new Date(now))
-    .orderBy('nextFollowUpAt', 'desc');
-
-  let followUps = 0;
-  for await (const page of pagesOf(past, ENOUGH_FOLLOW_UPS)) {
-    followUps += page.filter(lead => isOverdue(lead.data(), now)).length;
-    if (followUps >= ENOUGH_FOLLOW_UPS) return { followUps, hasMore: true };
+/** How many of the leads belong to others whom the member oversees. */
+async function countInTeam({ id, role, teamIds }: Member, leads: Query<Lead>): Promise<number> {
+  if (role === 'agent') return 0;
+  if (role === 'admin') {
+    const [all, own] = await Promise.all([
+      countOf(leads),
+      countOf(leads.where('ownerId', '==', id)),
+    ]);
+    return Math.max(0, all - own);
   }
-  return { followUps, hasMore: false };
+  const counts = await Promise.all(
+    chunksOf(teamIds, VALUES_PER_QUERY).map(ids => countOf(leads.where('ownerId', 'in', ids))),
+  );
+  return counts.reduce((sum, count) => sum + count, 0);
 }
 
 async function countOverdueTasks(data: WorkspaceData, member: Member, now: number) {

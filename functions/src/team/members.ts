@@ -1,7 +1,6 @@
 import { longestServingAdmin } from '../../../domain/leads/assignment';
 import type { Member } from '../../../domain/model/member';
 import { isAtWork } from '../../../domain/team/away';
-import type { Caller } from '../core/handlers';
 import { readAll, readExisting, readOne } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
 
@@ -15,12 +14,6 @@ export async function readLongestServingAdmin(data: WorkspaceData): Promise<Memb
 
 export async function readMembers(data: WorkspaceData, ids: readonly string[]): Promise<Member[]> {
   return (await readExisting(data.members, ids)).map(snapshot => snapshot.data());
-}
-
-/** The caller and everyone they oversee, those who have left too. */
-export async function readOverseen({ data, member }: Caller): Promise<Member[]> {
-  if (member.role === 'admin') return readAll(data.members);
-  return [member, ...(await readMembers(data, member.role === 'manager' ? member.teamIds : []))];
 }
 
 /**

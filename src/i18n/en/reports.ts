@@ -2,6 +2,9 @@ export const reports = {
   ownLeads: 'Your own leads',
   range: 'Date range',
   ranges: {
+    today: 'Today',
+    yesterday: 'Yesterday',
+    thisWeek: 'This week',
     thisMonth: 'This month',
     lastMonth: 'Last month',
     last7Days: 'Last 7 days',
@@ -21,6 +24,15 @@ export const reports = {
     won: 'Deals won',
     conversion: 'Conversion rate',
     wonValue: 'Won value',
+  },
+  work: {
+    title: 'Work logged',
+    offline: 'Calls and meetings are counted on the server, so they show when you are online.',
+  },
+  funnel: {
+    title: 'Funnel by stage',
+    about: 'Where the leads created in these dates are now.',
+    none: 'The funnel shows once a lead is created in these dates.',
   },
   sources: {
     title: 'Lead sources',

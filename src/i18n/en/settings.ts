@@ -3,8 +3,12 @@ export const settings = {
   language: 'Language',
   theme: 'Theme',
   themes: { system: 'Automatic', light: 'Light', dark: 'Dark' },
-  sections: { phone: 'This phone', workspace: 'Workspace', automation: 'Automation' },
+  sections: { team: 'Work', phone: 'This phone', workspace: 'Workspace', automation: 'Automation' },
   links: {
+    TeamMember: 'My target and leave',
+    Team: 'Team, targets and leave',
+    Clashes: 'Clashes',
+    AuditLog: 'Exports and log',
     NotificationSettings: 'Reminders and alerts',
     Sync: 'Sync',
     CarriedLeads: 'Leads on this phone',

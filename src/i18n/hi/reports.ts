@@ -5,6 +5,9 @@ export const reports: Translation<typeof english> = {
   ownLeads: 'आपकी अपनी लीड',
   range: 'अवधि',
   ranges: {
+    today: 'आज',
+    yesterday: 'बीता कल',
+    thisWeek: 'यह हफ़्ता',
     thisMonth: 'यह महीना',
     lastMonth: 'पिछला महीना',
     last7Days: 'पिछले 7 दिन',
@@ -24,6 +27,15 @@ export const reports: Translation<typeof english> = {
     won: 'डील जीतीं',
     conversion: 'कन्वर्ज़न दर',
     wonValue: 'जीती रकम',
+  },
+  work: {
+    title: 'दर्ज किया गया काम',
+    offline: 'कॉल और मीटिंग सर्वर पर गिनी जाती हैं, इसलिए ये ऑनलाइन होने पर दिखेंगी।',
+  },
+  funnel: {
+    title: 'चरण के हिसाब से फ़नल',
+    about: 'इस अवधि में आई लीड अभी किस चरण में हैं।',
+    none: 'इस अवधि में कोई लीड आने पर फ़नल दिखेगा।',
   },
   sources: {
     title: 'लीड के स्रोत',

@@ -6,8 +6,12 @@ export const settings: Translation<typeof english> = {
   language: 'भाषा',
   theme: 'थीम',
   themes: { system: 'अपने-आप', light: 'लाइट', dark: 'डार्क' },
-  sections: { phone: 'यह फ़ोन', workspace: 'वर्कस्पेस', automation: 'ऑटोमेशन' },
+  sections: { team: 'कामकाज', phone: 'यह फ़ोन', workspace: 'वर्कस्पेस', automation: 'ऑटोमेशन' },
   links: {
+    TeamMember: 'मेरा लक्ष्य और छुट्टी',
+    Team: 'टीम, लक्ष्य और छुट्टी',
+    Clashes: 'टकराव',
+    AuditLog: 'एक्सपोर्ट और लॉग',
     NotificationSettings: 'रिमाइंडर और अलर्ट',
     Sync: 'सिंक',
     CarriedLeads: 'इस फ़ोन की लीड',

@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Notification } from '../../../domain/alerts/alert';
-import type { Subject } from '../../../domain/reminders/reminder';
+import { groupAlerts } from '../../../domain/alerts/grouping';
 import { INBOX_SIZE } from '../../api/notifications';
 import { IconButton } from '../../components/IconButton';
 import { ListGap } from '../../components/Layout';
@@ -16,7 +17,7 @@ import { useNow } from '../../hooks/useNow';
 import { useIsOnline, useStoreSelector } from '../../hooks/useStore';
 import { notificationsRead } from '../../store/notifications';
 import { space } from '../../theme/tokens';
-import { InboxRow } from './InboxRow';
+import { InboxGroup } from './InboxGroup';
 import { useOpenSubject } from './useOpenSubject';
 
 export function InboxScreen() {
@@ -27,11 +28,12 @@ export function InboxScreen() {
   const inbox = useStoreSelector(state => state.notifications.inbox);
   const unreadIds = inbox?.filter(each => each.readAt === null).map(each => each.id) ?? [];
   const count = unreadIds.length;
+  const [unfoldedId, setUnfoldedId] = useState<string | null>(null);
 
   const markRead = (ids: string[]) => store.dispatch(notificationsRead({ ids, at: Date.now() }));
   function open(notification: Notification) {
     markRead([notification.id]);
-    openSubject(subjectOf(notification));
+    openSubject(notification);
   }
 
   return (
@@ -50,10 +52,16 @@ export function InboxScreen() {
     >
       {inbox?.length ? (
         <FlashList
-          data={inbox}
+          data={groupAlerts(inbox)}
           keyExtractor={each => each.id}
           renderItem={({ item }) => (
-            <InboxRow notification={item} now={now} onPress={() => open(item)} />
+            <InboxGroup
+              group={item}
+              now={now}
+              isUnfolded={item.id === unfoldedId}
+              onToggle={() => setUnfoldedId(item.id === unfoldedId ? null : item.id)}
+              onOpen={open}
+            />
           )}
           ItemSeparatorComponent={ListGap}
           ListFooterComponent={inbox.length === INBOX_SIZE ? OnlyTheLatest : null}
@@ -65,12 +73,6 @@ export function InboxScreen() {
       )}
     </Screen>
   );
-}
-
-/** Home would show nothing of a summary that counts only tasks. */
-function subjectOf(notification: Notification): Subject {
-  const isOfTasks = notification.kind === 'overdueSummary' && notification.params.followUps === 0;
-  return isOfTasks ? { kind: 'taskDue', leadId: null } : notification;
 }
 
 function NoNotifications({ hasLoaded }: { hasLoaded: boolean }) {

@@ -8,7 +8,7 @@ import {
 import { DateField } from '../../components/DateField';
 import { Column, Row } from '../../components/Layout';
 import { SelectField } from '../../components/SelectField';
-import { useFormat } from '../../hooks/useFormat';
+import { useRangeText } from './useRangeText';
 
 /** A preset, which moves on with the calendar, or dates of the member's own. */
 export type RangeChoice = RangePreset | DateRange;
@@ -24,7 +24,7 @@ interface Props {
 
 export function RangePicker({ choice, range, onChange }: Props) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const dates = useRangeText(range);
   const isCustom = typeof choice !== 'string';
   const [first, last] = [range.from, range.until - 1];
 
@@ -36,7 +36,7 @@ export function RangePicker({ choice, range, onChange }: Props) {
     <>
       <SelectField<RangePreset | 'custom'>
         label={t('reports.range')}
-        hint={isCustom ? undefined : `${format.day(first)} – ${format.day(last)}`}
+        hint={isCustom ? undefined : dates}
         options={OPTIONS.map(value => ({ value, label: t(`reports.ranges.${value}`) }))}
         value={isCustom ? 'custom' : choice}
         onChange={option => onChange(option === 'custom' ? range : option)}

@@ -22,12 +22,14 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openPrivacyNotice = useOpenPrivacyNotice();
-  const { me, workspace } = useTeam();
+  const { me, members, workspace } = useTeam();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   const sections = SECTIONS.map(({ name, links }) => ({
     name,
-    links: links.filter(link => link.roles.includes(me.role)),
+    links: links.filter(
+      link => link.roles.includes(me.role) && (members.length > 1 || !('needsColleagues' in link)),
+    ),
   })).filter(section => section.links.length > 0);
 
   return (

@@ -1,16 +1,20 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Columns3 from 'lucide-react-native/icons/columns-3';
+import Copy from 'lucide-react-native/icons/copy';
 import Globe from 'lucide-react-native/icons/globe';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Mails from 'lucide-react-native/icons/mails';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Plug from 'lucide-react-native/icons/plug';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Signpost from 'lucide-react-native/icons/signpost';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Split from 'lucide-react-native/icons/split';
+import Target from 'lucide-react-native/icons/target';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import Webhook from 'lucide-react-native/icons/webhook';
 import Zap from 'lucide-react-native/icons/zap';
 import { ROLES, type Role } from '../../../domain/model/member';
@@ -20,6 +24,15 @@ const leaders: readonly Role[] = ['admin', 'manager'];
 const admins: readonly Role[] = ['admin'];
 
 export const SECTIONS = [
+  {
+    name: 'team',
+    links: [
+      { route: 'TeamMember', icon: Target, roles: everyone },
+      { route: 'Team', icon: UsersRound, roles: leaders, needsColleagues: true },
+      { route: 'Clashes', icon: Copy, roles: leaders, needsColleagues: true },
+      { route: 'AuditLog', icon: ScrollText, roles: admins, needsColleagues: true },
+    ],
+  },
   {
     name: 'phone',
     links: [

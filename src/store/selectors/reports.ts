@@ -1,24 +1,19 @@
-import { contactSpeeds } from '../../../domain/reports/firstContact';
-import { countLostReasons } from '../../../domain/reports/lostReasons';
-import { presetRange, type DateRange } from '../../../domain/reports/range';
-import { tallyBySource } from '../../../domain/reports/sources';
-import { trendOf } from '../../../domain/reports/trend';
+import type { Win } from '../../../domain/reports/credit';
+import { reportOf, type ReportScope } from '../../../domain/reports/report';
+import { monthByMember } from '../../../domain/team/targets';
 import { selectLeads } from './leads';
 import { createViewSelector } from './views';
 
-/** The same object for as long as the dates are the same, so a new minute walks no leads. */
-const selectRange = createViewSelector(
-  [(_, range: DateRange) => range.from, (_, range: DateRange) => range.until],
-  (from, until): DateRange => ({ from, until }),
+const selectMovedWins = (_: unknown, movedWins: readonly Win[]) => movedWins;
+
+/** Call as `selectReport(state, movedWins, scope)`, with a scope that is memoised. */
+export const selectReport = createViewSelector(
+  [selectLeads, selectMovedWins, (_, __: unknown, scope: ReportScope) => scope],
+  reportOf,
 );
 
-export const selectSourceTallies = createViewSelector([selectLeads, selectRange], tallyBySource);
-
-export const selectContactSpeeds = createViewSelector([selectLeads, selectRange], contactSpeeds);
-
-export const selectLostReasons = createViewSelector([selectLeads, selectRange], countLostReasons);
-
-export const selectTrend = createViewSelector(
-  [selectLeads, (_, now: number) => presetRange('thisMonth', now).from],
-  trendOf,
+/** Call as `selectMonthByMember(state, movedWins, startOfMonth)`. */
+export const selectMonthByMember = createViewSelector(
+  [selectLeads, selectMovedWins, (_, __: unknown, month: number) => month],
+  monthByMember,
 );

@@ -1,20 +1,16 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import type { ContactSpeed } from '../../../../domain/reports/firstContact';
-import type { DateRange } from '../../../../domain/reports/range';
 import { DAY, HOUR, MINUTE } from '../../../../domain/time';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNames } from '../../../hooks/useNames';
-import { useScreenSelector } from '../../../hooks/useStore';
-import { selectContactSpeeds } from '../../../store/selectors/reports';
 import { FigureRow } from './FigureRow';
 import { ShortList } from './ShortList';
 
-export function FirstContactCard({ range }: { range: DateRange }) {
+export function FirstContactCard({ speeds }: { speeds: ContactSpeed[] }) {
   const { t } = useTranslation();
-  const speeds = useScreenSelector(state => selectContactSpeeds(state, range));
   return (
     <Card icon={Timer} title={t('reports.firstContact.title')}>
       {speeds.length > 0 && <Text color="muted">{t('reports.firstContact.about')}</Text>}

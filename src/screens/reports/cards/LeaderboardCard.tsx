@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import Medal from 'lucide-react-native/icons/medal';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +13,18 @@ import { useBackend } from '../../../hooks/useBackend';
 import { useCarriedScope } from '../../../hooks/useCarriedScope';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLoaded } from '../../../hooks/useRemote';
+import type { RangeChoice } from '../RangePicker';
 import { FigureRow } from './FigureRow';
 import { ShortList } from './ShortList';
 
-export function LeaderboardCard({ range: { from, until } }: { range: DateRange }) {
+interface Props {
+  choice: RangeChoice;
+  range: DateRange;
+}
+
+export function LeaderboardCard({ choice, range: { from, until } }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const backend = useBackend();
   const carriesOnlySome = useCarriedScope() !== null;
   const leaderboard = useLoaded(
@@ -25,6 +33,8 @@ export function LeaderboardCard({ range: { from, until } }: { range: DateRange }
       [backend, from, until],
     ),
   );
+  const open = ({ memberId }: LeaderboardRow) =>
+    navigation.dispatch(StackActions.push('Reports', { memberId, choice }));
 
   return (
     <Card icon={Medal} title={t('reports.leaderboard.title')}>
@@ -35,7 +45,7 @@ export function LeaderboardCard({ range: { from, until } }: { range: DateRange }
             items={rows.some(row => row.won + row.activities > 0) ? rows : []}
             emptyText={t('reports.leaderboard.none')}
           >
-            {row => <MemberRow key={row.memberId} row={row} />}
+            {row => <MemberRow key={row.memberId} row={row} onPress={() => open(row)} />}
           </ShortList>
         )}
       </RemoteView>
@@ -43,7 +53,7 @@ export function LeaderboardCard({ range: { from, until } }: { range: DateRange }
   );
 }
 
-function MemberRow({ row }: { row: LeaderboardRow }) {
+function MemberRow({ row, onPress }: { row: LeaderboardRow; onPress(): void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const activities = t('reports.leaderboard.activities', { count: row.activities });
@@ -52,6 +62,7 @@ function MemberRow({ row }: { row: LeaderboardRow }) {
       title={`${row.rank}. ${row.name}`}
       detail={`${format.money(row.wonValue)} · ${activities}`}
       figure={t('reports.leaderboard.won', { won: row.won })}
+      onPress={onPress}
     />
   );
 }

@@ -1,19 +1,16 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
-import type { DateRange } from '../../../../domain/reports/range';
+import type { Report } from '../../../../domain/reports/report';
 import { formatNumber } from '../../../../domain/wording/format';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { useLostReasonText } from '../../../hooks/useLostReasonText';
-import { useScreenSelector } from '../../../hooks/useStore';
-import { selectLostReasons } from '../../../store/selectors/reports';
 import { FigureRow } from './FigureRow';
 import { ShortList } from './ShortList';
 
-export function LostReasonsCard({ range }: { range: DateRange }) {
+export function LostReasonsCard({ reasons }: { reasons: Report['lostReasons'] }) {
   const { t } = useTranslation();
   const reasonText = useLostReasonText();
-  const reasons = useScreenSelector(state => selectLostReasons(state, range));
   const total = reasons.reduce((sum, { count }) => sum + count, 0);
 
   return (

@@ -1,6 +1,6 @@
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import { useTranslation } from 'react-i18next';
-import type { DateRange } from '../../../../domain/reports/range';
+import type { LeadFilter } from '../../../../domain/leads/filter';
 import { slicesOf, totalOf, type SourceTally } from '../../../../domain/reports/sources';
 import { formatNumber } from '../../../../domain/wording/format';
 import { Card } from '../../../components/Card';
@@ -15,23 +15,24 @@ import { formatPercent } from '../formatPercent';
 
 interface Props {
   tallies: SourceTally[];
-  range: DateRange;
+  /** Passes the leads that were counted. */
+  filter: LeadFilter;
 }
 
-export function SourcesCard({ tallies, range }: Props) {
+export function SourcesCard({ tallies, filter }: Props) {
   const { t } = useTranslation();
   return (
     <Card icon={ChartPie} title={t('reports.sources.title')}>
       {totalOf(tallies).created === 0 ? (
         <Text color="muted">{t('reports.sources.none')}</Text>
       ) : (
-        <SourcePie tallies={tallies} range={range} />
+        <SourcePie tallies={tallies} filter={filter} />
       )}
     </Card>
   );
 }
 
-function SourcePie({ tallies, range }: Props) {
+function SourcePie({ tallies, filter }: Props) {
   const { t } = useTranslation();
   const showLeads = useShowLeads();
   const colors = useChartColors().slices;
@@ -44,7 +45,7 @@ function SourcePie({ tallies, range }: Props) {
     fraction: count / total,
     share: formatPercent(count / total),
     color: colors[index],
-    onPress: () => showLeads({ sources, created: range }),
+    onPress: () => showLeads({ ...filter, sources }),
   }));
   const shares = slices.map(({ name, share }) => `${name} ${share}`).join(', ');
 

@@ -8,17 +8,14 @@ import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { usePreferences } from '../../../context/PreferencesProvider';
-import { useScreenSelector } from '../../../hooks/useStore';
-import { selectTrend } from '../../../store/selectors/reports';
 import { useChartColors } from '../../../theme/chartColors';
 import { Swatch } from '../charts/Swatch';
 import { TrendChart } from '../charts/TrendChart';
 
 const SERIES = ['created', 'won'] as const;
 
-export function TrendCard({ now }: { now: number }) {
+export function TrendCard({ months }: { months: TrendMonth[] }) {
   const { t } = useTranslation();
-  const months = useScreenSelector(state => selectTrend(state, now));
   return (
     <Card icon={ChartColumn} title={t('reports.trend.title')}>
       {months.some(({ created, won }) => created + won > 0) ? (

@@ -1,0 +1,84 @@
+import dayjs from 'dayjs';
+import { oversees } from '../access';
+import { isClosed } from '../leads/standing';
+import type { Lead } from '../model/lead';
+import type { Member, Target } from '../model/member';
+import type { Win } from '../reports/credit';
+import { isWithin, presetRange } from '../reports/range';
+
+type Amounts = Record<Target['measure'], number>;
+
+export interface MonthFigures {
+  won: Amounts;
+  /** The open deals that are expected to close in the month. */
+  expected: Amounts;
+}
+
+export interface Progress {
+  measure: Target['measure'];
+  won: number;
+  expected: number;
+  /** Null where none is set. */
+  target: number | null;
+}
+
+/** Only an Admin sets their own. */
+export function maySetTargetOf(member: Member, otherId: string): boolean {
+  return member.role === 'admin' || (otherId !== member.id && oversees(member, otherId));
+}
+
+/** The month of `now` by member id: what each won, and what they expect of the leads that they own. */
+export function monthByMember(
+  leads: readonly Lead[],
+  movedWins: readonly Win[],
+  now: number,
+): Map<string, MonthFigures> {
+  const month = presetRange('thisMonth', now);
+  const startOfItsDays = dayjs(now).format('YYYY-MM');
+  const figures = new Map<string, MonthFigures>();
+
+  function add(memberId: string, part: keyof MonthFigures, value: number | null) {
+    const own = figures.get(memberId) ?? {
+      won: { deals: 0, value: 0 },
+      expected: { deals: 0, value: 0 },
+    };
+    figures.set(memberId, own);
+    own[part].deals++;
+    own[part].value += value ?? 0;
+  }
+
+  function addWin({ wonAt, wonById, dealValue }: Win) {
+    if (wonAt !== null && wonById !== null && isWithin(month, wonAt))
+      add(wonById, 'won', dealValue);
+  }
+
+  movedWins.forEach(addWin);
+  leads.forEach(lead => {
+    if (lead.wonAt !== null) addWin(lead);
+    else if (lead.expectedCloseDate?.startsWith(startOfItsDays) && !isClosed(lead))
+      add(lead.ownerId, 'expected', lead.dealValue);
+  });
+  return figures;
+}
+
+/** Where some have targets, only those count whose targets are in the commoner measure. */
+export function progressOf(
+  members: readonly Member[],
+  month: ReadonlyMap<string, MonthFigures>,
+): Progress {
+  const aimingAt = (measure: string) => members.filter(each => each.target?.measure === measure);
+  const measure = aimingAt('deals').length > aimingAt('value').length ? 'deals' : 'value';
+  const hasTarget = aimingAt(measure).length > 0;
+  const sum = (amountOf: (member: Member) => number | undefined) =>
+    (hasTarget ? aimingAt(measure) : members).reduce(
+      (total, each) => total + (amountOf(each) ?? 0),
+      0,
+    );
+
+  return {
+    measure,
+    won: sum(({ id }) => month.get(id)?.won[measure]),
+    expected: sum(({ id }) => month.get(id)?.expected[measure]),
+    target: hasTarget ? sum(({ target }) => target?.amount) : null,
+  };
+}
