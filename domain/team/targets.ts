@@ -3,7 +3,7 @@ import { oversees } from '../access';
 import { isClosed } from '../leads/standing';
 import type { Lead } from '../model/lead';
 import type { Member, Target } from '../model/member';
-import type { Win } from '../reports/credit';
+import { winnerIdsFor, type Win } from '../reports/credit';
 import { isWithin, presetRange } from '../reports/range';
 
 type Amounts = Record<Target['measure'], number>;
@@ -59,6 +59,16 @@ export function monthByMember(
       add(lead.ownerId, 'expected', lead.dealValue);
   });
   return figures;
+}
+
+/** How many deals were won by those whose wins count in the member's figures. */
+export function dealsWonIn(
+  month: ReadonlyMap<string, MonthFigures>,
+  member: Member,
+  members: readonly Member[],
+): number {
+  const winnerIds = winnerIdsFor(member, members) ?? [...month.keys()];
+  return winnerIds.reduce((sum, id) => sum + (month.get(id)?.won.deals ?? 0), 0);
 }
 
 /** Where some have targets, only those count whose targets are in the commoner measure. */
