@@ -1,8 +1,6 @@
 import type { Lead } from '../../domain/model/lead';
-import type { Task } from '../../domain/model/task';
-import { newActivity, type Activity, type StageChange } from '../../domain/model/timeline';
 import { firstOpenStage } from '../../domain/model/workspace';
-import { HOUR, MINUTE } from '../../domain/time';
+import { MINUTE } from '../../domain/time';
 import { readAll } from '../../functions/src/core/records';
 import {
   workspaceData,
@@ -11,8 +9,8 @@ import {
 } from '../../functions/src/core/workspaceData';
 import type { Services } from '../../functions/src/services';
 import { addDemoAutomation } from './demoAutomation';
+import { demoWeek } from './demoWeek';
 import { addSampleMember, createSampleWorkspace } from './people';
-import { createRandom } from './random';
 import { sampleLeads } from './sampleLeads';
 import { writeRecords } from './writeRecords';
 
@@ -23,19 +21,6 @@ export const DEMO_PEOPLE = [
   { role: 'agent', displayName: 'Rohan Shetty', email: 'rohan@example.com' },
   { role: 'agent', displayName: 'Sana Qureshi', email: 'sana@example.com' },
 ] as const;
-
-const CALL_NOTES = [
-  'Wants a corner flat above the fifth floor.',
-  'Will visit on Sunday with the family.',
-  'Asked for the cost sheet and the floor plan.',
-  'Loan is pre-approved. Comparing two projects.',
-];
-const TASK_TITLES = [
-  'Send the cost sheet',
-  'Book a site visit',
-  'Collect KYC papers',
-  'Share the loan offer',
-];
 
 /** The demo workspace, made on the first run. Null if its Admin has since left it. */
 export async function ensureDemoWorkspace(services: Services): Promise<WorkspaceData | null> {
@@ -72,20 +57,18 @@ export async function createDemoWorkspace(services: Services, emailOf = (email: 
   const stages = await readAll(data.stages);
   const firstStageId = firstOpenStage(stages).id;
   const ownerIds = [admin, manager, ...agents, ...agents].map(member => member.id);
-  const leads = withFreshEnquiries(
+  const sampled = withFreshEnquiries(
     sampleLeads({ count: 200, seed: 7, now, ownerIds, stages }),
     firstStageId,
     now,
   );
+  const { leads, stageChanges, activities, tasks } = demoWeek(sampled, stages, now);
 
   await Promise.all([
     writeRecords(data.leads, leads),
-    writeRecords(
-      data.stageChanges,
-      leads.flatMap(lead => stageChangesOf(lead, firstStageId)),
-    ),
-    writeRecords(data.activities, callsOf(leads)),
-    writeRecords(data.tasks, tasksOf(leads, now)),
+    writeRecords(data.stageChanges, stageChanges),
+    writeRecords(data.activities, activities),
+    writeRecords(data.tasks, tasks),
   ]);
   return { data, admin, manager, agents, leads };
 }
@@ -109,65 +92,4 @@ function withFreshEnquiries(leads: Lead[], firstStageId: string, now: number): L
       nextFollowUpAt: null,
     };
   });
-}
-
-function stageChangesOf(
-  { id, ownerId, stageId, createdAt, updatedAt }: Lead,
-  firstStageId: string,
-): StageChange[] {
-  const arrival = {
-    id,
-    leadId: id,
-    fromStageId: null,
-    toStageId: firstStageId,
-    fromStageName: null,
-    toStageName: null,
-    lostReason: null,
-    before: null,
-    byMemberId: ownerId,
-    at: createdAt,
-  };
-  const move = {
-    ...arrival,
-    id: `${id}-moved`,
-    fromStageId: firstStageId,
-    toStageId: stageId,
-    at: updatedAt,
-  };
-  return stageId === firstStageId ? [arrival] : [arrival, move];
-}
-
-function callsOf(leads: Lead[]): Activity[] {
-  const random = createRandom(11);
-  return leads.flatMap(({ id: leadId, ownerId: byMemberId, firstContactAt, lastContactAt }) =>
-    [firstContactAt, lastContactAt]
-      .filter(at => at !== null)
-      .map(at =>
-        newActivity({
-          id: random.id(),
-          leadId,
-          type: 'call',
-          summary: random.pick(CALL_NOTES),
-          byMemberId,
-          at,
-        }),
-      ),
-  );
-}
-
-function tasksOf(leads: Lead[], now: number): Task[] {
-  const random = createRandom(13);
-  const open = leads.filter(lead => lead.wonAt === null && lead.lostAt === null);
-  return open.slice(0, 30).map(({ id: leadId, ownerId }) => ({
-    id: random.id(),
-    leadId,
-    kind: 'todo',
-    title: random.pick(TASK_TITLES),
-    place: null,
-    assigneeId: ownerId,
-    createdById: ownerId,
-    dueAt: (Math.floor(now / HOUR) + random.between(-30, 96)) * HOUR,
-    done: false,
-    doneAt: null,
-  }));
 }
