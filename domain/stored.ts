@@ -7,6 +7,7 @@
 import { openWorkOf } from './leads/followUp';
 import type { Lead } from './model/lead';
 import { upgraded } from './upgrade';
+import { wellFormed } from './wellFormed';
 
 type Fields = Record<string, unknown>;
 
@@ -20,7 +21,7 @@ export function toDocument(record: object, serverTime: unknown): Fields {
   for (const [field, value] of [...Object.entries(record), ...forQueries]) {
     if (field === 'id') continue;
     const isTime = typeof value === 'number' && (field === 'at' || field.endsWith('At'));
-    if (!isTime) document[field] = value;
+    if (!isTime) document[field] = wellFormed(value);
     else document[field] = SERVER_TIMED.has(field) ? serverTime : new Date(value);
   }
   return document;

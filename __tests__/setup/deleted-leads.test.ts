@@ -105,3 +105,32 @@ describe('the erasing job', () => {
     expect(phone.leads()).toEqual([]);
   });
 });
+
+describe('a lead whose phone a live lead has', () => {
+  const phone = '+919876543210';
+  const addPair = live => team.addLeads([{ id: 'first', phone, deletedAt: Date.now() }, live]);
+
+  test('is not restored until the Admin has been told', async () => {
+    const [deleted] = await addPair({ name: 'Meera Shah', secondPhone: phone });
+
+    await expect(restore(deleted)).rejects.toMatchObject({
+      reason: { code: 'hasTwin', params: { name: 'Meera Shah' } },
+    });
+  });
+
+  test('is restored once the Admin accepts it', async () => {
+    const [{ id: leadId }] = await addPair({ phone });
+
+    await callAs(team.admin, restoreLead, { leadId, acceptsDuplicate: true });
+
+    expect((await team.readLead(leadId)).deletedAt).toBeNull();
+  });
+
+  test('is restored at once if that is another deal of the same person', async () => {
+    const [deleted] = await addPair({ phone, personId: 'first' });
+
+    await restore(deleted);
+
+    expect((await team.readLead(deleted.id)).deletedAt).toBeNull();
+  });
+});

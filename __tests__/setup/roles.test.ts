@@ -1,4 +1,5 @@
 import * as calls from '../../domain/setup/calls';
+import { setup } from '../../functions/src/setup';
 import { callAs, createTeam, refusal } from '../support/server';
 
 const INPUTS = {
@@ -8,9 +9,7 @@ const INPUTS = {
   addSource: { name: 'Expo' },
   renameSource: { from: 'Website', to: 'Site' },
   removeSource: { name: 'Website' },
-  saveRule: { id: 'pune', field: 'city', value: 'Pune', assigneeIds: ['priya'] },
-  moveRule: { id: 'pune', position: 0 },
-  deleteRule: { id: 'pune' },
+  mergeSources: { from: 'Website', to: 'Referral' },
   saveCustomField: { id: 'budget', label: 'Budget', type: 'number', choices: [] },
   setCustomFieldRemoved: { id: 'budget', removed: true },
   restoreLead: { leadId: 'kiran' },
@@ -21,9 +20,12 @@ beforeAll(async () => {
   team = await createTeam();
 });
 
-test.each(Object.keys(calls))('%s is refused to all but an Admin', async name => {
-  const sendAs = member => callAs(member, calls[name], INPUTS[name]);
-  await expect(sendAs(team.manager)).rejects.toMatchObject(refusal('notAllowed'));
-  await expect(sendAs(team.agent)).rejects.toMatchObject(refusal('notAllowed'));
-  await expect(sendAs(null)).rejects.toMatchObject({ code: 'unauthenticated' });
-});
+test.each(setup.calls.map(handler => handler.name))(
+  '%s is refused to all but an Admin',
+  async name => {
+    const sendAs = member => callAs(member, calls[name], INPUTS[name]);
+    await expect(sendAs(team.manager)).rejects.toMatchObject(refusal('notAllowed'));
+    await expect(sendAs(team.agent)).rejects.toMatchObject(refusal('notAllowed'));
+    await expect(sendAs(null)).rejects.toMatchObject({ code: 'unauthenticated' });
+  },
+);

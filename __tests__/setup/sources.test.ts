@@ -1,4 +1,5 @@
-import { addSource, removeSource, renameSource, saveRule } from '../../domain/setup/calls';
+import { saveRule } from '../../domain/routing/calls';
+import { addSource, mergeSources, removeSource, renameSource } from '../../domain/setup/calls';
 import { readAll, readOne } from '../../functions/src/core/records';
 import { callAs, createWorkspace, refusal } from '../support/server';
 
@@ -31,11 +32,15 @@ test('a rename reaches the source’s leads in any case, and no others', async (
 
 test('a rename reaches the rules that match by that source', async () => {
   for (const field of ['source', 'area']) {
-    await send(saveRule, { id: field, field, value: 'website', assigneeIds: [workspace.admin.id] });
+    await send(saveRule, {
+      id: field,
+      conditions: [{ field, values: ['website'] }],
+      assigneeIds: [workspace.admin.id],
+    });
   }
   await renameWebsite('Our site');
   const rules = await readAll(workspace.data.rules.orderBy('order'));
-  expect(rules.map(rule => rule.value)).toEqual(['Our site', 'website']);
+  expect(rules.flatMap(rule => rule.conditions[0].values)).toEqual(['Our site', 'website']);
 });
 
 test('a rename reaches the web form', async () => {
@@ -56,6 +61,13 @@ test('a refused rename changes no lead', async () => {
   await workspace.addLead({ source: 'Website' });
   await expect(renameWebsite('Referral')).rejects.toMatchObject(refusal('nameTaken'));
   expect(await onLeads()).toEqual(['Website']);
+});
+
+test('a merged source gives its leads to the other, and leaves the list', async () => {
+  await workspace.addLeads([{ source: 'Instagram' }, { source: 'Facebook' }]);
+  await send(mergeSources, { from: 'Instagram', to: 'Facebook' });
+  expect(await onLeads()).toEqual(['Facebook', 'Facebook']);
+  expect(await listed()).not.toContain('Instagram');
 });
 
 test('a removed source leaves the list and stays on its leads', async () => {

@@ -1,10 +1,11 @@
 import { FILE_LABELS } from '../importing/fields';
 import { STANDARD_PLACEHOLDERS } from '../leads/placeholders';
 import { upserted } from '../lists';
-import { MAX_CUSTOM_FIELDS, type CustomField } from '../model/workspace';
+import { MAX_CUSTOM_FIELDS, type CustomField, type DateReminder } from '../model/workspace';
 import { sameText } from '../readers/text';
 import { SETUP_LIMITS } from './limits';
 import { refuseSetup } from './refusal';
+import type { Rename } from './renames';
 
 export const CUSTOM_FIELD_TYPES = ['text', 'number', 'date', 'choice'] as const;
 
@@ -22,6 +23,8 @@ export interface ChoiceDraft {
 
 export interface FieldDraft extends Pick<CustomField, 'id' | 'label' | 'type'> {
   choices: ChoiceDraft[];
+  /** Left out, it stays as it is. */
+  reminder?: DateReminder | null;
 }
 
 /** The fields with one added or changed. */
@@ -32,7 +35,9 @@ export function withField(fields: readonly CustomField[], draft: FieldDraft): Cu
   // A field keeps a label that has since become a standard one.
   if (draft.label !== saved?.label) checkLabel(fields, draft);
   const choices = draft.type === 'choice' ? checkedChoices(draft) : [];
-  const field = { reminder: null, removed: false, ...saved, ...draft, choices };
+  const { id, label, type, reminder = saved?.reminder ?? null } = draft;
+  const removed = saved?.removed ?? false;
+  const field = { id, label, type, choices, removed, reminder: type === 'date' ? reminder : null };
   return withinLimits(upserted(fields, [field]));
 }
 
@@ -44,10 +49,19 @@ export function withFieldRemoved(
   return withinLimits(fields.map(field => (field.id === id ? { ...field, removed } : field)));
 }
 
-export function renamedChoices({ type, choices }: FieldDraft): { from: string; to: string }[] {
+/** What the form of a saved field can change. */
+export function formValuesOf({
+  label,
+  choices,
+  reminder,
+}: Pick<CustomField, 'label' | 'choices'> & Pick<FieldDraft, 'reminder'>) {
+  return { label, choices, ...reminder };
+}
+
+export function renamedChoices({ id: fieldId, type, choices }: FieldDraft): Rename[] {
   if (type !== 'choice') return [];
   return choices.flatMap(({ text, savedText }) =>
-    savedText === null || savedText === text ? [] : [{ from: savedText, to: text }],
+    savedText === null || savedText === text ? [] : [{ fieldId, from: savedText, to: text }],
   );
 }
 
@@ -67,8 +81,8 @@ function checkedChoices(draft: FieldDraft): string[] {
 
   // Leads hold a choice as its text, so a name passed from one choice to another would mix their leads.
   const renames = renamedChoices(draft);
-  const swapped = renames.find(({ to }) => renames.some(({ from }) => from === to));
-  if (swapped) throw refuseSetup('choicesSwapped', { choice: swapped.to });
+  const passedOn = texts.find(text => renames.some(({ from }) => from === text));
+  if (passedOn) throw refuseSetup('choicesSwapped', { choice: passedOn });
   return texts;
 }
 

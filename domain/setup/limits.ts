@@ -3,9 +3,8 @@ export const SETUP_LIMITS = {
   name: 40,
   stages: 20,
   sources: 100,
-  rules: 100,
-  assignees: 200,
   choices: 50,
+  daysBefore: 90,
   /** Removed fields count too: their values stay, and firestore.rules lets a lead hold this many. */
   customFieldsEver: 100,
 } as const;

@@ -2,13 +2,15 @@ import { refusalsOf } from '../refusal';
 
 export type SetupRefusal =
   | 'nameTaken'
+  | 'changedElsewhere'
+  | 'holdsWins'
+  | 'holdsLosses'
+  | 'hasTwin'
   | 'lastOpenStage'
   | 'tooManyStages'
   | 'tooManySources'
   | 'sourceGone'
   | 'fallbackSource'
-  | 'ruleRepeated'
-  | 'tooManyRules'
   | 'labelHasBraces'
   | 'labelIsStandard'
   | 'labelOfRemovedField'

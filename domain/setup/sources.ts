@@ -26,6 +26,11 @@ export function withSourceRenamed(sources: readonly string[], from: string, to: 
   return sources.map(source => (source === from ? to : source));
 }
 
+export function withSourceMerged(sources: readonly string[], from: string, to: string): string[] {
+  if (from === to || !sources.includes(to)) throw refuseSetup('sourceGone');
+  return withoutSource(sources, from);
+}
+
 export function withoutSource(sources: readonly string[], name: string): string[] {
   if (name === FALLBACK_SOURCE) throw refuseSetup('fallbackSource');
   return sources.filter(source => source !== name);

@@ -31,7 +31,7 @@ export function planDeletion(stages: readonly Stage[], id: string, toStageId: st
   const destination = remaining.find(stage => stage.id === toStageId);
   if (!destination) throw refuse('stageGone');
   if (!remaining.some(isOpen)) throw refuseSetup('lastOpenStage');
-  return { remaining, destination };
+  return { deleted: stages.find(stage => stage.id === id), remaining, destination };
 }
 
 /** Whether a lead is in this stage, and is won, lost or open as the stage is. */

@@ -1,20 +1,25 @@
-import { FieldPath } from 'firebase-admin/firestore';
-import { renamedChoices, withField, type FieldDraft } from '../../../domain/setup/customFields';
+import type { z } from 'zod';
+import type { saveCustomField } from '../../../domain/setup/calls';
+import { formValuesOf, renamedChoices, withField } from '../../../domain/setup/customFields';
+import { checkFormIsFresh } from '../../../domain/setup/staleForm';
 import type { Caller } from '../core/handlers';
-import { rewriteLeads } from '../core/rewriteLeads';
 import type { Services } from '../services';
-import { editWorkspace } from './editSettings';
+import { editAndRename } from './renames';
 
 /** Leads follow a choice that is renamed, and keep one that is removed. */
-export async function storeCustomField(_: Services, { data }: Caller, draft: FieldDraft) {
-  await editWorkspace(data, ({ customFields }) => ({
-    customFields: withField(customFields, draft),
-  }));
-
-  for (const { from, to } of renamedChoices(draft)) {
-    const holders = data.leads.where(new FieldPath('custom', draft.id), '==', from);
-    await rewriteLeads(data, holders, ({ custom }) =>
-      custom[draft.id] === from ? { custom: { ...custom, [draft.id]: to } } : null,
-    );
-  }
+export function storeCustomField(
+  services: Services,
+  { data }: Caller,
+  { opened, ...draft }: z.output<typeof saveCustomField.input>,
+) {
+  return editAndRename(services, data, renamedChoices(draft), ({ customFields }) => {
+    const saved = customFields.find(field => field.id === draft.id);
+    const choices = draft.choices.map(choice => choice.text);
+    checkFormIsFresh(['label', 'choices', 'daysBefore', 'repeatsYearly'], {
+      saved: saved && formValuesOf(saved),
+      opened: opened && formValuesOf(opened),
+      wanted: formValuesOf({ ...draft, choices }),
+    });
+    return { customFields: withField(customFields, draft) };
+  });
 }

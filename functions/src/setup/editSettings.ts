@@ -6,6 +6,8 @@ import type { WorkspaceData } from '../core/workspaceData';
 
 type WorkspaceLists = Pick<Workspace, 'sources' | 'customFields' | 'quickMessages'>;
 
+type Unordered<T> = Omit<T, 'order'> & { id: string };
+
 // Both work in a transaction, so two Admins cannot together break a limit that each alone keeps.
 
 export function editWorkspace(
@@ -22,11 +24,11 @@ export function editWorkspace(
 /** Makes an ordered collection hold just the list that `edit` gives back, in that order. */
 export function editList<T extends { id: string; order: number }>(
   collection: CollectionReference<T>,
-  edit: (items: T[], transaction: Transaction) => (Omit<T, 'order'> & { id: string })[],
+  edit: (items: T[], transaction: Transaction) => Unordered<T>[] | Promise<Unordered<T>[]>,
 ): Promise<void> {
   return inTransaction({ db: collection.firestore }, async transaction => {
     const before = (await transaction.get(collection)).docs.map(snapshot => snapshot.data());
-    const after = edit(inOrder(before), transaction);
+    const after = await edit(inOrder(before), transaction);
     for (const { id } of before) {
       if (!after.some(item => item.id === id)) transaction.delete(collection.doc(id));
     }

@@ -1,14 +1,18 @@
 import * as calls from '../../../domain/setup/calls';
 import { withFieldRemoved } from '../../../domain/setup/customFields';
 import { movedTo } from '../../../domain/setup/ordering';
-import { withoutSource, withSource } from '../../../domain/setup/sources';
+import {
+  withoutSource,
+  withSource,
+  withSourceMerged,
+  withSourceRenamed,
+} from '../../../domain/setup/sources';
 import type { Feature } from '../core/feature';
 import { forMember } from '../core/handlers';
 import { storeCustomField } from './customFields';
 import { editList, editWorkspace } from './editSettings';
 import { eraseDeletedLeads } from './eraseDeletedLeads';
-import { storeRule } from './rules';
-import { renameSourceEverywhere } from './sources';
+import { editAndRename, sweepRenames } from './renames';
 import { dissolveStage, storeStage } from './stages';
 import { sweepStages } from './stageSweeps';
 import { undeleteLead } from './undeleteLead';
@@ -26,17 +30,18 @@ export const setup: Feature = {
     forMember(calls.addSource, ADMINS, (_, { data }, { name }) =>
       editWorkspace(data, ({ sources }) => ({ sources: withSource(sources, name) })),
     ),
-    forMember(calls.renameSource, ADMINS, renameSourceEverywhere),
+    forMember(calls.renameSource, ADMINS, (services, { data }, { from, to }) =>
+      editAndRename(services, data, [{ fieldId: null, from, to }], ({ sources }) => ({
+        sources: withSourceRenamed(sources, from, to),
+      })),
+    ),
+    forMember(calls.mergeSources, ADMINS, (services, { data }, { from, to }) =>
+      editAndRename(services, data, [{ fieldId: null, from, to }], ({ sources }) => ({
+        sources: withSourceMerged(sources, from, to),
+      })),
+    ),
     forMember(calls.removeSource, ADMINS, (_, { data }, { name }) =>
       editWorkspace(data, ({ sources }) => ({ sources: withoutSource(sources, name) })),
-    ),
-
-    forMember(calls.saveRule, ADMINS, storeRule),
-    forMember(calls.moveRule, ADMINS, (_, { data }, { id, position }) =>
-      editList(data.rules, rules => movedTo(rules, id, position)),
-    ),
-    forMember(calls.deleteRule, ADMINS, (_, { data }, { id }) =>
-      editList(data.rules, rules => rules.filter(rule => rule.id !== id)),
     ),
 
     forMember(calls.saveCustomField, ADMINS, storeCustomField),
@@ -50,6 +55,7 @@ export const setup: Feature = {
   ],
   jobs: {
     sweepStages: { everyMinutes: 5, run: sweepStages },
+    sweepRenames: { everyMinutes: 5, run: sweepRenames },
     eraseDeletedLeads: { everyMinutes: 60, run: eraseDeletedLeads },
   },
 };

@@ -1,14 +1,16 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { CALL_TIMEOUT_SECONDS } from '../../../domain/call';
+import { planMove } from '../../../domain/leads/lifecycle';
 import { stageFields } from '../../../domain/leads/standing';
 import { byId } from '../../../domain/lists';
 import { firstOpenStage, type Stage } from '../../../domain/model/workspace';
 import { isSettledIn } from '../../../domain/setup/stages';
 import { SECOND } from '../../../domain/time';
 import { forEachDue } from '../core/forEachDue';
+import { derivedId } from '../core/ids';
 import { asRecords, readAll, readOne, recordsIn } from '../core/records';
 import { rewriteLeads } from '../core/rewriteLeads';
-import type { WorkspaceData } from '../core/workspaceData';
+import { readWorkspace, type WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
 
 /**
@@ -40,18 +42,29 @@ export async function isAwaitingSweep(data: WorkspaceData, stageId: string): Pro
   return (await readOne(sweepsOf(data).doc(stageId))) !== undefined;
 }
 
-/** Puts a stage's leads, deleted ones too, in `destination`. No stage change is written, so no trigger fires. */
+/** Puts a stage's leads, deleted ones too, in `destination`. Such a move is nobody's, and fires no trigger. */
 export async function settleLeads(
   data: WorkspaceData,
   stageId: string,
   destination: Stage,
   now: number,
 ): Promise<void> {
-  await rewriteLeads(data, data.leads.where('stageId', '==', stageId), lead =>
-    lead.stageId !== stageId || isSettledIn(lead, destination)
-      ? null
-      : stageFields(lead, destination, now),
-  );
+  const { formerStageNames } = await readWorkspace(data);
+  await rewriteLeads(data, data.leads.where('stageId', '==', stageId), (lead, batch) => {
+    if (lead.stageId !== stageId || isSettledIn(lead, destination)) return null;
+    if (stageId === destination.id) return stageFields(lead, destination, now);
+
+    const { changes, stageChange } = planMove(lead, {
+      id: derivedId('forcedMove', lead.id, lead.revision),
+      stage: destination,
+      fromStageName: formerStageNames[stageId] ?? null,
+      lostReason: lead.lostReason,
+      byMemberId: null,
+      at: now,
+    });
+    batch.set(data.stageChanges.doc(stageChange.id), stageChange);
+    return changes;
+  });
 }
 
 export function sweepStages({ db }: Services, now: number): Promise<void> {

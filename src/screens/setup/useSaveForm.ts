@@ -9,7 +9,6 @@ import { useErrorText } from '../../hooks/useErrorText';
 
 const ABOUT_THE_NAME: readonly string[] = [
   'nameTaken',
-  'ruleRepeated',
   'labelHasBraces',
   'labelIsStandard',
   'labelOfRemovedField',

@@ -2,7 +2,7 @@ import type { RouteProp } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { CustomFieldType } from '../../../../domain/model/workspace';
-import { saveCustomField } from '../../../../domain/setup/calls';
+import { fieldFormSchema, saveCustomField } from '../../../../domain/setup/calls';
 import { CUSTOM_FIELD_TYPES } from '../../../../domain/setup/customFields';
 import { callServer } from '../../../api/callServer';
 import { Card } from '../../../components/Card';
@@ -17,6 +17,7 @@ import { newId } from '../../../utils/newId';
 import type { SetupRoutes } from '../routes';
 import { useSaveForm } from '../useSaveForm';
 import { BLANK_CHOICE, ChoicesEditor } from './ChoicesEditor';
+import { ReminderCard } from './ReminderCard';
 
 interface Props {
   route: RouteProp<SetupRoutes, 'CustomFieldForm'>;
@@ -27,13 +28,16 @@ export function CustomFieldFormScreen({ route }: Props) {
   const backend = useBackend();
   const saved = route.params?.field;
   const form = useSchemaForm(
-    saveCustomField.input,
+    fieldFormSchema,
     saved
       ? { ...saved, choices: saved.choices.map(text => ({ text, savedText: text })) }
-      : { id: newId(), label: '', type: 'text', choices: [] },
+      : { id: newId(), label: '', type: 'text', choices: [], reminder: null },
   );
   const type = useController({ control: form.control, name: 'type' }).field;
-  const save = useSaveForm(form, 'label', values => callServer(backend, saveCustomField, values));
+  const reminder = useController({ control: form.control, name: 'reminder' }).field;
+  const save = useSaveForm(form, 'label', values =>
+    callServer(backend, saveCustomField, { ...values, opened: saved }),
+  );
 
   const nameOf = (each: CustomFieldType) => t(`setup.fields.types.${each}`);
 
@@ -72,6 +76,9 @@ export function CustomFieldFormScreen({ route }: Props) {
         </Field>
       </Card>
       {type.value === 'choice' && <ChoicesEditor control={form.control} />}
+      {type.value === 'date' && (
+        <ReminderCard value={reminder.value ?? null} onChange={reminder.onChange} />
+      )}
     </EditorScreen>
   );
 }

@@ -25,15 +25,21 @@ export function FieldCard({ field }: { field: CustomField }) {
     callServer(backend, setCustomFieldRemoved, { id: field.id, removed });
   const bringBack = useToastedAction(() => setRemoved(false));
 
+  function describe() {
+    const { type, choices, reminder } = field;
+    if (type === 'choice') return t('setup.fields.choiceCount', { count: choices.length });
+    if (!reminder) return t(`setup.fields.types.${type}`);
+    const when = t('setup.fields.daysBefore', { count: reminder.daysBefore });
+    return t(reminder.repeatsYearly ? 'setup.fields.remindsYearly' : 'setup.fields.reminds', {
+      when,
+    });
+  }
+
   return (
     <ItemCard
       icon={TYPE_ICONS[field.type]}
       title={field.label}
-      detail={
-        field.type === 'choice'
-          ? t('setup.fields.choiceCount', { count: field.choices.length })
-          : t(`setup.fields.types.${field.type}`)
-      }
+      detail={describe()}
       onPress={() => navigation.navigate('CustomFieldForm', { field })}
       onRemove={field.removed ? undefined : () => setIsRemoving(true)}
     >

@@ -9,6 +9,7 @@ import { useBackend } from '../../../hooks/useBackend';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import type { SetupRoutes } from '../routes';
 import { useSaveForm } from '../useSaveForm';
+import { MergeSourceCard } from './MergeSourceCard';
 
 export function SourceFormScreen({ route }: { route: RouteProp<SetupRoutes, 'SourceForm'> }) {
   const { t } = useTranslation();
@@ -37,6 +38,7 @@ export function SourceFormScreen({ route }: { route: RouteProp<SetupRoutes, 'Sou
           hint={source && t('setup.sources.renameHint')}
         />
       </Card>
+      {source && !form.formState.isDirty && <MergeSourceCard source={source} />}
     </EditorScreen>
   );
 }

@@ -12,6 +12,7 @@ import { Text } from '../../../components/Text';
 import { useTeam } from '../../../context/team';
 import { useAction } from '../../../hooks/useAction';
 import { useBackend } from '../../../hooks/useBackend';
+import { KindWarning } from './KindWarning';
 
 export function DeleteStageSheet({ stage, onClose }: { stage: Stage; onClose(): void }) {
   const { t } = useTranslation();
@@ -46,9 +47,7 @@ export function DeleteStageSheet({ stage, onClose }: { stage: Stage; onClose(): 
           ))}
         </ChipGroup>
       </Field>
-      {destination && destination.kind !== stage.kind && (
-        <Banner tone="warning" text={t(`setup.stages.leadsBecome.${destination.kind}`)} />
-      )}
+      {destination && <KindWarning from={stage.kind} to={destination.kind} />}
       <ErrorBanner error={remove.error} />
       <Button
         variant="danger"

@@ -2,9 +2,8 @@ import type { RouteProp } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { STAGE_KINDS } from '../../../../domain/model/workspace';
-import { saveStage } from '../../../../domain/setup/calls';
+import { saveStage, stageFormSchema } from '../../../../domain/setup/calls';
 import { callServer } from '../../../api/callServer';
-import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { EditorScreen } from '../../../components/EditorScreen';
 import { Field } from '../../../components/Field';
@@ -15,14 +14,17 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { newId } from '../../../utils/newId';
 import type { SetupRoutes } from '../routes';
 import { useSaveForm } from '../useSaveForm';
+import { KindWarning } from './KindWarning';
 
 export function StageFormScreen({ route }: { route: RouteProp<SetupRoutes, 'StageForm'> }) {
   const { t } = useTranslation();
   const backend = useBackend();
   const stage = route.params?.stage;
-  const form = useSchemaForm(saveStage.input, stage ?? { id: newId(), name: '', kind: 'open' });
+  const form = useSchemaForm(stageFormSchema, stage ?? { id: newId(), name: '', kind: 'open' });
   const kind = useController({ control: form.control, name: 'kind' }).field;
-  const save = useSaveForm(form, 'name', values => callServer(backend, saveStage, values));
+  const save = useSaveForm(form, 'name', values =>
+    callServer(backend, saveStage, { ...values, opened: stage }),
+  );
 
   return (
     <EditorScreen
@@ -45,9 +47,7 @@ export function StageFormScreen({ route }: { route: RouteProp<SetupRoutes, 'Stag
             onChange={kind.onChange}
           />
         </Field>
-        {stage && kind.value !== stage.kind && (
-          <Banner tone="warning" text={t(`setup.stages.leadsBecome.${kind.value}`)} />
-        )}
+        {stage && <KindWarning from={stage.kind} to={kind.value} />}
       </Card>
     </EditorScreen>
   );
