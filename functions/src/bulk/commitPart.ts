@@ -3,28 +3,30 @@ import { applyAction } from '../../../domain/bulk/applyAction';
 import type { BulkPart, SeenLead } from '../../../domain/bulk/calls';
 import { byId } from '../../../domain/lists';
 import { writeOutcome, type OpTransaction } from '../../../domain/ops/commit';
-import type { OpDocuments } from '../../../domain/ops/outcome';
 import { Refusal, refuse } from '../../../domain/refusal';
 import type { Caller } from '../core/handlers';
 import { derivedId } from '../core/ids';
 import { readExisting, readOne, stored } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
+import { addToAuditLog } from '../team/auditLog';
 import { addToOwedAlert } from './owedAlerts';
+import { readDocuments } from './readDocuments';
 import { RECEIPT_LIFETIME, receiptId, receiptsIn, type BulkReceipt } from './receipts';
 
 /** Writes a part's leads and its receipt in one commit, which fails if any of them changed since it was read. */
 export async function commitPart(
   caller: Caller,
-  { runId, index, action, leads }: BulkPart,
-  destination: OpDocuments,
+  part: BulkPart,
   now: number,
 ): Promise<BulkReceipt> {
   const { data, member } = caller;
+  const { runId, index, action, leads } = part;
   const id = receiptId(member.id, runId, index);
   const seenLeads = byId(leads);
-  const [earlier, snapshots] = await Promise.all([
+  const [earlier, snapshots, documentsOf] = await Promise.all([
     readOne(receiptsIn(data).doc(id)),
     readExisting(data.leads, [...seenLeads.keys()]).then(byId),
+    readDocuments(data, part),
   ]);
   if (earlier) return earlier;
 
@@ -47,7 +49,7 @@ export async function commitPart(
       seen,
     };
     const lead = snapshot.data();
-    const outcome = applyAction(attempt, member, { ...destination, lead });
+    const outcome = applyAction(attempt, member, { ...documentsOf(lead), lead });
     writeOutcome(guardedWriter(batch, data, snapshot.updateTime), outcome);
     if (outcome.lead) receipt.changedCount++;
   }
@@ -63,6 +65,13 @@ export async function commitPart(
 
   if (action.kind === 'reassign' && action.ownerId !== member.id && receipt.changedCount > 0)
     addToOwedAlert(batch, caller, { runId, recipientId: action.ownerId }, receipt, now);
+  if (action.kind === 'delete' && receipt.changedCount > 0)
+    addToAuditLog(batch, caller, {
+      kind: 'bulkDeletion',
+      count: receipt.changedCount,
+      key: id,
+      at: now,
+    });
   batch.create(receiptsIn(data).doc(id), receipt);
   await batch.commit();
   return receipt;

@@ -1,31 +1,21 @@
-import type { BulkAction, BulkPart } from '../../../domain/bulk/calls';
-import type { OpDocuments } from '../../../domain/ops/outcome';
+import type { BulkPart } from '../../../domain/bulk/calls';
 import type { Caller } from '../core/handlers';
-import { readOne } from '../core/records';
 import { retryIfContended } from '../core/retry';
-import type { WorkspaceData } from '../core/workspaceData';
+import { stopClosedEnrolments } from '../sequences/stop';
 import type { Services } from '../services';
 import { commitPart } from './commitPart';
 import { owedAlertOf, sendOwedAlert } from './owedAlerts';
 
 export async function receivePart(services: Services, caller: Caller, part: BulkPart) {
-  const destination = await readDestination(caller.data, part.action);
-  const { refused } = await retryIfContended(() =>
-    commitPart(caller, part, destination, services.clock()),
+  const { action, leads } = part;
+  const { changedCount, refused } = await retryIfContended(() =>
+    commitPart(caller, part, services.clock()),
   );
+  if (action.kind === 'status' && action.status === 'lost') {
+    const leadIds = leads.map(lead => lead.id);
+    await stopClosedEnrolments(services, caller.data, leadIds);
+  }
   if (part.isLast)
     await sendOwedAlert(services, caller.data, await owedAlertOf(caller, part.runId).get());
-  return { refused };
-}
-
-/** The stage or the member that the leads go to. */
-async function readDestination(data: WorkspaceData, action: BulkAction): Promise<OpDocuments> {
-  switch (action.kind) {
-    case 'move':
-      return { stage: await readOne(data.stages.doc(action.stageId)) };
-    case 'reassign':
-      return { recipient: await readOne(data.members.doc(action.ownerId)) };
-    default:
-      return {};
-  }
+  return { changedCount, refused };
 }

@@ -6,8 +6,11 @@ export const bulk = {
   selectAll: 'Select all',
   selectNone: 'Select none',
   chooseAction: 'Choose action',
-  needsConnection: 'Changing many leads at once needs a connection.',
+  needsConnection: 'Some of these actions need a connection.',
+  noneChanged: 'No lead needed changing',
   actions: {
+    status: 'Set status',
+    followUp: 'Set follow-up',
     reassign: 'Reassign',
     move: 'Move to a stage',
     tag: 'Add tags',
@@ -24,7 +27,8 @@ export const bulk = {
     reassign: {
       title_one: 'Give {{count, number}} lead to {{name}}?',
       title_other: 'Give {{count, number}} leads to {{name}}?',
-      message: 'A lead keeps its stage and history when its owner changes.',
+      message:
+        'A lead keeps its stage and history when its owner changes. Its owner’s open tasks go with it.',
       action: 'Reassign',
     },
     move: {
@@ -49,6 +53,10 @@ export const bulk = {
   progress: '{{action}}: {{done, number}} of {{total, number}}',
   stop: 'Stop here',
   done: {
+    status_one: 'Status set on {{count, number}} lead',
+    status_other: 'Status set on {{count, number}} leads',
+    followUp_one: 'Follow-up changed on {{count, number}} lead',
+    followUp_other: 'Follow-up changed on {{count, number}} leads',
     reassign_one: '{{count, number}} lead reassigned',
     reassign_other: '{{count, number}} leads reassigned',
     move_one: '{{count, number}} lead moved',
@@ -64,6 +72,7 @@ export const bulk = {
   refused_other: '{{count, number}} leads were left out',
   refusals: {
     changedElsewhere: 'This lead was changed elsewhere first.',
+    isWon: 'A won deal cannot be marked Lost. Move it to another stage first.',
     tooManyTags: 'A lead can have at most {{most}} tags.',
     unsent: 'This lead has changes that are not sent yet. Try again once they are.',
   } satisfies Record<BulkRefusal, string>,

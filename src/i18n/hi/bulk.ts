@@ -7,8 +7,11 @@ export const bulk: Translation<typeof english> = {
   selectAll: 'सभी चुनें',
   selectNone: 'कोई न चुनें',
   chooseAction: 'कार्रवाई चुनें',
-  needsConnection: 'कई लीड एक साथ बदलने के लिए इंटरनेट चाहिए।',
+  needsConnection: 'इनमें से कुछ कामों के लिए इंटरनेट चाहिए।',
+  noneChanged: 'किसी लीड को बदलने की ज़रूरत नहीं थी',
   actions: {
+    status: 'स्थिति बदलें',
+    followUp: 'फ़ॉलो-अप तय करें',
     reassign: 'किसी और को सौंपें',
     move: 'चरण बदलें',
     tag: 'टैग जोड़ें',
@@ -25,7 +28,7 @@ export const bulk: Translation<typeof english> = {
     reassign: {
       title_one: '{{count, number}} लीड {{name}} को सौंपें?',
       title_other: '{{count, number}} लीड {{name}} को सौंपें?',
-      message: 'ज़िम्मेदार बदलने पर लीड का चरण और इतिहास वही रहता है।',
+      message: 'ज़िम्मेदार बदलने पर लीड का चरण और इतिहास वही रहता है। ज़िम्मेदार के बाकी काम भी साथ जाते हैं।',
       action: 'सौंपें',
     },
     move: {
@@ -50,6 +53,10 @@ export const bulk: Translation<typeof english> = {
   progress: '{{action}}: {{total, number}} में से {{done, number}}',
   stop: 'यहीं रोकें',
   done: {
+    status_one: '{{count, number}} लीड की स्थिति बदल गई',
+    status_other: '{{count, number}} लीड की स्थिति बदल गई',
+    followUp_one: '{{count, number}} लीड का फ़ॉलो-अप बदल गया',
+    followUp_other: '{{count, number}} लीड का फ़ॉलो-अप बदल गया',
     reassign_one: '{{count, number}} लीड सौंप दी गई',
     reassign_other: '{{count, number}} लीड सौंप दी गईं',
     move_one: '{{count, number}} लीड का चरण बदल गया',
@@ -65,6 +72,7 @@ export const bulk: Translation<typeof english> = {
   refused_other: '{{count, number}} लीड छूट गईं',
   refusals: {
     changedElsewhere: 'यह लीड पहले ही कहीं और बदल दी गई थी।',
+    isWon: 'जीती हुई डील की स्थिति “खोई” नहीं हो सकती। पहले उसे दूसरे चरण में ले जाएँ।',
     tooManyTags: 'एक लीड पर ज़्यादा से ज़्यादा {{most}} टैग लग सकते हैं।',
     unsent: 'इस लीड के कुछ बदलाव अभी भेजे नहीं गए हैं। उनके जाने के बाद फिर कोशिश करें।',
   },

@@ -15,7 +15,7 @@ export type DestinationKind = 'reassign' | 'move' | 'enrol';
 
 /** An action that the member has yet to confirm. */
 export interface Proposal {
-  choice: Exclude<BulkChoice, { kind: 'tag' }>;
+  choice: Extract<BulkChoice, { kind: DestinationKind | 'delete' }>;
   /** Of the member, stage or sequence that the leads go to. */
   name?: string;
 }
@@ -48,7 +48,9 @@ export function DestinationSheet({ kind, ...props }: Props & { kind: Destination
     case 'enrol':
       return (
         <SequencePicker
-          onPick={({ id, name }) => onPick({ choice: { kind, sequenceId: id }, name })}
+          onPick={({ id, name }, again) =>
+            onPick({ choice: { kind, sequenceId: id, again }, name })
+          }
           onClose={onClose}
         />
       );

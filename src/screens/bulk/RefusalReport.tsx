@@ -22,7 +22,7 @@ interface Group {
 export function RefusalReport({ run, onClose }: { run: Run; onClose(): void }) {
   const { t } = useTranslation();
   const groups = useMemo(() => groupsOf(run), [run]);
-  const count = run.leads.length - run.refused.length;
+  const count = run.changedCount;
   return (
     <Sheet title={t('bulk.refused', { count: run.refused.length })} onClose={onClose}>
       {count > 0 && (

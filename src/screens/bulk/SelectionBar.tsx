@@ -1,4 +1,6 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Flame from 'lucide-react-native/icons/flame';
 import Mails from 'lucide-react-native/icons/mails';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -6,36 +8,52 @@ import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canAssign, canDelete } from '../../../domain/access';
+import { LEADS_PER_PART, type BulkEdit } from '../../../domain/bulk/calls';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Row } from '../../components/Layout';
+import { LeaveWonSheet } from '../../components/LeaveWonSheet';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import { Text } from '../../components/Text';
 import { useTeam } from '../../context/team';
+import { useIsSolo } from '../../hooks/useIsSolo';
 import { useIsOnline } from '../../hooks/useStore';
-import { DestinationSheet, type DestinationKind, type Proposal } from './DestinationSheet';
+import { useRoundMenuItems } from '../workThrough/useRoundMenuItems';
+import { DestinationSheet, type Proposal } from './DestinationSheet';
+import { EditSheet } from './EditSheet';
 import { TagSheet } from './TagSheet';
 import type { BulkChoice, BulkRun } from './useBulkRun';
+import { useQueuedEdit } from './useQueuedEdit';
 import type { Selection } from './useSelection';
 
 /** The foot of the list while leads are being selected. */
 export function SelectionBar({ selection, bulk }: { selection: Selection; bulk: BulkRun }) {
   const { t } = useTranslation();
-  const { me } = useTeam();
+  const { me, stagesById } = useTeam();
+  const isSolo = useIsSolo();
   const isOnline = useIsOnline();
-  const [sheet, setSheet] = useState<'menu' | 'tag' | DestinationKind | null>(null);
+  const [sheet, setSheet] = useState<'menu' | Exclude<BulkChoice['kind'], 'delete'> | null>(null);
   const [proposal, setProposal] = useState<Proposal | null>(null);
   const { leads, isAllTicked } = selection;
   const count = leads.length;
   const close = () => setSheet(null);
 
-  const item = (kind: BulkChoice['kind'], icon: MenuItem['icon']): MenuItem => ({
+  const roundItems = useRoundMenuItems(leads, selection.end);
+  const queuedEdit = useQueuedEdit();
+  const fitsTheQueue = count <= LEADS_PER_PART;
+
+  const item = (
+    kind: BulkChoice['kind'],
+    icon: MenuItem['icon'],
+    worksOffline = false,
+  ): MenuItem => ({
     icon,
+    disabled: !isOnline && !worksOffline,
     title: t(`bulk.actions.${kind}`),
     onPress: () => (kind === 'delete' ? propose({ choice: { kind } }) : setSheet(kind)),
   });
 
-  // Apart from tagging, an action is hard to undo, so one stray tap must not start it.
+  // These actions are hard to undo, so one stray tap must not start one.
   function propose(next: Proposal) {
     close();
     setProposal(next);
@@ -45,6 +63,16 @@ export function SelectionBar({ selection, bulk }: { selection: Selection; bulk: 
     bulk.start(choice, leads);
     selection.end();
   }
+
+  function edit(choice: BulkEdit) {
+    if (!fitsTheQueue) return start(choice);
+    queuedEdit.run(choice, leads);
+    selection.end();
+  }
+
+  const leavesWon =
+    proposal?.choice.kind === 'move' && stagesById.get(proposal.choice.stageId)?.kind !== 'won';
+  const winsUndone = leavesWon ? leads.filter(lead => lead.wonAt !== null).length : 0;
 
   return (
     <>
@@ -63,7 +91,7 @@ export function SelectionBar({ selection, bulk }: { selection: Selection; bulk: 
         <Button
           grow
           label={t('bulk.chooseAction')}
-          disabled={count === 0 || !isOnline}
+          disabled={count === 0}
           onPress={() => setSheet('menu')}
         />
       </Row>
@@ -73,7 +101,10 @@ export function SelectionBar({ selection, bulk }: { selection: Selection; bulk: 
           title={t('common.leadCount', { count })}
           onClose={close}
           items={[
-            canAssign(me) && item('reassign', UserRoundPen),
+            ...roundItems,
+            item('status', Flame, fitsTheQueue),
+            item('followUp', CalendarClock, fitsTheQueue),
+            canAssign(me) && !isSolo && item('reassign', UserRoundPen),
             item('move', ArrowRightLeft),
             item('tag', Tag),
             item('enrol', Mails),
@@ -87,7 +118,17 @@ export function SelectionBar({ selection, bulk }: { selection: Selection; bulk: 
       {(sheet === 'reassign' || sheet === 'move' || sheet === 'enrol') && (
         <DestinationSheet kind={sheet} count={count} onPick={propose} onClose={close} />
       )}
-      {proposal && (
+      {(sheet === 'status' || sheet === 'followUp') && (
+        <EditSheet kind={sheet} count={count} onPick={edit} onClose={close} />
+      )}
+      {proposal && winsUndone > 0 && (
+        <LeaveWonSheet
+          count={winsUndone}
+          onConfirm={() => start(proposal.choice)}
+          onClose={() => setProposal(null)}
+        />
+      )}
+      {proposal && winsUndone === 0 && (
         <ConfirmSheet
           isDestructive={proposal.choice.kind === 'delete'}
           title={t(`bulk.confirm.${proposal.choice.kind}.title`, { count, name: proposal.name })}

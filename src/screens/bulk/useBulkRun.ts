@@ -18,7 +18,7 @@ import { useBackend } from '../../hooks/useBackend';
 import { selectIsLeadPending } from '../../store/selectors/leads';
 import { newId } from '../../utils/newId';
 
-export type BulkChoice = BulkAction | { kind: 'enrol'; sequenceId: string };
+export type BulkChoice = BulkAction | { kind: 'enrol'; sequenceId: string; again: boolean };
 
 export interface Run {
   id: string;
@@ -27,6 +27,8 @@ export interface Run {
   /** The leads that go to the server, a call to each part. */
   parts: Lead[][];
   partsDone: number;
+  /** A lead that was already as the action would leave it is neither changed nor refused. */
+  changedCount: number;
   refused: RefusedLead[];
 }
 
@@ -43,17 +45,19 @@ export function useBulkRun() {
     let latest = from;
     setRun(latest);
     for (const part of from.parts.slice(from.partsDone)) {
-      const { refused } = await sendPart(backend, latest, part);
+      const { changedCount, refused } = await sendPart(backend, latest, part);
       latest = {
         ...latest,
         partsDone: latest.partsDone + 1,
+        changedCount: latest.changedCount + changedCount,
         refused: latest.refused.concat(refused),
       };
       setRun(latest);
     }
     if (latest.refused.length > 0) return;
     setRun(null);
-    showToast(t(`bulk.done.${latest.choice.kind}`, { count: latest.leads.length }));
+    if (latest.changedCount === 0) showToast(t('bulk.noneChanged'), 'info');
+    else showToast(t(`bulk.done.${latest.choice.kind}`, { count: latest.changedCount }));
   });
 
   function start(choice: BulkChoice, leads: readonly Lead[]) {
@@ -63,7 +67,7 @@ export function useBulkRun() {
     const refused = leads.filter(isUnsent).map(lead => ({ leadId: lead.id, reason }));
     const ready = leads.filter(lead => !isUnsent(lead));
     const parts = chunksOf(ready, LEADS_PER_PART);
-    send.run({ id: newId(), choice, leads, parts, partsDone: 0, refused });
+    send.run({ id: newId(), choice, leads, parts, partsDone: 0, changedCount: 0, refused });
   }
 
   return {
@@ -76,10 +80,16 @@ export function useBulkRun() {
   };
 }
 
-function sendPart(backend: Backend, { id: runId, choice, parts, partsDone }: Run, leads: Lead[]) {
+async function sendPart(
+  backend: Backend,
+  { id: runId, choice, parts, partsDone }: Run,
+  leads: Lead[],
+) {
   if (choice.kind === 'enrol') {
     const leadIds = leads.map(lead => lead.id);
-    return callServer(backend, enrolLeads, { sequenceId: choice.sequenceId, leadIds });
+    const { sequenceId, again } = choice;
+    const { refused } = await callServer(backend, enrolLeads, { sequenceId, leadIds, again });
+    return { changedCount: leads.length - refused.length, refused };
   }
   return callServer(backend, changeLeads, {
     runId,

@@ -2,10 +2,14 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import type { Lead } from '../../../domain/model/lead';
+import { useScreenSelector } from '../../hooks/useStore';
+import { selectLeads } from '../../store/selectors/leads';
+
+const NO_LEADS: readonly Lead[] = [];
 
 export interface Selection {
   isOn: boolean;
-  /** The ticked leads that are listed, so an action never reaches one that a filter hides. */
+  /** Every ticked lead, also those that were ticked under another search or filter. */
   leads: readonly Lead[];
   isAllTicked: boolean;
   has(leadId: string): boolean;
@@ -19,7 +23,12 @@ export interface Selection {
 export function useSelection(listed: readonly Lead[]): Selection {
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
   const isOn = ids !== null;
-  const leads = useMemo(() => (ids ? listed.filter(lead => ids.has(lead.id)) : []), [listed, ids]);
+  const held = useScreenSelector(state => (isOn ? selectLeads(state) : NO_LEADS));
+  const leads = useMemo(() => held.filter(lead => ids?.has(lead.id)), [held, ids]);
+  const isAllTicked = useMemo(
+    () => listed.length > 0 && listed.every(lead => ids?.has(lead.id)),
+    [listed, ids],
+  );
 
   const toggle = useCallback((leadId: string) => {
     setIds(before => {
@@ -44,10 +53,10 @@ export function useSelection(listed: readonly Lead[]): Selection {
   return {
     isOn,
     leads,
-    isAllTicked: leads.length > 0 && leads.length === listed.length,
+    isAllTicked,
     has: leadId => ids?.has(leadId) ?? false,
     toggle,
-    tickAll: () => setIds(new Set(listed.map(lead => lead.id))),
+    tickAll: () => setIds(new Set([...leads, ...listed].map(lead => lead.id))),
     tickNone: () => setIds(new Set()),
     end: () => setIds(null),
   };
