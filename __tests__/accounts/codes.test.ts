@@ -1,11 +1,12 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { uniqueEmail } from '../../dev/sample/people';
 import { mailTo } from '../../dev/standIns/client';
 import { redeemCode, requestCode } from '../../domain/account/calls';
 import { MINUTE } from '../../domain/time';
 import { CODE_LIMITS, mailCode } from '../../functions/src/account/codes';
 import { keyedHash } from '../../functions/src/core/ids';
-import { callAs, refusal, services } from '../support/server';
+import { FLOOD_WINDOW } from '../../functions/src/intake/floodLimit';
+import { callAs, createWorkspace, refusal, services } from '../support/server';
 import { askForCode, later, otherThan, provedUser } from './support';
 
 let email;
@@ -139,6 +140,13 @@ describe('a sender who has asked for codes to many addresses', () => {
     await expect(askFrom(flooder)).rejects.toMatchObject(refusal('tooManyCodes'));
   });
 
+  test('does not shut out a member on the same network', async () => {
+    const { admin } = await createWorkspace();
+    const input = { email: admin.email, language: 'en' };
+
+    await expect(mailCode(stopped, { ip: flooder }, input)).resolves.toBeUndefined();
+  });
+
   test('does not shut out another sender', async () => {
     await expect(askFrom(randomUUID())).resolves.toBeUndefined();
   });
@@ -149,6 +157,44 @@ test('a code that could not be mailed says so, and can be asked for again at onc
   await expect(askForCode(email, { mailer })).rejects.toMatchObject(refusal('mailFailed'));
 
   expect(await redeem(await askForCode(email))).toHaveProperty('token');
+});
+
+describe('once strangers have used up the deployment’s codes', () => {
+  // A window of its own, so that no other test is shut out.
+  const now = Date.UTC(2040, 0) + randomInt(100_000) * FLOOD_WINDOW;
+  const stopped = { ...services, clock: () => now, mailer: { send: async () => {} } };
+  const askFor = to => mailCode(stopped, { ip: randomUUID() }, { email: to, language: 'en' });
+
+  beforeAll(() => {
+    const posts = services.db.collection('workspaces/signed-out/recentPosts');
+    const post = { sender: 'forged', expiresAt: new Date(now + FLOOD_WINDOW) };
+    const batch = services.db.batch();
+    for (let count = 0; count < CODE_LIMITS.workspace; count++) batch.set(posts.doc(), post);
+    return batch.commit();
+  });
+
+  test('a stranger gets none', async () => {
+    await expect(askFor(email)).rejects.toMatchObject(refusal('tooManyCodes'));
+  });
+
+  test('a member still gets one', async () => {
+    await expect(askFor((await createWorkspace()).admin.email)).resolves.toBeUndefined();
+  });
+
+  test('so does a member who never proved their address', async () => {
+    const { admin } = await createWorkspace();
+    await services.db.doc(`proofs/${admin.id}`).delete();
+
+    await expect(askFor(admin.email)).resolves.toBeUndefined();
+  });
+});
+
+test('codes that could not be mailed do not count against the hourly limit', async () => {
+  const mailer = { send: () => Promise.reject(new Error('The mail server is down')) };
+  for (let tries = 0; tries < 5; tries++)
+    await expect(askForCode(email, { mailer })).rejects.toMatchObject(refusal('mailFailed'));
+
+  expect(await askForCode(email)).toMatch(/^\d{6}$/);
 });
 
 test('text that is not an address is refused', async () => {

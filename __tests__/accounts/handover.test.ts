@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { WriteBatch } from 'firebase-admin/firestore';
+import { readAccount } from '../../domain/account/calls';
 import { deactivateMember, leaveWorkspace } from '../../domain/members/calls';
-import { isHandoverUnfinished } from '../../domain/members/roster';
+import { formerPositionOf, isHandoverUnfinished } from '../../domain/members/roster';
 import { DAY } from '../../domain/time';
 import { readAll, readOne } from '../../functions/src/core/records';
 import { eventually } from '../support/eventually';
 import { callAs, createTeam, refusal } from '../support/server';
 import { syncedPhone } from '../support/SyncPhone';
-import { memberIn } from './support';
+import { invite, memberIn } from './support';
 
 let team;
 beforeEach(async () => {
@@ -42,6 +43,42 @@ test('leads are shared evenly among the heirs', async () => {
 
   expect(await leadsOf(team.manager)).toHaveLength(3);
   expect(await leadsOf(team.otherAgent)).toHaveLength(3);
+});
+
+test('open leads are shared evenly, whatever won ones lie between them', async () => {
+  const stageIds = ['contact', 'won', 'contact', 'won'];
+  await team.addLeads(
+    stageIds.map((stageId, id) => ({ id: `${id}`, stageId, ownerId: team.agent.id })),
+  );
+
+  await deactivate(team.agent, team.manager, team.otherAgent);
+
+  expect((await leadsOf(team.manager)).map(lead => lead.stageId).sort()).toEqual([
+    'contact',
+    'won',
+  ]);
+});
+
+test('a handover is on the lead’s timeline', async () => {
+  const [lead] = await giveLeads(1);
+
+  await deactivate(team.agent, team.otherAgent);
+
+  expect(await team.activitiesOf(lead.id)).toMatchObject([
+    { event: 'reassigned', summary: 'Rohan Shetty' },
+  ]);
+});
+
+test('a former member is invited again under their name and their manager', async () => {
+  await deactivate(team.agent, team.otherAgent);
+  const position = formerPositionOf(await memberIn(team, team.agent), [team.manager]);
+
+  await invite(team.admin, [team.agent.email], position);
+
+  expect(position.managerId).toBe(team.manager.id);
+  expect((await callAs(team.agent, readAccount, {})).invitations).toMatchObject([
+    { formerName: 'Priya Nair' },
+  ]);
 });
 
 test('a deleted lead is handed over too, and keeps the time of its deletion', async () => {

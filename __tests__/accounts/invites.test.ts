@@ -66,7 +66,7 @@ describe('sending', () => {
   });
 
   test('it is refused until an Admin has proved their address', async () => {
-    await services.auth.updateUser(team.admin.id, { emailVerified: false });
+    await services.db.doc(`proofs/${team.admin.id}`).delete();
 
     await expect(invite(team.admin, [uniqueEmail()])).rejects.toMatchObject(
       refusal('addressUnproved'),

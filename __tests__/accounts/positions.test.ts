@@ -99,3 +99,13 @@ test.each([
   await expect(callAs(team.manager, call, input)).rejects.toMatchObject(refusal('notAllowed'));
   await expect(callAs(team.agent, call, input)).rejects.toMatchObject(refusal('notAllowed'));
 });
+
+test('a stale form does not take back the role that a colleague gave', async () => {
+  const { admin, agent, manager } = await createTeam();
+  const opened = { role: 'agent', managerId: manager.id };
+  const save = role =>
+    callAs(admin, changePosition, { memberId: agent.id, role, managerId: null, opened });
+  await save('admin');
+
+  await expect(save('agent')).rejects.toMatchObject(refusal('changedElsewhere'));
+});

@@ -31,7 +31,13 @@ async function createUser({ auth, db }: Services, { displayName, email = uniqueE
 
 export async function createSampleWorkspace(services: Services, name: string, founder: Person) {
   const user = await createUser(services, founder);
-  const input = { ...HOME, name, currency: 'INR', displayName: founder.displayName } as const;
+  const input = {
+    ...HOME,
+    name,
+    currency: 'INR',
+    trade: 'none',
+    displayName: founder.displayName,
+  } as const;
   const { workspaceId } = await foundWorkspace(
     services,
     { ...user, email_verified: true, auth_time: 0 },

@@ -34,9 +34,10 @@ export const resendInvite = call('resendInvite', z.object({ inviteId: idSchema }
 
 export const revokeInvite = call('revokeInvite', z.object({ inviteId: idSchema })).returning();
 
+/** `opened` is the position that the form showed. A save over a colleague's change is refused. */
 export const changePosition = call(
   'changePosition',
-  positionSchema.safeExtend({ memberId: idSchema }),
+  positionSchema.safeExtend({ memberId: idSchema, opened: positionSchema.nullish() }),
 ).returning();
 
 /** Ends a member's access and shares their work among the heirs. Calling it again moves what is left. */

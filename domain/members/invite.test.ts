@@ -13,3 +13,13 @@ test('an address typed twice counts once', () => {
 test('an entry that is not an address is returned as it was typed', () => {
   expect(readEmailList('a@example.com Neha@').unreadable).toEqual(['Neha@']);
 });
+
+test('addresses copied with their names are read', () => {
+  const pasted =
+    'Asha Rao <asha@example.in>, "Nair, Priya" <priya@example.in> om@example.in Raj <raj@example.in>';
+
+  expect(readEmailList(pasted)).toEqual({
+    emails: ['asha@example.in', 'priya@example.in', 'om@example.in', 'raj@example.in'],
+    unreadable: [],
+  });
+});

@@ -1,11 +1,28 @@
 import { longestServingAdmin } from '../leads/assignment';
 import { upserted } from '../lists';
-import type { Member } from '../model/member';
+import type { Language, Member } from '../model/member';
 import { refuseMembers } from './refusals';
 
 export interface Leaver extends Member {
   /** The colleagues who take over this member's work. Emptied once they have all of it. */
   heirIds?: string[];
+}
+
+/** The position to offer a former member who is invited again. */
+export function formerPositionOf({ role, lastManagerId }: Member, members: readonly Member[]) {
+  const manager = members.filter(isActiveManager).find(({ id }) => id === lastManagerId);
+  return { role, managerId: manager?.id ?? null };
+}
+
+const NAMELESS: Record<Language, string> = { en: 'Former member', hi: 'पूर्व सदस्य' };
+
+/** What is left of a member whose account is deleted: enough for their wins to stay in past figures. */
+export function anonymised(member: Member): Member {
+  return { ...member, displayName: NAMELESS[member.language], email: '', phone: null };
+}
+
+export function isAnonymised({ email }: Member): boolean {
+  return email === '';
 }
 
 export function isHandoverUnfinished({ heirIds = [] }: Leaver): boolean {
@@ -53,6 +70,7 @@ export function rosterWith(members: readonly Member[], changed: Member): Member[
   return roster.map(member => ({
     ...member,
     managerId: member.active && teams.has(member.managerId) ? member.managerId : null,
+    lastManagerId: member.active ? null : (member.managerId ?? member.lastManagerId),
     teamIds: teams.get(member.id) ?? [],
   }));
 }

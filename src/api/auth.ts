@@ -8,9 +8,16 @@ import {
   type User,
 } from 'firebase/auth';
 import type { z } from 'zod';
-import { proveAddress, redeemCode, type UnprovedAccount } from '../../domain/account/calls';
+import {
+  correctAddress,
+  endEarlierSignIns,
+  proveAddress,
+  redeemCode,
+  type CodeQuestion,
+} from '../../domain/account/calls';
 import { refuseAuth, type AuthRefusal } from '../../domain/account/credentials';
 import { callServer } from './callServer';
+import { withDeadline } from './deadline';
 import { codeOf } from './failure';
 import type { Firebase } from './firebase';
 
@@ -33,13 +40,13 @@ export function signUpWithPassword({ auth }: Firebase, email: string, password: 
   return withRefusals(createUserWithEmailAndPassword(auth, email, password));
 }
 
-/** Signs in and returns null, or returns the unproved account that must be settled first. */
+/** Signs in and returns null, or returns what must be settled first. */
 export async function signInWithCode(
   firebase: Firebase,
   input: z.input<typeof redeemCode.input>,
-): Promise<UnprovedAccount | null> {
+): Promise<CodeQuestion | null> {
   const reply = await callServer(firebase, redeemCode, input);
-  if ('unproved' in reply) return reply.unproved;
+  if (!('token' in reply)) return reply;
   await withRefusals(signInWithCustomToken(firebase.auth, reply.token));
   return null;
 }
@@ -56,9 +63,21 @@ export function confirmWithPassword(firebase: Firebase, email: string, password:
   return withRefusals(reauthenticateWithCredential(userOf(firebase), credential), 'wrongPassword');
 }
 
-/** Needs a fresh sign-in. */
-export function setPassword(firebase: Firebase, password: string) {
-  return withRefusals(updatePassword(userOf(firebase), password));
+/**
+ * Needs a fresh sign-in. Firebase would let other phones go on for up to an hour, so they are
+ * shut out: first, in case the signal goes, and again for any that used the old password meanwhile.
+ */
+export async function setPassword(firebase: Firebase, email: string, password: string) {
+  await callServer(firebase, endEarlierSignIns, {});
+  await withRefusals(updatePassword(userOf(firebase), password));
+  await confirmWithPassword(firebase, email, password);
+  await callServer(firebase, endEarlierSignIns, {});
+}
+
+/** For an address that was never proved. Needs a fresh sign-in. */
+export async function setAddress(firebase: Firebase, email: string): Promise<void> {
+  const { token } = await callServer(firebase, correctAddress, { email });
+  await withRefusals(signInWithCustomToken(firebase.auth, token));
 }
 
 function userOf({ auth }: Firebase): User {
@@ -68,7 +87,7 @@ function userOf({ auth }: Firebase): User {
 
 async function withRefusals(request: Promise<unknown>, mismatch: AuthRefusal = 'wrongCredentials') {
   try {
-    await request;
+    await withDeadline(request);
   } catch (error) {
     const code = codeOf(error);
     const refusal = MISMATCHES.includes(code) ? mismatch : REFUSALS[code];

@@ -10,14 +10,16 @@ import { checkCode } from './codes';
 import { eraseAccount } from './eraseAccount';
 import { findMembership } from './membership';
 import { findProof, recordProof } from './proofs';
+import { shutOutBefore } from './signIns';
 
 export async function signInByCode(
   services: Services,
   _: Visitor,
-  { email, code, newPassword, ifUnproved }: z.output<typeof redeemCode.input>,
+  { email, code, newPassword, ifUnproved, ifUnknown }: z.output<typeof redeemCode.input>,
 ) {
   await checkCode(services, email, code, { spends: false });
   const [user] = (await services.auth.getUsers([{ email }])).users;
+  if (!user && ifUnknown === 'report') return { isUnknown: true as const };
   const isUnproved = user !== undefined && !(await findProof(services, user));
   if (isUnproved && ifUnproved === 'report')
     return { unproved: await describeUnproved(services, user.uid) };
@@ -59,15 +61,13 @@ async function createProvedUser(services: Services, email: string, password?: st
 
 /** Shuts out the old password and every sign-in so far, whose ID tokens would last another hour. */
 async function replacePassword(services: Services, uid: string, email: string, password: string) {
-  const { auth, db, clock } = services;
+  const { auth, clock } = services;
   await auth.updateUser(uid, { password });
   await auth.revokeRefreshTokens(uid);
   // Sign-ins are timed in whole seconds, so the next must not share one with the last.
   await sleep(SECOND);
   const minAuthTime = Math.floor(clock() / SECOND);
-
-  const membership = await findMembership(db, uid);
-  await membership?.data.members.doc(uid).update({ minAuthTime });
+  await shutOutBefore(services, { uid, email }, minAuthTime);
   await recordProof(services, { id: uid, email, minAuthTime });
 }
 

@@ -17,6 +17,8 @@ import { workspaceData } from '../core/workspaceData';
 import { admitPost, FLOOD_WINDOW } from '../intake/floodLimit';
 import type { Services } from '../services';
 import { CODE_MAIL } from './codeMail';
+import { findMembership } from './membership';
+import { findProof } from './proofs';
 
 const MAX_WRONG_TRIES = 5;
 const LOCK_TIME = 15 * MINUTE;
@@ -28,8 +30,9 @@ const MAX_CODES_AN_HOUR = 5;
  */
 export const CODE_LIMITS = { sender: 50, workspace: 500 };
 
-/** Whoever asks for a code is in no workspace yet, so all are counted under this id, which none has. */
-const NO_WORKSPACE = 'signed-out';
+/** Whoever asks for a code is signed out, so they are counted under these ids, which no workspace has. */
+const ANYONE = 'signed-out';
+const UNPROVED_MEMBERS = 'signed-out-members';
 
 /** All that is kept about one address. Neither it nor its code can be read from this. */
 interface CodeRecord {
@@ -60,8 +63,7 @@ export async function mailCode(
   { ip }: Visitor,
   { email, language }: z.output<typeof requestCode.input>,
 ): Promise<void> {
-  const everyone = workspaceData(services.db, NO_WORKSPACE);
-  if (ip && !(await admitPost(services, everyone, ip, CODE_LIMITS)))
+  if (ip && !(await isAdmitted(services, ip, email)))
     throw refuseAuth('tooManyCodes', { minutes: inMinutes(FLOOD_WINDOW) });
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
@@ -77,9 +79,28 @@ export async function mailCode(
     await services.mailer.send({ to: email, ...CODE_MAIL[language](code) });
   } catch (error) {
     logger.warn('A sign-in code was not mailed', error);
-    await changeRecord(services, email, () => ({ codeHash: null }));
+    await changeRecord(services, email, ({ sentThisHour }) => ({
+      codeHash: null,
+      sentThisHour: sentThisHour - 1,
+    }));
     throw refuseAuth('mailFailed');
   }
+}
+
+/**
+ * Strangers can use up the shared limit, and must not shut members out by it. A proved
+ * address has only its own limit. Anyone can become an unproved member, so those share a second one.
+ */
+async function isAdmitted(services: Services, ip: string, email: string): Promise<boolean> {
+  const admitAmong = (id: string) =>
+    admitPost(services, workspaceData(services.db, id), ip, CODE_LIMITS);
+  if (await admitAmong(ANYONE)) return true;
+
+  const [user] = (await services.auth.getUsers([{ email }])).users;
+  if (!user) return false;
+  if (await findProof(services, user)) return true;
+  const isMember = (await findMembership(services.db, user.uid)) !== undefined;
+  return isMember && admitAmong(UNPROVED_MEMBERS);
 }
 
 function withOneMoreSent({ sentThisHour, hourEndsAt }: CodeRecord, now: number) {

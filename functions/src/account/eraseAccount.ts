@@ -1,16 +1,19 @@
 import {
+  anonymised,
   colleaguesOf,
   isHandoverUnfinished,
   suggestedHeirIds,
+  type Leaver,
 } from '../../../domain/members/roster';
 import type { Member } from '../../../domain/model/member';
 import { deleteTree } from '../core/deleteTree';
 import type { SignedInUser } from '../core/handlers';
-import { asRecords, readAll } from '../core/records';
+import { asRecords, readAll, stored } from '../core/records';
 import { usersIn, workspaceAround } from '../core/workspaceData';
 import { deactivate, leave } from '../members/deactivate';
 import type { Services } from '../services';
 import { closeWorkspace } from './eraseWorkspace';
+import { farewellsIn } from './farewells';
 import { findMembership, type Membership } from './membership';
 import { proofsIn } from './proofs';
 
@@ -23,7 +26,9 @@ export async function eraseAccount(
   const membership = await findMembership(db, uid);
   if (membership) await leaveOrClose(services, membership);
   if (email) await eraseMemberRecords(services, uid, email);
-  await db.batch().delete(usersIn(db).doc(uid)).delete(proofsIn(db).doc(uid)).commit();
+  const batch = db.batch();
+  for (const kept of [usersIn(db), proofsIn(db), farewellsIn(db)]) batch.delete(kept.doc(uid));
+  await batch.commit();
   await auth.deleteUser(uid);
 }
 
@@ -40,7 +45,8 @@ async function eraseMemberRecords(services: Services, uid: string, email: string
     .get();
   for (const record of records.docs.filter(({ id }) => id === uid)) {
     await finishHandover(services, { member: record.data(), data: workspaceAround(record.ref) });
-    await deleteTree(record.ref);
+    await Promise.all((await record.ref.listCollections()).map(deleteTree));
+    await record.ref.update(stored<Leaver>({ ...anonymised(record.data()), heirIds: [] }));
   }
 }
 

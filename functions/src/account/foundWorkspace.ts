@@ -1,9 +1,8 @@
 import type { z } from 'zod';
 import type { createWorkspace } from '../../../domain/account/calls';
 import { refuseAuth } from '../../../domain/account/credentials';
-import { FALLBACK_SOURCE } from '../../../domain/leadFields/schema';
 import { newMember } from '../../../domain/model/member';
-import { STARTING_STAGES, WORKSPACE_DEFAULTS } from '../../../domain/model/workspace';
+import { WORKSPACE_DEFAULTS } from '../../../domain/model/workspace';
 import { refuse } from '../../../domain/refusal';
 import type { SignedInUser } from '../core/handlers';
 import { knownTimeZone } from '../core/timeZones';
@@ -11,17 +10,7 @@ import { usersIn, workspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
 import { readMembership } from './membership';
 import { findProof } from './proofs';
-
-const STARTING_SOURCES = [
-  'Referral',
-  'Website',
-  'Facebook',
-  'Instagram',
-  'WhatsApp',
-  'Walk-in',
-  'Cold call',
-  FALLBACK_SOURCE,
-];
+import { startingSetup } from './trades/startingSetup';
 
 export async function foundWorkspace(
   services: Services,
@@ -35,6 +24,7 @@ export async function foundWorkspace(
   if (user.auth_time < minAuthTime) throw refuseAuth('staleSignIn');
   const { name, currency, displayName, language } = input;
   const timeZone = knownTimeZone(input.timeZone);
+  const { stages, ...lists } = startingSetup(input.trade, language);
 
   return db.runTransaction(async transaction => {
     const current = await readMembership(db, transaction, uid);
@@ -49,9 +39,7 @@ export async function foundWorkspace(
       name,
       currency,
       timeZone,
-      sources: STARTING_SOURCES,
-      customFields: [],
-      quickMessages: [],
+      ...lists,
       createdAt: now,
     });
     const founder = newMember({
@@ -65,7 +53,7 @@ export async function foundWorkspace(
       joinedAt: now,
     });
     transaction.create(data.members.doc(uid), { ...founder, minAuthTime });
-    for (const stage of STARTING_STAGES) transaction.create(data.stages.doc(stage.id), stage);
+    for (const stage of stages) transaction.create(data.stages.doc(stage.id), stage);
     return { workspaceId: data.id };
   });
 }

@@ -1,7 +1,9 @@
 import {
+  correctAddress,
   createWorkspace,
   deleteAccount,
   deleteWorkspace,
+  endEarlierSignIns,
   joinWorkspace,
   proveAddress,
   readAccount,
@@ -9,28 +11,34 @@ import {
   renameWorkspace,
   requestCode,
 } from '../../../domain/account/calls';
-import { refuseAuth } from '../../../domain/account/credentials';
 import { refuse } from '../../../domain/refusal';
-import { MINUTE, SECOND } from '../../../domain/time';
 import type { Feature } from '../core/feature';
-import { forAnyone, forMember, forUser, type SignedInUser } from '../core/handlers';
-import type { Services } from '../services';
+import { forAnyone, forMember, forUser } from '../core/handlers';
+import { readAll } from '../core/records';
 import { acceptInvite } from './acceptInvite';
 import { mailCode } from './codes';
 import { proveOwnAddress, signInByCode } from './codeSignIn';
 import { describeAccount } from './describeAccount';
 import { eraseAccount } from './eraseAccount';
 import { closeWorkspace, eraseClosedWorkspaces } from './eraseWorkspace';
+import { farewellsIn, recordFarewells } from './farewells';
 import { foundWorkspace } from './foundWorkspace';
-import { findProof } from './proofs';
-
-const FRESH_FOR = 5 * MINUTE;
+import { replaceUnprovedAddress } from './replaceAddress';
+import { requireFreshSignIn, shutOutBefore } from './signIns';
 
 export const account: Feature = {
   calls: [
     forAnyone(requestCode, mailCode),
     forAnyone(redeemCode, signInByCode),
     forUser(proveAddress, proveOwnAddress),
+    forUser(correctAddress, async (services, user, { email }) => {
+      await requireFreshSignIn(services, user);
+      return replaceUnprovedAddress(services, user, email);
+    }),
+    forUser(endEarlierSignIns, async (services, user) => {
+      await requireFreshSignIn(services, user);
+      await shutOutBefore(services, user, user.auth_time);
+    }),
     forUser(readAccount, describeAccount),
     forUser(createWorkspace, foundWorkspace),
     forUser(joinWorkspace, acceptInvite),
@@ -44,15 +52,12 @@ export const account: Feature = {
     forMember(deleteWorkspace, ['admin'], async (services, { user, data }, { workspaceId }) => {
       if (workspaceId !== data.id) throw refuse('notMember');
       await requireFreshSignIn(services, user);
+      const members = await readAll(data.members.where('active', '==', true));
+      const colleagueIds = members.map(({ id }) => id).filter(id => id !== user.uid);
+      await recordFarewells(services, data, colleagueIds, 'deleted');
+      await farewellsIn(services.db).doc(user.uid).delete();
       await closeWorkspace(services, data);
     }),
   ],
   jobs: { eraseClosedWorkspaces: { everyMinutes: 60, run: eraseClosedWorkspaces } },
 };
-
-/** A phone that was left unlocked must not be enough to delete anything for good. */
-async function requireFreshSignIn(services: Services, user: SignedInUser) {
-  const proof = await findProof(services, user);
-  const oldestAllowed = Math.max((services.clock() - FRESH_FOR) / SECOND, proof?.minAuthTime ?? 0);
-  if (user.auth_time < oldestAllowed) throw refuseAuth('staleSignIn');
-}

@@ -3,9 +3,10 @@ import type { z } from 'zod';
 import type { deactivateMember } from '../../../domain/members/calls';
 import { naturalHeir, type Leaver } from '../../../domain/members/roster';
 import { refuse } from '../../../domain/refusal';
+import { farewellsIn, recordFarewells } from '../account/farewells';
 import { deleteTree } from '../core/deleteTree';
 import type { Caller } from '../core/handlers';
-import { readAll, stored } from '../core/records';
+import { readAll, readOne, stored } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
 import { handOver } from './handover';
@@ -15,6 +16,17 @@ import { changeMember } from './positions';
 /** These hold a member's own connections, such as their mailbox. */
 const PERSONAL_COLLECTIONS = ['secrets', 'integrations'];
 
+/** An Admin's deactivation. The member's phone asks why as soon as it loses access, so that is stored first. */
+export async function remove(
+  services: Services,
+  caller: Caller,
+  input: z.output<typeof deactivateMember.input>,
+): Promise<void> {
+  const member = await readOne(caller.data.members.doc(input.memberId));
+  if (member?.active) await recordFarewells(services, caller.data, [member.id], 'removed');
+  await deactivate(services, caller, input);
+}
+
 /** Access ends with the first commit. Every later step can be repeated, and does only what is left. */
 export async function deactivate(
   services: Services,
@@ -22,7 +34,7 @@ export async function deactivate(
   input: z.output<typeof deactivateMember.input>,
 ): Promise<void> {
   const heirIds = [...new Set(input.heirIds)];
-  const leaver = await endAccess(data, input.memberId, heirIds);
+  const leaver = await endAccess(services, data, input.memberId, heirIds);
   await scheduleHandoverSweep(data, leaver, services.clock());
   await detach(data, leaver.id);
   await handOver(services, data, leaver, heirIds);
@@ -34,11 +46,12 @@ export async function leave(
   { data, member }: Pick<Caller, 'data' | 'member'>,
 ): Promise<void> {
   const heir = naturalHeir(member, await readAll(data.members));
+  await farewellsIn(services.db).doc(member.id).delete();
   await deactivate(services, { data }, { memberId: member.id, heirIds: [heir.id] });
 }
 
-function endAccess(data: WorkspaceData, memberId: string, heirIds: string[]) {
-  return changeMember(data, memberId, (member: Leaver, others) => {
+function endAccess(services: Services, data: WorkspaceData, memberId: string, heirIds: string[]) {
+  return changeMember(services, data, memberId, (member: Leaver, others) => {
     const isColleague = (id: string) => others.some(other => other.id === id && other.active);
     if (!heirIds.every(isColleague)) throw refuse('memberGone');
     // The heirs of a run that was cut off have yet to be alerted.

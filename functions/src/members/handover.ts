@@ -1,5 +1,6 @@
 import type { AlertContent } from '../../../domain/alerts/alert';
-import { departureOf } from '../../../domain/leads/lifecycle';
+import { passedOn, planReassignment } from '../../../domain/leads/reassignment';
+import { isClosed } from '../../../domain/leads/standing';
 import { byId, chunksOf } from '../../../domain/lists';
 import type { Leaver } from '../../../domain/members/roster';
 import type { Task } from '../../../domain/model/task';
@@ -8,10 +9,10 @@ import { derivedId } from '../core/ids';
 import { readAll, readExisting } from '../core/records';
 import { retryIfContended } from '../core/retry';
 import { rewriteLeads } from '../core/rewriteLeads';
-import type { WorkspaceData } from '../core/workspaceData';
+import { leadUpdate, type WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
 
-const TASKS_PER_COMMIT = 500;
+const TASKS_PER_COMMIT = 250;
 
 /** What a handover needs to know of its leaver. `heirIds` includes the heirs of earlier runs. */
 export type Giver = Pick<Required<Leaver>, 'id' | 'joinedAt' | 'heirIds'>;
@@ -34,18 +35,26 @@ async function handOverLeads(
   heirIds: string[],
   now: number,
 ): Promise<void> {
-  // Deleted leads are dealt apart, so that they do not skew the shares that the heirs see.
-  const nextHeir = inTurn(heirIds);
-  const nextHeirOfDeleted = inTurn(heirIds);
+  const heirs = (await readExisting(data.members, heirIds)).map(heir => heir.data());
+  // Each kind is dealt apart, so that the open work is shared evenly.
+  const nextHeirOf = {
+    open: inTurn(heirs),
+    closed: inTurn([...heirs].reverse()),
+    deleted: inTurn(heirs),
+  };
 
   await rewriteLeads(data, data.leads.where('ownerId', '==', leaver.id), (lead, batch) => {
     if (lead.ownerId !== leaver.id) return null;
     const isDeleted = lead.deletedAt !== null;
-    const ownerId = isDeleted ? nextHeirOfDeleted() : nextHeir();
-    const shareId = isDeleted ? null : shareIdOf(leaver, ownerId);
-    const departure = { ...departureOf(lead, now), shareId };
+    const liveKind = isClosed(lead) ? 'closed' : 'open';
+    const owner = nextHeirOf[isDeleted ? 'deleted' : liveKind]();
+    const id = derivedId('handover', lead.id, lead.revision);
+    const planned = planReassignment(lead, [], { id, owner, byMemberId: null, at: now });
+    const shareId = isDeleted ? null : shareIdOf(leaver, owner.id);
+    const departure = { ...planned.departure, shareId };
     batch.set(data.departures.doc(departure.id), departure);
-    return { ownerId };
+    batch.set(data.activities.doc(id), planned.activity);
+    return { ownerId: owner.id };
   });
 }
 
@@ -64,10 +73,12 @@ async function handOverTasks(
       const leadIds = tasks.flatMap(task => task.leadId ?? []);
       const leads = byId(await readExisting(data.leads, leadIds));
       const ownerOf = ({ leadId }: Task) => (leadId ? leads.get(leadId)?.data().ownerId : null);
-      const moved = tasks.map(task => ({ ...task, assigneeId: ownerOf(task) ?? nextHeir() }));
+      const moved = tasks.map(task => passedOn(task, ownerOf(task) ?? nextHeir()));
 
       const batch = data.db.batch();
-      for (const { id, assigneeId } of moved) batch.update(data.tasks.doc(id), { assigneeId });
+      for (const { id, assigneeId, createdById } of moved)
+        batch.update(data.tasks.doc(id), { assigneeId, createdById });
+      for (const lead of leads.values()) batch.update(lead.ref, leadUpdate({}));
       await batch.commit();
       handed.push(...moved);
     }
@@ -105,11 +116,11 @@ function shareIdOf(leaver: Giver, heirId: string): string {
   return derivedId('handover', leaver.id, leaver.joinedAt, heirId);
 }
 
-function inTurn(heirIds: string[]): () => string {
+function inTurn<Heir>(heirs: readonly Heir[]): () => Heir {
   let turn = 0;
   return () => {
-    const heirId = heirIds[turn++ % heirIds.length];
-    if (!heirId) throw new Error('A handover needs an heir');
-    return heirId;
+    const heir = heirs[turn++ % heirs.length];
+    if (!heir) throw new Error('A handover needs an heir');
+    return heir;
   };
 }

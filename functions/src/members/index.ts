@@ -11,7 +11,7 @@ import { ROLES } from '../../../domain/model/member';
 import type { Feature } from '../core/feature';
 import { forMember } from '../core/handlers';
 import { hasProvedAdmin } from '../mail/allowance';
-import { deactivate, leave } from './deactivate';
+import { leave, remove } from './deactivate';
 import { sweepHandovers } from './handoverSweeps';
 import { inviteAgain, inviteAll, invitesOf } from './invites';
 import { setPosition } from './positions';
@@ -25,7 +25,7 @@ export const members: Feature = {
       await invitesOf(data).doc(inviteId).delete();
     }),
     forMember(changePosition, ['admin'], setPosition),
-    forMember(deactivateMember, ['admin'], deactivate),
+    forMember(deactivateMember, ['admin'], remove),
     forMember(leaveWorkspace, ROLES, leave),
   ],
   jobs: { sweepHandovers: { everyMinutes: 5, run: sweepHandovers } },

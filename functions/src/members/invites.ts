@@ -28,7 +28,10 @@ export function inviteFor(data: WorkspaceData, email: string) {
 }
 
 /** The live invites to an address, from every workspace. */
-export async function invitationsTo({ db, clock }: Services, email: string): Promise<Invitation[]> {
+export async function invitationsTo(
+  { db, clock }: Services,
+  { uid, email }: { uid: string; email: string },
+): Promise<Invitation[]> {
   const invites = await db
     .collectionGroup('invites')
     .withConverter(asRecords<Invite>())
@@ -39,13 +42,18 @@ export async function invitationsTo({ db, clock }: Services, email: string): Pro
   for (const snapshot of invites.docs) {
     if (hasExpired(snapshot.data(), clock())) continue;
     const { inviterName, role } = snapshot.data();
-    const workspace = await readOne(workspaceAround(snapshot.ref).workspace);
+    const data = workspaceAround(snapshot.ref);
+    const [workspace, former] = await Promise.all([
+      readOne(data.workspace),
+      readOne(data.members.doc(uid)),
+    ]);
     if (!workspace) continue;
     invitations.push({
       workspaceId: workspace.id,
       workspaceName: workspace.name,
       inviterName,
       role,
+      formerName: former?.displayName ?? null,
     });
   }
   return invitations;

@@ -23,6 +23,22 @@ export const account = {
     action: 'Prove my address',
     done: 'Your address is proved',
   },
+  correct: {
+    offer: 'Mistyped your address? Correct it',
+    title: 'Correct your address',
+    explanation: 'You will sign in with the new address. Your password and your leads stay.',
+    done: 'Your address is now {{email}}',
+  },
+  invitations: {
+    banner: 'You are invited to join a team',
+    title: 'Your invites',
+    none: 'No invite is waiting',
+    howToJoin: 'To join',
+    byDeleting:
+      'You can be in one workspace at a time. Export your leads, delete {{name}}, and then tap Join. You can import the leads into the team.',
+    byLeaving: 'You can be in one workspace at a time. Leave {{name}}, and then tap Join.',
+    export: 'Export my leads',
+  },
   password: {
     change: 'Change password',
     set: 'Set a password',

@@ -2,6 +2,7 @@ import type { AuthRefusal } from '../../../domain/account/credentials';
 
 export const auth = {
   slogan: 'Never lose the thread\nof a deal.',
+  welcome: 'Welcome',
   welcomeBack: 'Welcome back',
   signInLead: 'Sign in to see who to call today.',
   signIn: 'Sign in',
@@ -41,7 +42,14 @@ export const auth = {
     resendIn: 'Send a new code in {{seconds}} s',
     resent: 'A new code is on its way',
   },
+  unknown: {
+    explanation:
+      'No account has the address {{email}}. You may have signed up with another. A new account starts empty.',
+    create: 'Create a new account',
+    other: 'Try another address',
+  },
   unproved: {
+    afterReset: 'If you did, save your new password. Other phones will have to sign in again.',
     question: 'This address already has an account. Did you make it?',
     workspace: 'Its workspace is “{{workspaceName}}”.',
     explanation:

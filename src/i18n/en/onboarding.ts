@@ -4,9 +4,23 @@ export const onboarding = {
     title: 'Create your workspace',
     explanation: 'You are not in a workspace. Create one for yourself or your team, as its Admin.',
     nameExample: 'Your business or team',
+    trade: 'What do you sell?',
+    tradeHint: 'This sets up fitting stages, fields and messages. You can change them all.',
     currency: 'Currency',
     currencyHint: 'For deal values. It cannot be changed later.',
     action: 'Create workspace',
+  },
+  trades: {
+    property: 'Property',
+    insurance: 'Insurance',
+    marketing: 'Marketing services',
+    b2b: 'To businesses (B2B)',
+    none: 'Something else',
+  },
+  farewell: {
+    removed:
+      'An Admin removed you from {{name}}, so its leads are no longer on this phone. If that is a mistake, ask them to invite you again.',
+    deleted: 'An Admin deleted {{name}}, with all its leads.',
   },
   waiting: {
     title: 'Joining a team?',

@@ -3,7 +3,8 @@ import type { Translation } from '../Translation';
 
 export const auth: Translation<typeof english> = {
   slogan: 'हर डील की डोर,\nआपके हाथ में।',
-  welcomeBack: 'आपका स्वागत है',
+  welcome: 'आपका स्वागत है',
+  welcomeBack: 'फिर से स्वागत है',
   signInLead: 'साइन इन करके देखें कि आज किसे कॉल करना है।',
   signIn: 'साइन इन',
   expired:
@@ -42,7 +43,14 @@ export const auth: Translation<typeof english> = {
     resendIn: 'नया कोड {{seconds}} सेकंड बाद',
     resent: 'नया कोड भेज दिया गया',
   },
+  unknown: {
+    explanation:
+      '{{email}} से कोई खाता नहीं बना है। शायद आपने दूसरे ईमेल से साइन अप किया था। नया खाता खाली होगा।',
+    create: 'नया खाता बनाएँ',
+    other: 'दूसरा ईमेल आज़माएँ',
+  },
   unproved: {
+    afterReset: 'अगर हाँ, तो नया पासवर्ड सेव करें। दूसरे फ़ोन पर फिर से साइन इन करना होगा।',
     question: 'इस ईमेल से एक खाता पहले से बना है। क्या उसे आपने बनाया था?',
     workspace: 'उसका वर्कस्पेस “{{workspaceName}}” है।',
     explanation:

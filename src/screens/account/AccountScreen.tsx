@@ -16,6 +16,7 @@ import { RemoteView } from '../../components/RemoteView';
 import { ScrollScreen } from '../../components/Screen';
 import { useTeam } from '../../context/team';
 import { useAccount } from '../../hooks/useAccount';
+import { InvitedBanner } from './InvitedBanner';
 import { LeaveSheet } from './LeaveSheet';
 import { RenameWorkspaceSheet } from './RenameWorkspaceSheet';
 
@@ -46,6 +47,7 @@ export function AccountScreen() {
       <RemoteView remote={account}>
         {loaded => (
           <>
+            {loaded.isInvited && <InvitedBanner />}
             <SignInCard {...loaded} />
             <LeavingCard {...loaded} />
           </>

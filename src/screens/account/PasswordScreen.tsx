@@ -27,7 +27,7 @@ export function PasswordScreen({ route }: { route: RouteProp<AccountRoutes, 'Pas
   const save = useAction(
     handleSubmit(async ({ password }) => {
       if (!(await check.confirm())) return;
-      await setPassword(firebase, password);
+      await setPassword(firebase, route.params.email, password);
       showToast(t('account.password.saved'));
       navigation.goBack();
     }),

@@ -1,7 +1,9 @@
 import type { ScreensOf } from '../../navigation/ScreensOf';
 import { AccountScreen } from './AccountScreen';
+import { CorrectAddressScreen } from './CorrectAddressScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { DeleteWorkspaceScreen } from './DeleteWorkspaceScreen';
+import { InvitationsScreen } from './InvitationsScreen';
 import { PasswordScreen } from './PasswordScreen';
 import { ProfileScreen } from './ProfileScreen';
 import { ProveAddressScreen } from './ProveAddressScreen';
@@ -11,6 +13,8 @@ export type AccountRoutes = {
   Account: undefined;
   Profile: undefined;
   ProveAddress: undefined;
+  CorrectAddress: { email: string };
+  Invitations: undefined;
   Password: Identity;
   DeleteAccount: Identity;
   DeleteWorkspace: Identity;
@@ -20,6 +24,8 @@ export const accountScreens: ScreensOf<AccountRoutes> = {
   Account: AccountScreen,
   Profile: ProfileScreen,
   ProveAddress: ProveAddressScreen,
+  CorrectAddress: CorrectAddressScreen,
+  Invitations: InvitationsScreen,
   Password: PasswordScreen,
   DeleteAccount: DeleteAccountScreen,
   DeleteWorkspace: DeleteWorkspaceScreen,

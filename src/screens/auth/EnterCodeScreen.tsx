@@ -1,8 +1,8 @@
-import type { RouteProp } from '@react-navigation/native';
+import { useNavigation, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import type { UnprovedAccount } from '../../../domain/account/calls';
+import type { CodeQuestion, UnprovedAccount } from '../../../domain/account/calls';
 import { CODE_MINUTES, codeSchema, newPasswordSchema } from '../../../domain/account/credentials';
 import { signInWithCode } from '../../api/auth';
 import { Banner, ErrorBanner } from '../../components/Banner';
@@ -21,8 +21,13 @@ export function EnterCodeScreen({ route }: { route: RouteProp<AuthRoutes, 'Enter
   const { t } = useTranslation();
   const { firebase } = useServices();
   const { email, purpose } = route.params;
-  const [unproved, setUnproved] = useState<UnprovedAccount | null>(null);
-  const setsPassword = purpose === 'resetPassword' || unproved !== null;
+  const navigation = useNavigation();
+  const [question, setQuestion] = useState<CodeQuestion | null>(null);
+  const unproved = question && 'unproved' in question ? question.unproved : null;
+  const isUnknown = question !== null && 'isUnknown' in question;
+  const isReset = purpose === 'resetPassword';
+  const setsPassword = isReset || unproved !== null;
+  const usualAction = setsPassword ? 'auth.savePasswordAndSignIn' : 'auth.continue';
 
   const { control, handleSubmit, getValues } = useSchemaForm(
     z.object({ code: codeSchema, password: setsPassword ? newPasswordSchema : z.string() }),
@@ -32,7 +37,8 @@ export function EnterCodeScreen({ route }: { route: RouteProp<AuthRoutes, 'Enter
     handleSubmit(async ({ code, password }) => {
       const input = setsPassword ? { email, code, newPassword: password } : { email, code };
       const ifUnproved = unproved ? 'keep' : 'report';
-      setUnproved(await signInWithCode(firebase, { ...input, ifUnproved }));
+      const ifUnknown = isReset && !isUnknown ? 'report' : 'create';
+      setQuestion(await signInWithCode(firebase, { ...input, ifUnproved, ifUnknown }));
     }),
   );
   const disown = () =>
@@ -44,28 +50,32 @@ export function EnterCodeScreen({ route }: { route: RouteProp<AuthRoutes, 'Enter
       subtitle={t('auth.code.sentTo', { email, minutes: CODE_MINUTES })}
     >
       <CodeField control={control} name="code" autoFocus onSubmitEditing={() => signIn.run()} />
-      {unproved && <UnprovedBanner {...unproved} />}
+      {unproved && <UnprovedBanner {...unproved} isReset={isReset} />}
+      {isUnknown && <Banner tone="warning" text={t('auth.unknown.explanation', { email })} />}
       {setsPassword && (
         <NewPasswordField control={control} name="password" label={t('auth.newPassword')} />
       )}
       <ErrorBanner error={signIn.error} />
       <Button
-        label={t(setsPassword ? 'auth.savePasswordAndSignIn' : 'auth.continue')}
+        label={t(isUnknown ? 'auth.unknown.create' : usualAction)}
         isBusy={signIn.isBusy}
         onPress={signIn.run}
       />
       {unproved && <DisownButton account={unproved} onDisown={disown} />}
+      {isUnknown && (
+        <Button variant="secondary" label={t('auth.unknown.other')} onPress={navigation.goBack} />
+      )}
       <ResendCodeButton email={email} />
     </AuthPage>
   );
 }
 
-function UnprovedBanner({ workspaceName }: UnprovedAccount) {
+function UnprovedBanner({ workspaceName, isReset }: UnprovedAccount & { isReset: boolean }) {
   const { t } = useTranslation();
   return (
     <Banner text={t('auth.unproved.question')}>
       {workspaceName !== null && <Text>{t('auth.unproved.workspace', { workspaceName })}</Text>}
-      <Text>{t('auth.unproved.explanation')}</Text>
+      <Text>{t(isReset ? 'auth.unproved.afterReset' : 'auth.unproved.explanation')}</Text>
     </Banner>
   );
 }

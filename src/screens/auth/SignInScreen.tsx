@@ -31,7 +31,10 @@ export function SignInScreen({ route }: { route: RouteProp<AuthRoutes, 'SignIn'>
     navigation.navigate('RequestCode', { email: getValues('email'), purpose });
 
   return (
-    <AuthPage title={t('auth.welcomeBack')} subtitle={t('auth.signInLead')}>
+    <AuthPage
+      title={t(route.params?.hasExpired ? 'auth.welcomeBack' : 'auth.welcome')}
+      subtitle={t('auth.signInLead')}
+    >
       {route.params?.hasExpired && <Banner text={t('auth.expired')} />}
       <EmailField
         control={control}

@@ -31,7 +31,9 @@ export function InviteScreen({ route }: { route: RouteProp<MembersRoutes, 'Invit
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const backend = useBackend();
-  const [position, setPosition] = useState<Position>({ role: 'agent', managerId: null });
+  const [position, setPosition] = useState<Position>(
+    route.params?.position ?? { role: 'agent', managerId: null },
+  );
   const [leftOver, setLeftOver] = useState<UnsentInvite[]>([]);
   const { control, handleSubmit, setValue, formState } = useSchemaForm(
     z.object({ emails: emailListSchema(t) }),

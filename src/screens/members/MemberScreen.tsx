@@ -8,7 +8,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changePosition, type Position } from '../../../domain/members/calls';
-import { isLastAdmin } from '../../../domain/members/roster';
+import { formerPositionOf, isLastAdmin } from '../../../domain/members/roster';
 import type { Member } from '../../../domain/model/member';
 import { formatPhone } from '../../../domain/wording/format';
 import { callServer } from '../../api/callServer';
@@ -40,12 +40,18 @@ function ActiveMember({ member }: { member: Member }) {
   const positionText = usePositionText();
   const { me, members } = useTeam();
   const { id: memberId, role, managerId, teamIds } = member;
-  const [position, setPosition] = useState<Position>({ role, managerId });
+  // Until the Admin changes something, the form follows what colleagues do.
+  const [edit, setEdit] = useState<{ opened: Position; position: Position }>();
+  const { opened, position } = edit ?? {
+    opened: { role, managerId },
+    position: { role, managerId },
+  };
+  const setPosition = (next: Position) => setEdit({ opened, position: next });
   const hasChanges = position.role !== role || position.managerId !== managerId;
   const isFixed = isLastAdmin(member, members);
 
   const save = useAction(async () => {
-    await callServer(backend, changePosition, { memberId, ...position });
+    await callServer(backend, changePosition, { memberId, opened, ...position });
     showToast(t('common.saved'));
     // A change of one's own role starts the navigator afresh.
     if (memberId !== me.id || !hasChanges) navigation.goBack();
@@ -86,6 +92,7 @@ function ActiveMember({ member }: { member: Member }) {
 function FormerMember({ member }: { member: Member }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { members } = useTeam();
   return (
     <ScrollScreen title={member.displayName} subtitle={t('common.formerMember')}>
       <FactsCard member={member} />
@@ -93,7 +100,12 @@ function FormerMember({ member }: { member: Member }) {
         <ListRow
           icon={UserPlus}
           title={t('members.inviteAgain')}
-          onPress={() => navigation.navigate('Invite', { email: member.email })}
+          onPress={() =>
+            navigation.navigate('Invite', {
+              email: member.email,
+              position: formerPositionOf(member, members),
+            })
+          }
         />
         <ListRow
           icon={ArrowRightLeft}

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isHandoverUnfinished } from '../../../domain/members/roster';
+import { isAnonymised, isHandoverUnfinished } from '../../../domain/members/roster';
 import type { Member } from '../../../domain/model/member';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
@@ -25,8 +25,10 @@ export function MembersScreen() {
   const navigation = useNavigation();
   const { members, workspace } = useTeam();
   const [search, setSearch] = useState('');
-  const found = members.filter(member =>
-    `${member.displayName} ${member.email}`.toLowerCase().includes(search.trim().toLowerCase()),
+  const found = members.filter(
+    member =>
+      !isAnonymised(member) &&
+      `${member.displayName} ${member.email}`.toLowerCase().includes(search.trim().toLowerCase()),
   );
 
   return (
@@ -75,7 +77,7 @@ function MembersCard({ title, members }: { title: string; members: Member[] }) {
           key={member.id}
           start={<Avatar name={member.displayName} />}
           title={member.displayName}
-          detail={member.active ? positionText(member) : member.email}
+          detail={member.active ? `${positionText(member)}\n${member.email}` : member.email}
           badge={member.id === me.id && <Badge tone="accent" label={t('members.you')} />}
           onPress={() => navigation.navigate('Member', { memberId: member.id })}
         />

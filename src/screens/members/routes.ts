@@ -1,3 +1,4 @@
+import type { Position } from '../../../domain/members/calls';
 import type { ScreensOf } from '../../navigation/ScreensOf';
 import { HandoverScreen } from './HandoverScreen';
 import { InviteScreen } from './InviteScreen';
@@ -7,7 +8,7 @@ import { MembersScreen } from './MembersScreen';
 export type MembersRoutes = {
   Members: undefined;
   Member: { memberId: string };
-  Invite: { email: string } | undefined;
+  Invite: { email: string; position: Position } | undefined;
   Handover: { memberId: string };
 };
 

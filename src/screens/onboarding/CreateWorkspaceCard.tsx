@@ -1,11 +1,13 @@
 import Building from 'lucide-react-native/icons/building';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { createWorkspace, CURRENCIES } from '../../../domain/account/calls';
+import { createWorkspace, CURRENCIES, TRADES } from '../../../domain/account/calls';
 import { callServer } from '../../api/callServer';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Chip, ChipGroup } from '../../components/Chip';
+import { Field } from '../../components/Field';
 import { OwnNameField } from '../../components/OwnNameField';
 import { SelectField } from '../../components/SelectField';
 import { Text } from '../../components/Text';
@@ -23,11 +25,13 @@ export function CreateWorkspaceCard() {
   const { control, handleSubmit } = useSchemaForm(createWorkspace.input, {
     displayName: '',
     name: '',
+    trade: 'none',
     currency: 'INR',
     timeZone: phoneTimeZone(),
     language,
   });
   const currency = useController({ control, name: 'currency' }).field;
+  const trade = useController({ control, name: 'trade' }).field;
   const create = useAction(handleSubmit(input => callServer(firebase, createWorkspace, input)));
 
   return (
@@ -41,6 +45,18 @@ export function CreateWorkspaceCard() {
         placeholder={t('onboarding.create.nameExample')}
         autoCapitalize="words"
       />
+      <Field label={t('onboarding.create.trade')} hint={t('onboarding.create.tradeHint')}>
+        <ChipGroup>
+          {TRADES.map(each => (
+            <Chip
+              key={each}
+              label={t(`onboarding.trades.${each}`)}
+              isSelected={each === trade.value}
+              onPress={() => trade.onChange(each)}
+            />
+          ))}
+        </ChipGroup>
+      </Field>
       <SelectField
         label={t('onboarding.create.currency')}
         hint={t('onboarding.create.currencyHint')}

@@ -18,10 +18,10 @@ export function InvitationCard({ invitation }: { invitation: Invitation }) {
   const { t } = useTranslation();
   const { firebase } = useServices();
   const { language } = usePreferences();
-  const { workspaceId, workspaceName, inviterName, role } = invitation;
+  const { workspaceId, workspaceName, inviterName, role, formerName } = invitation;
   const { control, handleSubmit } = useSchemaForm(joinWorkspace.input, {
     workspaceId,
-    displayName: '',
+    displayName: formerName ?? '',
     timeZone: phoneTimeZone(),
     language,
   });

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readAccount, type Account } from '../../../domain/account/calls';
 import { callServer } from '../../api/callServer';
-import { ErrorBanner } from '../../components/Banner';
+import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
@@ -35,9 +35,24 @@ export function WelcomeScreen() {
   return (
     <ScrollScreen title={t('onboarding.title')} subtitle={account?.email}>
       {account && <ErrorBanner error={remote.error} onRetry={reload} />}
+      {account?.farewell && (
+        <Banner
+          tone="warning"
+          text={t(`onboarding.farewell.${account.farewell.cause}`, {
+            name: account.farewell.workspaceName,
+          })}
+        />
+      )}
       <RemoteView remote={{ ...remote, data: account }}>
         {loaded => <NextStep account={loaded} onChanged={reload} />}
       </RemoteView>
+      {account && !account.isProved && (
+        <Button
+          variant="quiet"
+          label={t('account.correct.offer')}
+          onPress={() => navigation.navigate('CorrectAddress', { email: account.email })}
+        />
+      )}
       <Row wrap spread>
         <SignOutButton />
         {account && (

@@ -1,4 +1,5 @@
 import type { ScreensOf } from '../../navigation/ScreensOf';
+import { CorrectAddressScreen } from '../account/CorrectAddressScreen';
 import { DeleteAccountScreen } from '../account/DeleteAccountScreen';
 import type { AccountRoutes } from '../account/routes';
 import { WelcomeScreen } from './WelcomeScreen';
@@ -7,8 +8,10 @@ export type OnboardingRoutes = {
   Welcome: undefined;
 };
 
-export const onboardingScreens: ScreensOf<OnboardingRoutes & Pick<AccountRoutes, 'DeleteAccount'>> =
-  {
-    Welcome: WelcomeScreen,
-    DeleteAccount: DeleteAccountScreen,
-  };
+export const onboardingScreens: ScreensOf<
+  OnboardingRoutes & Pick<AccountRoutes, 'CorrectAddress' | 'DeleteAccount'>
+> = {
+  Welcome: WelcomeScreen,
+  CorrectAddress: CorrectAddressScreen,
+  DeleteAccount: DeleteAccountScreen,
+};
