@@ -16,6 +16,9 @@ test('a Manager gives a task to an Agent, who finds it behind the bell and ticks
   await phone.openTab('Given to others');
   await expect(phone.text('For Priya Nair')).toBeVisible();
   await phone.photograph('tasks-given');
+  await phone.openTab('Team');
+  await expect(phone.text('Print the new brochures')).toBeVisible();
+  await phone.photograph('tasks-team');
 
   const herInbox = demo.data.notificationsOf(demo.agents[0].id);
   await expect.poll(async () => (await herInbox.get()).size).toBe(1);
@@ -28,13 +31,21 @@ test('a Manager gives a task to an Agent, who finds it behind the bell and ticks
   await phone.signIn(demo.agents[0]);
   await phone.tap('Notifications, 1 unread');
   await phone.photograph('inbox');
-  await phone.tap(/New task for you/);
+  await phone.tap(/Print the new brochures/);
+  await expect(phone.text('From Manoj Verma')).toBeVisible();
+  await phone.photograph('task');
+  await phone.tap('Back');
+  await phone.tap('Back');
+  await phone.openTab('Tasks');
   await phone.photograph('tasks');
   await phone.tap('Print the new brochures', 'checkbox');
 
   await expect(phone.text('Done: Print the new brochures')).toBeVisible();
   await expect(phone.control('Print the new brochures', 'checkbox')).toBeHidden();
   await phone.photograph('tasks-undo');
+  await phone.openTab('Done');
+  await expect(phone.control('Print the new brochures', 'checkbox')).toBeChecked();
+  await phone.photograph('tasks-done');
 });
 
 test('a test reminder arrives', async ({ phone, demo }) => {

@@ -14,10 +14,11 @@ import { useTeam } from '../../context/team';
 import { useIsOnline, useScreenSelector, useStoreSelector } from '../../hooks/useStore';
 import { selectOpenTasks } from '../../store/selectors/timeline';
 import { space } from '../../theme/tokens';
+import { TeamTasks } from '../team/TeamTasks';
 import { DoneTasks } from './DoneTasks';
 import { TaskList } from './TaskList';
 
-const LISTS = ['mine', 'given', 'done'] as const;
+const LISTS = ['mine', 'given', 'team', 'done'] as const;
 type List = (typeof LISTS)[number];
 
 export function TasksScreen() {
@@ -35,7 +36,12 @@ export function TasksScreen() {
     [open, me.id],
   );
   const hasTeam = assignableMembers(me, members).length > 1;
-  const isOffered = { mine: true, given: hasTeam || tasks.given.length > 0, done: true };
+  const isOffered = {
+    mine: true,
+    given: hasTeam || tasks.given.length > 0,
+    team: hasTeam,
+    done: true,
+  };
   const list = isOffered[chosen] ? chosen : 'mine';
 
   return (
@@ -53,6 +59,7 @@ export function TasksScreen() {
       {(list === 'mine' || list === 'given') && (
         <OpenTasks key={list} list={list} tasks={tasks[list]} />
       )}
+      {list === 'team' && <TeamTasks />}
       {list === 'done' && <DoneTasks />}
       <FloatingButton
         icon={Plus}
