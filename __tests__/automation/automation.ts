@@ -10,6 +10,7 @@ import { enrolmentsIn } from '../../functions/src/sequences/collections';
 import { sendDueSteps } from '../../functions/src/sequences/sendDueSteps';
 import { onStageChange } from '../../functions/src/triggers/onStageChange';
 import { takeBackMove } from '../../functions/src/triggers/takeBackMove';
+import { eventually } from '../support/eventually';
 import { callAs, createWorkspace, services } from '../support/server';
 
 export function emailStep(subject, delayDays = 0, body = 'Hello {firstName}') {
@@ -59,6 +60,16 @@ export async function alertsOf({ data }, member) {
 
 export async function subjectsTo({ email }) {
   return (await mailTo(email)).map(mail => mail.subject);
+}
+
+/** An address's mail, once the outbox holds no more for it and at least `count` have come. */
+export function queuedMailTo(email, count = 0) {
+  return eventually(async () => {
+    const queued = await services.db.collection('outbox').where('mail.to', '==', email).get();
+    const mails = await mailTo(email);
+    if (!queued.empty || mails.length < count) throw new Error(`Mail to ${email} is on its way`);
+    return mails;
+  });
 }
 
 /** A workspace whose one lead has just been enrolled. */

@@ -8,7 +8,7 @@ import { resubscribe } from '../../functions/src/sequences/optIns';
 import { recordOptOut } from '../../functions/src/sequences/optOuts';
 import { eventually } from '../support/eventually';
 import { callAs, refusal, services, takeTurnsOn } from '../support/server';
-import { enrol, runSequences, subjectsTo, withEnrolledLead } from './automation';
+import { enrol, enrolAgain, runSequences, subjectsTo, withEnrolledLead } from './automation';
 
 takeTurnsOn('sendDueSteps');
 
@@ -109,6 +109,13 @@ describe('an opt-out', () => {
     ]);
   });
 
+  test('keeps out a lead that has that phone as its second', async () => {
+    const { admin, sequence, addLead } = await withOptedOutLead();
+    const other = await addLead({ phone: '+919876500000', secondPhone: PHONE });
+
+    expect(await enrol(admin, sequence, other)).toEqual(['optedOut']);
+  });
+
   test('is copied onto a lead that is added later with that address', async () => {
     const { admin, change, readLead } = await withOptedOutLead();
     const fields = { ...BLANK_FIELDS, name: 'Kiran again', phone: PHONE };
@@ -145,6 +152,6 @@ describe('an opt-out', () => {
     await resubscribe(services, data, lead.email, Date.now());
 
     expect(await events()).toContain('optedIn');
-    expect(await enrol(admin, sequence, lead)).toEqual([]);
+    expect(await enrolAgain(admin, sequence, lead)).toEqual({ refused: [] });
   });
 });

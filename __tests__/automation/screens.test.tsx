@@ -1,12 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { uniqueEmail } from '../../dev/sample/people';
-import { deleteSequence } from '../../domain/sequences/calls';
+import { deleteSequence, stopEnrolment } from '../../domain/sequences/calls';
+import { DAY } from '../../domain/time';
 import { readAll } from '../../functions/src/core/records';
-import { sequencesIn } from '../../functions/src/sequences/collections';
+import { enrolmentId, enrolmentsIn, sequencesIn } from '../../functions/src/sequences/collections';
 import { recordOptOut } from '../../functions/src/sequences/optOuts';
-import { openApp, openTab, tap, type } from '../support/app';
+import { webhooksIn } from '../../functions/src/webhooks/collections';
+import { expectGone, openApp, openTab, pickDate, tap, type } from '../support/app';
 import { callAs, createTeam, createWorkspace, services } from '../support/server';
-import { addSequence, addTrigger, addWebhook, emailStep, enrol } from './automation';
+import { addSequence, addTrigger, addWebhook, emailStep, enrol, unprove } from './automation';
 
 async function openSetting({ admin }, name) {
   const phone = await openApp(admin);
@@ -18,7 +20,7 @@ async function openSetting({ admin }, name) {
 async function openLeadDetails(member) {
   await openApp(member);
   await openTab('Leads');
-  await tap(/Kiran Rao/);
+  await tap(/^Kiran Rao/);
   await tap('Details', 'tab');
 }
 
@@ -77,21 +79,61 @@ describe('the sequence editor', () => {
 test('the list of sequences says why no mail is going out', async () => {
   const workspace = await createWorkspace();
   await addSequence(workspace);
-  await services.auth.updateUser(workspace.admin.id, { emailVerified: false });
+  await unprove(workspace.admin);
   await openSetting(workspace, 'Sequences');
 
   expect(await screen.findByText(/waiting until an Admin proves/)).toBeOnTheScreen();
 });
 
-test('an Agent stops a sequence from their lead', async () => {
-  const team = await createTeam();
-  const lead = await team.addLead({ ownerId: team.agent.id });
-  await enrol(team.agent, await addSequence(team, [emailStep('Much later', 365)]), lead);
-  await openLeadDetails(team.agent);
-  await tap('Stop Welcome');
-  await tap('Stop sequence');
+test('an Admin sets the sending hours', async () => {
+  const workspace = await createWorkspace();
+  await addSequence(workspace);
+  await openSetting(workspace, 'Sequences');
+  await tap(/^Sending hours/);
+  await tap(/^From:/);
+  await pickDate('2027-01-08T10:30');
+  await tap('Save');
 
-  expect(await screen.findByText('A member stopped it.')).toBeOnTheScreen();
+  expect(await screen.findByText(/^10:30\sam to/i)).toBeOnTheScreen();
+});
+
+describe('on their lead, an Agent', () => {
+  let team;
+  let ids;
+  beforeEach(async () => {
+    team = await createTeam();
+    const lead = await team.addLead({ ownerId: team.agent.id });
+    const sequence = await addSequence(team, [emailStep('Much later', 365)]);
+    await enrol(team.agent, sequence, lead);
+    ids = { leadId: lead.id, sequenceId: sequence.id };
+  });
+
+  test('stops a sequence', async () => {
+    await openLeadDetails(team.agent);
+    await tap('Stop Welcome');
+    await tap('Stop sequence');
+
+    expect(await screen.findByText('A member stopped it.')).toBeOnTheScreen();
+  });
+
+  test('is asked before a sequence is sent again', async () => {
+    await callAs(team.agent, stopEnrolment, ids);
+    await openLeadDetails(team.agent);
+    await tap('Enrol');
+    await tap(/^Welcome/);
+    await tap('Send again');
+
+    expect(await screen.findByText('Running')).toBeOnTheScreen();
+  });
+
+  test('resumes a sequence that failed', async () => {
+    const enrolment = enrolmentsIn(team.data).doc(enrolmentId(ids.leadId, ids.sequenceId));
+    await enrolment.update({ status: 'failed', nextRunAt: null });
+    await openLeadDetails(team.agent);
+    await tap('Resume Welcome');
+
+    expect(await screen.findByText('Running')).toBeOnTheScreen();
+  });
 });
 
 test('a lead that was imported after its address opted out shows the opt-out', async () => {
@@ -112,6 +154,47 @@ test('a trigger whose sequence was deleted says so', async () => {
   await openSetting(workspace, 'Stage triggers');
 
   expect(await screen.findByText('That sequence was deleted.')).toBeOnTheScreen();
+});
+
+test('deleting a sequence warns of the trigger that uses it', async () => {
+  const workspace = await createWorkspace();
+  const { id: sequenceId } = await addSequence(workspace);
+  await addTrigger(workspace, 'enrolSequence', { sequenceId });
+  await openSetting(workspace, 'Sequences');
+  await tap(/^Welcome/);
+  await tap('Delete sequence');
+
+  expect(await screen.findByText(/The trigger on Demo uses it/)).toBeOnTheScreen();
+});
+
+test('switching a webhook off warns of its trigger, which is then marked', async () => {
+  const workspace = await createWorkspace();
+  await addTrigger(workspace, 'webhook', { webhookId: (await addWebhook(workspace)).id });
+  await openSetting(workspace, 'Webhooks');
+  await tap(/^Zapier/);
+  await tap('Edit webhook');
+  await tap(/^Switched on/, 'switch');
+  await screen.findByText(/The trigger on Demo uses it/);
+  await tap('Save');
+  await screen.findByText(/This webhook is switched off/);
+  await tap('Back');
+  await tap('Back');
+  await tap('Stage triggers');
+
+  expect(await screen.findByText('Not working')).toBeOnTheScreen();
+});
+
+test('a webhook whose deliveries failed is marked until they are resent', async () => {
+  const workspace = await createWorkspace();
+  const { id } = await addWebhook(workspace);
+  await webhooksIn(workspace.data)
+    .doc(id)
+    .update({ unsentExpiresAt: new Date(Date.now() + DAY) });
+  await openSetting(workspace, 'Webhooks');
+  await tap(/Needs attention/);
+  await tap('Resend');
+
+  await expectGone('Some deliveries never arrived');
 });
 
 test('deleting a webhook that is half edited asks once, and returns to the list', async () => {

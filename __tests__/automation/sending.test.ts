@@ -1,7 +1,8 @@
 import { uniqueEmail } from '../../dev/sample/people';
 import { mailTo } from '../../dev/standIns/client';
-import { readMailHold, stopEnrolment } from '../../domain/sequences/calls';
+import { checkSequences, resumeFailed, stopEnrolment } from '../../domain/sequences/calls';
 import { DAY, HOUR, MINUTE } from '../../domain/time';
+import { recordProof } from '../../functions/src/account/proofs';
 import { leadUpdate } from '../../functions/src/core/workspaceData';
 import { createClaimer } from '../../functions/src/sequences/claimSteps';
 import { callAs, createWorkspace, services, takeTurnsOn } from '../support/server';
@@ -12,6 +13,7 @@ import {
   enrol,
   runSequences,
   subjectsTo,
+  unprove,
   withEnrolledLead,
 } from './automation';
 
@@ -58,6 +60,14 @@ describe('a due step', () => {
     expect((await readLead(lead.id)).lastContactAt).toBeNull();
   });
 
+  test('raises its lead’s revision, so that phones fetch the new entry', async () => {
+    const { lead, readLead } = await withEnrolledLead();
+    const before = await readLead(lead.id);
+    await runSequences();
+
+    expect((await readLead(lead.id)).revision).toBe(before.revision + 1);
+  });
+
   test('is followed by the next only after its delay, and the last ends the sequence', async () => {
     const { lead, enrolment } = await withEnrolledLead();
     await runSequences();
@@ -78,7 +88,7 @@ describe('a due step', () => {
 
   test('is not sent again after a crash, and the sequence goes on', async () => {
     const { data, lead, enrolment, events } = await withEnrolledLead();
-    await createClaimer(services, data)([(await enrolment()).id], Date.now());
+    await createClaimer(services)(data, [(await enrolment()).id], Date.now());
     await runSequences(HOUR);
     await runSequences(3 * DAY);
 
@@ -163,6 +173,105 @@ describe('mail that is refused', () => {
   });
 });
 
+describe('a refusal of the deployment’s own mail account', () => {
+  const withHeldMail = async () => {
+    const workspace = await withEnrolledLead({ email: uniqueEmail('overlimit') });
+    for (const wait of [0, HOUR, 2 * HOUR, 3 * HOUR]) await runSequences(wait);
+    return workspace;
+  };
+
+  test('holds the step, however often it comes, and tells the Admin', async () => {
+    const workspace = await withHeldMail();
+
+    expect(await workspace.enrolment()).toMatchObject({
+      status: 'active',
+      failures: 0,
+      heldBy: 'mailRefused',
+    });
+    expect(await alertsOf(workspace, workspace.admin)).toContain('mailHeld');
+    expect((await callAs(workspace.admin, checkSequences, {})).holds).toEqual(['mailRefused']);
+  });
+
+  test('spends none of the workspace’s cap, so the step goes once the server relents', async () => {
+    const { lead } = await withHeldMail();
+    const send = jest.fn();
+    await runSequences(4 * HOUR, {
+      mailer: { send },
+      settings: { ...services.settings, dailyMailCap: 1 },
+    });
+
+    expect(send).toHaveBeenCalledWith(
+      expect.objectContaining({ to: lead.email, subject: 'First' }),
+    );
+  });
+});
+
+describe('a step that would have a gap', () => {
+  async function afterGap() {
+    const workspace = await withEnrolledLead({}, [
+      emailStep('First'),
+      emailStep('Homes in {city}', 1),
+    ]);
+    await runSequences();
+    await runSequences(DAY + HOUR);
+    return workspace;
+  }
+
+  test('is not sent, and the owner is told what is missing', async () => {
+    const workspace = await afterGap();
+    const { lead, admin, activitiesOf } = workspace;
+
+    expect(await subjectsTo(lead)).toEqual(['First']);
+    expect(await alertsOf(workspace, admin)).toEqual(['sequenceFailed']);
+    expect(
+      (await activitiesOf(lead.id)).find(({ event }) => event === 'stepFailed').summary,
+    ).toContain('Fill in City');
+  });
+
+  test('goes with its fallback', async () => {
+    const { lead } = await withEnrolledLead({}, [emailStep('Homes in {city|your area}')]);
+    await runSequences();
+
+    expect(await subjectsTo(lead)).toEqual(['Homes in your area']);
+  });
+
+  test.each([
+    ['from the lead', ({ admin, sequence, lead }) => enrol(admin, sequence, lead)],
+    [
+      'from the list',
+      ({ admin, sequence }) => callAs(admin, resumeFailed, { sequenceId: sequence.id }),
+    ],
+  ])('resumes where it was, %s', async (_, resume) => {
+    const workspace = await afterGap();
+    await workspace.data.leads.doc(workspace.lead.id).update(leadUpdate({ city: 'Pune' }));
+    await resume(workspace);
+    await runSequences(DAY + HOUR);
+
+    expect(await subjectsTo(workspace.lead)).toEqual(['First', 'Homes in Pune']);
+  });
+
+  test('for many leads at once makes one alert', async () => {
+    const workspace = await createWorkspace();
+    const leads = await workspace.addLeads([1, 2, 3].map(() => ({ email: uniqueEmail() })));
+    await enrol(workspace.admin, await addSequence(workspace, [emailStep('In {city}')]), ...leads);
+    await runSequences();
+
+    expect(await alertsOf(workspace, workspace.admin)).toEqual(['sequenceFailed']);
+  });
+});
+
+test('all workspaces’ sequences together leave half of the provider’s limit for sign-in codes', async () => {
+  await services.db.doc('mailUsage/sequences').delete();
+  await withEnrolledLeads(2);
+  await withEnrolledLeads(2);
+  const send = jest.fn();
+  const limitOfSix = { mailer: { send }, settings: { ...services.settings, smtpDailyLimit: 6 } };
+  await runSequences(0, limitOfSix);
+  await runSequences(23 * HOUR, limitOfSix);
+
+  expect(send).toHaveBeenCalledTimes(3);
+});
+
 describe('a workspace', () => {
   const capOfTwo = { settings: { ...services.settings, dailyMailCap: 2 } };
 
@@ -181,17 +290,17 @@ describe('a workspace', () => {
     await runSequences(0, noMail);
 
     expect(await enrolment()).toMatchObject({ status: 'active', heldBy: 'mailCapReached' });
-    expect(await callAs(admin, readMailHold, {}, noMail)).toEqual({ hold: 'mailCapReached' });
+    expect((await callAs(admin, checkSequences, {}, noMail)).holds).toEqual(['mailCapReached']);
   });
 
-  test('sends nothing until an Admin has proved their address', async () => {
+  test('sends nothing until an Admin has proved their address, and then on the next run', async () => {
     const { admin, lead, enrolment } = await withEnrolledLead();
-    await services.auth.updateUser(admin.id, { emailVerified: false });
+    await unprove(admin);
     await runSequences();
     expect(await enrolment()).toMatchObject({ stepIndex: 0, heldBy: 'addressUnproved' });
 
-    await services.auth.updateUser(admin.id, { emailVerified: true });
-    await runSequences(HOUR);
+    await recordProof(services, { id: admin.id, email: admin.email, minAuthTime: 0 });
+    await runSequences();
     expect(await subjectsTo(lead)).toEqual(['First']);
   });
 

@@ -10,6 +10,7 @@ import {
   aSequence,
   emailStep,
   enrol,
+  enrolAgain,
   enrolmentOf,
   move,
   runSequences,
@@ -160,10 +161,21 @@ describe('an enrolment', () => {
     const { admin, sequence, lead } = workspace;
     const loss = await move(workspace, lead, 'lost');
     await move(workspace, lead, 'demo');
-    await enrol(admin, sequence, lead);
+    await enrolAgain(admin, sequence, lead);
     await loss.hearAgain();
 
     expect(await workspace.enrolment()).toMatchObject({ status: 'active' });
+  });
+
+  test('stops when its lead’s status is set to Lost', async () => {
+    const { admin, change, lead, enrolment } = await withEnrolledLead();
+    await change(admin, 'editLead', {
+      leadId: lead.id,
+      after: { status: 'lost' },
+      before: { status: 'new' },
+    });
+
+    expect(await enrolment()).toMatchObject({ status: 'stopped', stopReason: 'lost' });
   });
 
   test('stops when its sequence is deleted', async () => {

@@ -4,8 +4,9 @@ import { deleteTrigger } from '../../domain/triggers/calls';
 import { deleteWebhook } from '../../domain/webhooks/calls';
 import { pushesTo, webhooksTo } from '../../dev/standIns/client';
 import { readAll } from '../../functions/src/core/records';
+import { onStageChange } from '../../functions/src/triggers/onStageChange';
 import { eventually } from '../support/eventually';
-import { callAs, createTeam, refusal } from '../support/server';
+import { callAs, createTeam, refusal, services } from '../support/server';
 import { syncedPhone } from '../support/SyncPhone';
 import {
   addSequence,
@@ -38,6 +39,46 @@ describe('a move into a trigger’s stage', () => {
     const [task] = await tasks();
     expect(task).toMatchObject({ title: TASK.title, leadId: lead.id, assigneeId: team.agent.id });
     expect((task.dueAt - Date.now()) / DAY).toBeCloseTo(2, 1);
+  });
+
+  test('fills the placeholders of the task’s title', async () => {
+    const { team, lead, tasks } = await withAgentsLead();
+    await addTrigger(team, 'createTask', { ...TASK, title: 'Call {firstName} for {owner}' });
+    await move(team, lead);
+
+    expect(await tasks()).toMatchObject([{ title: 'Call Kiran for Priya Nair' }]);
+  });
+
+  test('raises the lead’s revision for its task', async () => {
+    const { team, lead } = await withAgentsLead();
+    await addTrigger(team, 'createTask', TASK);
+    await move(team, lead);
+
+    expect((await team.readLead(lead.id)).revision).toBe(lead.revision + 2);
+  });
+
+  test('notifies an Admin in place of a Manager that the owner does not have', async () => {
+    const team = await createTeam();
+    await addTrigger(team, 'notify', { recipient: 'manager' });
+    await move(team, await team.addLead({ ownerId: team.otherAgent.id }));
+
+    expect(await alertsOf(team, team.admin)).toEqual(['stageReached']);
+  });
+
+  test('fires nothing if a deleted stage forced it', async () => {
+    const { team, lead, tasks } = await withAgentsLead();
+    await addTrigger(team, 'createTask', TASK);
+    const forced = team.data.workspace.collection('stageChanges').doc('forced');
+    await forced.set({
+      leadId: lead.id,
+      fromStageId: 'gone',
+      toStageId: 'demo',
+      byMemberId: null,
+      at: new Date(),
+    });
+    await onStageChange(services, await forced.get());
+
+    expect(await tasks()).toEqual([]);
   });
 
   test('enrols the lead once, though two triggers name the sequence', async () => {
@@ -171,6 +212,7 @@ describe('saving a trigger', () => {
     ['sequenceGone', 'enrolSequence', { sequenceId: 'none' }, 'demo'],
     ['webhookGone', 'webhook', { webhookId: 'none' }, 'demo'],
     ['memberGone', 'notify', { recipient: 'nobody' }, 'demo'],
+    ['unknownPlaceholder', 'createTask', { ...TASK, title: 'Call {nmae}' }, 'demo'],
     ['badInput', 'createTask', { ...TASK, title: ' ' }, 'demo'],
   ])('is refused with %s', async (code, action, params, stageId) => {
     await expect(addTrigger(await createTeam(), action, params, stageId)).rejects.toMatchObject(

@@ -6,13 +6,15 @@ import { HOUR } from '../../domain/time';
 import {
   deleteWebhook,
   readSigningKey,
+  resendDeliveries,
   saveWebhook,
   testWebhook,
 } from '../../domain/webhooks/calls';
+import { hasUnsent } from '../../domain/webhooks/webhook';
 import { readAll } from '../../functions/src/core/records';
 import { receiveEnquiries } from '../../functions/src/intake/receiveEnquiries';
-import { deliveriesIn } from '../../functions/src/webhooks/collections';
-import { retryDeliveries } from '../../functions/src/webhooks/deliver';
+import { deliveriesIn, webhooksIn } from '../../functions/src/webhooks/collections';
+import { retryDeliveries, tryDelivery } from '../../functions/src/webhooks/deliver';
 import { eventually } from '../support/eventually';
 import {
   callAs,
@@ -123,6 +125,51 @@ describe('a delivery', () => {
   });
 });
 
+describe('a delivery that fails all ten tries', () => {
+  let workspace;
+  const isMarked = async () =>
+    hasUnsent((await readAll(webhooksIn(workspace.data)))[0], Date.now());
+  const edit = changes =>
+    callAs(workspace.admin, saveWebhook, { ...workspace.webhook, ...changes });
+  beforeEach(async () => {
+    workspace = await afterFirstTry('status=500');
+    for (let tries = 1; tries < 10; tries++) {
+      const [{ id, nextTryAt }] = await workspace.log();
+      await tryDelivery(services, workspace.data, id, nextTryAt);
+    }
+  });
+
+  test('alerts the Admin', async () => {
+    expect(await alertsOf(workspace, workspace.admin)).toEqual(['webhookFailing']);
+  });
+
+  test('marks its webhook until it is resent, edit or no edit', async () => {
+    await edit({ name: 'Renamed' });
+    expect(await isMarked()).toBe(true);
+
+    await workspace.ask(resendDeliveries);
+    expect(await isMarked()).toBe(false);
+  });
+
+  test('is resent once to the mended address, with the same id and body', async () => {
+    const { url } = aWebhook();
+    await edit({ url });
+    await workspace.ask(resendDeliveries);
+    await workspace.ask(resendDeliveries);
+    await retryAfter(0);
+
+    const [{ body, headers }] = await workspace.posts();
+    expect(await webhooksTo(url)).toMatchObject([
+      { body, headers: { 'webhook-id': headers['webhook-id'] } },
+    ]);
+  });
+
+  test('is not resent while its webhook is off', async () => {
+    await edit({ enabled: false });
+    await expect(workspace.ask(resendDeliveries)).rejects.toMatchObject(refusal('webhookOff'));
+  });
+});
+
 describe('a test', () => {
   test('is posted and logged', async () => {
     const { ask, posts, log } = await withWebhook();
@@ -163,7 +210,7 @@ describe('a webhook', () => {
     );
   });
 
-  test.each([saveWebhook, deleteWebhook, readSigningKey, testWebhook])(
+  test.each([saveWebhook, deleteWebhook, readSigningKey, testWebhook, resendDeliveries])(
     'refuses $name to a Manager',
     async call => {
       const { manager } = await createTeam();

@@ -1,5 +1,4 @@
 import { uniqueEmail } from '../../dev/sample/people';
-import { mailTo } from '../../dev/standIns/client';
 import { DAY } from '../../domain/time';
 import { optOutsIn } from '../../functions/src/sequences/addressLists';
 import { askToResubscribe } from '../../functions/src/sequences/optIns';
@@ -9,6 +8,7 @@ import {
   resubscribeUrlFor,
   unsubscribeUrlFor,
 } from '../../functions/src/sequences/unsubscribeLink';
+import { queuedMailTo, unprove } from '../automation/automation';
 import { services } from '../support/server';
 import { createForm, MEERA, postForm } from './posting';
 
@@ -28,7 +28,7 @@ async function withLead(email = uniqueEmail()) {
     optedOut: async () => [...(await optOutsIn(form.data).among([PHONE, email]))],
     async getLink() {
       await consent();
-      return /http\S+/.exec((await mailTo(email))[0].text)[0];
+      return /http\S+/.exec((await queuedMailTo(email, 1))[0].text)[0];
     },
   };
 }
@@ -56,26 +56,26 @@ describe('consent on the form for an email that opted out', () => {
 
   test('sends one mail, however often it is posted', async () => {
     await Promise.all([meera.consent(), meera.consent()]);
-    expect(await mailTo(meera.email)).toHaveLength(1);
+    expect(await queuedMailTo(meera.email, 1)).toHaveLength(1);
   });
 
   test('sends another a day later', async () => {
     await meera.consent();
     await askWith({ clock: () => Date.now() + DAY });
 
-    expect(await mailTo(meera.email)).toHaveLength(2);
+    expect(await queuedMailTo(meera.email, 2)).toHaveLength(2);
   });
 
   test('sends none over the workspace’s daily cap', async () => {
     await askWith({ settings: { ...services.settings, dailyMailCap: 0 } });
-    expect(await mailTo(meera.email)).toEqual([]);
+    expect(await queuedMailTo(meera.email)).toEqual([]);
   });
 
   test('sends none until an Admin has proved their address', async () => {
-    await services.auth.updateUser(meera.admin.id, { emailVerified: false });
+    await unprove(meera.admin);
     await meera.consent();
 
-    expect(await mailTo(meera.email)).toEqual([]);
+    expect(await queuedMailTo(meera.email)).toEqual([]);
   });
 });
 
@@ -83,7 +83,7 @@ test('an email that has not opted out is sent nothing', async () => {
   const { consent, email } = await withLead();
   await consent();
 
-  expect(await mailTo(email)).toEqual([]);
+  expect(await queuedMailTo(email)).toEqual([]);
 });
 
 test('an enquiry is taken though its confirmation mail fails', async () => {

@@ -1,5 +1,6 @@
 import { urls } from '../../dev/ports';
 import { disconnect } from '../../domain/integrations/calls';
+import { HOUR } from '../../domain/time';
 import { catchUpLeadAds } from '../../functions/src/integrations/polling';
 import { alertsOf } from '../automation/automation';
 import { callAs, createWorkspace, refusal, services, takeTurnsOn } from '../support/server';
@@ -14,7 +15,7 @@ beforeEach(async () => {
   page = await connect(workspace.admin, 'leadAds');
 });
 
-test('a second Page, from the second page of the list, is connected beside the first', async () => {
+test('a Business Portfolio’s Page, from the second page of the list, is connected beside the first', async () => {
   const { confirm, accountIds } = await consent(workspace.admin, 'leadAds', page.account);
   await confirm(accountIds[1]);
 
@@ -122,6 +123,42 @@ describe('the catch-up', () => {
 
     expect(await page.status()).toMatchObject({ problem: 'unreachable' });
     expect(await leadsOf(other)).toHaveLength(1);
+  });
+});
+
+test('a Page’s rate limit has the lead delivered again, and alerts nobody', async () => {
+  await page.happen('metaError', { code: 80001 });
+
+  expect(await page.happen('adLead')).toBe(503);
+  expect(await alertsOf(workspace, workspace.admin)).toEqual([]);
+});
+
+test('an outage that lasts for hours tells the Admin', async () => {
+  await page.happen('trouble', { fault: 'down' });
+  await Promise.allSettled([page.sync()]);
+  expect(await alertsOf(workspace, workspace.admin)).toEqual([]);
+
+  await Promise.allSettled([page.sync({ clock: () => Date.now() + 4 * HOUR })]);
+  expect(await alertsOf(workspace, workspace.admin)).toEqual(['integrationError']);
+});
+
+describe('a lead that Leads Access Manager withholds', () => {
+  beforeEach(async () => {
+    await page.happen('metaError', { code: 100 });
+    await page.happen('adLead');
+  });
+
+  test('marks the connection and tells the Admin', async () => {
+    expect(await page.status()).toMatchObject({ status: 'error', problemCode: '100' });
+    expect(await alertsOf(workspace, workspace.admin)).toEqual(['integrationError']);
+  });
+
+  test('arrives by itself once access is given', async () => {
+    await page.happen('metaError', { code: 0 });
+    await catchUpLeadAds(services, Date.now() + 1);
+
+    expect(await leadsOf(workspace)).toHaveLength(1);
+    expect(await page.status()).toMatchObject({ status: 'connected' });
   });
 });
 

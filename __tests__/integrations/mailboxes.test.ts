@@ -1,5 +1,6 @@
 import { uniqueEmail } from '../../dev/sample/people';
 import { setMailSync } from '../../domain/integrations/calls';
+import { isAwaitingContact, isOverdue } from '../../domain/leads/followUp';
 import { MINUTE } from '../../domain/time';
 import { readAll } from '../../functions/src/core/records';
 import { syncMailboxes } from '../../functions/src/integrations/polling';
@@ -75,6 +76,26 @@ describe.each(['gmail', 'outlook'])('%s', service => {
     expect(await alertsOf(team, team.agent)).toEqual(['leadReplied']);
   });
 
+  test('an automatic reply shows on the timeline, and the sequence goes on with no alert', async () => {
+    const { team, lead } = box;
+    await enrol(team.agent, await addSequence(team, [emailStep('Much later', 365)]), lead);
+    await box.addMail({ writer: 'responder' });
+    await box.sync();
+
+    expect(await box.timeline()).toHaveLength(1);
+    expect(await enrolmentOf(team, lead)).toMatchObject({ status: 'active' });
+    expect(await alertsOf(team, team.agent)).toEqual([]);
+  });
+
+  test('an expired client secret tells the member and the Admin', async () => {
+    const expired = { clientId: 'dev-client', clientSecret: 'expired' };
+    const outside = { ...services.outside, apps: { google: expired, microsoft: expired } };
+    await expect(box.sync({ outside })).rejects.toMatchObject(refusal('badKeys'));
+
+    expect(await alertsOf(box.team, box.team.agent)).toEqual(['integrationError']);
+    expect(await alertsOf(box.team, box.team.admin)).toEqual(['integrationError']);
+  });
+
   test('a second page is read', async () => {
     await box.addMail({ correspondent: uniqueEmail(), copies: 50 });
     await box.addMail();
@@ -122,6 +143,53 @@ describe.each(['gmail', 'outlook'])('%s', service => {
     await box.sync();
 
     expect(await box.timeline()).toHaveLength(1);
+  });
+});
+
+describe('mail with a lead', () => {
+  let box;
+  const readLead = () => box.team.readLead(box.lead.id);
+  beforeEach(async () => {
+    box = await withMailbox('gmail');
+  });
+
+  test('that the lead sends puts it on the waiting list, until the member writes back', async () => {
+    await box.addMail();
+    await box.sync();
+    expect(isAwaitingContact(await readLead())).toBe(true);
+
+    await box.addMail({ folder: 'sentitems' });
+    await box.sync();
+    expect(isAwaitingContact(await readLead())).toBe(false);
+  });
+
+  test.each([
+    ['person', false],
+    ['responder', true],
+  ])('that is sent by a %s leaves a follow-up overdue: %s', async (writer, isStillOverdue) => {
+    await box.team.data.leads
+      .doc(box.lead.id)
+      .update({ nextFollowUpAt: new Date(Date.now() - MINUTE) });
+    await box.addMail({ folder: 'sentitems', writer });
+    await box.sync();
+
+    expect(isOverdue(await readLead(), Date.now())).toBe(isStillOverdue);
+  });
+
+  test('that reaches its former owner stops the sequence, and the new owner hears of it', async () => {
+    const { team, lead } = box;
+    await enrol(team.agent, await addSequence(team, [emailStep('Much later', 365)]), lead);
+    await team.change(team.admin, 'reassignLead', {
+      leadId: lead.id,
+      fromOwnerId: team.agent.id,
+      toOwnerId: team.otherAgent.id,
+    });
+    await box.addMail();
+    await box.sync();
+
+    expect(await enrolmentOf(team, lead)).toMatchObject({ stopReason: 'replied' });
+    expect(await alertsOf(team, team.otherAgent)).toContain('leadReplied');
+    expect(await alertsOf(team, team.agent)).not.toContain('leadReplied');
   });
 });
 

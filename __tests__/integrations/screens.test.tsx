@@ -72,6 +72,15 @@ test('WhatsApp credentials that Meta refuses stay in the form, with the reason',
   expect(screen.getByLabelText('Access token')).toHaveDisplayValue(accessToken);
 });
 
+test('once WhatsApp is connected, the list says which drafted step needs a template', async () => {
+  const workspace = await createWorkspace();
+  await addSequence(workspace, [{ id: 'draft', channel: 'whatsapp', delayDays: 0, body: 'Hello' }]);
+  await connectNumber(workspace.admin);
+  await openSetting(workspace.admin, 'Sequences');
+
+  expect(await screen.findByText('Step 1 needs a template')).toBeOnTheScreen();
+});
+
 describe('a WhatsApp step', () => {
   let workspace;
   beforeEach(async () => {
@@ -122,6 +131,21 @@ describe('exporting to Google Sheets', () => {
     const [{ id, rows }] = (await drive.read()).spreadsheets;
     expect(link).toContain(id);
     expect(rows.map(([name]) => name).sort()).toEqual([...names, 'Name'].sort());
+  });
+
+  test('that fails midway and is tried again leaves one whole spreadsheet', async () => {
+    const { admin, addLead } = await createWorkspace();
+    await addLead();
+    const drive = await connect(admin, 'sheets');
+    await drive.happen('trouble', { fault: 'down', after: 2 });
+    const phone = await chooseSheets(admin);
+    await tap('Export 1 lead');
+    await screen.findByText(/The service did not answer/);
+    await drive.happen('trouble', { fault: 'none' });
+    await tap(/^(Retry|Export 1 lead)$/);
+    await openedLink(phone);
+
+    expect((await drive.read()).spreadsheets.map(({ rows }) => rows.length)).toEqual([2]);
   });
 
   test('offers to connect it first, or says that it needs a connection', async () => {

@@ -70,7 +70,7 @@ export async function connectNumber(admin, account = uniqueEmail()) {
   return handleOn(admin, 'whatsapp', account);
 }
 
-export function templateStep(values = ['{firstName}', '{city}'], name = 'welcome') {
+export function templateStep(values = ['{firstName}', '{city|your city}'], name = 'welcome') {
   const variables = values.map((value, index) => ({ part: 'body', name: `${index + 1}`, value }));
   const template = { name, language: 'en', header: '', body: 'Hi {{1}} of {{2}}.', variables };
   return { id: 'first', channel: 'whatsapp', delayDays: 0, body: '', template };

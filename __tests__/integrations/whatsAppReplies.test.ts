@@ -1,4 +1,5 @@
 import { tellOfWhatsApp } from '../../dev/standIns/outside/metaWebhooks';
+import { isAwaitingContact } from '../../domain/leads/followUp';
 import { recordOptOut } from '../../functions/src/sequences/optOuts';
 import { addSequence, alertsOf, emailStep, enrol, enrolmentOf } from '../automation/automation';
 import { createTeam, createWorkspace, services } from '../support/server';
@@ -73,6 +74,38 @@ describe('a message from a lead', () => {
     await write(USERNAME_ONLY);
 
     expect(await messagesOf(team, lead)).toHaveLength(2);
+  });
+});
+
+describe('a message from a client', () => {
+  const WON = { phone: '+919876543210', stageId: 'won', wonAt: 1 };
+  const waitingIds = async () =>
+    (await leadsOf(team)).filter(isAwaitingContact).map(({ id }) => id);
+
+  test('whose deals are all closed opens none, and their last one waits for an answer', async () => {
+    const first = await team.addLead({ ...WON, createdAt: 1 });
+    const last = await team.addLead({ ...WON, personId: first.id });
+    await write(KIRAN);
+
+    expect(await leadsOf(team)).toHaveLength(2);
+    expect(await waitingIds()).toEqual([last.id]);
+  });
+
+  test('goes to their open deal, though that has another phone', async () => {
+    const won = await team.addLead(WON);
+    const open = await team.addLead({ phone: '+919876500000', personId: won.id });
+    await write(KIRAN);
+
+    expect(await waitingIds()).toEqual([open.id]);
+    expect(await messagesOf(team, won)).toEqual([]);
+  });
+
+  test('finds them by their second phone', async () => {
+    const lead = await team.addLead({ phone: '+919876500000', secondPhone: '+919876543210' });
+    await write(KIRAN, 'STOP');
+
+    expect(await messagesOf(team, lead)).toHaveLength(1);
+    expect((await team.readLead(lead.id)).optedOutAt).not.toBeNull();
   });
 });
 

@@ -27,6 +27,19 @@ test('a page may run no script, and no other site may frame it', async () => {
   expect(policy).toMatch(/^default-src 'none';.*frame-ancestors 'none'$/);
 });
 
+test('the home page says what the app does with Google’s data, and links to the privacy notice', async () => {
+  const page = await read('');
+  expect(page).toContain('If you connect Gmail');
+  expect(page).toContain(`href="${services.settings.publicUrl}/legal/privacy?lang=en"`);
+});
+
+test.each([
+  ['legal/privacy?lang=hi', 'DealDori की निजता सूचना'],
+  ['legal?lang=en', 'DealDori'],
+])('a proxy may leave the function’s name on the path, as in /%s', async (path, title) => {
+  expect(await read(path)).toContain(`<h1>${title}</h1>`);
+});
+
 test('any other path is not found', async () => {
   expect((await open('terms')).status).toBe(404);
 });

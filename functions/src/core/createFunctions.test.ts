@@ -1,3 +1,4 @@
+import deployed from '../../../firebase.json';
 import { FEATURES } from '../features';
 import { createFunctions } from './createFunctions';
 
@@ -19,4 +20,15 @@ test('an import has an instance’s memory to itself', () => {
 
 test('an hourly job runs on the hour', () => {
   expect(functions.eraseDeletedLeads.__endpoint.scheduleTrigger.schedule).toBe('0 * * * *');
+});
+
+test('every function has a limit on its instances', () => {
+  const unbounded = Object.keys(functions).filter(
+    name => typeof functions[name].__endpoint.maxInstances !== 'number',
+  );
+  expect(unbounded).toEqual([]);
+});
+
+test('a deploy makes the database in the functions’ own region', () => {
+  expect(functions.importing.__endpoint.region).toEqual([deployed.firestore.location]);
 });

@@ -27,9 +27,30 @@ test('a phone that cannot be read is kept in the note', () => {
   });
 });
 
-test('a second phone is kept in the note', () => {
-  const { answers } = read({ phone_number: '9876543210', work_phone_number: '9876500000' });
-  expect(answers).toEqual([{ label: 'work_phone_number', value: '9876500000' }]);
+test('a second phone, a company and an address fill their fields', () => {
+  const { fields, answers } = read({
+    full_name: 'Kiran Rao',
+    phone_number: '9876543210',
+    work_phone_number: '9876500000',
+    company_name: 'Rao Textiles',
+    street_address: '4 MG Road',
+  });
+
+  expect(fields).toMatchObject({
+    secondPhone: '+919876500000',
+    company: 'Rao Textiles',
+    address: '4 MG Road',
+  });
+  expect(answers).toEqual([]);
+});
+
+test('a third phone is kept in the note', () => {
+  const { answers } = read({
+    phone_number: '9876543210',
+    work_phone_number: '9876500000',
+    whatsapp_number: '9876511111',
+  });
+  expect(answers).toEqual([{ label: 'whatsapp_number', value: '9876511111' }]);
 });
 
 test('a ticked consent box is kept in the note', () => {
