@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { DAY } from '../../domain/time';
-import { choose, expectGone, openApp, openTab, tap, type } from '../support/app';
+import { leaveAndReturnBy } from '../rounds/steps';
+import { choose, openApp, openTab, tap, type } from '../support/app';
 import { createTeam, createWorkspace } from '../support/server';
 import { expectListed, fillIn, filterBy, openLeads } from './steps';
 
@@ -134,7 +135,7 @@ test('Home’s new enquiries arrive as a chip that can be removed', async () => 
   await tap('View all 4');
   await screen.findByText('4 leads');
 
-  await tap('Remove Enquiries: New, not contacted');
+  await tap('Remove Enquiries: Waiting for an answer');
 
   expect(await screen.findByText('5 leads')).toBeOnTheScreen();
 });
@@ -158,17 +159,18 @@ test('Export opens with the leads that are listed', async () => {
   expect(await screen.findByText('Export 1 lead')).toBeOnTheScreen();
 });
 
-test('a lead added offline is marked as pending until it is sent', async () => {
-  const phone = await openLeads((await createWorkspace()).admin);
+test('a lead called from its row while offline is marked as pending until that is sent', async () => {
+  const { admin, addLead } = await createWorkspace();
+  await addLead({ phone: '+919876543210' });
+  const phone = await openLeads(admin);
   phone.goOffline();
-  await tap('Add lead');
-  await type('Name', 'Kiran Rao');
-  await tap('Save');
-  expect(await screen.findByText('Waiting to sync')).toBeOnTheScreen();
+  await leaveAndReturnBy(phone, 'Call Kiran Rao');
+  await tap('Log it');
+  expect(await screen.findByLabelText('Waiting to sync')).toBeOnTheScreen();
 
   phone.goOnline();
 
-  await expectGone('Waiting to sync');
+  await waitFor(() => expect(screen.queryByLabelText('Waiting to sync')).not.toBeOnTheScreen());
   await expectListed('Kiran Rao');
 });
 

@@ -6,7 +6,6 @@ import { latestEnquiryFirst, soonestDueFirst } from './sort';
 
 export interface Overview {
   totalLeads: number;
-  wonThisMonth: number;
   /** The value of the deals in open stages. */
   pipelineValue: number;
   /** Due at any time today, soonest first. Those whose time has passed are in `overdue` too. */
@@ -16,18 +15,17 @@ export interface Overview {
   awaitingContact: Lead[];
 }
 
-/** All that Home shows, in one pass over the leads. */
+/** Home's totals and its agenda, in one pass over the leads. */
 export function overviewOf(
   leads: readonly Lead[],
   stages: readonly Stage[],
   now: number,
 ): Overview {
-  const day = periodAround(now, 'day');
-  const month = periodAround(now, 'month');
+  const morning = dayjs(now).startOf('day').valueOf();
+  const tonight = dayjs(now).endOf('day').valueOf();
   const kinds = new Map(stages.map(stage => [stage.id, stage.kind]));
   const overview: Overview = {
     totalLeads: leads.length,
-    wonThisMonth: 0,
     pipelineValue: 0,
     today: [],
     overdue: [],
@@ -38,15 +36,13 @@ export function overviewOf(
     // As on the board, a stage that the phone does not know counts as open.
     if ((kinds.get(lead.stageId) ?? 'open') === 'open')
       overview.pipelineValue += lead.dealValue ?? 0;
-    else if (lead.wonAt !== null && lead.wonAt >= month.from && lead.wonAt < month.until)
-      overview.wonThisMonth++;
 
     if (lead.enquiredAt !== null && isAwaitingContact(lead)) overview.awaitingContact.push(lead);
 
     const dueAt = lead.nextFollowUpAt === null ? null : openFollowUpAt(lead);
     if (dueAt === null) return;
     if (dueAt <= now) overview.overdue.push(lead);
-    if (dueAt >= day.from && dueAt < day.until) overview.today.push(lead);
+    if (dueAt >= morning && dueAt <= tonight) overview.today.push(lead);
   });
   return {
     ...overview,
@@ -54,9 +50,4 @@ export function overviewOf(
     overdue: soonestDueFirst(overview.overdue),
     awaitingContact: latestEnquiryFirst(overview.awaitingContact),
   };
-}
-
-function periodAround(now: number, unit: 'day' | 'month') {
-  const start = dayjs(now).startOf(unit);
-  return { from: start.valueOf(), until: start.add(1, unit).valueOf() };
 }

@@ -17,35 +17,33 @@ import { size, space } from '../../theme/tokens';
 import { useClock } from '../leads/Clock';
 import { LeadRow } from '../leads/LeadRow';
 import { TaskRow } from '../tasks/TaskRow';
+import { TeamTodayCard } from '../team/TeamTodayCard';
 import { daysTasks } from './daysTasks';
 
-/** Who is waiting, who is due, and where the member has to be. A part with nothing in it is left out. */
+/**
+ * Who is waiting, who is due, and where the member has to be. A part with nothing in it
+ * is left out. The team's day comes second, so that it is near and hides no first call.
+ */
 export function Agenda({ overview: { awaitingContact, today, overdue } }: { overview: Overview }) {
   const { t } = useTranslation();
+  const lists: LeadsProps[] = [
+    {
+      title: t('home.awaitingContact'),
+      leads: awaitingContact,
+      mostShown: 3,
+      filter: { isAwaitingContact: true },
+    },
+    today.length > 0
+      ? { title: t('home.today'), leads: today, mostShown: 5, filter: { followUp: 'today' } }
+      : { title: t('home.earlier'), leads: overdue, mostShown: 3, filter: { followUp: 'overdue' } },
+  ];
+  const [first, second] = lists.filter(list => list.leads.length > 0);
   return (
     <>
-      <LeadsCard
-        title={t('home.awaitingContact')}
-        leads={awaitingContact}
-        mostShown={3}
-        filter={{ isAwaitingContact: true }}
-      />
-      {today.length > 0 ? (
-        <LeadsCard
-          title={t('home.today')}
-          leads={today}
-          mostShown={5}
-          filter={{ followUp: 'today' }}
-        />
-      ) : (
-        <LeadsCard
-          title={t('home.earlier')}
-          leads={overdue}
-          mostShown={3}
-          filter={{ followUp: 'overdue' }}
-        />
-      )}
-      <Tasks />
+      {first ? <LeadsCard {...first} /> : <Tasks />}
+      <TeamTodayCard />
+      {second && <LeadsCard {...second} />}
+      {first && <Tasks />}
     </>
   );
 }
@@ -60,7 +58,6 @@ interface LeadsProps {
 
 function LeadsCard({ title, leads, mostShown, filter }: LeadsProps) {
   const showLeads = useShowLeads();
-  if (leads.length === 0) return null;
   return (
     <Card style={styles.card}>
       <Heading title={title}>

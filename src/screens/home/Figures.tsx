@@ -11,7 +11,9 @@ import { useFormat } from '../../hooks/useFormat';
 import { useShowLeads } from '../../hooks/useShowLeads';
 import { radius, space } from '../../theme/tokens';
 
-type Props = Pick<Overview, 'totalLeads' | 'wonThisMonth' | 'pipelineValue'>;
+interface Props extends Pick<Overview, 'totalLeads' | 'pipelineValue'> {
+  wonThisMonth: number;
+}
 
 export const Figures = memo(({ totalLeads, wonThisMonth, pipelineValue }: Props) => {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { firstNameOf } from '../../../domain/leads/firstName';
-import type { Overview } from '../../../domain/leads/overview';
+import { dealsWonIn } from '../../../domain/team/targets';
 import { AwaitLeads } from '../../components/AwaitLeads';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -24,23 +24,20 @@ import { space } from '../../theme/tokens';
 import { AddLeadButton } from '../leads/AddLeadButton';
 import { ClockContext } from '../leads/Clock';
 import { NotificationsOffBanner } from '../notifications/NotificationsOffBanner';
+import { FirstSteps } from '../onboarding/FirstSteps';
+import { TargetCard } from '../team/TargetCard';
+import { useMonth } from '../team/useMonth';
 import { UnfinishedRounds } from '../workThrough/UnfinishedRounds';
 import { Agenda } from './Agenda';
 import { Figures } from './Figures';
 import { NothingToday } from './NothingToday';
-
-/** Each part of Home reads what it needs, so a change to one lead does not draw the whole screen. */
-function useOverview<T>(now: number, read: (overview: Overview) => T): T {
-  return useScreenSelector(state => read(selectOverview(state, now)));
-}
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const { language } = usePreferences();
   const { me } = useTeam();
   const now = useNow();
-  const hasLeads = useOverview(now, overview => overview.totalLeads > 0);
-  const hasFollowUps = useOverview(now, overview => overview.today.length > 0);
+  const hasFollowUps = useScreenSelector(state => selectOverview(state, now).today.length > 0);
 
   return (
     <ScrollScreen
@@ -51,7 +48,7 @@ export function HomeScreen() {
       <ScopeNote />
       <AwaitLeads>
         <Day now={now} />
-        {!hasFollowUps && <NothingToday hasLeads={hasLeads} />}
+        <FirstSteps />
       </AwaitLeads>
     </ScrollScreen>
   );
@@ -60,12 +57,14 @@ export function HomeScreen() {
 function Day({ now }: { now: number }) {
   const { t } = useTranslation();
   const showLeads = useShowLeads();
-  const overview = useOverview(now, whole => whole);
+  const { me, members } = useTeam();
+  const month = useMonth(now);
+  const overview = useScreenSelector(state => selectOverview(state, now));
   const { today, overdue, awaitingContact, ...figures } = overview;
 
   return (
     <ClockContext value={now}>
-      <Figures {...figures} />
+      <Figures {...figures} wonThisMonth={dealsWonIn(month, me, members)} />
       {overdue.length > 0 && (
         <Banner
           tone="danger"
@@ -76,6 +75,8 @@ function Day({ now }: { now: number }) {
       )}
       <Starters hasCalls={awaitingContact.length + overdue.length + today.length > 0} />
       <Agenda overview={overview} />
+      {today.length === 0 && <NothingToday hasLeads={figures.totalLeads > 0} />}
+      <TargetCard month={month} />
     </ClockContext>
   );
 }

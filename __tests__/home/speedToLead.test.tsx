@@ -15,8 +15,8 @@ test('Home lists an enquiry that nobody has answered, with the time waited', asy
 
   await openApp(admin);
 
-  expect(await screen.findByText('New, not contacted')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Meera Iyer/ })).toHaveTextContent(/3 h$/);
+  expect(await screen.findByText('Waiting for an answer')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Meera Iyer/ })).toHaveTextContent(/Waiting 3 h$/);
   expect(screen.queryByText('Omkar Patil')).toBeNull();
 });
 
@@ -24,11 +24,11 @@ test('a logged call takes the enquiry off Home', async () => {
   const { admin, addLead, change } = await createWorkspace();
   const lead = await addLead({ origin: 'ad' });
   await openApp(admin);
-  await screen.findByText('New, not contacted');
+  await screen.findByText('Waiting for an answer');
 
   await change(admin, 'logActivity', { leadId: lead.id, type: 'call' });
 
-  await expectGone('New, not contacted');
+  await expectGone('Waiting for an answer');
 });
 
 test.each([
