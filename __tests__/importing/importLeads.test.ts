@@ -1,9 +1,13 @@
-import { importLeads } from '../../domain/importing/calls';
+import { importLeads, undoImport } from '../../domain/importing/calls';
+import { BLANK_FIELDS } from '../../domain/leadFields/schema';
+import { personOf, UNDATED } from '../../domain/model/lead';
 import { readAll } from '../../functions/src/core/records';
+import { readWorkspace } from '../../functions/src/core/workspaceData';
+import { receiveEnquiry } from '../../functions/src/intake/receiveEnquiries';
 import { withImportLock } from '../../functions/src/importing/importLock';
 import { importsIn, summariesIn } from '../../functions/src/importing/records';
 import { callAs, createTeam, refusal, services } from '../support/server';
-import { importCsv, leadsIn, peopleCsv, requestFor } from './support';
+import { clientBook, importCsv, leadsIn, peopleCsv, requestFor } from './support';
 
 let team;
 beforeEach(async () => {
@@ -23,6 +27,34 @@ describe('a new lead', () => {
     expect(lead).toMatchObject({ origin: 'import', stageId: 'won', createdAt: at, wonAt: at });
     expect(await team.activitiesOf(lead.id)).toMatchObject([
       { type: 'note', summary: 'Notes: Paid' },
+    ]);
+  });
+
+  test('has its remarks as an imported note, which is nobody’s activity', async () => {
+    await importCsv(team, team.admin, 'Name,Phone,Remarks\nAsha,9876500101,Paid');
+
+    const [lead] = await leadsIn(team);
+    expect(lead.lastRemark).toBe('Remarks: Paid');
+    expect(await team.activitiesOf(lead.id)).toMatchObject([
+      { event: 'imported', byMemberId: null },
+    ]);
+  });
+
+  test('that is an existing client is won, in no month', async () => {
+    await importCsv(team, team.admin, peopleCsv(1), { areClients: true });
+
+    expect(await leadsIn(team)).toMatchObject([{ stageId: 'won', wonAt: UNDATED }]);
+  });
+
+  test('brings its source into Settings, in one spelling', async () => {
+    await importCsv(
+      team,
+      team.agent,
+      'Name,Phone,Source\nAsha,9876500101,Expo\nKiran,9876500102,EXPO',
+    );
+
+    expect((await readWorkspace(team.data)).sources.filter(name => /expo/i.test(name))).toEqual([
+      'Expo',
     ]);
   });
 
@@ -47,6 +79,43 @@ describe.each([3, 300])('in a file of %i rows', size => {
 
     expect((await importCsv(team, team.admin, peopleCsv(size))).counts.created).toBe(size);
   });
+});
+
+describe('a policy register whose matches are kept', () => {
+  const importRegister = () =>
+    importCsv(team, team.admin, clientBook('policy-register.csv'), { onMatch: 'keep' });
+
+  test('makes one person of a client’s two policies, and another of his wife', async () => {
+    await importRegister();
+
+    const [term, health, wife] = (await leadsIn(team)).map(personOf);
+    expect([term === health, term === wife]).toEqual([true, false]);
+  });
+
+  test('adds nothing when it is imported again', async () => {
+    await importRegister();
+
+    expect((await importRegister()).counts).toMatchObject({ created: 0, skipped: 4 });
+  });
+
+  test('is undone whole', async () => {
+    const { importId } = await importRegister();
+
+    expect(await callAs(team.admin, undoImport, { importId })).toEqual({ removed: 3, kept: 0 });
+  });
+});
+
+test('people who enquire during an import get one lead each', async () => {
+  async function enquireOneByOne() {
+    for (let at = 0; at < 12; at++) {
+      const fields = { ...BLANK_FIELDS, name: `Lead ${at}`, phone: `+91${9876500000 + at}` };
+      await receiveEnquiry(services, team.data, { id: `enquiry${at}`, origin: 'form', fields });
+    }
+  }
+
+  await Promise.all([importCsv(team, team.admin, peopleCsv(300)), enquireOneByOne()]);
+
+  expect(await leadsIn(team)).toHaveLength(300);
 });
 
 describe('no row is imported twice', () => {

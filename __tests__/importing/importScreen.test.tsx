@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { checkImport } from '../../dev/checkImport';
+import { readTextFile } from '../../domain/importing/readFile';
 import { choose, openApp, tap } from '../support/app';
 import { createTeam } from '../support/server';
 import { openImport, pickFile, sharedFile } from './steps';
@@ -51,7 +52,7 @@ test('“update existing” turns a skipped row into an update', async () => {
   await team.addLead({ phone: '+919876500000' });
   await preview(peopleCsv(1));
 
-  await tap(/^Update existing leads/, 'switch');
+  await tap(/^Update existing leads/, 'radio');
   await tap('Import');
 
   expect(await screen.findByLabelText('Updated: 1')).toBeOnTheScreen();
@@ -112,20 +113,22 @@ test('the sample file imports with nothing left unread', async () => {
   await openImport();
   await tap('Get a sample file');
 
-  expect(checkImport((await sharedFile(phone)).bytes)).toMatchObject({
+  expect(checkImport(readTextFile((await sharedFile(phone)).bytes).table)).toMatchObject({
     created: 2,
     invalid: 0,
     unread: [],
   });
 });
 
-test('an Agent undoes their own past import', async () => {
+test('an Agent undoes their own past import, and sees who was kept', async () => {
   await importCsv(team, team.agent, peopleCsv(3), { fileName: 'expo.csv' });
+  const [workedOn] = await leadsIn(team);
+  await team.data.leads.doc(workedOn.id).update({ revision: 2 });
   await openApp(team.agent);
 
   await openImport();
   await tap('Undo expo.csv');
   await tap('Undo import');
 
-  expect(await screen.findByText(/Undone: 3 removed, 0 kept/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Undone: 2 removed, 1 kept \(Lead 0\)/)).toBeOnTheScreen();
 });

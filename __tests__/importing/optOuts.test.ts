@@ -21,7 +21,7 @@ test('so does a lead that an update gives such an address', async () => {
   await workspace.addLead({ email: 'kiran@example.com' });
   const csv = 'Name,Phone,Email\nKiran Rao,9876500000,kiran@example.com';
 
-  await importCsv(workspace, workspace.admin, csv, { updatesExisting: true });
+  await importCsv(workspace, workspace.admin, csv, { onMatch: 'update' });
 
   expect(await optedOutNames()).toEqual(['Kiran Rao']);
 });

@@ -2,12 +2,13 @@ import fc from 'fast-check';
 import { EMPTY_WORKSPACE, readAsSuggested } from '../../dev/checkImport';
 import { exportColumns, exportRows } from '../../domain/exporting/columns';
 import { FILE_FORMATS } from '../../domain/exporting/formats';
-import { planImport } from '../../domain/importing/plan';
-import { readCsv } from '../../domain/importing/readCsv';
+import { NO_LEADS, planImport } from '../../domain/importing/plan';
+import { readTextFile } from '../../domain/importing/readFile';
 import { importedLead } from '../../domain/importing/rowToLead';
 import { LEAD_STATUSES } from '../../domain/leadFields/schema';
 import { newLead } from '../../domain/leads/lifecycle';
 import { chunksOf } from '../../domain/lists';
+import { UNDATED } from '../../domain/model/lead';
 import { STARTING_STAGES } from '../../domain/model/workspace';
 import { filledText } from '../../domain/readers/text';
 import { readWorkbookBytes } from '../../functions/src/importing/workbook';
@@ -58,15 +59,17 @@ const anyLead = fc.record({
     '+120255501',
     '+9715000002',
   ),
-  without: fc.constantFrom('phone', 'email', 'neither'),
+  // So few households that many leads share a phone.
+  household: fc.nat(2),
+  phoneCount: fc.nat(2),
+  hasEmail: fc.boolean(),
   stage: fc.constantFrom(...STARTING_STAGES),
   ownerId: fc.constantFrom('asha', 'mohit'),
-  closedAt: pastSecond,
+  closedAt: fc.oneof(pastSecond, fc.constant(UNDATED)),
   lostReason: fc.option(text),
   times: fc.record({ createdAt: pastSecond, lastContactAt: fc.option(pastSecond) }),
   fields: fc.record({
     name: text,
-    secondPhone: fc.constant(null),
     company: fc.option(text),
     address: fc.option(text),
     dealName: fc.option(text),
@@ -94,17 +97,15 @@ const anyLead = fc.record({
   }),
 });
 
-/** Its place in the list makes each lead's phone and email its own. */
-function leadOf(
-  { phoneStart, without, stage, ownerId, closedAt, lostReason, times, fields },
-  place,
-) {
-  const phone = without === 'phone' ? null : `${phoneStart}${10 + place}`;
-  const email = without === 'email' ? null : `lead+${place}@example.in`;
+function leadOf({ stage, ownerId, closedAt, lostReason, times, fields, ...reach }) {
+  const { phoneStart, household, phoneCount, hasEmail } = reach;
+  const phone = phoneCount > 0 ? `${phoneStart}${10 + household}` : null;
+  const secondPhone = phoneCount > 1 ? `${phoneStart}${20 + household}` : null;
+  const email = hasEmail ? `lead+${household}@example.in` : null;
   return {
     ...newLead({
       id: 'lead',
-      fields: { ...fields, phone, email },
+      fields: { ...fields, phone, secondPhone, email },
       ownerId,
       stage,
       origin: 'import',
@@ -126,14 +127,14 @@ function exported(leads, format, language) {
 }
 
 async function imported(bytes, format) {
-  const table = format === 'csv' ? readCsv(bytes) : (await readWorkbookBytes(bytes)).table;
+  const { table } = format === 'csv' ? readTextFile(bytes) : await readWorkbookBytes(bytes);
   const { creates } = planImport(
     table.rows.map(readAsSuggested(table, team).readRow),
-    [],
-    () => false,
+    NO_LEADS,
+    'skip',
   );
   return creates.map(row =>
-    importedLead(row, { id: 'lead', ownerId: row.ownerId, importId: null }, 0),
+    importedLead(row, { id: 'lead', ownerId: row.ownerId, importId: null, personId: null }, 0),
   );
 }
 

@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { importLeads } from '../../domain/importing/calls';
-import { readCsv } from '../../domain/importing/readCsv';
-import { suggestMapping } from '../../domain/importing/suggestMapping';
+import { readTextFile } from '../../domain/importing/readFile';
+import { suggestChoices } from '../../domain/importing/suggestMapping';
 import { STARTING_STAGES } from '../../domain/model/workspace';
 import { readAll } from '../../functions/src/core/records';
 import { readWorkspace } from '../../functions/src/core/workspaceData';
 import { callAs } from '../support/server';
 
 export const sampleFile = name => readFileSync(`__tests__/fixtures/lead-files/${name}`);
+export const clientBook = name => readFileSync(`__tests__/fixtures/client-books/${name}`);
 
 /** A file of so many different people from Pune. */
 export function peopleCsv(count, first = 0) {
@@ -21,7 +22,7 @@ export function peopleCsv(count, first = 0) {
 
 /** What a phone sends for this file if its member keeps the suggested mapping. */
 export async function requestFor({ data }, member, csv, choices = {}) {
-  const table = readCsv(Buffer.from(csv));
+  const { table } = readTextFile(Buffer.from(csv));
   const destination = {
     workspace: await readWorkspace(data),
     stages: STARTING_STAGES,
@@ -31,10 +32,8 @@ export async function requestFor({ data }, member, csv, choices = {}) {
     importId: randomUUID(),
     fileName: 'leads.csv',
     table,
-    mapping: suggestMapping(table, destination),
-    fallbackSource: 'Other',
+    ...suggestChoices(table, destination),
     ownerId: member.id,
-    updatesExisting: false,
     ...choices,
   };
 }

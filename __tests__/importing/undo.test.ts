@@ -9,7 +9,7 @@ let team, imported, leadId;
 beforeEach(async () => {
   team = await createTeam();
   await team.addLead({ phone: '+919876500000', ownerId: team.agent.id });
-  imported = await importCsv(team, team.agent, peopleCsv(4), { updatesExisting: true });
+  imported = await importCsv(team, team.agent, peopleCsv(4), { onMatch: 'update' });
   leadId = (await leadsIn(team))[1].id;
 });
 

@@ -22,7 +22,7 @@ beforeEach(async () => {
 /** Imports a row for Asha with these further columns. */
 const update = (headings, cells, member = team.manager) =>
   importCsv(team, member, `Name,Phone,${headings}\nAsha,9876500101,${cells}`, {
-    updatesExisting: true,
+    onMatch: 'update',
   });
 
 test('a matching lead takes the row’s values', async () => {
@@ -40,6 +40,30 @@ test('empty and unreadable cells blank nothing', async () => {
   await update('Email,Source,City,Status,Score,Budget,Tags', ',,-,,high,40-50 L,');
 
   expect(await team.readLead(lead.id)).toMatchObject(STORED);
+});
+
+test('a row that changes nothing is not counted as updated', async () => {
+  expect(await update('City', 'Pune')).toMatchObject({
+    counts: { updated: 0, skipped: 1 },
+    rejections: [{ cause: 'unchanged' }],
+  });
+});
+
+test('an owner and a stage that it cannot take go into its note', async () => {
+  await update('Owner,Stage', 'Manoj Verma,Won');
+
+  expect((await team.readLead(lead.id)).lastRemark).toBe('Stage: Won Owner: Manoj Verma');
+});
+
+test('a status of Lost ends its follow-up, and remembers the status before', async () => {
+  await update('Follow up', '1/1/2099');
+  await update('Status', 'Lost');
+
+  expect(await team.readLead(lead.id)).toMatchObject({
+    status: 'lost',
+    statusBeforeLost: 'hot',
+    nextFollowUpAt: null,
+  });
 });
 
 test('tags are added to those it has', async () => {
@@ -84,5 +108,6 @@ test('the summary tells nothing of a lead that the member may not see', async ()
   expect(summary).toEqual({
     counts: { created: 0, updated: 0, skipped: 1, invalid: 0 },
     rejections: [{ row: 2, cause: 'duplicate' }],
+    kept: [],
   });
 });

@@ -2,7 +2,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import XLSX from 'xlsx/dist/xlsx.mini.min';
 import { readWorkbook } from '../../domain/importing/calls';
 import { callAs, createWorkspace, refusal } from '../support/server';
-import { sampleFile } from './support';
+import { clientBook, sampleFile } from './support';
 
 const SAMPLE = sampleFile('workbook-renamed.csv');
 
@@ -11,8 +11,8 @@ beforeAll(async () => {
   ({ admin } = await createWorkspace());
 });
 
-const read = (bytes, member = admin) =>
-  callAs(member, readWorkbook, { base64: Buffer.from(bytes).toString('base64') });
+const read = (bytes, member = admin, sheet = null) =>
+  callAs(member, readWorkbook, { base64: Buffer.from(bytes).toString('base64'), sheet });
 
 function workbookOf(sheets) {
   const book = XLSX.utils.book_new();
@@ -53,9 +53,45 @@ test('of several sheets, the one with leads is read and named', async () => {
   });
 
   expect(await read(workbook)).toMatchObject({
-    sheetName: 'January',
+    sheet: 2,
+    sheets: [{ name: 'Cover' }, { name: 'January' }],
     table: { headings: ['Name', 'Phone'] },
   });
+});
+
+test('a hidden sheet is read when the member chooses it', async () => {
+  const { table, sheets } = await read(clientBook('hidden-first-sheet.xlsx'), admin, 1);
+
+  expect([sheets[0].isHidden, table.rows[0].cells[2]]).toEqual([true, 'Agra']);
+});
+
+test('a phone in a cell that is formatted as a date keeps its digits', async () => {
+  const phone = { t: 'n', v: 9876500101, z: 'm/d/yy' };
+
+  const { table } = await read(
+    workbookOf({
+      Leads: [
+        ['Name', 'Phone'],
+        ['Asha', phone],
+      ],
+    }),
+  );
+
+  expect(table.rows[0].cells).toEqual(['Asha', '9876500101']);
+});
+
+test.each([
+  '<c r="C1" t="e"><f>1/0</f><v>#DIV/0!</v></c>',
+  '<c r="C1" t="e"/>',
+  '<c r="C1" t="str"><f>A1</f></c>',
+  '<c r="C1"><v>NaN</v></c>',
+  '<c r="C1"><v>#N/A</v></c>',
+])('the odd cell %s does not spoil its row', async cell => {
+  const lead = '<c r="A1" t="str"><v>Asha</v></c><c r="B1"><v>9876500101</v></c>';
+
+  const { table } = await read(withSheetData(`<row r="1">${lead}${cell}</row>`));
+
+  expect(table.rows[0].cells.slice(0, 2)).toEqual(['Asha', '9876500101']);
 });
 
 test.each([

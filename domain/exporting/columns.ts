@@ -1,7 +1,7 @@
-import { FILE_FIELDS, FILE_LABELS, type FileField } from '../importing/fields';
+import { EXPORTED_FIELDS, FILE_LABELS, type ExportedField } from '../importing/fields';
 import { STATUS_LABELS } from '../leadFields/labels';
 import { byId } from '../lists';
-import type { Lead } from '../model/lead';
+import { UNDATED, type Lead } from '../model/lead';
 import type { Language, Member } from '../model/member';
 import { fieldsInUse, type CustomField, type Stage, type Workspace } from '../model/workspace';
 import { MINUTE } from '../time';
@@ -38,7 +38,7 @@ export function exportColumns(
 ): ExportColumn[] {
   const stagesById = byId(stages);
   const membersById = byId(members);
-  const columns: Record<Exclude<FileField, 'notes'>, [ColumnKind, ExportColumn['cellOf']]> = {
+  const columns: Record<ExportedField, [ColumnKind, ExportColumn['cellOf']]> = {
     name: ['text', lead => lead.name],
     phone: ['text', lead => lead.phone],
     secondPhone: ['text', lead => lead.secondPhone],
@@ -63,7 +63,7 @@ export function exportColumns(
     lostReason: ['text', lead => lead.lostReason],
   };
 
-  const standard = FILE_FIELDS.filter(field => field !== 'notes').map(field => {
+  const standard = EXPORTED_FIELDS.map(field => {
     const [kind, cellOf] = columns[field];
     return { heading: FILE_LABELS[language][field], kind, cellOf };
   });
@@ -87,8 +87,8 @@ function customColumn({ id, label, type }: CustomField): ExportColumn {
 }
 
 /** Without dayjs, whose formatting would take most of a large export's time. */
-function localTime(time: number | null): string | null {
-  if (time === null) return null;
+export function localTime(time: number | null): string | null {
+  if (time === null || time === UNDATED) return null;
   const onTheClock = new Date(time - new Date(time).getTimezoneOffset() * MINUTE);
   return onTheClock.toISOString().slice(0, 19).replace('T', ' ');
 }

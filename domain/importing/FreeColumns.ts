@@ -1,5 +1,5 @@
 import { filledText } from '../readers/text';
-import { columnsMeaning, isNotOfTheLead, type Meaning } from './headings';
+import { isNotOfTheLead, meaningsOf, type Meaning } from './headings';
 import type { Table, TableRow } from './table';
 
 const SAMPLE_SIZE = 20;
@@ -11,10 +11,12 @@ const textAt = (row: TableRow, column: number) => filledText(row.cells[column] ?
 /** The columns of a table that no field has taken yet, and what they hold. */
 export class FreeColumns {
   private readonly table: Table;
+  private readonly columnsMeaning: (meaning: Meaning) => number[];
   private readonly taken = new Set<number>();
 
   constructor(table: Table) {
     this.table = table;
+    this.columnsMeaning = meaningsOf(table.headings);
   }
 
   take(columns: number[]): number[] {
@@ -23,7 +25,7 @@ export class FreeColumns {
   }
 
   meaning(meaning: Meaning): number[] {
-    return columnsMeaning(meaning, this.table.headings).filter(column => !this.taken.has(column));
+    return this.columnsMeaning(meaning).filter(column => !this.taken.has(column));
   }
 
   headed(test: CellTest): number[] {
@@ -52,10 +54,4 @@ export class FreeColumns {
   }
 
   isFilled = (column: number): boolean => this.table.rows.some(row => textAt(row, column));
-
-  fillsGapIn(others: number[], column: number): boolean {
-    return this.table.rows.some(
-      row => textAt(row, column) && !others.some(other => textAt(row, other)),
-    );
-  }
 }

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { callsOf } from '../call';
-import { LEAD_LIMITS } from '../leadFields/schema';
-import { idSchema, textSchema } from '../schemas';
-import { FILE_FIELDS } from './fields';
+import { choicesSchema } from './choices';
 import { IMPORT_LIMITS } from './limits';
-import type { Rejection } from './plan';
+import type { KeptRow, Rejection } from './plan';
 import { tableSchema, type Table } from './table';
 
 const call = callsOf('importing');
@@ -20,6 +18,8 @@ export interface ImportSummary {
   counts: ImportCounts;
   /** The skipped and the invalid rows, in the file's order. */
   rejections: Rejection[];
+  /** The created rows that matched a lead or an earlier row. */
+  kept: KeptRow[];
 }
 
 export interface Undoing {
@@ -37,37 +37,32 @@ export interface ImportRecord {
   /** Null until the import has finished. */
   counts: ImportCounts | null;
   undoing: Undoing | null;
+  /** The first of the leads that Undo kept. */
+  keptIds: string[];
   createdAt: number;
   /** When Undo ends. A TTL policy then clears the record away. */
   expiresAt: number;
 }
 
-export interface FileContents {
-  table: Table;
-  /** The sheet that was read, if the file has others that were not. */
-  sheetName: string | null;
+export interface SheetTab {
+  /** Its place among the workbook's tabs, from 1. */
+  number: number;
+  name: string;
+  isHidden: boolean;
 }
 
+export interface WorkbookContents {
+  table: Table;
+  /** The number of the sheet that was read. */
+  sheet: number;
+  sheets: SheetTab[];
+}
+
+/** Without `sheet`, it reads the first visible one that has leads. */
 export const readWorkbook = call(
   'readWorkbook',
-  z.object({ base64: z.string() }),
-).returning<FileContents>();
-
-const choicesSchema = z.object({
-  mapping: z.partialRecord(
-    z.union([z.enum(FILE_FIELDS), z.templateLiteral(['custom.', z.string()])]),
-    z
-      .array(z.int().min(0))
-      .max(IMPORT_LIMITS.columns)
-      .refine(columns => new Set(columns).size === columns.length),
-  ),
-  /** For a row that names no source. */
-  fallbackSource: textSchema(LEAD_LIMITS.source),
-  /** For a row that names no owner. Null asks for automatic assignment. */
-  ownerId: idSchema.nullable(),
-  updatesExisting: z.boolean(),
-});
-export type ImportChoices = z.infer<typeof choicesSchema>;
+  z.object({ base64: z.string(), sheet: z.int().min(1).nullish() }),
+).returning<WorkbookContents>();
 
 /** Sent again under the same id, it finishes what is left and answers with the same summary. */
 export const importLeads = call(

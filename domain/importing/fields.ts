@@ -25,13 +25,16 @@ const FIRST_COLUMNS = [
   'lostReason',
 ] as const;
 
-/** What a file can say of a lead, beside custom fields, in the order that screens and exports use. */
-export const FILE_FIELDS: FileField[] = [
+export type ExportedField = (typeof FIRST_COLUMNS)[number] | FieldThatIs<'exported'>;
+
+export const EXPORTED_FIELDS: ExportedField[] = [
   ...new Set([...FIRST_COLUMNS, ...fieldsThatAre('exported')]),
-  'notes',
 ];
 
-export type FileField = (typeof FIRST_COLUMNS)[number] | FieldThatIs<'exported'> | 'notes';
+/** What a file can say of a lead, beside custom fields, in the order that screens use. */
+export const FILE_FIELDS: FileField[] = [...EXPORTED_FIELDS, 'countryCode', 'notes'];
+
+export type FileField = ExportedField | 'countryCode' | 'notes';
 export type ImportField = FileField | `custom.${string}`;
 
 /** The columns that feed each field, counted from 0. */
@@ -54,6 +57,7 @@ export const FILE_LABELS: Record<Language, Record<FileField, string>> = {
     lastContactAt: 'Last contact',
     closedAt: 'Won or lost on',
     lostReason: 'Lost reason',
+    countryCode: 'Country code',
     notes: 'Notes',
   },
   hi: {
@@ -64,6 +68,7 @@ export const FILE_LABELS: Record<Language, Record<FileField, string>> = {
     lastContactAt: 'पिछला संपर्क',
     closedAt: 'जीतने या खोने की तारीख',
     lostReason: 'खोने का कारण',
+    countryCode: 'देश का कोड',
     notes: 'नोट',
   },
 };
@@ -74,6 +79,17 @@ export function importLabels(workspace: Workspace, language: Language): Map<Impo
     ...FILE_FIELDS.map(field => [field, FILE_LABELS[language][field]] as const),
     ...fieldsInUse(workspace).map(({ id, label }) => [`custom.${id}`, label] as const),
   ]);
+}
+
+/** The columns that feed no field. */
+export function unmappedColumns(headings: readonly string[], mapping: Mapping): number[] {
+  const mapped = new Set(Object.values(mapping).flat());
+  return [...headings.keys()].filter(column => !mapped.has(column));
+}
+
+/** Whether these are the headings of one of our exports. No other file words its closing date so. */
+export function isOurExport(headings: readonly string[]): boolean {
+  return Object.values(FILE_LABELS).some(({ closedAt }) => headings.includes(closedAt));
 }
 
 export function mapsNameAndContact({ name = [], phone = [], email = [] }: Mapping): boolean {

@@ -1,10 +1,14 @@
-import { tidyText } from '../readers/text';
+import type { Language } from '../model/member';
 import type { FileField } from './fields';
+import { innerKeyOf, keyOf } from './headingKeys';
 
-export type Meaning =
-  FileField | 'firstName' | 'middleName' | 'lastName' | 'person' | 'otherPhone' | 'otherEmail';
+export type Meaning = FileField | 'firstName' | 'middleName' | 'lastName' | 'person' | 'otherEmail';
 
-const LONGEST_HEADING = 80;
+/** The first two headings of a file of rejected rows. */
+export const REJECTION_HEADINGS: Record<Language, [string, string]> = {
+  en: ['Row', 'Problem'],
+  hi: ['पंक्ति', 'दिक्कत'],
+};
 
 /** Words that can lead a heading without changing what it means. */
 const WHOSE =
@@ -17,6 +21,7 @@ const EMAIL = '(?:e?mail|ईमेल|मेल)(?:address|ids?|आईडी|प
 const FIRST = '1?(?:value)?';
 const OTHER =
   '(?:alt|alternate|alternative|secondary|other|work|home|office|business|personal|दूसरा|वैकल्पिक|[2-9](?:value)?)';
+const IN_UNITS = '(?:in|rs|inr|lakhs?|lacs?|crores?|cr|thousands?|लाख|करोड|हजार|में){0,3}';
 const WHEN = '(?:date|on|at|time|datetime|कीतारीख)?';
 
 /** Each meaning's usual headings, the surest first, as `keyOf` writes them. */
@@ -34,13 +39,22 @@ const WORDINGS: Record<Meaning, string[]> = {
     PHONE + FIRST,
     `(?:whatsapp|व्हाट्सएप|व्हाट्सऐप)${NUMBER}?|${PHONE}${MOBILE}`,
   ],
-  otherPhone: [
+  secondPhone: [
+    `(?:second|2nd|दूसरा)(?:${MOBILE}|${PHONE}|${NUMBER})`,
     `${OTHER}(?:${MOBILE}|${PHONE}|${NUMBER})|(?:${MOBILE}|${PHONE})${OTHER}|landline${NUMBER}?`,
   ],
-  secondPhone: [`(?:second|दूसरा)(?:${MOBILE}|${PHONE})`],
-  company: ['(?:company|organi[sz]ation|firm)(?:name)?|कंपनी'],
-  address: ['address|पता'],
-  dealName: ['dealname|डीलकानाम'],
+  countryCode: [
+    '(?:phone|mobile)?(?:country(?:calling|dial)?|dial(?:l?ing)?|calling|isd)code|isd|देश(?:का)?कोड',
+  ],
+  company: [
+    '(?:company|organi[sz]ation1?|firm)(?:name)?|(?:कंपनी|कम्पनी|फर्म)(?:कानाम)?',
+    '(?:business|shop|account)name|nameof(?:the)?(?:company|firm|business)',
+  ],
+  address: [
+    '(?:full|postal|mailing|street|home|residential)?address(?:1formatted|line1|1)?|(?:पूरा)?पता',
+    '(?:address1|mailing)?street',
+  ],
+  dealName: ['(?:deal|opportunity|potential)(?:name|title)|डीलकानाम'],
   email: [EMAIL + FIRST],
   otherEmail: [`${OTHER}${EMAIL}|${EMAIL}${OTHER}`],
   source: ['(?:original)?source|स्रोत|सोर्स', 'platform|channel|utmsource'],
@@ -53,8 +67,8 @@ const WORDINGS: Record<Meaning, string[]> = {
   score: ['score|स्कोर'],
   stage: ['(?:deal|pipeline|sales)?stage|चरण', 'status|स्थिति'],
   dealValue: [
-    'deal(?:value|amount|size)(?:in)?(?:rs|inr)?|डीलकीरकम',
-    '(?:expected|estimated|order)?(?:budget|amount|value|premium|price)(?:in)?(?:rs|inr)?|expectedrevenue|बजट|रकम|राशि',
+    `(?:deal(?:value|amount|size)|डीलकीरकम)${IN_UNITS}`,
+    `(?:(?:expected|estimated|order|annual)?(?:budget|amount|value|premium|price)(?:amount)?|expectedrevenue|बजट|रकम|राशि|प्रीमियम)${IN_UNITS}`,
   ],
   expectedCloseDate: [`(?:expected|exp|estimated)?clos(?:e|ing|ure)${WHEN}|(?:डीलकी)?संभाविततारीख`],
   nextFollowUpAt: [`(?:(?:next)?followup|nextcall|(?:अगला)?फॉलोअप)${WHEN}`],
@@ -68,10 +82,11 @@ const WORDINGS: Record<Meaning, string[]> = {
     'date|timestamp|querytime|तारीख|दिनांक',
   ],
   lastContactAt: [`lastcontact(?:ed)?${WHEN}|पिछलासंपर्क`],
-  closedAt: [`won(?:orlost)?(?:date|on|at|time)|जीतनेयाखोनेकीतारीख`],
+  closedAt: [`(?:won(?:orlost)?|booked|booking|sold|sale)(?:date|on|at|time)|जीतनेयाखोनेकीतारीख`],
   lostReason: ['(?:closed)?(?:lost|loss)reason|खोनेकाकारण'],
   notes: [
-    '(?:note|remark|comment|message|requirement)s?|description|नोट|नोट्स|टिप्पणी|विवरण|product(?:name)?',
+    '(?:(?:note|remark|comment|message|requirement)s?|description|feedback|नोट|नोट्स|टिप्पणी|विवरण|संदेश)\\d{0,2}',
+    'product(?:name)?',
   ],
 };
 
@@ -81,20 +96,28 @@ const PATTERNS = new Map(
     wordings.map(wording => new RegExp(`^${WHOSE}(?:${wording})$`)),
   ]),
 );
-const ALL_PATTERNS = [...PATTERNS.values()].flat();
+const ANY_PATTERN = new RegExp(`^${WHOSE}(?:${Object.values(WORDINGS).flat().join('|')})$`);
 
-/** The columns whose headings have this meaning, the surest first. */
-export function columnsMeaning(meaning: Meaning, headings: readonly string[]): number[] {
-  const keys = headings.map(keyOf);
-  const columns = (PATTERNS.get(meaning) ?? []).flatMap(pattern =>
-    keys.flatMap((key, column) => (pattern.test(key) ? [column] : [])),
+const isKnownKey = (key: string) => ANY_PATTERN.test(key);
+
+/** Gives the columns whose headings have a meaning, the surest first. */
+export function meaningsOf(headings: readonly string[]): (meaning: Meaning) => number[] {
+  const plain = headings.map(keyOf);
+  const dressed = headings.map((heading, column) =>
+    isKnownKey(plain[column] ?? '') ? '' : innerKeyOf(heading, isKnownKey),
   );
-  return [...new Set(columns)];
+  return meaning => {
+    const columns = [plain, dressed].flatMap(keys =>
+      (PATTERNS.get(meaning) ?? []).flatMap(pattern =>
+        keys.flatMap((key, column) => (pattern.test(key) ? [column] : [])),
+      ),
+    );
+    return [...new Set(columns)];
+  };
 }
 
 export function isKnownHeading(text: string): boolean {
-  const key = keyOf(text);
-  return key !== '' && ALL_PATTERNS.some(pattern => pattern.test(key));
+  return isKnownKey(keyOf(text)) || innerKeyOf(text, isKnownKey) !== '';
 }
 
 /** Whether a column that looks like phones or emails is, by its heading, not the lead's own. */
@@ -102,11 +125,8 @@ export function isNotOfTheLead(heading: string): boolean {
   return /owner|agent|assign|receiver|refer|policy|account|order|(?:by|id)$/.test(keyOf(heading));
 }
 
-/** Only the letters and digits, in lower case, without any aside in brackets or Hindi's optional dot. */
-function keyOf(heading: string): string {
-  if (heading.length > LONGEST_HEADING) return '';
-  return tidyText(heading)
-    .toLowerCase()
-    .replace(/\(.*?\)|\u093c/g, '')
-    .replace(/[^\u0900-\u0963a-z0-9]/g, '');
+export function isOurRejectedRows([first, second]: readonly string[]): boolean {
+  return Object.values(REJECTION_HEADINGS).some(
+    ([row, problem]) => first === row && second === problem,
+  );
 }

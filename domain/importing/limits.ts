@@ -6,6 +6,8 @@ export const IMPORT_LIMITS = {
   rows: 5000,
   columns: 500,
   megabytes: 2,
+  /** Of every filled cell with its heading, as a note would hold it. */
+  characters: 12_000_000,
   fileName: 200,
   undoDays: 30,
 } as const;
@@ -15,6 +17,7 @@ export const WORKBOOK_LIMITS = {
   unpackedBytes: 24 * MEGABYTE,
   cells: 2_000_000,
   characters: 4_000_000,
+  sheets: 100,
 } as const;
 
 export function checkFileSize(bytes: number): void {

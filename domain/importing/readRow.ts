@@ -1,18 +1,17 @@
-import { asNote } from '../leadFields/describe';
-import { isFatal, readLeadFields, type FieldProblem } from '../leadFields/read';
+import { readLeadFields, type FieldProblem } from '../leadFields/read';
 import { LEAD_LIMITS, type LeadFields } from '../leadFields/schema';
-import type { Language } from '../model/member';
-import { ACTIVITY_LIMITS } from '../model/timeline';
-import { firstOpenStage, type Stage } from '../model/workspace';
-import { readMoment, type DateOrder } from '../readers/date';
-import { listedEmails, readEmail } from '../readers/email';
-import { listedPhones, readPhone } from '../readers/phone';
+import { UNDATED } from '../model/lead';
+import { firstOpenStage, inOrder, type Stage } from '../model/workspace';
+import { readMoment } from '../readers/date';
 import { filledText } from '../readers/text';
 import { timeSchema } from '../schemas';
 import { MINUTE, SECOND } from '../time';
-import { importLabels, type Destination, type ImportField, type Mapping } from './fields';
-import { findOwner, findStage } from './lookups';
-import { dateFieldsOf, dateOrderIn, textsOf, type RowTexts } from './rowTexts';
+import type { ImportChoices } from './choices';
+import { hintsOf } from './columnHints';
+import { isOurExport, type Destination, type ImportField } from './fields';
+import { createWordsReader } from './readWords';
+import { createLinesReader, noteOf } from './rowNote';
+import { createTextsReader, type RowTexts } from './rowTexts';
 import type { Table, TableRow } from './table';
 
 /** A follow-up that has a day and no time is due at ten in the morning. */
@@ -26,6 +25,9 @@ export interface ReadRow {
   number: number;
   /** It has more cells than the header, so its values may sit under the wrong headings. */
   isMisaligned: boolean;
+  /** It was a lead when we exported it, so it needs no address, and repeats no other row. */
+  isExported: boolean;
+  /** With its status and source as they were matched. */
   texts: RowTexts;
   problems: RowProblem[];
   fields: LeadFields;
@@ -33,16 +35,16 @@ export interface ReadRow {
   ownerId: string | null;
   createdAt: number | null;
   lastContactAt: number | null;
+  /** Null in an open stage. */
   closedAt: number | null;
   lostReason: string | null;
-  /** The row's notes, with whatever it says that no field could take. */
+  /** Every filled cell that no field took. */
   note: string;
+  /** The note, with the cells of these fields too. */
+  noteWith(fields: readonly ImportField[]): string;
 }
 
-export interface Reading extends Destination {
-  mapping: Mapping;
-  fallbackSource: string;
-  language: Language;
+export interface Reading extends Destination, Omit<ImportChoices, 'ownerId' | 'onMatch'> {
   now: number;
   /** How many minutes the member's zone is ahead of UTC on a day. */
   offsetOn(day: string): number;
@@ -50,16 +52,18 @@ export interface Reading extends Destination {
 
 /** The preview and the server both read rows with this, so they agree. */
 export function createRowReader(table: Table, reading: Reading): (row: TableRow) => ReadRow {
-  const { workspace, stages, owners, mapping, fallbackSource, now } = reading;
-  const labels = importLabels(workspace, reading.language);
-  const firstStage = firstOpenStage(stages);
-  const dateOrders: Partial<Record<ImportField, DateOrder>> = {};
-  for (const field of dateFieldsOf(workspace)) {
-    for (const column of mapping[field] ?? []) dateOrders[field] = dateOrderIn(table, column);
-  }
+  const { workspace, stages, mapping, fallbackSource, now } = reading;
+  const textsOf = createTextsReader(mapping);
+  const wordsOf = createWordsReader(reading, reading.words);
+  const linesOf = createLinesReader(table.headings, mapping);
+  const hints = hintsOf(table, reading, workspace, now);
+  const isExport = isOurExport(table.headings);
+  const openStage = firstOpenStage(stages);
+  const wonStage = inOrder(stages).find(({ kind }) => kind === 'won');
+  const usualStage = (reading.areClients && wonStage) || openStage;
 
   function readTime(text: string, field: ImportField): number | null {
-    const moment = readMoment(text, dateOrders[field]);
+    const moment = readMoment(text, hints[field]);
     if (!moment) return null;
     const isFollowUp = field === 'nextFollowUpAt';
     const seconds = moment.seconds ?? (isFollowUp ? FOLLOW_UP_SECONDS : 0);
@@ -68,61 +72,70 @@ export function createRowReader(table: Table, reading: Reading): (row: TableRow)
     return timeSchema.safeParse(time).success && (isFollowUp || time <= now) ? time : null;
   }
 
-  return row => {
-    const texts = textsOf(row, table.headings, mapping);
-    const { fields, problems: fieldProblems } = readLeadFields(texts, workspace, {
-      fallbackSource,
-      dateOrders,
-    });
-    const problems: RowProblem[] = fieldProblems;
+  return ({ number, cells }) => {
+    const texts = textsOf(cells);
+    const words = wordsOf(texts);
+    const problems = words.unknown.map(field => invalid(field, filledText(texts[field] ?? '')));
+    texts.status = words.status;
+    texts.source = words.source;
+    const { fields, ...faults } = readLeadFields(texts, workspace, { fallbackSource, hints });
+    const unused: ImportField[] = [...faults.overfull, ...words.unused];
 
-    function read<T>(field: ImportField, reader: (text: string, field: ImportField) => T | null) {
-      const text = filledText(texts[field] ?? '');
-      const value = text ? reader(text, field) : null;
-      if (text && value === null) problems.push({ field, text, cause: 'invalid' });
-      return value;
+    /** A value that reads well, but does not `suit` the row's stage, goes to the note with no warning. */
+    function read<T>(
+      field: ImportField,
+      reader: (text: string, field: ImportField) => T | null,
+      suits?: (value: T) => boolean,
+    ): T | null {
+      const text = texts[field] && filledText(texts[field]);
+      if (!text) return null;
+      const value = reader(text, field);
+      if (value === null) problems.push(invalid(field, text));
+      else if (!suits || suits(value)) return value;
+      else unused.push(field);
+      return null;
     }
 
-    const values = {
-      fields: { ...fields, nextFollowUpAt: read('nextFollowUpAt', readTime) },
-      stage: read('stage', text => findStage(text, stages)) ?? firstStage,
-      ownerId: read('owner', text => findOwner(text, owners))?.id ?? null,
-      createdAt: read('createdAt', readTime),
-      lastContactAt: read('lastContactAt', readTime),
-      closedAt: read('closedAt', readTime),
-      lostReason: read('lostReason', text => (text.length <= LEAD_LIMITS.lostReason ? text : null)),
-    };
+    const stage = words.stage ?? (words.status === 'lost' ? openStage : usualStage);
+    const isOpen = stage.kind === 'open';
+    const createdAt = read('createdAt', readTime);
+    const isExported = isExport && createdAt !== null;
+    const closedAt = read('closedAt', readTime, () => !isOpen);
+    // A file with no column for the closing date has only the row's own date to go by.
+    const likelyClosedAt = mapping.closedAt?.length ? closedAt : createdAt;
+    const lastContactAt = read('lastContactAt', readTime);
+    const lostReason = read('lostReason', readLostReason, () => stage.kind === 'lost');
+    fields.nextFollowUpAt = read(
+      'nextFollowUpAt',
+      readTime,
+      at => isOpen || isExported || at > now,
+    );
 
-    const unused = [...spareContacts(texts, fields), ...problems.filter(each => !isFatal(each))];
-    const lines = unused.map(({ field, text }) => ({
-      label: labels.get(field) ?? '',
-      value: text,
-    }));
-    const note = `${asNote(lines)}\n${texts.notes ?? ''}`.trim();
-    if (note.length > ACTIVITY_LIMITS.summary)
-      problems.push({ field: 'notes', text: note, cause: 'tooLong' });
-
+    problems.unshift(...faults.problems.filter(each => !isExported || each.cause !== 'noContact'));
+    unused.push(...problems.map(({ field }) => field));
     return {
-      ...values,
-      number: row.number,
-      isMisaligned: row.cells.length > table.headings.length,
+      number,
+      isMisaligned: cells.length > table.headings.length,
+      isExported,
       texts,
       problems,
-      note: note.slice(0, ACTIVITY_LIMITS.summary),
+      fields,
+      stage,
+      ownerId: words.ownerId ?? null,
+      createdAt,
+      lastContactAt,
+      closedAt: isOpen ? null : (likelyClosedAt ?? UNDATED),
+      lostReason,
+      note: noteOf(linesOf(cells, unused)),
+      noteWith: more => noteOf(linesOf(cells, [...unused, ...more])),
     };
   };
 }
 
-/** A lead has one phone and one email. These are the row's others. */
-function spareContacts({ phone = '', email = '' }: RowTexts, fields: LeadFields) {
-  const phones = listedPhones(phone)
-    .slice(1)
-    .filter(text => readPhone(text) !== fields.phone);
-  const emails = listedEmails(email)
-    .slice(1)
-    .filter(text => readEmail(text) !== fields.email);
-  return [
-    ...phones.map(text => ({ field: 'phone' as const, text })),
-    ...emails.map(text => ({ field: 'email' as const, text })),
-  ];
+function invalid(field: ImportField, text: string): RowProblem {
+  return { field, text, cause: 'invalid' };
+}
+
+function readLostReason(text: string): string | null {
+  return text.length <= LEAD_LIMITS.lostReason ? text : null;
 }

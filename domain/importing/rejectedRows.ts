@@ -1,21 +1,21 @@
 import type { Workspace } from '../model/workspace';
 import { withDayFirst } from '../readers/date';
-import type { Mapping } from './fields';
+import type { ImportChoices } from './choices';
+import { dateColumnsOf } from './columnHints';
 import type { Rejection } from './plan';
-import { dateFieldsOf, dateOrderIn } from './rowTexts';
 import type { Table } from './table';
 
 /** The rejected rows with their cells, to be mended and imported again. */
 export function rejectedRows(
   table: Table,
   rejections: readonly Rejection[],
-  mapping: Mapping,
+  choices: ImportChoices,
   workspace: Workspace,
 ): (Rejection & { cells: string[] })[] {
   // The row that proved a column month-first may not be among these, so their dates go day-first.
-  const monthFirst = dateFieldsOf(workspace)
-    .flatMap(field => mapping[field] ?? [])
-    .filter(column => dateOrderIn(table, column) === 'monthFirst');
+  const monthFirst = dateColumnsOf(table, choices, workspace)
+    .filter(({ order }) => order === 'monthFirst')
+    .map(({ column }) => column);
   const cellsByRow = new Map(table.rows.map(row => [row.number, row.cells]));
 
   return rejections.map(rejection => ({

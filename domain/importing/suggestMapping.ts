@@ -1,85 +1,115 @@
+import { FALLBACK_SOURCE } from '../leadFields/schema';
 import { LANGUAGES } from '../model/member';
-import { fieldsInUse } from '../model/workspace';
+import { fieldsInUse, type Workspace } from '../model/workspace';
+import { readEmails } from '../readers/email';
+import { readPhones } from '../readers/phone';
 import { readStatus } from '../readers/standing';
-import { sameText, tidyText } from '../readers/text';
-import { FILE_FIELDS, FILE_LABELS, type Destination, type FileField, type Mapping } from './fields';
+import { looseKey, sameText } from '../readers/text';
+import type { ImportChoices } from './choices';
+import {
+  EXPORTED_FIELDS,
+  FILE_FIELDS,
+  FILE_LABELS,
+  type Destination,
+  type FileField,
+  type Mapping,
+} from './fields';
 import { FreeColumns, type CellTest } from './FreeColumns';
-import type { Meaning } from './headings';
-import { findOwner, findStage } from './lookups';
+import { isOurRejectedRows, type Meaning } from './headings';
+import { findOwner } from './suggestMeaning';
 import { holdsEmail, holdsPhone, type Table } from './table';
 
 const LOOKS_LIKE_A_NAME = /^[^\d@]+$/;
 
-/** Columns that are worth keeping as a note when no field can take them. */
-const NOTED: Meaning[] = ['notes', 'otherPhone', 'otherEmail', 'stage'];
+const hasPhone = (text: string) => readPhones(text).values.length > 0;
+const hasEmail = (text: string) => readEmails(text).values.length > 0;
+
+/** The choices of a member who changes nothing. */
+export function suggestChoices(table: Table, destination: Destination): ImportChoices {
+  return {
+    mapping: suggestMapping(table, destination),
+    words: [],
+    dateOrders: {},
+    fallbackSource: FALLBACK_SOURCE,
+    ownerId: null,
+    areClients: false,
+    onMatch: 'skip',
+  };
+}
+
+/** The columns that we added to a file of rejected rows, which say nothing of its leads. */
+export function suggestLeftOut({ headings }: Table): number[] {
+  return isOurRejectedRows(headings) ? [0, 1] : [];
+}
 
 /** Which columns feed which fields, judged by their headings and then by what they hold. */
-export function suggestMapping(table: Table, { workspace, stages, owners }: Destination): Mapping {
+function suggestMapping(table: Table, { workspace, owners }: Destination): Mapping {
   const columns = new FreeColumns(table);
-  const mapping: Mapping = {};
-
-  // A custom field called "Budget" comes before our guess at that word, but not before an export's own columns.
-  const ours = FILE_FIELDS.filter(field => field !== 'notes').map(field =>
-    columnLabelled(field, table),
-  );
-  for (const { id, label } of fieldsInUse(workspace)) {
-    const named = columns.headed(heading =>
-      sameText(heading.replace(/_/g, ' '), tidyText(label).replace(/_/g, ' ')),
-    );
-    mapping[`custom.${id}`] = columns.take(
-      named.filter(column => !ours.includes(column)).slice(0, 1),
-    );
-  }
-
-  mapping.phone = columns.take(contactColumns(columns, 'phone', 'otherPhone', holdsPhone));
-  mapping.email = columns.take(contactColumns(columns, 'email', 'otherEmail', holdsEmail));
+  columns.take(suggestLeftOut(table));
+  const mapping: Mapping = {
+    ...takeCustomColumns(columns, table, workspace),
+    ...takeContactColumns(columns),
+  };
 
   const mustHold: Partial<Record<FileField, CellTest>> = {
     status: readStatus,
-    stage: text => findStage(text, stages),
-    owner: text => findOwner(text, owners),
+    owner: text => owners.length > 1 || findOwner(text, owners),
   };
   for (const field of FILE_FIELDS) {
     if (field in mapping || field === 'name' || field === 'notes') continue;
     const test = mustHold[field];
-    const suited = columns
-      .meaning(field)
-      .filter(column => !test || columns.share(column, test) > 0);
-    mapping[field] = columns.take(suited.slice(0, 1));
+    const named = columns.meaning(field).filter(column => !test || columns.share(column, test) > 0);
+    mapping[field] = columns.take(named.slice(0, 1));
   }
 
-  if (mapping.phone.length === 0) mapping.phone = columns.take(columns.mostlyHolding(holdsPhone));
-  if (mapping.email.length === 0) mapping.email = columns.take(columns.mostlyHolding(holdsEmail));
-  mapping.name = columns.take(nameColumns(columns));
-  mapping.notes = NOTED.flatMap(meaning =>
-    columns.take(columns.meaning(meaning).filter(columns.isFilled)),
-  );
+  function otherwise(field: FileField, find: () => number[]) {
+    if (!mapping[field]?.length) mapping[field] = columns.take(find());
+  }
+  otherwise('status', () => columns.meaning('stage').slice(0, 1));
+  otherwise('phone', () => columns.mostlyHolding(holdsPhone));
+  otherwise('email', () => columns.mostlyHolding(holdsEmail));
+  otherwise('name', () => nameColumns(columns));
+  otherwise('notes', () => columns.meaning('notes').filter(columns.isFilled));
+  otherwise('name', () => mapping.company ?? []);
+  otherwise('name', () => columns.mostlyHolding(text => LOOKS_LIKE_A_NAME.test(text)));
   return mapping;
 }
 
-function columnLabelled(field: FileField, { headings }: Table): number {
-  return headings.findIndex(heading =>
-    LANGUAGES.some(language => sameText(heading, FILE_LABELS[language][field])),
-  );
+/** A custom field called "Budget" comes before our guess at that word, but not before an export's own columns. */
+export function takeCustomColumns(columns: FreeColumns, table: Table, workspace: Workspace) {
+  const mapping: Mapping = {};
+  const ours = EXPORTED_FIELDS.map(field => columnLabelled(field, table));
+  for (const { id, label } of fieldsInUse(workspace)) {
+    const named = [
+      ...columns.headed(heading => heading === label || heading === `custom.${id}`),
+      ...columns.headed(heading => looseKey(heading) === looseKey(label)),
+    ];
+    mapping[`custom.${id}`] = columns.take(
+      named.filter(column => !ours.includes(column)).slice(0, 1),
+    );
+  }
+  return mapping;
 }
 
-/** The main columns, then any spare one that has a contact for a row where those have none. */
-function contactColumns(
-  columns: FreeColumns,
-  main: Meaning,
-  spare: Meaning,
-  holds: CellTest,
-): number[] {
-  const suits = (column: number) => columns.share(column, holds) > 0;
-  const named = columns.meaning(main);
-  const chosen = named.some(suits)
-    ? named.filter(column => suits(column) || !columns.isFilled(column))
-    : named.slice(0, 1);
-  const spares = columns.meaning(spare).filter(suits);
-  return [...chosen, ...spares.filter(column => columns.fillsGapIn(chosen, column))];
+export function takeContactColumns(columns: FreeColumns): Mapping {
+  const holding = (meaning: Meaning, test: CellTest) =>
+    columns.meaning(meaning).filter(column => columns.share(column, test) > 0);
+
+  function main(meaning: Meaning, test: CellTest) {
+    const [named, suited] = [columns.meaning(meaning), holding(meaning, test)];
+    if (suited.length === 0) return named.slice(0, 1);
+    return named.filter(column => suited.includes(column) || !columns.isFilled(column));
+  }
+
+  const phone = columns.take(main('phone', hasPhone));
+  const secondPhone = columns.take(holding('secondPhone', text => /\d{4}/.test(text)));
+  return {
+    ...(phone.length > 0 ? { phone, secondPhone } : { phone: secondPhone, secondPhone: [] }),
+    email: columns.take([...main('email', hasEmail), ...holding('otherEmail', hasEmail)]),
+  };
 }
 
-function nameColumns(columns: FreeColumns): number[] {
+export function nameColumns(columns: FreeColumns): number[] {
   const best = (meaning: Meaning) => columns.meaning(meaning).filter(columns.isFilled).slice(0, 1);
   const [whole, first, last] = [best('name'), best('firstName'), best('lastName')];
   const choices = [
@@ -89,8 +119,11 @@ function nameColumns(columns: FreeColumns): number[] {
     best('person'),
     columns.meaning('name').slice(0, 1),
   ];
-  return (
-    choices.find(choice => choice.length > 0) ??
-    columns.mostlyHolding(text => LOOKS_LIKE_A_NAME.test(text))
+  return choices.find(choice => choice.length > 0) ?? [];
+}
+
+function columnLabelled(field: FileField, { headings }: Table): number {
+  return headings.findIndex(heading =>
+    LANGUAGES.some(language => sameText(heading, FILE_LABELS[language][field])),
   );
 }

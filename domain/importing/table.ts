@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { listedEmails, readEmail } from '../readers/email';
-import { listedPhones, readPhone } from '../readers/phone';
+import { readEmails } from '../readers/email';
+import { readPhones, type Listing } from '../readers/phone';
 import { tidyText } from '../readers/text';
-import { isKnownHeading } from './headings';
+import { isKnownHeading, isOurRejectedRows } from './headings';
 import { IMPORT_LIMITS } from './limits';
 import { refuseImport } from './refusals';
 
@@ -40,20 +40,44 @@ export function findTable(grid: readonly string[][]): Table {
 
   const header = findHeader(filled.slice(0, TOP_ROWS));
   const rows = filled.filter(row => row.number > header.number && !hasSameCells(row, header));
+  const written = header.cells.length > 0 ? grid[header.number - 1] : undefined;
+  const table = { headings: written?.slice(0, width).map(tidyText) ?? Array(width).fill(''), rows };
+  checkTableSize(table);
+  return table;
+}
+
+export function checkTableSize({ headings, rows }: Table): void {
   if (rows.length === 0) throw refuseImport('empty');
   if (rows.length > IMPORT_LIMITS.rows)
     throw refuseImport('tooManyRows', { rows: rows.length, limit: IMPORT_LIMITS.rows });
 
-  const written = header.cells.length > 0 ? grid[header.number - 1] : undefined;
-  return { headings: written?.slice(0, width).map(tidyText) ?? Array(width).fill(''), rows };
+  let characters = 0;
+  for (const { cells } of rows) {
+    cells.forEach((cell, column) => {
+      if (cell) characters += cell.length + (headings[column]?.length ?? 0);
+    });
+  }
+  if (characters > IMPORT_LIMITS.characters) throw refuseImport('tooMuchText');
+}
+
+/** The table with these columns emptied, so that they are neither read nor sent. */
+export function withoutColumns(table: Table, columns: readonly number[]): Table {
+  if (columns.length === 0) return table;
+  const emptied = new Set(columns);
+  const rows = table.rows.map(({ number, cells }) => ({
+    number,
+    cells: cells.map((cell, column) => (emptied.has(column) ? '' : cell)),
+  }));
+  return { ...table, rows };
 }
 
 export function hasKnownHeader(grid: readonly string[][]): boolean {
   return findKnownHeader(filledRows(grid.slice(0, TOP_ROWS))) !== undefined;
 }
 
-export const holdsPhone = (cell: string) => readPhone(listedPhones(cell)[0] ?? '') !== null;
-export const holdsEmail = (cell: string) => readEmail(listedEmails(cell)[0] ?? '') !== null;
+const isOnlyAddresses = ({ values, isWhole }: Listing) => isWhole && values.length > 0;
+export const holdsPhone = (cell: string) => isOnlyAddresses(readPhones(cell));
+export const holdsEmail = (cell: string) => isOnlyAddresses(readEmails(cell));
 
 const isFilled = (cell = '') => cell.trim() !== '';
 const isWide = (row: TableRow) => row.cells.filter(isFilled).length > 1;
@@ -82,7 +106,7 @@ function findKnownHeader(top: TableRow[]): TableRow | undefined {
  * above the first lead. A table with no header gets one without cells.
  */
 function findHeader(top: TableRow[]): TableRow {
-  const known = findKnownHeader(top);
+  const known = top.find(row => isOurRejectedRows(row.cells)) ?? findKnownHeader(top);
   if (known) return known;
 
   const wide = top.filter(isWide);

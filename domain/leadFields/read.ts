@@ -1,16 +1,15 @@
 import type { Workspace } from '../model/workspace';
 import { readAmount } from '../readers/amount';
-import { readCustomValue } from '../readers/customValue';
-import { readDay, type DateOrder } from '../readers/date';
-import { listedEmails, readEmail } from '../readers/email';
-import { hasLostDigits, listedPhones, readPhone } from '../readers/phone';
+import { readCustomValue, type ColumnHints } from '../readers/customValue';
+import { readDay } from '../readers/date';
 import { readScore, readStatus } from '../readers/standing';
 import { readTags } from '../readers/tags';
 import { filledText, sameText } from '../readers/text';
+import { readContact } from './readContact';
 import { BLANK_FIELDS, FALLBACK_SOURCE, LEAD_LIMITS, type LeadFields } from './schema';
 
 export type LeadTextField =
-  Exclude<keyof LeadFields, 'custom' | 'nextFollowUpAt'> | `custom.${string}`;
+  Exclude<keyof LeadFields, 'custom' | 'nextFollowUpAt'> | 'countryCode' | `custom.${string}`;
 
 export type LeadTexts = Partial<Record<LeadTextField, string>>;
 
@@ -27,7 +26,14 @@ export interface FieldProblem {
 interface ReadingOptions {
   /** The source of a lead whose texts name none. */
   fallbackSource?: string;
-  dateOrders?: Partial<Record<LeadTextField, DateOrder>>;
+  hints?: Partial<Record<LeadTextField, ColumnHints>>;
+}
+
+interface ReadFields {
+  fields: LeadFields;
+  problems: FieldProblem[];
+  /** These were read, but say more than the lead has room for, such as a third number. */
+  overfull: LeadTextField[];
 }
 
 /**
@@ -37,30 +43,25 @@ interface ReadingOptions {
 export function readLeadFields(
   texts: LeadTexts,
   workspace: Pick<Workspace, 'sources' | 'customFields'>,
-  { fallbackSource = FALLBACK_SOURCE, dateOrders = {} }: ReadingOptions = {},
-): { fields: LeadFields; problems: FieldProblem[] } {
-  const problems: FieldProblem[] = [];
-  const [phone = ''] = listedPhones(texts.phone ?? '');
-  const [email = ''] = listedEmails(texts.email ?? '');
-  const single: LeadTexts = { ...texts, phone, email };
+  { fallbackSource = FALLBACK_SOURCE, hints = {} }: ReadingOptions = {},
+): ReadFields {
+  const { contact, problems, overfull } = readContact(texts);
+  if (filledText(texts.name ?? '') === '')
+    problems.unshift({ field: 'name', text: '', cause: 'missing' });
 
   function read<T>(field: LeadTextField, reader: (text: string) => T | null): T | null {
-    const text = filledText(single[field] ?? '');
-    if (text === '') return null;
+    const text = texts[field] && filledText(texts[field]);
+    if (!text) return null;
     const value = reader(text);
-    if (value === null) problems.push({ field, text, cause: causeOf(field, text) });
+    if (value === null) problems.push({ field, text, cause: causeOf(field) });
     return value;
   }
 
-  if (filledText(texts.name ?? '') === '')
-    problems.push({ field: 'name', text: '', cause: 'missing' });
-  if (!phone && !email) problems.push({ field: 'phone', text: '', cause: 'noContact' });
-
   const fields: LeadFields = {
     name: read('name', upTo(LEAD_LIMITS.name)) ?? '',
-    phone: read('phone', readPhone),
-    secondPhone: read('secondPhone', readPhone),
-    email: read('email', readEmail),
+    phone: contact.phone,
+    secondPhone: contact.secondPhone,
+    email: contact.email,
     company: read('company', upTo(LEAD_LIMITS.name)),
     address: read('address', upTo(LEAD_LIMITS.address)),
     source: read('source', text => readSource(text, workspace.sources)) ?? fallbackSource,
@@ -69,10 +70,8 @@ export function readLeadFields(
     status: read('status', readStatus) ?? BLANK_FIELDS.status,
     score: read('score', readScore) ?? BLANK_FIELDS.score,
     dealName: read('dealName', upTo(LEAD_LIMITS.name)),
-    dealValue: read('dealValue', readAmount),
-    expectedCloseDate: read('expectedCloseDate', text =>
-      readDay(text, dateOrders.expectedCloseDate),
-    ),
+    dealValue: read('dealValue', text => readAmount(text, hints.dealValue?.scale)),
+    expectedCloseDate: read('expectedCloseDate', text => readDay(text, hints.expectedCloseDate)),
     nextFollowUpAt: null,
     tags: read('tags', readTags) ?? [],
     custom: {},
@@ -83,10 +82,10 @@ export function readLeadFields(
     // A choice may itself be called "N/A", which anywhere else means no value.
     const value =
       field.choices.find(choice => choice === texts[name]) ??
-      read(name, text => readCustomValue(field, text, dateOrders[name]));
+      read(name, text => readCustomValue(field, text, hints[name]));
     if (value !== null) fields.custom[field.id] = value;
   }
-  return { fields, problems };
+  return { fields, problems, overfull };
 }
 
 /** Whether a problem leaves no lead worth having. Any other costs only its own field. */
@@ -104,9 +103,8 @@ const FREE_TEXT_FIELDS: LeadTextField[] = [
   'dealName',
 ];
 
-function causeOf(field: LeadTextField, text: string): FieldProblem['cause'] {
-  if (FREE_TEXT_FIELDS.includes(field)) return 'tooLong';
-  return field === 'phone' && hasLostDigits(text) ? 'digitsLost' : 'invalid';
+function causeOf(field: LeadTextField): FieldProblem['cause'] {
+  return FREE_TEXT_FIELDS.includes(field) ? 'tooLong' : 'invalid';
 }
 
 function upTo(maxLength: number) {

@@ -1,4 +1,4 @@
-import { readAmount } from './amount';
+import { readAmount, scaleOfHeading } from './amount';
 
 test.each([
   '150000',
@@ -28,3 +28,15 @@ test.each(['40-50 L', 'about 5000', '-5000', '150.000', '1,50', '#REF!', 'Infini
     expect(readAmount(text)).toBeNull();
   },
 );
+
+test.each([
+  ['Budget (in Lakhs)', '45', 4_500_000],
+  ['Budget (in Lakhs)', '1.2 Cr', 12_000_000],
+  ['Budget (in Lakhs)', '45,00,000', 4_500_000],
+  ['Value ₹ Cr', '1.250', 12_500_000],
+  ["Premium (Rs '000)", '48', 48_000],
+  ['बजट (लाख में)', '45', 4_500_000],
+  ['Budget (up to 50 lakh)', '45000', 45_000],
+])('under “%s”, %s is %i', (heading, text, amount) => {
+  expect(readAmount(text, scaleOfHeading(heading))).toBe(amount);
+});

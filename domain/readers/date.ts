@@ -1,8 +1,14 @@
 import { z } from 'zod';
 import { DAY, SECOND } from '../time';
 import { tidyText, withLatinDigits } from './text';
+import { fullYear, type YearHints } from './year';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export interface DateHints extends YearHints {
+  order?: DateOrder;
+}
 
 export interface Moment {
   /** `YYYY-MM-DD`. */
@@ -35,21 +41,26 @@ export const SPREADSHEET_DAYS_TO_1970 = 25_569;
 const DAY_COUNT = /^[45]\d{4}(?:\.\d+)?$/;
 
 const NUMERIC_DATE = /^\s*(\d{1,2})[./-](\d{1,2})[./-]/;
+/** Excel shows March 2027 as `Mar-27`, which is no day. */
+const MONTH_AND_YEAR = /^[a-z]+ ?['-]\d\d$/;
 const WEEKDAY = /^(?:sun|mon|tue|wed|thu|fri|sat)[a-z]*,? /;
 const ORDINAL = /(\d)(?:st|nd|rd|th)\b/;
 const TIME =
-  /(?:t|,? |,? at )(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)? ?([ap]m)? ?(z|utc|gmt|ist|(?:utc|gmt)?[+-]\d\d:?\d\d)?$/;
+  /(?:t|,? |,? (?:at|@|-) )(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)? ?([ap]m)? ?(z|utc|gmt|ist|(?:utc|gmt)?[+-]\d\d:?\d\d)?$/;
+/** `4 PM` and `4.30 p.m.`, as people type a time. */
+const SPOKEN_TIME = / (\d{1,2})(?:[.:]([0-5]\d))? ?([ap])\.?m\b\.?/;
+const PLAIN_DATE = /^(\d\d)[/-](\d\d)[/-](\d{4})$/;
 const NAMED_OFFSETS: Record<string, number> = { z: 0, utc: 0, gmt: 0, ist: 330 };
 
 /** A calendar day as `YYYY-MM-DD`, or null if the text is not one. `03/04/2027` is 3 April. */
-export function readDay(text: string, order: DateOrder = 'dayFirst'): string | null {
-  return readMoment(text, order)?.day ?? null;
+export function readDay(text: string, hints?: DateHints): string | null {
+  return readMoment(text, hints)?.day ?? null;
 }
 
 /** A day with any time and zone that follow it, or null if the text is not one. */
-export function readMoment(text: string, order: DateOrder = 'dayFirst'): Moment | null {
+export function readMoment(text: string, hints: DateHints = {}): Moment | null {
   const { parts, time } = splitDate(text);
-  const day = dayOf(parts, order);
+  const day = dayOf(parts, hints);
   if (day === null) return null;
   if (!time) return { day, seconds: null, offset: null };
 
@@ -63,12 +74,17 @@ export function readMoment(text: string, order: DateOrder = 'dayFirst'): Moment 
   };
 }
 
-/** Day first, unless some of these dates can only be month first and none can only be day first. */
-export function dateOrderOf(texts: readonly string[]): DateOrder {
-  const dates = texts.map(text => NUMERIC_DATE.exec(withLatinDigits(text)) ?? []);
-  const provesMonthFirst = dates.some(([, a, b]) => Number(a) <= 12 && Number(b) > 12);
-  const provesDayFirst = dates.some(([, a, b]) => Number(a) > 12 && Number(b) <= 12);
-  return provesMonthFirst && !provesDayFirst ? 'monthFirst' : 'dayFirst';
+/** Whether it starts with a day and a month in figures, so that their order matters. */
+export function isOrderedDate(text: string): boolean {
+  return NUMERIC_DATE.test(withLatinDigits(text));
+}
+
+/** The only order in which a date such as `5/28/2027` can be read. Null if it proves neither. */
+export function orderProvedBy(text: string): DateOrder | null {
+  const [, first, second] = NUMERIC_DATE.exec(withLatinDigits(text)) ?? [];
+  const [isFirstADay, isSecondADay] = [Number(first) > 12, Number(second) > 12];
+  if (isFirstADay === isSecondADay) return null;
+  return isFirstADay ? 'dayFirst' : 'monthFirst';
 }
 
 /** A month-first date such as `5/28/2027`, rewritten with its day first. */
@@ -86,27 +102,29 @@ export function zonelessText(time: number): string {
 }
 
 function splitDate(text: string) {
+  const plain = PLAIN_DATE.exec(text);
+  if (plain) return { parts: plain.slice(1), time: null };
+
   const tidy = withLatinDigits(tidyText(text))
     .toLowerCase()
+    .replace(SPOKEN_TIME, (_, hour, minutes, half) => ` ${hour}:${minutes ?? '00'} ${half}m`)
     .replace(DAY_COUNT, days => zonelessText((Number(days) - SPREADSHEET_DAYS_TO_1970) * DAY));
+  if (MONTH_AND_YEAR.test(tidy)) return { parts: [], time: null };
   const time = TIME.exec(tidy);
   const date = tidy.slice(0, time?.index).replace(WEEKDAY, '').replace(ORDINAL, '$1');
   return { parts: date.split(/[ ,./'-]+/), time };
 }
 
-function dayOf(parts: string[], order: DateOrder): string | null {
-  if (parts.length !== 3) return null;
-  const [year, month, day] = inIsoOrder(parts, order);
-  const monthNumber = String(monthNamed(month) ?? month);
-  const iso = [
-    year.length === 2 ? `20${year}` : year,
-    monthNumber.padStart(2, '0'),
-    day.padStart(2, '0'),
-  ].join('-');
+function dayOf(parts: string[], hints: DateHints): string | null {
+  const lacksOnlyYear = parts.length === 2 && parts.some(monthNamed);
+  if (parts.length !== 3 && !lacksOnlyYear) return null;
+  const [year, month, day] = inIsoOrder(parts, hints.order);
+  const monthAndDay = `${String(monthNamed(month) ?? month).padStart(2, '0')}-${day.padStart(2, '0')}`;
+  const iso = `${fullYear(year, monthAndDay, hints)}-${monthAndDay}`;
   return z.regexes.date.test(iso) ? iso : null;
 }
 
-function inIsoOrder([a = '', b = '', c = '']: string[], order: DateOrder) {
+function inIsoOrder([a = '', b = '', c = '']: string[], order?: DateOrder) {
   if (/^\d{4}$/.test(a)) return [a, b, c] as const;
   const isMonthFirst = monthNamed(a) !== null || (order === 'monthFirst' && monthNamed(b) === null);
   return isMonthFirst ? ([c, a, b] as const) : ([c, b, a] as const);

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { LEAD_LIMITS } from '../leadFields/schema';
-import { filledText, tidyText } from './text';
+import type { Listing } from './phone';
+import { filledContact, tidyText } from './text';
 
 /** Mail programs copy an address as `mailto:a@b.in` or `Asha <a@b.in>`. */
 const WRAPPING = /^mailto:|^[^<@]*<|>$/g;
+const REMARK = / ?\([^()]*\)$/;
 
 /** An email address in lower case, or null if the text is not one. */
 export function readEmail(text: string): string | null {
@@ -11,12 +13,25 @@ export function readEmail(text: string): string | null {
   return email.length <= LEAD_LIMITS.email && z.regexes.email.test(email) ? email : null;
 }
 
-/** The addresses in a text that may list several. */
+/** Every address in a text such as `a@b.in, c@d.in (office)`. */
+export function readEmails(text: string): Listing {
+  const only = readEmail(text);
+  if (only) return { values: [only], isWhole: true };
+
+  const entries = listedEmails(text);
+  const found = entries.map(entry => readEmail(entry.replace(REMARK, '')));
+  return {
+    values: [...new Set(found)].filter(email => email !== null),
+    isWhole: entries.every(entry => readEmail(entry) !== null),
+  };
+}
+
+/** The entries of a text that may list several addresses. */
 export function listedEmails(text: string): string[] {
   return text
-    .replace(/#?\bN\/A\b/gi, '')
+    .replace(/#?\bN\/A\b|#DIV\/0!/gi, '')
     .replace(/(@[^\s@]+) +(?=[^\s@]+@)/g, '$1,')
     .split(/:::|[,;/|\r\n]/)
-    .map(filledText)
+    .map(filledContact)
     .filter(Boolean);
 }

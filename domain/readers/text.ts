@@ -28,10 +28,26 @@ export function sameText(a: string, b: string): boolean {
   return a.trim().toLowerCase() === b.trim().toLowerCase();
 }
 
-const PLACEHOLDER = /^(?:[-–—]*|NA|na|#?[Nn]\/[Aa]|[Nn]\.[Aa]\.?|null|NULL)$/;
+/** The same for texts that differ only in case, spacing or punctuation, as `Walk-in` and `walk in` do. */
+export function looseKey(text: string): string {
+  const tidy = tidyText(text).toLowerCase();
+  return tidy.replace(/[\s.,:;!?'’"()*/_।–-]/g, '') || tidy;
+}
+
+const PLACEHOLDER =
+  /^(?:[-–—]*|NA|na|#?[Nn]\/[Aa]|[Nn]\.[Aa]\.?|null|NULL|NaN|#(?:REF|VALUE|NUM|NULL|DIV\/0)!|#NAME\?)$/;
+
+/** In any other column these can be an answer or a name. */
+const NO_CONTACT =
+  /^(?:nill?|none|nan|n\.?a|no(?: ?(?:e-?mail|mail|phone|mobile|number)(?: id)?)?|not (?:available|given|known|provided|applicable)|unknown|nahi|नहीं(?: है)?|[0.x?]+)\.?$/i;
 
 /** Tidy text, or nothing if it only says that there is no value, as `-` and `N/A` do. */
 export function filledText(text: string): string {
   const tidy = tidyText(text);
   return PLACEHOLDER.test(tidy) ? '' : tidy;
+}
+
+/** The same for a phone or an email, where `nil` and `no email` also mean that there is none. */
+export function filledContact(text: string): string {
+  return filledText(text).replace(NO_CONTACT, '');
 }

@@ -1,121 +1,104 @@
 import pMap from 'p-map';
-import { assignableMembers, oversees } from '../../../domain/access';
+import { assignableMembers } from '../../../domain/access';
 import type { ImportRequest, ImportSummary } from '../../../domain/importing/calls';
 import { planImport } from '../../../domain/importing/plan';
-import { createRowReader, type ReadRow } from '../../../domain/importing/readRow';
-import { importedLead } from '../../../domain/importing/rowToLead';
+import { createRowReader } from '../../../domain/importing/readRow';
 import { byId } from '../../../domain/lists';
 import type { Lead } from '../../../domain/model/lead';
 import type { Member } from '../../../domain/model/member';
 import { sendAlert } from '../alerts/sendAlert';
 import type { Caller } from '../core/handlers';
-import { derivedId } from '../core/ids';
 import { readAll } from '../core/records';
-import { retryIfContended } from '../core/retry';
 import { readWorkspace, type WorkspaceData } from '../core/workspaceData';
-import { loadRotation } from '../intake/rotation';
+import { stopClosedEnrolments } from '../sequences/stop';
 import type { Services } from '../services';
-import { findKnownLeads } from './knownLeads';
+import type { HeldLock } from './importLock';
+import { findKnownLeads, scanAddresses } from './knownLeads';
+import { listSources } from './newSources';
 import { readAllOptOuts } from './optOuts';
-import { writeRows, type Creation } from './writeRows';
+import { placeRows } from './placeRows';
+import { writeRows } from './writeRows';
 import { offsetsOf } from './zoneOffsets';
 
-/** A row always makes the same lead, however often its import is sent. */
-const leadIdOf = (importId: string, row: ReadRow) => derivedId(importId, row.number);
+interface Run {
+  members: Member[];
+  lock: HeldLock;
+  isResumed: boolean;
+}
 
 /** Reads, checks, assigns and writes a file's rows, and alerts their owners. */
 export async function importRows(
   services: Services,
   caller: Caller,
   request: ImportRequest,
-  { members, isResumed }: { members: Member[]; isResumed: boolean },
+  run: Run,
 ): Promise<ImportSummary> {
   const { data, member } = caller;
-  const { importId, updatesExisting } = request;
+  const { importId, onMatch } = request;
   const now = services.clock();
-  const rows = await readRows(caller, request, members, now);
+  const [scan, { rows, workspace }, hasOptedOut, written] = await Promise.all([
+    scanAddresses(data, request.table.rows.length),
+    readAndClaim(caller, request, run, now),
+    readAllOptOuts(data),
+    run.isResumed
+      ? readAll(data.leads.where('importId', '==', importId)).then(byId)
+      : new Map<string, Lead>(),
+  ]);
 
   // Leads from an earlier try are left out of the plan, which therefore comes out as it did then.
-  const earlier = byId(
-    isResumed ? await readAll(data.leads.where('importId', '==', importId)) : [],
-  );
-  const contacts = rows.map(row => row.fields);
-  const [known, hasOptedOut] = await Promise.all([
-    findKnownLeads(data, contacts),
-    readAllOptOuts(data),
+  const known = await findKnownLeads(caller, rows, scan, onMatch);
+  const leads = known.leads.filter(lead => !written.has(lead.id));
+  const plan = planImport(rows, { ...known, leads }, onMatch);
+  const { updates, invalid, kept } = plan;
+
+  const creations = await placeRows(data, request, plan, { written, now });
+  const missed = await writeRows(caller, { importId, creations, updates, hasOptedOut, now });
+
+  const created = [...written.values(), ...creations.map(({ lead }) => lead)];
+  const colleagues = run.members.filter(other => other.id !== member.id);
+  const taken = [...plan.creates, ...updates.map(({ row }) => row)];
+  const sources = [...new Set(taken.map(row => row.fields.source))];
+  const newSources = sources.filter(source => !workspace.sources.includes(source));
+  const lostIds = updates
+    .filter(({ row }) => row.fields.status === 'lost')
+    .map(each => each.leadId);
+  await Promise.all([
+    alertOwners(services, data, colleagues, importId, created),
+    listSources(data, newSources),
+    stopClosedEnrolments(services, data, lostIds),
   ]);
-  const plan = planImport(
-    rows,
-    known.filter(lead => !earlier.has(lead.id)),
-    lead => updatesExisting && oversees(member, lead.ownerId),
-  );
-
-  const unwritten = plan.creates.filter(row => !earlier.has(leadIdOf(importId, row)));
-  const creations = await assignOwners(data, members, request, unwritten, now);
-  const missed = await writeRows(caller, {
-    importId,
-    creations,
-    updates: plan.updates,
-    hasOptedOut,
-    now,
-  });
-
-  const created = [...earlier.values(), ...creations.map(creation => creation.lead)];
-  const colleagues = members.filter(other => other.id !== member.id);
-  await alertOwners(services, data, colleagues, importId, created);
 
   const skipped = [...plan.skipped, ...missed];
   return {
     counts: {
       created: created.length,
-      updated: plan.updates.length - missed.length,
+      updated: updates.length - missed.length,
       skipped: skipped.length,
-      invalid: plan.invalid.length,
+      invalid: invalid.length,
     },
-    rejections: [...skipped, ...plan.invalid].sort((a, b) => a.row - b.row),
+    rejections: [...skipped, ...invalid].sort((a, b) => a.row - b.row),
+    kept,
   };
 }
 
-async function readRows(
+async function readAndClaim(
   { data, member }: Caller,
-  { table, mapping, fallbackSource }: ImportRequest,
-  members: Member[],
+  request: ImportRequest,
+  { members, lock }: Run,
   now: number,
-): Promise<ReadRow[]> {
+) {
   const [workspace, stages] = await Promise.all([readWorkspace(data), readAll(data.stages)]);
-  const readRow = createRowReader(table, {
+  const readRow = createRowReader(request.table, {
+    ...request,
     workspace,
     stages,
     owners: assignableMembers(member, members),
-    mapping,
-    fallbackSource,
-    language: member.language,
     now,
     offsetOn: offsetsOf(member.timeZone),
   });
-  return table.rows.map(readRow);
-}
-
-/** Takes the whole file's turns in one commit, so the next import or enquiry carries on from them. */
-function assignOwners(
-  data: WorkspaceData,
-  members: Member[],
-  { importId, ownerId: chosenOwnerId }: ImportRequest,
-  rows: ReadRow[],
-  now: number,
-): Promise<Creation[]> {
-  return retryIfContended(async ({ isLate }) => {
-    const rotation = await loadRotation(data, members);
-    const creations = rows.map(row => {
-      const ownerId = row.ownerId ?? chosenOwnerId ?? rotation.nextOwner(row.fields);
-      const lead = importedLead(row, { id: leadIdOf(importId, row), ownerId, importId }, now);
-      return { lead, note: row.note };
-    });
-    const batch = data.db.batch();
-    if (!isLate) rotation.saveTurns(batch);
-    await batch.commit();
-    return creations;
-  });
+  const rows = request.table.rows.map(readRow);
+  await lock.claim(rows.map(row => row.fields));
+  return { rows, workspace };
 }
 
 async function alertOwners(

@@ -8,5 +8,6 @@ export type OptOutTest = (contact: Contact) => boolean;
 export async function readAllOptOuts(data: WorkspaceData): Promise<OptOutTest> {
   const { docs } = await data.workspace.collection('optOuts').select().get();
   const hashes = new Set(docs.map(optOut => optOut.id));
-  return contact => addressesOf(contact).some(address => hashes.has(derivedId(address)));
+  return contact =>
+    hashes.size > 0 && addressesOf(contact).some(address => hashes.has(derivedId(address)));
 }

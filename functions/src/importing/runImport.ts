@@ -24,18 +24,22 @@ export async function runImport(
   const members = await readAll(data.members);
   checkRequest(request, member, members);
 
-  return withImportLock(services, data, async () => {
+  return withImportLock(services, data, async lock => {
     const recordRef = importsIn(data).doc(id);
     const summaryRef = summariesIn(data).doc(id);
     const [begun, finished] = await Promise.all([readOne(recordRef), readOne(summaryRef)]);
     if (begun && begun.byMemberId !== member.id) throw refuse('notAllowed');
     if (begun?.undoing) throw refuseImport('undone');
-    if (finished) return { counts: finished.counts, rejections: finished.rejections };
+    if (finished) {
+      const { counts, rejections, kept } = finished;
+      return { counts, rejections, kept };
+    }
 
     const record = begun ?? newRecord(request, member, services.clock());
     await recordRef.set(record);
     const summary = await importRows(services, caller, request, {
       members,
+      lock,
       isResumed: begun !== undefined,
     });
     await data.db
@@ -67,6 +71,7 @@ function newRecord(
     progress: 0,
     counts: null,
     undoing: null,
+    keptIds: [],
     createdAt: now,
     expiresAt: now + IMPORT_LIMITS.undoDays * DAY,
   };

@@ -3,28 +3,32 @@ import { oversees } from '../../../domain/access';
 import type { Undoing } from '../../../domain/importing/calls';
 import { IMPORT_LIMITS } from '../../../domain/importing/limits';
 import { refuseImport } from '../../../domain/importing/refusals';
-import { chunksOf } from '../../../domain/lists';
 import type { Member } from '../../../domain/model/member';
 import { refuse } from '../../../domain/refusal';
 import type { Caller } from '../core/handlers';
 import { readOne } from '../core/records';
 import { isWorkedOnSinceImport, rewriteLeads } from '../core/rewriteLeads';
 import type { WorkspaceData } from '../core/workspaceData';
-import { VALUES_PER_QUERY } from '../intake/findMatches';
 import type { Services } from '../services';
+import { writeAuditLog } from '../team/auditLog';
+import { readOfLeads } from './histories';
 import { withImportLock } from './importLock';
 import { importsIn } from './records';
 
 /** Work on a lead that does not raise its revision. */
 const RELATED_WORK = ['tasks', 'enrolments'];
 
+const MOST_KEPT_NAMED = 50;
+
 /** Deletes the leads that an import created, except those worked on since or out of the member's reach. */
 export function runUndo(
   services: Services,
-  { data, member }: Caller,
+  caller: Caller,
   { importId }: { importId: string },
 ): Promise<Undoing> {
-  return withImportLock(services, data, async () => {
+  const { data, member } = caller;
+  return withImportLock(services, data, async lock => {
+    await lock.claim([]);
     const now = services.clock();
     const recordRef = importsIn(data).doc(importId);
     const record = await readOne(recordRef);
@@ -33,18 +37,16 @@ export function runUndo(
     if (record.byMemberId !== member.id && member.role !== 'admin') throw refuse('notAllowed');
     if (record.undoing) return record.undoing;
 
-    const undoing = await deleteUntouched(data, member, importId, now);
-    await recordRef.update({ undoing });
+    const { removed, keptIds } = await deleteUntouched(data, member, importId, now);
+    if (removed > 0)
+      await writeAuditLog(caller, { kind: 'bulkDeletion', count: removed, key: importId, at: now });
+    const undoing = { removed, kept: keptIds.length };
+    await recordRef.update({ undoing, keptIds: keptIds.slice(0, MOST_KEPT_NAMED) });
     return undoing;
   });
 }
 
-async function deleteUntouched(
-  data: WorkspaceData,
-  member: Member,
-  importId: string,
-  now: number,
-): Promise<Undoing> {
+async function deleteUntouched(data: WorkspaceData, member: Member, importId: string, now: number) {
   const imported = data.leads.where('importId', '==', importId);
   const leadIds = (await imported.select().get()).docs.map(lead => lead.id);
   const withWork = await leadsWithRelatedWork(data, leadIds);
@@ -57,15 +59,12 @@ async function deleteUntouched(
     kept.add(lead.id);
     return null;
   });
-  return { removed: leadIds.length - kept.size, kept: kept.size };
+  return { removed: leadIds.length - kept.size, keptIds: [...kept] };
 }
 
 async function leadsWithRelatedWork(data: WorkspaceData, leadIds: string[]): Promise<Set<string>> {
-  const queries = RELATED_WORK.flatMap(collection =>
-    chunksOf(leadIds, VALUES_PER_QUERY).map(ids =>
-      data.workspace.collection(collection).where('leadId', 'in', ids).select('leadId'),
-    ),
+  const found = await pMap(RELATED_WORK, collection =>
+    readOfLeads(data.workspace.collection(collection).select('leadId'), leadIds),
   );
-  const found = await pMap(queries, query => query.get(), { concurrency: 8 });
-  return new Set(found.flatMap(({ docs }) => docs.map(work => work.get('leadId'))));
+  return new Set(found.flat().map(work => work.leadId));
 }

@@ -1,16 +1,14 @@
-import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 import { WORKBOOK_LIMITS } from '../../../domain/importing/limits';
 import { refuseImport } from '../../../domain/importing/refusals';
+import type { WorkbookParts } from './workbookParts';
 
 const XML_PART = /\.(?:xml|rels)$/;
 const ROW_OR_CELL = /<(?:[^\s<>:]+:)?(row|c)(?=[\s/>])([^<]*)/g;
 const ADDRESS = /[\s:]r\s*=\s*["']([A-Z]*)([^"']*)/;
 
-/**
- * Unpacks a workbook's XML under our limits and packs it again. The reader has no
- * limits of its own, so it is given only bytes that were measured here.
- */
-export function repackWithinLimits(bytes: Uint8Array): Buffer {
+/** A workbook's XML. The reader has no limits of its own, so it is given only what was measured here. */
+export function unpackWithinLimits(bytes: Uint8Array): WorkbookParts {
   let unpackedBytes = 0;
   // fflate never unpacks a part beyond its declared size, so a false one gains nothing.
   const parts = unzipSync(bytes, {
@@ -22,10 +20,11 @@ export function repackWithinLimits(bytes: Uint8Array): Buffer {
     },
   });
 
-  const cells = Object.values(parts).reduce((sum, part) => sum + gridSize(strFromU8(part)), 0);
+  const texts = Object.entries(parts).map(([path, part]) => [path, strFromU8(part)] as const);
+  const cells = texts.reduce((sum, [, xml]) => sum + gridSize(xml), 0);
   if (Number.isNaN(cells)) throw refuseImport('badWorkbook');
   if (cells > WORKBOOK_LIMITS.cells) throw refuseImport('workbookTooLarge');
-  return Buffer.from(zipSync(parts, { level: 0 }).buffer);
+  return Object.fromEntries(texts);
 }
 
 /** The reader fills in every cell above and left of a value, so one value in a far corner makes billions. */

@@ -1,26 +1,29 @@
-import type { WriteBatch } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { oversees } from '../../../domain/access';
 import type { PlannedUpdate, Rejection } from '../../../domain/importing/plan';
-import { changesFrom } from '../../../domain/importing/rowToLead';
-import { byId, chunksOf } from '../../../domain/lists';
+import type { ReadRow } from '../../../domain/importing/readRow';
+import { updateOf } from '../../../domain/importing/rowToLead';
+import { remarkOf } from '../../../domain/leads/traces';
+import { byId } from '../../../domain/lists';
 import type { Lead } from '../../../domain/model/lead';
-import { newActivity } from '../../../domain/model/timeline';
+import { SECOND } from '../../../domain/time';
 import type { Caller } from '../core/handlers';
-import { derivedId } from '../core/ids';
 import { readExisting } from '../core/records';
 import { retryIfContended } from '../core/retry';
-import { leadUpdate } from '../core/workspaceData';
+import { leadUpdateOver } from '../core/workspaceData';
+import { addNote, noteIdOf } from './notes';
 import type { OptOutTest } from './optOuts';
 import { importsIn } from './records';
 
-/** A row writes a lead and at most one note. */
+/** Both keep a commit well under Firestore's 10 MiB. */
 const ROWS_PER_COMMIT = 250;
-const COMMITS_AT_ONCE = 8;
+const NOTE_CHARACTERS_PER_COMMIT = 1_000_000;
+const COMMITS_AT_ONCE = 10;
+const PROGRESS_EVERY_MS = SECOND / 2;
 
 export interface Creation {
+  row: ReadRow;
   lead: Lead;
-  note: string;
 }
 
 interface Writes {
@@ -31,108 +34,101 @@ interface Writes {
   now: number;
 }
 
-/** Writes an import's leads and records its progress. Returns the updates that could no longer be made. */
+/** Writes an import's leads and records its progress. Returns the updates that came to nothing. */
 export async function writeRows(caller: Caller, writes: Writes): Promise<Rejection[]> {
   const { importId, creations, updates } = writes;
   const missed: Rejection[] = [];
   const commits = [
-    ...chunksOf(creations, ROWS_PER_COMMIT).map(chunk => () => createLeads(caller, chunk, writes)),
-    ...chunksOf(updates, ROWS_PER_COMMIT).map(chunk => async () => {
+    ...inCommits(creations).map(chunk => () => createLeads(caller, chunk, writes)),
+    ...inCommits(updates).map(chunk => async () => {
       missed.push(...(await updateLeads(caller, chunk, writes)));
     }),
   ];
 
   let done = 0;
+  let reportedAt = 0;
   async function commitAndReport(commit: () => Promise<void>) {
     await commit();
-    await importsIn(caller.data)
-      .doc(importId)
-      .update({ progress: ++done / commits.length });
+    const progress = ++done / commits.length;
+    if (progress === 1 || performance.now() - reportedAt < PROGRESS_EVERY_MS) return;
+    reportedAt = performance.now();
+    await importsIn(caller.data).doc(importId).update({ progress });
   }
   // After a failure the rest still finish, so that nothing is written once the lock is let go.
   await pMap(commits, commitAndReport, { concurrency: COMMITS_AT_ONCE, stopOnError: false });
   return missed;
 }
 
-/** The same words make the same note, so a file imported twice does not say them twice. */
-const noteIdOf = (leadId: string, text: string) => derivedId('importNote', leadId, text);
-
-function addNote(
-  batch: WriteBatch,
-  { data, member }: Caller,
-  leadId: string,
-  summary: string,
-  at: number,
-) {
-  const id = noteIdOf(leadId, summary);
-  batch.create(
-    data.activities.doc(id),
-    newActivity({ id, leadId, type: 'note', summary, byMemberId: member.id, at }),
-  );
+function inCommits<T extends { row: ReadRow }>(writes: T[]): T[][] {
+  const commits: T[][] = [];
+  let characters = Infinity;
+  for (const write of writes) {
+    if (characters > NOTE_CHARACTERS_PER_COMMIT || commits.at(-1)?.length === ROWS_PER_COMMIT) {
+      commits.push([]);
+      characters = 0;
+    }
+    commits.at(-1)?.push(write);
+    characters += write.row.note.length;
+  }
+  return commits;
 }
 
 function createLeads(
-  caller: Caller,
+  { data }: Caller,
   creations: Creation[],
   { hasOptedOut, now }: Writes,
 ): Promise<void> {
-  const { data } = caller;
+  const ids = creations.map(({ lead }) => lead.id);
   return retryIfContended(async ({ isFirst }) => {
     // A commit whose reply was lost may have landed.
-    const landed = isFirst
-      ? []
-      : await readExisting(
-          data.leads,
-          creations.map(({ lead }) => lead.id),
-        );
+    const landed = isFirst ? [] : await readExisting(data.leads, ids);
     if (landed.length === creations.length) return;
 
     const batch = data.db.batch();
-    for (const { lead, note } of creations) {
+    for (const { lead, row } of creations) {
       batch.create(
         data.leads.doc(lead.id),
         hasOptedOut(lead) ? { ...lead, optedOutAt: now } : lead,
       );
-      if (note) addNote(batch, caller, lead.id, note, now);
+      if (row.note) addNote(batch, data, { leadId: lead.id, note: row.note, at: now });
     }
     await batch.commit();
   });
 }
 
 function updateLeads(
-  caller: Caller,
+  { data, member }: Caller,
   updates: PlannedUpdate[],
   { hasOptedOut, now }: Writes,
 ): Promise<Rejection[]> {
-  const { data, member } = caller;
-  const noteIds = updates
-    .filter(({ row }) => row.note)
-    .map(({ leadId, row }) => noteIdOf(leadId, row.note));
-
+  const leadIds = updates.map(update => update.leadId);
   return retryIfContended(async () => {
-    const [leads, notes] = await Promise.all([
-      readExisting(
-        data.leads,
-        updates.map(update => update.leadId),
-      ).then(byId),
-      readExisting(data.activities, noteIds).then(byId),
-    ]);
-    const batch = data.db.batch();
+    const snapshots = byId(await readExisting(data.leads, leadIds));
     const missed: Rejection[] = [];
-    for (const { leadId, row } of updates) {
-      const snapshot = leads.get(leadId);
+    const edits = updates.flatMap(update => {
+      const snapshot = snapshots.get(update.leadId);
       const lead = snapshot?.data();
-      if (!snapshot || lead?.deletedAt !== null || !oversees(member, lead.ownerId)) {
-        missed.push({ row: row.number, cause: 'duplicate' });
-        continue;
-      }
-      const changes: Partial<Lead> = changesFrom(row, lead);
+      if (snapshot && lead?.deletedAt === null && oversees(member, lead.ownerId))
+        return { ...update, ...updateOf(update, lead), snapshot, lead };
+      missed.push({ row: update.row.number, cause: 'duplicate' });
+      return [];
+    });
+    const noteIds = edits.filter(edit => edit.note).map(edit => noteIdOf(edit.leadId, edit.note));
+    const notes = byId(await readExisting(data.activities, noteIds));
+
+    const batch = data.db.batch();
+    for (const { leadId, row, changes, note, snapshot, lead } of edits) {
       if (lead.optedOutAt === null && hasOptedOut({ ...lead, ...changes }))
         changes.optedOutAt = now;
-      const hasNewNote = row.note !== '' && !notes.has(noteIdOf(leadId, row.note));
-      if (hasNewNote) addNote(batch, caller, leadId, row.note, now);
-      if (hasNewNote || Object.keys(changes).length > 0)
-        batch.update(snapshot.ref, leadUpdate(changes), { lastUpdateTime: snapshot.updateTime });
+      if (note && !notes.has(noteIdOf(leadId, note))) {
+        addNote(batch, data, { leadId, note, at: now });
+        Object.assign(changes, remarkOf({ summary: note, at: now }));
+      }
+      if (Object.keys(changes).length === 0) missed.push({ row: row.number, cause: 'unchanged' });
+      else
+        batch.update(snapshot.ref, leadUpdateOver(lead, changes), {
+          lastUpdateTime: snapshot.updateTime,
+        });
     }
     await batch.commit();
     return missed;

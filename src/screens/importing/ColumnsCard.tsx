@@ -1,18 +1,19 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canAssign } from '../../../domain/access';
 import { importLabels, type ImportField, type Mapping } from '../../../domain/importing/fields';
 import type { Table } from '../../../domain/importing/table';
+import { ADDRESS_FIELDS } from '../../../domain/leadFields/addresses';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { MultiOptionSheet, OptionSheet, type Option } from '../../components/OptionSheet';
 import { PickerField } from '../../components/PickerField';
 import { usePreferences } from '../../context/PreferencesProvider';
 import { useTeam } from '../../context/team';
-import { excerpt } from './excerpt';
+import { useColumnOptions } from './useColumnOptions';
 
 const ALWAYS_SHOWN: ImportField[] = ['name', 'phone', 'email'];
-const TAKES_SEVERAL: ImportField[] = ['name', 'phone', 'email', 'tags', 'notes'];
+const TAKES_SEVERAL: ImportField[] = ['name', ...ADDRESS_FIELDS, 'address', 'tags', 'notes'];
 
 interface Props {
   table: Table;
@@ -20,29 +21,21 @@ interface Props {
   onChange(mapping: Mapping): void;
 }
 
-/** Each field with the columns that feed it. Fields that had none at first wait behind a button. */
+/** Each field with the columns that feed it. Fields that have none wait behind a button. */
 export function ColumnsCard({ table, mapping, onChange }: Props) {
   const { t } = useTranslation();
   const { language } = usePreferences();
   const { me, workspace } = useTeam();
-  const [firstMapping] = useState(mapping);
-  const [showsAll, setShowsAll] = useState(false);
-
-  const options = useMemo(
-    () =>
-      table.headings.map((heading, column) => ({
-        value: column,
-        label: excerpt(heading) || t('importing.map.unnamedColumn', { number: column + 1 }),
-        detail: excerpt(table.rows.find(row => row.cells[column])?.cells[column] ?? ''),
-      })),
-    [table, t],
-  );
+  // Once every field shows, their order is held, so that none moves under the member's thumb.
+  const [heldMapping, setHeldMapping] = useState<Mapping>();
+  const showsAll = heldMapping !== undefined;
+  const options = useColumnOptions(table);
 
   const fields = [...importLabels(workspace, language)].filter(
     ([field]) => field !== 'owner' || canAssign(me),
   );
   const main = fields.filter(
-    ([field]) => ALWAYS_SHOWN.includes(field) || firstMapping[field]?.length,
+    ([field]) => ALWAYS_SHOWN.includes(field) || (heldMapping ?? mapping)[field]?.length,
   );
   const others = fields.filter(entry => !main.includes(entry));
 
@@ -62,7 +55,7 @@ export function ColumnsCard({ table, mapping, onChange }: Props) {
         <Button
           variant="quiet"
           label={t('importing.map.moreFields')}
-          onPress={() => setShowsAll(true)}
+          onPress={() => setHeldMapping(mapping)}
         />
       )}
     </Card>

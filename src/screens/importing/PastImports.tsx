@@ -16,6 +16,8 @@ import { useBackend } from '../../hooks/useBackend';
 import { useFormat } from '../../hooks/useFormat';
 import { useNames } from '../../hooks/useNames';
 import { useWatched } from '../../hooks/useRemote';
+import { useStoreSelector } from '../../hooks/useStore';
+import { selectLead } from '../../store/selectors/leads';
 
 export function PastImports() {
   const { t } = useTranslation();
@@ -50,9 +52,16 @@ function PastImport({ record }: { record: ImportRecord }) {
   const names = useNames();
   const [isConfirming, setIsConfirming] = useState(false);
   const { id, fileName: name, byMemberId, counts, undoing } = record;
+  const keptNames = useStoreSelector(state =>
+    record.keptIds.flatMap(leadId => selectLead(state, leadId)?.name ?? []).join(', '),
+  );
 
   function outcome() {
-    if (undoing) return t('importing.history.undone', { ...undoing });
+    if (undoing) {
+      const more = undoing.kept > record.keptIds.length ? '…' : '';
+      const undone = t('importing.history.undone', { ...undoing });
+      return keptNames ? `${undone} (${keptNames}${more})` : undone;
+    }
     return counts
       ? t('importing.history.counts', { ...counts })
       : t('importing.history.unfinished');

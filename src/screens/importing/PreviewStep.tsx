@@ -1,38 +1,34 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
-import type { ImportChoices } from '../../../domain/importing/calls';
-import { planImport } from '../../../domain/importing/plan';
+import { MATCH_CHOICES } from '../../../domain/importing/choices';
 import type { ReadRow } from '../../../domain/importing/readRow';
-import { ContactIndex } from '../../../domain/leadFields/addresses';
 import { watchImport } from '../../api/imports';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { ProgressNote } from '../../components/ProgressNote';
 import { ScrollScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { SwitchRow } from '../../components/Toggles';
 import { useTeam } from '../../context/team';
 import type { Action } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
 import { useCarriedScope } from '../../hooks/useCarriedScope';
+import { useFormat } from '../../hooks/useFormat';
 import { useWatched } from '../../hooks/useRemote';
 import { useIsOnline, useStoreSelector } from '../../hooks/useStore';
-import type { RootState } from '../../store/rootReducer';
-import { selectDownload, selectLeads } from '../../store/selectors/leads';
+import { selectDownload } from '../../store/selectors/leads';
+import { ChoiceCard } from '../exporting/ChoiceCard';
 import { CountTiles } from './CountTiles';
-import type { Draft } from './draft';
+import { MonthFirstWarnings } from './DatesCard';
+import type { ChoiceProps } from './draft';
 import { RowsCard } from './RowsCard';
+import { usePlan } from './usePlan';
 
 const ROWS_SHOWN = 5;
 
-interface Props {
-  draft: Draft;
+interface Props extends ChoiceProps {
   rows: ReadRow[];
   send: Action<[]>;
-  onChoose(changes: Partial<ImportChoices>): void;
   onBack(): void;
 }
 
@@ -40,14 +36,18 @@ export function PreviewStep({ draft, rows, send, onChoose, onBack }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const hasEveryLead = useHasEveryLead();
-  const { updatesExisting } = draft.choices;
-  const plan = usePlan(rows, updatesExisting);
+  const format = useFormat();
+  const { onMatch } = draft.choices;
+  const { plan, differing } = usePlan(rows, onMatch);
 
   const imported = [...plan.creates, ...plan.updates.map(update => update.row)];
   const unread = imported.filter(row => row.problems.length > 0).length;
   const laterProblems = rows
     .slice(ROWS_SHOWN)
     .filter(row => row.isMisaligned || row.problems.length > 0);
+  const openValue = plan.creates
+    .filter(row => row.stage.kind === 'open')
+    .reduce((sum, row) => sum + (row.fields.dealValue ?? 0), 0);
   const counts = {
     created: plan.creates.length,
     updated: plan.updates.length,
@@ -88,6 +88,11 @@ export function PreviewStep({ draft, rows, send, onChoose, onBack }: Props) {
       footer={footer}
     >
       <CountTiles step="preview" counts={counts} />
+      {openValue > 0 && (
+        <Text color="muted">
+          {t('importing.preview.openValue', { amount: format.money(openValue) })}
+        </Text>
+      )}
       {!hasEveryLead && (
         <Text variant="caption" color="muted">
           {t('importing.preview.unseenLeads')}
@@ -96,15 +101,22 @@ export function PreviewStep({ draft, rows, send, onChoose, onBack }: Props) {
       {unread > 0 && (
         <Banner tone="warning" text={t('importing.preview.unreadRows', { count: unread })} />
       )}
-      <Card>
-        <SwitchRow
-          title={t('importing.preview.updateExisting')}
-          detail={t('importing.preview.updateDetail')}
-          value={updatesExisting}
+      <MonthFirstWarnings draft={draft} onPress={send.isBusy ? undefined : onBack} />
+      {differing > 0 && (
+        <Banner tone="warning" text={t('importing.preview.differing', { count: differing })} />
+      )}
+      {(plan.skipped.length > 0 || onMatch !== 'skip' || !hasEveryLead) && (
+        <ChoiceCard
+          title={t('importing.preview.matches')}
+          options={MATCH_CHOICES.map(value => ({
+            value,
+            ...t(`importing.preview.onMatch.${value}`, { returnObjects: true }),
+          }))}
+          value={onMatch}
           disabled={send.isBusy}
-          onChange={isOn => onChoose({ updatesExisting: isOn })}
+          onChange={choice => onChoose({ onMatch: choice })}
         />
-      </Card>
+      )}
       <RowsCard
         title={t('importing.preview.firstRows')}
         rows={rows.slice(0, ROWS_SHOWN)}
@@ -119,19 +131,6 @@ export function PreviewStep({ draft, rows, send, onChoose, onBack }: Props) {
         />
       )}
     </ScrollScreen>
-  );
-}
-
-/** Plans against the leads as they were when the preview opened, so the import's own do not turn into duplicates as they arrive. */
-function usePlan(rows: ReadRow[], updatesExisting: boolean) {
-  const store = useStore<RootState>();
-  const matches = useMemo(() => {
-    const inFile = new ContactIndex(rows.map(row => row.fields));
-    return selectLeads(store.getState()).filter(lead => inFile.find(lead));
-  }, [store, rows]);
-  return useMemo(
-    () => planImport(rows, matches, () => updatesExisting),
-    [rows, matches, updatesExisting],
   );
 }
 

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { importLabels } from '../../../domain/importing/fields';
+import { FILE_LABELS, importLabels } from '../../../domain/importing/fields';
 import type { ImportPlan } from '../../../domain/importing/plan';
 import type { ReadRow } from '../../../domain/importing/readRow';
 import { asNote, describeFields } from '../../../domain/leadFields/describe';
 import { isFatal } from '../../../domain/leadFields/read';
-import { ACTIVITY_LIMITS } from '../../../domain/model/timeline';
 import { formatPhone } from '../../../domain/wording/format';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -12,8 +11,11 @@ import { Column, Divider, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { usePreferences } from '../../context/PreferencesProvider';
 import { useTeam } from '../../context/team';
+import { useNames } from '../../hooks/useNames';
 import { OUTCOME_LOOKS } from './CountTiles';
 import { excerpt } from './excerpt';
+
+const NOTE_LINES = 4;
 
 interface Props {
   title: string;
@@ -45,15 +47,24 @@ function RowPreview({ row, plan }: { row: ReadRow; plan: ImportPlan }) {
   const { workspace } = useTeam();
   const { outcome, cause } = outcomeOf(row.number, plan);
   const labels = importLabels(workspace, language);
+  const names = useNames();
+  const keptAs = plan.kept.find(kept => kept.row === row.number)?.as;
 
-  const { name, phone, email, city, dealValue, expectedCloseDate, nextFollowUpAt, custom } =
-    row.fields;
+  const { name, phone, email, city, source, status, score, ...others } = row.fields;
   const contact = [phone && formatPhone(phone), email, city].filter(Boolean).join(' · ');
-  const details = describeFields(
-    { dealValue, expectedCloseDate, nextFollowUpAt, custom },
-    workspace,
-    language,
-  );
+  const { texts, stage, ownerId, note } = row;
+  const said = {
+    ...others,
+    ...(texts.source && { source }),
+    ...(texts.status && { status }),
+    ...(texts.score && { score }),
+  };
+  const details = [
+    { label: FILE_LABELS[language].stage, value: stage.name },
+    ...(ownerId ? [{ label: FILE_LABELS[language].owner, value: names.member(ownerId) }] : []),
+  ]
+    .filter(() => outcome === 'created')
+    .concat(describeFields(said, workspace, language));
   const badText = row.isMisaligned ? '' : row.problems.find(isFatal)?.text;
 
   return (
@@ -71,6 +82,16 @@ function RowPreview({ row, plan }: { row: ReadRow; plan: ImportPlan }) {
           {asNote(details)}
         </Text>
       )}
+      {note !== '' && !cause && (
+        <Text variant="caption" color="info" numberOfLines={NOTE_LINES}>
+          {t('importing.preview.note', { text: note.split('\n').map(excerpt).join(' · ') })}
+        </Text>
+      )}
+      {keptAs && (
+        <Text variant="body" color="success">
+          {t(`importing.keptAs.${keptAs}`)}
+        </Text>
+      )}
       {cause ? (
         <Text variant="body" color={OUTCOME_LOOKS[outcome].tone}>
           {t(`importing.causes.${cause}`)}
@@ -79,9 +100,7 @@ function RowPreview({ row, plan }: { row: ReadRow; plan: ImportPlan }) {
       ) : (
         row.problems.map(({ field, text }) => (
           <Text key={field} variant="body" color="warning">
-            {field === 'notes'
-              ? t('importing.preview.longNote', { limit: ACTIVITY_LIMITS.summary })
-              : t('importing.preview.unread', { label: labels.get(field), text: excerpt(text) })}
+            {t('importing.preview.unread', { label: labels.get(field), text: excerpt(text) })}
           </Text>
         ))
       )}

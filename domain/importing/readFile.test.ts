@@ -1,6 +1,6 @@
-import { readCsv } from './readCsv';
+import { readTextFile } from './readFile';
 
-const read = content => readCsv(Buffer.from(content));
+const read = content => readTextFile(Buffer.from(content)).table;
 const ASHA = ['Asha', '9876500101'];
 
 test.each([
@@ -44,6 +44,12 @@ test.each([
   ['5,001 rows', 'tooManyRows', `Name,Phone\n${'Asha,9876500101\n'.repeat(5001)}`],
   ['501 columns', 'tooManyColumns', 'a,'.repeat(501)],
   ['over 2 MB', 'tooLarge', Buffer.alloc(2 * 1024 * 1024 + 1, 'a')],
+  [
+    'long headings on every row',
+    'tooMuchText',
+    `Name,Phone,${'a'.repeat(3000)}\n${'A,1,x\n'.repeat(5000)}`,
+  ],
+  ['a web page', 'webPage', '<table><tr><td>Name</td><td>Phone</td></tr></table>'],
   ['a letter', 'notTable', 'Dear Asha,\nHello, and thank you.\n'],
   ['JSON', 'notTable', JSON.stringify([{ name: 'Asha', phone: '9876500101' }], null, 2)],
   ['a picture', 'notUnicode', [0x89, 0x50, 0x4e, 0x47]],
