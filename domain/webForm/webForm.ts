@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { ADDRESS_FIELDS } from '../leadFields/addresses';
 import { FIELD_LABELS } from '../leadFields/labels';
 import { LEAD_LIMITS } from '../leadFields/schema';
+import { fieldsThatAre } from '../leadFields/uses';
 import { LANGUAGES, type Language } from '../model/member';
 import {
   fieldsInUse,
@@ -13,7 +15,9 @@ import { textSchema } from '../schemas';
 /** A workspace has one form, stored under this id. */
 export const WEB_FORM_ID = 'main';
 
-const STANDARD_FIELDS = ['name', 'phone', 'email', 'city', 'area', 'dealValue'] as const;
+const STANDARD_FIELDS = [
+  ...new Set(['name', ...ADDRESS_FIELDS, ...fieldsThatAre('enquired')] as const),
+];
 
 export const formSettingsSchema = z.object({
   /** Names from `offeredFields`. */

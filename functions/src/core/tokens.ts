@@ -38,12 +38,18 @@ export async function revokeToken(
   issued.forEach(token => transaction.delete(token.ref));
 }
 
+/** Undefined if the token is unknown or revoked. */
+export async function findToken(db: Firestore, token: string) {
+  const found = await readOne(tokensIn(db).doc(derivedId(token)));
+  return found && { purpose: found.purpose, data: workspaceData(db, found.workspaceId) };
+}
+
 /** Undefined if the token is unknown, revoked or made for another purpose. */
 export async function workspaceOfToken(
   db: Firestore,
   purpose: string,
   token: string,
 ): Promise<WorkspaceData | undefined> {
-  const found = await readOne(tokensIn(db).doc(derivedId(token)));
-  return found?.purpose === purpose ? workspaceData(db, found.workspaceId) : undefined;
+  const found = await findToken(db, token);
+  return found?.purpose === purpose ? found.data : undefined;
 }

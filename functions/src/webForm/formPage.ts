@@ -3,12 +3,15 @@ import { LEAD_LIMITS } from '../../../domain/leadFields/schema';
 import type { Language } from '../../../domain/model/member';
 import { namedFields, VISITOR_LABELS, type FormField } from '../../../domain/webForm/webForm';
 import { html, type Html, type Page } from '../core/page';
-import { MAX_MESSAGE_LENGTH, type PostedTexts, type PostProblem } from '../intake/postedEnquiry';
+import type { PostedTexts, PostProblem } from '../intake/postedEnquiry';
 import type { LiveForm } from './forms';
 import { FORM_WORDS, type FormFault } from './words';
 
 /** A field that people never see, so only a robot fills it in. No browser autofills this name. */
 export const HONEYPOT = 'leave_blank';
+
+/** Even in Hindi, this leaves a post under its limit. */
+const MAX_MESSAGE_LENGTH = 5000;
 
 /** A post that was not taken. */
 export interface Attempt {
@@ -21,6 +24,9 @@ export interface Attempt {
 const INPUTS: Partial<Record<string, Html>> = {
   name: html`autocomplete="name" autocapitalize="words" maxlength="${LEAD_LIMITS.name}"`,
   phone: html`type="tel" autocomplete="tel"`,
+  secondPhone: html`type="tel" autocomplete="off"`,
+  company: html`autocomplete="organization" maxlength="${LEAD_LIMITS.name}"`,
+  address: html`autocomplete="street-address" maxlength="${LEAD_LIMITS.address}"`,
   email: html`type="email" autocomplete="email" maxlength="${LEAD_LIMITS.email}"`,
   city: html`autocomplete="address-level2" maxlength="${LEAD_LIMITS.place}"`,
   area: html`autocomplete="address-level3" maxlength="${LEAD_LIMITS.place}"`,
@@ -37,6 +43,9 @@ export function formPage({ workspace, form }: LiveForm, attempt?: Attempt): Page
   // A website's own form may have posted more than this one asks for, and that is kept too.
   const fields = namedFields([...form.fields, ...Object.keys(texts)], workspace, language);
   if (texts.source) fields.push({ name: 'source', label: VISITOR_LABELS[language].source });
+  const unasked = Object.entries(texts).filter(
+    ([name]) => !fields.some(each => each.name === name),
+  );
   const contacts = fields.map(({ name }) => name).filter(name => ['phone', 'email'].includes(name));
   const required = contacts.length === 1 ? ['name', ...contacts] : ['name'];
 
@@ -63,6 +72,7 @@ export function formPage({ workspace, form }: LiveForm, attempt?: Attempt): Page
       <div class="unseen" aria-hidden="true">
         <input name="${HONEYPOT}" tabindex="-1" autocomplete="off" />
       </div>
+      ${unasked.map(([name, text]) => html`<input type="hidden" name="${name}" value="${text}" />`)}
       <input type="hidden" name="visit" value="${randomUUID()}" />
       <input type="hidden" name="consent" value="yes" />
       <p class="notice">

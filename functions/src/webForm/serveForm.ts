@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import * as logger from 'firebase-functions/logger';
+import { isFatal } from '../../../domain/leadFields/read';
+import { linesOf, postedSchema, type Posted } from '../../../domain/portals/postedLines';
 import type { Route } from '../core/feature';
 import { derivedId } from '../core/ids';
 import type { Enquiry } from '../intake/enquiry';
@@ -13,15 +15,12 @@ import { findForm, type LiveForm } from './forms';
 import { repliesTo } from './replies';
 import { FORM_WORDS, type FormFault } from './words';
 
-/**
- * Read whether or not the form shows them, since a website may post a form of
- * its own. Nobody outside the team can set a lead's owner, stage, status or score.
- */
-const ALWAYS_READ = ['name', 'phone', 'email', 'city', 'area', 'source', 'message'];
 const HIDDEN_FIELDS = ['consent', 'visit', HONEYPOT];
 
 /** `on` is what a ticked checkbox posts. */
 const AGREEMENT = /^(yes|true|on|1)$/i;
+
+type FormPost = PostedEnquiry & { body: Posted };
 
 /** `/form/<token>`: a GET shows the form, and a POST from any origin sends an enquiry. */
 export const serveForm: Route = async (services, request, response) => {
@@ -47,29 +46,40 @@ export const serveForm: Route = async (services, request, response) => {
   if (!isPost) return reply.showForm(live);
 
   const { data, workspace, form } = live;
-  const posted = readPostedEnquiry(request.body, workspace, {
-    names: [...ALWAYS_READ, ...HIDDEN_FIELDS, ...form.fields],
+  // Everything is read, whether or not the form shows it, since a website may post a form of its own.
+  const body = postedSchema.parse(request.body);
+  const lines = linesOf(body).filter(({ label }) => !HIDDEN_FIELDS.includes(label));
+  const posted = readPostedEnquiry(lines, workspace, {
+    alsoRead: ['source'],
+    now: services.clock(),
     fallbackSource: form.defaultSource,
     language: form.language,
   });
-  const outcome = await takePost(services, live, posted, request.ip ?? '').catch(error => {
-    logger.error(`The form of workspace ${data.id} could not take an enquiry`, error);
-    return 'unavailable' as const;
-  });
+  const outcome = await takePost(services, live, { ...posted, body }, request.ip ?? '').catch(
+    error => {
+      logger.error(`The form of workspace ${data.id} could not take an enquiry`, error);
+      return 'unavailable' as const;
+    },
+  );
   if (outcome === 'taken') reply.thank(live);
-  else reply.askAgain(live, { ...posted, fault: outcome });
+  else
+    reply.askAgain(live, {
+      fault: outcome,
+      texts: posted.input,
+      problems: posted.problems.filter(isFatal),
+    });
 };
 
 async function takePost(
   services: Services,
   live: LiveForm,
-  posted: PostedEnquiry,
+  posted: FormPost,
   senderAddress: string,
 ): Promise<FormFault | 'taken'> {
   if (!(await admitPost(services, live.data, senderAddress))) return 'flood';
   // A robot is thanked like anyone else, so that it learns nothing.
-  if (posted.texts[HONEYPOT]) return 'taken';
-  if (posted.problems.length > 0) return 'badFields';
+  if (posted.body[HONEYPOT]) return 'taken';
+  if (posted.problems.some(isFatal)) return 'badFields';
 
   const enquiry = asEnquiry(posted, live);
   await receiveEnquiry(services, live.data, enquiry);
@@ -83,16 +93,13 @@ async function takePost(
   return 'taken';
 }
 
-function asEnquiry(
-  { texts, fields, answers }: PostedEnquiry,
-  { workspace, form }: LiveForm,
-): Enquiry {
+function asEnquiry({ body, fields, answers }: FormPost, { workspace, form }: LiveForm): Enquiry {
   const words = FORM_WORDS[form.language];
   const consent = { label: words.consentLabel, value: words.consent(workspace.name) };
-  const consented = AGREEMENT.test(texts.consent ?? '');
+  const consented = linesOf({ consent: body.consent }).some(({ value }) => AGREEMENT.test(value));
   return {
     // A double tap or a reload posts the same visit with the same texts, and so counts once.
-    id: derivedId(texts.visit || randomUUID(), JSON.stringify(texts)),
+    id: derivedId(body.visit ? JSON.stringify(body) : randomUUID()),
     origin: 'form',
     fields,
     answers: consented ? [...answers, consent] : answers,

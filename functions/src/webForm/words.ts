@@ -31,7 +31,6 @@ const en = {
     phone:
       'Enter a phone number such as 9876543210. Outside India, start with + and the country code.',
     email: 'Enter an email address such as name@example.com.',
-    dealValue: 'Enter an amount such as 50,000 or 45 lakh.',
   } as Partial<Record<string, string>>,
 };
 
@@ -64,7 +63,6 @@ const hi: typeof en = {
   advice: {
     phone: 'फ़ोन नंबर लिखें, जैसे 9876543210। भारत के बाहर का हो, तो + और देश के कोड से शुरू करें।',
     email: 'ईमेल पता लिखें, जैसे name@example.com।',
-    dealValue: 'रकम लिखें, जैसे 50,000 या 45 लाख।',
   },
 };
 

@@ -4,14 +4,18 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FileFormat } from '../../../domain/exporting/formats';
+import { mayExport } from '../../../domain/team/audit';
 import { AwaitLeads } from '../../components/AwaitLeads';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { ProgressNote } from '../../components/ProgressNote';
 import { ScopeNote } from '../../components/ScopeNote';
 import { ScrollScreen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
+import { SwitchRow } from '../../components/Toggles';
+import { useTeam } from '../../context/team';
 import { useCarriedScope } from '../../hooks/useCarriedScope';
 import { useNow } from '../../hooks/useNow';
 import { useIsOnline, useScreenSelector, useStoreSelector } from '../../hooks/useStore';
@@ -28,8 +32,24 @@ const FORMATS: Format[] = ['xlsx', 'csv', 'sheets'];
 
 type Scope = 'filtered' | 'all';
 
-export function ExportScreen({ route }: { route: RouteProp<ExportingRoutes, 'Export'> }) {
+interface Props {
+  route: RouteProp<ExportingRoutes, 'Export'>;
+}
+
+export function ExportScreen({ route }: Props) {
   const { t } = useTranslation();
+  const { me, workspace } = useTeam();
+  if (mayExport(me, workspace)) return <ExportChoices route={route} />;
+  return (
+    <ScrollScreen title={t('exporting.title')}>
+      <EmptyState icon={FileSpreadsheet} {...t('exporting.switchedOff', { returnObjects: true })} />
+    </ScrollScreen>
+  );
+}
+
+function ExportChoices({ route }: Props) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const now = useNow();
   const carried = useCarriedScope();
   const download = useStoreSelector(selectDownload);
@@ -39,6 +59,7 @@ export function ExportScreen({ route }: { route: RouteProp<ExportingRoutes, 'Exp
   const sheets = useSheetsExport();
   const [chosenScope, setScope] = useState<Scope>('filtered');
   const [format, setFormat] = useState<Format>('xlsx');
+  const [hasHistory, setHasHistory] = useState(false);
   const writing = format === 'sheets' ? sheets : file;
 
   const scopes: Scope[] = filtered.length < all.length ? ['filtered', 'all'] : ['all'];
@@ -52,7 +73,10 @@ export function ExportScreen({ route }: { route: RouteProp<ExportingRoutes, 'Exp
       return (
         <>
           <ProgressNote
-            text={t('exporting.writing', { done, total })}
+            text={t(
+              file.isBusy && file.isFetching ? 'exporting.history.fetching' : 'exporting.writing',
+              { done, total },
+            )}
             fraction={writing.fraction}
           />
           <Button variant="secondary" label={t('common.cancel')} onPress={writing.stop} />
@@ -74,13 +98,14 @@ export function ExportScreen({ route }: { route: RouteProp<ExportingRoutes, 'Exp
         </AwaitSheets>
       );
     }
+    if (hasHistory && !isOnline) return <Banner text={t('exporting.history.offline')} />;
     return (
       <>
         <ErrorBanner error={file.error} />
         <Button
           {...start}
           icon={Share2}
-          onPress={() => file.run(leadsIn[scope], format, fileScope)}
+          onPress={() => file.run(leadsIn[scope], { format, scope: fileScope, hasHistory })}
         />
       </>
     );
@@ -120,6 +145,17 @@ export function ExportScreen({ route }: { route: RouteProp<ExportingRoutes, 'Exp
               disabled={writing.isBusy}
               onChange={setFormat}
             />
+            {format !== 'sheets' && (
+              <Card>
+                <SwitchRow
+                  title={t('exporting.history.title')}
+                  detail={t('exporting.history.detail')}
+                  value={hasHistory}
+                  disabled={writing.isBusy}
+                  onChange={setHasHistory}
+                />
+              </Card>
+            )}
             <Text variant="caption" color="muted">
               {t('exporting.contents')}
             </Text>

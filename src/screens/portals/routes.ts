@@ -1,5 +1,8 @@
 import type { ScreensOf } from '../../navigation/ScreensOf';
+import { PortalsScreen } from './PortalsScreen';
 
-export type PortalsRoutes = {};
+export type PortalsRoutes = {
+  Portals: undefined;
+};
 
-export const portalsScreens: ScreensOf<PortalsRoutes> = {};
+export const portalsScreens: ScreensOf<PortalsRoutes> = { Portals: PortalsScreen };
