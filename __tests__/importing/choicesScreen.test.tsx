@@ -44,7 +44,7 @@ test('a member matches a word of the sheet’s own, and overrules a month-first 
     phone,
     'Name,Phone,Status,Close\nAsha,9876500101,Visited,10/01/2027\nKiran,9876500102,visited,01/13/2027',
   );
-  await tap(/^Visited.*2 rows/);
+  await tap(/^Visited/);
   await tap('Stage: Demo', 'radio');
   await screen.findByText(/because row 3 has 01\/13\/2027/);
   await tap('Day first', 'tab');

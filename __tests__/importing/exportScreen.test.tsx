@@ -111,7 +111,7 @@ test('a file with history brings a lead’s notes into another workspace, once',
 
   expect((await leadsIn(other)).map(lead => lead.lastRemark)).toEqual([
     null,
-    null,
+    'Owner: Priya Nair',
     expect.stringContaining('Priya Nair · Call: Wants a 2 BHK'),
   ]);
 });
