@@ -34,7 +34,7 @@ test('a double tap does one thing, wherever it lands', async ({ phone, demo, pag
   await test.step('Log call, Done, Save note and Save each log nothing more', async () => {
     await phone.openTab('Leads');
     await phone.type(/^Search/, lead.phone);
-    await phone.text(lead.name).first().tap();
+    await phone.tap(new RegExp(`^${lead.name}`));
     await twice('Log call', 150);
     await twice('Done', 200);
     await phone.tap('Add note');

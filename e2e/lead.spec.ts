@@ -16,6 +16,7 @@ test('an Agent calls a lead, logs the outcome and sets the next date', async ({ 
   await phone.signIn(demo.agents[0]);
   await openALead(phone, demo, demo.agents[0]);
   await phone.tap('Call');
+  await expect(phone.text('Log this activity?')).toBeInViewport();
   await phone.photograph('log-this');
   await phone.tap('No answer');
   await phone.photograph('call-logged');

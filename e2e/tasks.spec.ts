@@ -32,7 +32,7 @@ test('a Manager gives a task to an Agent, who finds it behind the bell and ticks
   await phone.tap('Notifications, 1 unread');
   await phone.photograph('inbox');
   await phone.tap(/Print the new brochures/);
-  await expect(phone.text('From Manoj Verma')).toBeVisible();
+  await expect(phone.control('Mark as done From Manoj Verma', 'checkbox')).toBeVisible();
   await phone.photograph('task');
   await phone.tap('Back');
   await phone.tap('Back');

@@ -66,7 +66,7 @@ test('closing the sheet after an early call says that the follow-up stands', asy
 
   await tap('Close');
 
-  expect(await screen.findByText('Call logged · Follow-up: 3 Apr 2999, 4:00 pm')).toBeOnTheScreen();
+  expect(await screen.findByText('Call logged · Due 3 Apr 2999, 4:00 pm')).toBeOnTheScreen();
 });
 
 test('an app that is ended during the call comes back to its sheet', async () => {

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { createRequiredContext } from '../context/createRequiredContext';
 import { Column } from './Layout';
 import { changeToastLayout } from './toastLayout';
+import { withdrawToastAction } from './Toasts';
 
 /** Called by a sheet as it opens. The function it returns is called as it closes. */
 const [CoverContext, useCoverScreen] = createRequiredContext<() => () => void>('SheetHost');
@@ -12,6 +13,7 @@ export { useCoverScreen };
 export function SheetHost({ children }: { children: ReactNode }) {
   const [openCount, setOpenCount] = useState(0);
   const cover = useCallback(() => {
+    withdrawToastAction();
     setOpenCount(count => count + 1);
     return () => setOpenCount(count => count - 1);
   }, []);

@@ -21,7 +21,10 @@ interface ToastAction {
 
 const SHOWN_MS = { success: 2500, problem: 5000, withAction: 8000 };
 
+let offersAction = false;
+
 export function showToast(text: string, tone: Tone = 'success', action?: ToastAction): void {
+  offersAction = action !== undefined;
   const toRead = tone === 'success' ? SHOWN_MS.success : SHOWN_MS.problem;
   Toast.show({
     type: 'note',
@@ -30,6 +33,11 @@ export function showToast(text: string, tone: Tone = 'success', action?: ToastAc
     visibilityTime: action ? SHOWN_MS.withAction : toRead,
   });
   AccessibilityInfo.announceForAccessibility(text);
+}
+
+/** For when the member has gone on to something else, so that Undo cannot be taken to mean that. */
+export function withdrawToastAction(): void {
+  if (offersAction) Toast.hide();
 }
 
 const config: ToastConfig = {
@@ -55,7 +63,6 @@ export function Toasts() {
 
 function Note({ text, tone, action }: { text: string; tone: Tone; action?: ToastAction }) {
   const { colors } = useTheme();
-  const isSheetOpen = useToastLayout('isSheetOpen');
   const [toastHeight, setToastHeight] = useState(0);
   useEffect(() => {
     changeToastLayout({ toastHeight });
@@ -64,12 +71,15 @@ function Note({ text, tone, action }: { text: string; tone: Tone; action?: Toast
 
   return (
     <View onLayout={event => setToastHeight(event.nativeEvent.layout.height)} style={styles.margin}>
-      <Row gap="md" style={[styles.note, { backgroundColor: colors[tone] }]}>
+      <Row
+        gap="md"
+        style={[styles.note, !action && styles.untouchable, { backgroundColor: colors[tone] }]}
+      >
         <Icon icon={tone === 'success' ? CircleCheck : CircleAlert} color="onFill" />
         <Text variant="body" color="onFill" style={styles.text}>
           {text}
         </Text>
-        {action && !isSheetOpen && <ActionButton {...action} />}
+        {action && <ActionButton {...action} />}
       </Row>
     </View>
   );
@@ -98,6 +108,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   note: { minHeight: size.target, paddingHorizontal: space.md, borderRadius: radius.row },
+  untouchable: { pointerEvents: 'none' },
   text: { flex: 1, paddingVertical: space.sm },
   action: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },

@@ -16,7 +16,7 @@ export const contacting = {
   minutes: 'Minutes',
   badMinutes: 'Whole minutes, up to {{max, number}}.',
   stillDue: 'Still due: {{when}}. If this was it, choose what comes next.',
-  nextAt: 'Follow-up: {{when}}',
+  nextAt: 'Due {{when}}',
   retryAt: 'Try again: {{when}}',
   markLost: 'Mark as lost',
   sendFile: 'Send a file',

@@ -19,6 +19,9 @@ import { BookingSheet } from '../tasks/BookingSheet';
 import { TASK_ICONS } from '../tasks/taskIcons';
 import { FollowUpRow } from './FollowUpRow';
 
+/** The Tasks tab has the rest. */
+const MOST_VISITS_SHOWN = 3;
+
 interface Props {
   lead: Lead;
   now: number;
@@ -33,7 +36,7 @@ export function NextSteps({ lead, now }: Props) {
   return (
     <Card style={styles.card}>
       <FollowUpRow lead={lead} now={now} />
-      <NextVisit lead={lead} now={now} />
+      <BookedVisits lead={lead} now={now} />
       <Divider />
       <Row wrap gap="xs">
         <Button
@@ -57,24 +60,25 @@ export function NextSteps({ lead, now }: Props) {
   );
 }
 
-function NextVisit({ lead: { id: leadId }, now }: Props) {
+function BookedVisits({ lead: { id: leadId }, now }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const visit = useScreenSelector(state =>
-    selectLeadTasks(state, leadId).find(({ done, kind }) => !done && hasPlace(kind)),
-  );
-  if (!visit) return null;
+  const tasks = useScreenSelector(state => selectLeadTasks(state, leadId));
+  const visits = tasks.filter(({ done, kind }) => !done && hasPlace(kind));
 
-  return (
-    <ListRow
-      icon={TASK_ICONS[visit.kind]}
-      tone={visit.dueAt > now ? 'accent' : 'danger'}
-      title={`${t(`tasks.kinds.${visit.kind}`)} · ${format.dayAndTime(visit.dueAt, now)}`}
-      detail={visit.place ?? undefined}
-      onPress={() => navigation.navigate('TaskForm', { taskId: visit.id, leadId })}
-    />
-  );
+  return visits
+    .slice(0, MOST_VISITS_SHOWN)
+    .map(visit => (
+      <ListRow
+        key={visit.id}
+        icon={TASK_ICONS[visit.kind]}
+        tone={visit.dueAt > now ? 'accent' : 'danger'}
+        title={`${t(`tasks.kinds.${visit.kind}`)} · ${format.dayAndTime(visit.dueAt, now)}`}
+        detail={visit.place ?? undefined}
+        onPress={() => navigation.navigate('TaskForm', { taskId: visit.id, leadId })}
+      />
+    ));
 }
 
 const styles = StyleSheet.create({

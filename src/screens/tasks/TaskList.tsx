@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Task } from '../../../domain/model/task';
 import { groupTasks, TASK_GROUPS, type TaskGroup } from '../../../domain/tasks/groups';
-import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingButton';
 import { ListGap } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
@@ -58,6 +57,6 @@ function GroupHeading({ id, count }: Heading) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   heading: { paddingTop: space.sm },
 });

@@ -21,7 +21,6 @@ import { useStoreSelector } from '../../hooks/useStore';
 import { selectLead } from '../../store/selectors/leads';
 import { space } from '../../theme/tokens';
 import { ContactIcon } from '../contacting/ContactIcons';
-import { TASK_ICONS } from './taskIcons';
 import { useTickTask } from './useTickTask';
 
 interface Props {
@@ -86,7 +85,10 @@ function TaskWords({ task, now, lead }: Props & { lead: Lead | undefined }) {
     if (createdById === null || createdById === me.id) return null;
     return t('tasks.givenBy', { name: names.member(createdById) });
   }
-  const detail = [lead?.name, task.place, otherParty()].filter(Boolean).join(' · ');
+  const needsKind = kind !== 'todo' && kindName !== title;
+  const detail = [needsKind && kindName, lead?.name, task.place, otherParty()]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <>
@@ -98,11 +100,8 @@ function TaskWords({ task, now, lead }: Props & { lead: Lead | undefined }) {
           {detail}
         </Text>
       )}
-      <Row wrap gap="xs" style={styles.when}>
+      <Row style={styles.when}>
         <WhenBadge task={task} now={now} />
-        {kind !== 'todo' && kindName !== title && (
-          <Badge tone="accent" icon={TASK_ICONS[kind]} label={kindName} />
-        )}
       </Row>
     </>
   );

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { assignableMembers } from '../../../domain/access';
 import type { Task } from '../../../domain/model/task';
-import { FloatingButton } from '../../components/FloatingButton';
+import { PlusButton } from '../../components/PlusButton';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { EmptyState, LoadingState, OfflineState } from '../../components/States';
@@ -45,7 +44,12 @@ export function TasksScreen() {
   const list = isOffered[chosen] ? chosen : 'mine';
 
   return (
-    <Screen title={t('common.tabs.Tasks')}>
+    <Screen
+      title={t('common.tabs.Tasks')}
+      actions={
+        <PlusButton label={t('tasks.add')} onPress={() => navigation.navigate('TaskForm')} />
+      }
+    >
       <View style={styles.lists}>
         <Segmented<List>
           options={LISTS.filter(value => isOffered[value]).map(value => ({
@@ -61,11 +65,6 @@ export function TasksScreen() {
       )}
       {list === 'team' && <TeamTasks />}
       {list === 'done' && <DoneTasks />}
-      <FloatingButton
-        icon={Plus}
-        label={t('tasks.add')}
-        onPress={() => navigation.navigate('TaskForm')}
-      />
     </Screen>
   );
 }
