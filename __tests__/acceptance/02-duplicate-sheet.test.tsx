@@ -7,6 +7,8 @@ test('adding +91 98765 43210 when 9876543210 exists shows the duplicate sheet', 
   await openApp(admin);
   await openTab('Leads');
   await addLead('Kiran Rao', '9876543210');
+  await screen.findByRole('tab', { name: 'Timeline' });
+  await tap('Back');
 
   await addLead('K. Rao', '+91 98765 43210');
 

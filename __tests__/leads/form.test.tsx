@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { sendPuneTo } from '../../dev/sample/demoIntake';
 import { choose, openApp, openTab, pickDate, tap, type } from '../support/app';
 import { createTeam, createWorkspace } from '../support/server';
-import { expectListed, expectOnServer, openEditor, openNewLead } from './steps';
+import { expectOnServer, expectOpen, fillIn, openEditor, openNewLead } from './steps';
 
 async function editLead(values) {
   const team = await createTeam();
@@ -19,6 +20,14 @@ test('every field is saved as it is meant, however it was typed', async () => {
     City: 'Pune',
     Area: 'Baner',
     'Deal value': '4,50,000',
+    'Deal name': '2 BHK',
+  });
+  await tap('Second phone, company, address');
+  await tap('Score, close date, tags');
+  await fillIn({
+    'Second phone': '99887-76655',
+    Company: 'Rao & Co',
+    Address: '14, MG Road',
     Tags: 'NRI, Investor,',
   });
   await choose('Source', 'Referral');
@@ -35,6 +44,10 @@ test('every field is saved as it is meant, however it was typed', async () => {
     name: 'Kiran Rao',
     phone: '+919876543210',
     email: 'kiran@example.com',
+    secondPhone: '+919988776655',
+    company: 'Rao & Co',
+    address: '14, MG Road',
+    dealName: '2 BHK',
     source: 'Referral',
     city: 'Pune',
     area: 'Baner',
@@ -73,7 +86,7 @@ test('a failed save keeps the input, and a retry saves it once', async () => {
   phone.storage.failsToWrite = false;
   await tap('Retry');
 
-  await expectListed('Kiran Rao');
+  await expectOpen('Kiran Rao');
   await expectOnServer(workspace, { name: 'Kiran Rao' });
 });
 
@@ -118,8 +131,7 @@ test('a Manager can give a new lead only to their own team', async () => {
 
 test('"Assign automatically" leaves the owner to the rules', async () => {
   const team = await createTeam();
-  const rule = { order: 0, field: 'city', value: 'Pune', roundRobinIndex: 0 };
-  await team.data.rules.add({ ...rule, assigneeIds: [team.otherAgent.id] });
+  await sendPuneTo(team.data, [team.otherAgent]);
   await openNewLead(team.admin, { Name: 'Kiran Rao', City: 'Pune' });
   await choose('Owner', 'Assign automatically');
   await tap('Save');
@@ -173,4 +185,74 @@ test('declining that move keeps the stage', async () => {
   await tap('Save');
 
   await expectOnServer(team, { status: 'lost', stageId: 'contact' });
+});
+
+test('a solo user chooses no owner', async () => {
+  await openNewLead((await createWorkspace()).admin, { Name: 'Kiran Rao' });
+  expect(screen.queryByLabelText(/^Owner:/)).not.toBeOnTheScreen();
+});
+
+test('rare fields are folded away unless they have a value', async () => {
+  await editLead({ company: 'Rao & Co' });
+  expect(screen.getByLabelText('Company')).toHaveDisplayValue('Rao & Co');
+  expect(screen.queryByLabelText('Tags')).not.toBeOnTheScreen();
+});
+
+test('a pasted message gives the phones and the email, and becomes the first note', async () => {
+  const workspace = await createWorkspace();
+  const message = 'My cousin wants a 2 BHK. 98765 43210 or 99887 76655, kiran@example.com';
+  const phone = await openNewLead(workspace.admin, { Name: 'Kiran Rao' });
+  phone.clipboard.text = message;
+  await tap('Paste a message');
+  await screen.findByDisplayValue(message);
+  await tap('Save');
+
+  await expectOnServer(workspace, {
+    phone: '+919876543210',
+    secondPhone: '+919988776655',
+    email: 'kiran@example.com',
+    lastRemark: message,
+  });
+});
+
+test('taking a deal out of Won asks first', async () => {
+  await editLead({ stageId: 'won' });
+  await choose('Stage', 'Demo');
+  await tap('Keep as won');
+
+  expect(await screen.findByLabelText('Stage: Won')).toBeOnTheScreen();
+});
+
+describe('a follow-up', () => {
+  const nextFollowUpAt = new Date('2031-03-01T14:30').getTime();
+
+  test('ends when the form closes the deal', async () => {
+    const team = await editLead({ nextFollowUpAt });
+    await choose('Stage', 'Won');
+    await tap('Save');
+
+    await expectOnServer(team, { stageId: 'won', nextFollowUpAt: null });
+  });
+
+  test('that is set with the close stands', async () => {
+    const team = await editLead({ nextFollowUpAt });
+    await choose('Stage', 'Won');
+    await tap(/^Next follow-up:/);
+    await pickDate('2031-06-01T10:00');
+    await tap('Save');
+
+    await expectOnServer(team, {
+      stageId: 'won',
+      nextFollowUpAt: new Date('2031-06-01T10:00').getTime(),
+    });
+  });
+
+  test('comes back if the member thinks again about closing', async () => {
+    const team = await editLead({ nextFollowUpAt });
+    await choose('Stage', 'Won');
+    await choose('Stage', 'Demo');
+    await tap('Save');
+
+    await expectOnServer(team, { stageId: 'demo', nextFollowUpAt });
+  });
 });

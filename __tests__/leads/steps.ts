@@ -20,7 +20,7 @@ export async function openNewLead(member, texts = {}) {
 
 export async function openEditor(member, leadName) {
   const phone = await openLeads(member);
-  await tap(leadName);
+  await tap(new RegExp(`^${leadName}`));
   await tap('Edit');
   await screen.findByText('Edit lead');
   return phone;
@@ -41,6 +41,12 @@ const listedNames = () => screen.queryAllByTestId('lead-name').map(name => name.
 /** In any order, since a list that recycles its rows does not draw them top to bottom. */
 export function expectListed(...names) {
   return waitFor(() => expect(listedNames().sort()).toEqual(names.sort()));
+}
+
+/** Waits for a lead's own screen. */
+export async function expectOpen(name) {
+  await screen.findByRole('tab', { name: 'Timeline' });
+  expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
 }
 
 /** Waits until the server's leads are these, in any order. Each gives only the fields that matter. */

@@ -8,6 +8,10 @@ export type Contact = Pick<LeadFields, AddressField>;
 
 export const NO_CONTACT: Contact = { phone: null, secondPhone: null, email: null };
 
+export function isAddressField(field: string): field is AddressField {
+  return ADDRESS_FIELDS.some(each => each === field);
+}
+
 export function contactOf({ phone, secondPhone, email }: Contact): Contact {
   return { phone, secondPhone, email };
 }

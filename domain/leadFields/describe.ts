@@ -18,11 +18,12 @@ export interface FieldLine {
 
 type Formats = { [Field in StandardField]?: (value: NonNullable<LeadFields[Field]>) => string };
 
-/** Each field that has a value, in words. */
+/** Each field that has a value, in words. The server, whose zone is nobody's, words times itself. */
 export function describeFields(
   fields: Partial<LeadFields>,
   workspace: Workspace,
   language: Language,
+  timeInWords = (time: number) => formatMoment(time, language),
 ): FieldLine[] {
   const formats: Formats = {
     phone: formatPhone,
@@ -30,7 +31,7 @@ export function describeFields(
     status: status => STATUS_LABELS[language][status],
     dealValue: amount => formatMoney(amount, workspace.currency),
     expectedCloseDate: day => formatDay(day, language),
-    nextFollowUpAt: time => formatMoment(time, language),
+    nextFollowUpAt: timeInWords,
     tags: tags => tags.join(', '),
   };
   function lineOf<Field extends StandardField>(field: Field): FieldLine {

@@ -31,3 +31,20 @@ test('a merge takes custom fields one by one', () => {
     differing: { custom: { project: 'Vista' } },
   });
 });
+
+test('a merge adds the tags that the lead lacks', () => {
+  const merge = mergeFields(aLead({ tags: ['NRI'] }), aLead({ tags: ['nri', 'Investor'] }));
+  expect(merge).toEqual({ filled: { tags: ['NRI', 'Investor'] }, differing: {} });
+});
+
+test('tags that a lead has no room for are reported', () => {
+  const tags = Array.from({ length: 20 }, (_, index) => `Tag ${index}`);
+  expect(mergeFields(aLead({ tags }), aLead({ tags: ['NRI'] })).differing).toEqual({
+    tags: ['NRI'],
+  });
+});
+
+test('another number becomes the second phone', () => {
+  const merge = mergeFields(aLead({ phone: '+919876543210' }), aLead({ phone: '+919988776655' }));
+  expect(merge).toEqual({ filled: { secondPhone: '+919988776655' }, differing: {} });
+});

@@ -1,4 +1,5 @@
-import { BLANK_FIELDS, type LeadFields } from './schema';
+import { sameText } from '../readers/text';
+import { BLANK_FIELDS, LEAD_LIMITS, type LeadFields, type StandardField } from './schema';
 import { fieldsThatAre, type FieldThatIs } from './uses';
 
 export interface Merge {
@@ -11,19 +12,26 @@ export interface Merge {
 /** What a form starts with, such as the source "Other" or a score of 0, says nothing of the lead. */
 const BLANKS: LeadFields = { ...BLANK_FIELDS, name: '' };
 
-/** The existing lead keeps every value it has, and its blanks are filled. */
-export function mergeFields(existing: LeadFields, given: LeadFields): Merge {
+/** The existing lead keeps every value it has, and its blanks are filled where `mayFill` allows. */
+export function mergeFields(
+  existing: LeadFields,
+  given: LeadFields,
+  mayFill: (field: StandardField) => boolean = () => true,
+): Merge {
   const incoming = { ...given, ...phonesBeside(existing, given) };
   const merge: Merge = { filled: {}, differing: {} };
 
   function mergeValue<Field extends FieldThatIs<'merged'>>(field: Field) {
     if (incoming[field] === BLANKS[field] || incoming[field] === existing[field]) return;
-    merge[existing[field] === BLANKS[field] ? 'filled' : 'differing'][field] = incoming[field];
+    const fills = existing[field] === BLANKS[field] && mayFill(field);
+    merge[fills ? 'filled' : 'differing'][field] = incoming[field];
   }
 
   function mergeTags() {
-    const tags = incoming.tags.filter(tag => !existing.tags.includes(tag));
-    if (tags.length > 0) merge[existing.tags.length === 0 ? 'filled' : 'differing'].tags = tags;
+    const further = incoming.tags.filter(tag => !existing.tags.some(held => sameText(held, tag)));
+    const added = further.slice(0, mayFill('tags') ? LEAD_LIMITS.tags - existing.tags.length : 0);
+    if (added.length > 0) merge.filled.tags = [...existing.tags, ...added];
+    if (added.length < further.length) merge.differing.tags = further.slice(added.length);
   }
 
   for (const field of fieldsThatAre('merged')) {

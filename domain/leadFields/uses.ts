@@ -1,4 +1,4 @@
-import type { StandardField } from './schema';
+import type { LeadFields, StandardField } from './schema';
 
 /**
  * - `merged`: fills the kept lead's blank, or else goes into a note.
@@ -39,8 +39,23 @@ export type FieldThatIs<Use extends FieldUse> = {
 
 export const STANDARD_FIELDS = Object.keys(FIELD_USES) as StandardField[];
 
+export function hasUse<Use extends FieldUse>(
+  field: StandardField,
+  use: Use,
+): field is FieldThatIs<Use> {
+  return FIELD_USES[field].some(each => each === use);
+}
+
 export function fieldsThatAre<Use extends FieldUse>(use: Use): FieldThatIs<Use>[] {
-  return STANDARD_FIELDS.filter((field): field is FieldThatIs<Use> =>
-    FIELD_USES[field].some(each => each === use),
-  );
+  return STANDARD_FIELDS.filter(field => hasUse(field, use));
+}
+
+/** A lead's values in these fields alone. */
+export function valuesIn<Field extends StandardField>(
+  fields: readonly Field[],
+  lead: Pick<LeadFields, Field>,
+): Partial<Pick<LeadFields, Field>> {
+  const values: Partial<Pick<LeadFields, Field>> = {};
+  for (const field of fields) values[field] = lead[field];
+  return values;
 }

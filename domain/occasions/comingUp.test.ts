@@ -43,6 +43,11 @@ test('a missed renewal stays for a week', () => {
   expect(daysOf(leads)).toEqual(['2027-01-01']);
 });
 
+test('today’s birthday is not pushed down by a missed renewal', () => {
+  const leads = [lead('a', { renewal: '2020-01-05' }), lead('b', { birthday: '1980-01-08' })];
+  expect(daysOf(leads)).toEqual(['2027-01-08', '2027-01-05']);
+});
+
 test('a birthday with no notice is gone the next day', () => {
   expect(daysOf([lead('a', { birthday: '1980-01-07' })])).toEqual([]);
 });

@@ -24,7 +24,7 @@ export function remindingFields(fields: readonly CustomField[]): RemindingField[
   );
 }
 
-/** The occasions that are near, or just missed, and not yet done. The earliest comes first. */
+/** The occasions that are near, or just missed, and not yet done: today's, then the earliest. */
 export function comingUp(
   leads: readonly Lead[],
   fields: readonly CustomField[],
@@ -36,7 +36,7 @@ export function comingUp(
       const from = daysAfter(today, -Math.min(daysBefore, MOST_DAYS_LATE));
       return occasionsBetween(leads, field, from, daysAfter(today, daysBefore));
     })
-    .sort(byDay);
+    .sort((a, b) => Number(b.day === today) - Number(a.day === today) || byDay(a, b));
 }
 
 export interface ReminderDay {

@@ -16,10 +16,10 @@ export type LineSource = FieldThatIs<'searched'> | CustomField | 'note';
 
 const SEARCHED_FIELDS = fieldsThatAre('searched');
 
-/** Calls `read` with each text of a lead that a search looks in. The name comes first. */
+/** Calls `read` with each text on a lead that a search looks in. The name comes first. */
 export function forEachLine(
   lead: Lead,
-  { customFields, notes }: SearchScope,
+  customFields: readonly CustomField[],
   read: (text: string, source: LineSource) => void,
 ): void {
   SEARCHED_FIELDS.forEach(field => {
@@ -30,6 +30,5 @@ export function forEachLine(
     const value = lead.custom[field.id];
     if (value) read(field.type === 'date' ? value.split('-').reverse().join('/') : value, field);
   });
-  notes.get(lead.id)?.forEach(note => read(note, 'note'));
   if (lead.lastRemark) read(lead.lastRemark, 'note');
 }

@@ -1,7 +1,7 @@
 import type { Lead } from '../model/lead';
-import { fold, numbersIn } from './fold';
 import { forEachLine, type LineSource, type SearchScope } from './lines';
-import { holdsNumber, termsOf, type Term } from './terms';
+import { prepareText } from './prepared';
+import { termsOf, testFor, type Term } from './terms';
 
 /** A longer line is cut so that its match shows on one line of a row. */
 const SHORT_LINE = 32;
@@ -18,19 +18,22 @@ export function matchedLine(lead: Lead, typed: string, scope: SearchScope): Matc
   if (terms.length === 0) return null;
 
   const lines: (MatchedLine & { held: Term[] })[] = [];
-  forEachLine(lead, scope, (whole, source) => {
+  function read(whole: string, source: LineSource) {
     for (const text of whole.split('\n'))
       lines.push({ source, text, held: terms.filter(term => holds(text, term)) });
-  });
+  }
+  // The last remark is only the start of a note, so a whole note is preferred to it.
+  const notes = scope.notes.get(lead.id) ?? [];
+  forEachLine({ ...lead, lastRemark: null }, scope.customFields, read);
+  for (const note of [...notes, lead.lastRemark ?? '']) read(note, 'note');
+
   const best = lines.reduce((a, b) => (b.held.length > a.held.length ? b : a));
   if (best.held.length === 0) return null;
   return { source: best.source, text: fromNearMatch(best.text, best.held) };
 }
 
 function holds(text: string, term: Term): boolean {
-  const folded = fold(text);
-  if ('word' in term) return folded.includes(term.word);
-  return holdsNumber(term)({ numbers: numbersIn(folded) });
+  return testFor(term)(prepareText(text));
 }
 
 function fromNearMatch(line: string, terms: Term[]): string {

@@ -1,50 +1,76 @@
 import type { Lead } from '../model/lead';
+import type { CustomField } from '../model/workspace';
 import { fold, numbersIn } from './fold';
-import { forEachLine, type SearchScope } from './lines';
+import { forEachLine } from './lines';
 
-/** A lead's text, folded once, so that a keystroke costs one look-up in one string. */
-export interface PreparedLead {
-  lead: Lead;
-  /** Starts with the name. */
+/** Text that is folded once, so that a keystroke costs one look in one string. */
+export interface PreparedText {
   text: string;
-  nameLength: number;
   numbers: string;
-  /** What it was made from, beside the lead. */
+}
+
+export interface PreparedLead extends PreparedText {
+  lead: Lead;
+  /** The text starts with the name. */
+  nameLength: number;
+  /** The custom fields that it holds. */
   fieldIds: string;
-  notes: readonly string[] | undefined;
 }
 
-// A lead or a list that changes is a new object, so what is kept for the old one goes with it.
+// A lead or a list of notes that changes is a new object, so what is kept for the old one goes with it.
 const byLead = new WeakMap<Lead, PreparedLead>();
-const byList = new WeakMap<readonly Lead[], { scope: SearchScope; prepared: PreparedLead[] }>();
+const byNotes = new WeakMap<readonly string[], PreparedText>();
 
-/** Does the work only for leads that it has not seen as they now are. */
-export function prepareLeads(leads: readonly Lead[], scope: SearchScope): PreparedLead[] {
-  const known = byList.get(leads);
-  if (known?.scope === scope) return known.prepared;
+let lastList: { leads: readonly Lead[]; fieldIds: string; prepared: PreparedLead[] } | undefined;
 
-  const fieldIds = scope.customFields.map(field => field.id).join();
-  const prepared = leads.map(lead => {
-    const held = byLead.get(lead);
-    const isCurrent = held?.fieldIds === fieldIds && held.notes === scope.notes.get(lead.id);
-    return isCurrent ? held : prepareLead(lead, scope, fieldIds);
-  });
-  byList.set(leads, { scope, prepared });
+export function prepareText(raw: string): PreparedText {
+  const text = fold(raw);
+  return { text, numbers: numbersIn(text) };
+}
+
+export function prepareNotes(notes: readonly string[]): PreparedText {
+  const prepared = byNotes.get(notes) ?? prepareText(notes.join('\n'));
+  byNotes.set(notes, prepared);
   return prepared;
 }
 
-function prepareLead(lead: Lead, scope: SearchScope, fieldIds: string): PreparedLead {
-  const lines: string[] = [];
-  forEachLine(lead, scope, line => lines.push(line));
-  const text = fold(lines.join('\n'));
-  const prepared = {
-    lead,
-    text,
-    nameLength: lines.length > 1 ? text.indexOf('\n') : text.length,
-    numbers: numbersIn(text),
-    fieldIds,
-    notes: scope.notes.get(lead.id),
+/** Gives a function that prepares a lead, unless it has been already. */
+export function leadPreparer(customFields: readonly CustomField[]) {
+  const fieldIds = idsOf(customFields);
+  return (lead: Lead): PreparedLead => {
+    const held = byLead.get(lead);
+    if (held?.fieldIds === fieldIds) return held;
+
+    const lines: string[] = [];
+    forEachLine(lead, customFields, line => lines.push(line));
+    const { text, numbers } = prepareText(lines.join('\n'));
+    const nameLength = lines.length > 1 ? text.indexOf('\n') : text.length;
+    const prepared = { lead, text, numbers, nameLength, fieldIds };
+    byLead.set(lead, prepared);
+    return prepared;
   };
-  byLead.set(lead, prepared);
+}
+
+export function prepareLeads(
+  leads: readonly Lead[],
+  customFields: readonly CustomField[],
+): PreparedLead[] {
+  const fieldIds = idsOf(customFields);
+  const { leads: before = [], prepared: known = [] } =
+    lastList?.fieldIds === fieldIds ? lastList : {};
+  if (before === leads) return known;
+
+  // A list is mostly the last one with a lead or two moved. Walking both in step saves looking each up.
+  const prepare = leadPreparer(customFields);
+  let place = 0;
+  const prepared = leads.map(lead => {
+    if (before[place] !== lead && before[place + 1] === lead) place++;
+    return (before[place] === lead && known[place++]) || prepare(lead);
+  });
+  lastList = { leads, fieldIds, prepared };
   return prepared;
+}
+
+function idsOf(fields: readonly CustomField[]): string {
+  return fields.map(field => field.id).join();
 }

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { BLANK_FIELDS } from '../leadFields/schema';
 import { searchLeads } from './searchLeads';
 
@@ -134,4 +135,33 @@ test('name matches come first, and whole names before those', () => {
     'Rahul Jain',
     'Asha Jain',
   ]);
+});
+
+test('typing letter by letter, while leads come and go, finds what a fresh search finds', () => {
+  const textOf = (...units) =>
+    fc.string({ unit: fc.constantFrom(...units), minLength: 1, maxLength: 6 });
+  const lead = fc
+    .record({
+      id: fc.uuid(),
+      name: textOf('a', 'b'),
+      city: textOf('a', 'b', '1'),
+      phone: textOf('0', '1', '9').map(digits => `+91${digits}`),
+    })
+    .map(someone);
+  const lists = fc
+    .array(lead, { minLength: 1 })
+    .chain(all => fc.array(fc.shuffledSubarray(all), { minLength: 2, maxLength: 2 }));
+  const idsFound = (list, typed) => searchLeads(list, typed).map(({ id }) => id);
+
+  fc.assert(
+    fc.property(lists, textOf('a', 'b', '0', '1', '9', ' '), (each, typed) => {
+      const steps = each.flatMap(list =>
+        [...typed].map((_, end) => [list, typed.slice(0, end + 1)]),
+      );
+      const inTurn = steps.map(([list, text]) => idsFound(list, text));
+      const afresh = steps.map(([list, text]) => idsFound(list.map(someone), text));
+      expect(inTurn).toEqual(afresh);
+    }),
+    { seed: 13, numRuns: 500 },
+  );
 });

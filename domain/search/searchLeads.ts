@@ -1,7 +1,18 @@
 import type { Lead } from '../model/lead';
 import { STANDARD_FIELDS_ONLY, type SearchScope } from './lines';
-import { prepareLeads, type PreparedLead } from './prepared';
-import { holdsNumber, termsOf, type Term } from './terms';
+import { prepareLeads, prepareNotes, type PreparedLead } from './prepared';
+import { narrows, termsOf, testFor, type Term } from './terms';
+
+interface Search {
+  leads: readonly Lead[];
+  scope: SearchScope;
+  terms: Term[];
+  /** In the order of `leads`. */
+  found: PreparedLead[];
+}
+
+/** Most keystrokes need look only among what the one before found. */
+let lastSearch: Search | undefined;
 
 /** The leads that hold every word typed. Name matches come first; otherwise the order is kept. */
 export function searchLeads(
@@ -11,18 +22,50 @@ export function searchLeads(
 ): readonly Lead[] {
   const terms = termsOf(typed);
   if (terms.length === 0) return leads;
-  // Each word moves its name matches to the front, so the first word, taken last, counts most.
-  return terms.reduceRight(holding, prepareLeads(leads, scope)).map(found => found.lead);
+
+  const candidates =
+    lastSearch?.leads === leads && lastSearch.scope === scope && narrows(terms, lastSearch.terms)
+      ? lastSearch.found
+      : prepareLeads(leads, scope.customFields);
+  const rankOf = terms.map(term => rankerFor(term, scope)).reduce(both);
+
+  const found: PreparedLead[] = [];
+  const piles = [...terms, null].map((): Lead[] => []);
+  candidates.forEach(candidate => {
+    const rank = rankOf(candidate);
+    if (rank === ABSENT) return;
+    found.push(candidate);
+    piles[rank]?.push(candidate.lead);
+  });
+  lastSearch = { leads, scope, terms, found };
+  return ([] as Lead[]).concat(...piles);
 }
 
-function holding(candidates: PreparedLead[], term: Term): PreparedLead[] {
-  if (!('word' in term)) return candidates.filter(holdsNumber(term));
-  const { word } = term;
-  const inName: PreparedLead[] = [];
-  const elsewhere: PreparedLead[] = [];
-  candidates.forEach(candidate => {
-    const at = candidate.text.indexOf(word);
-    if (at !== -1) (at < candidate.nameLength ? inName : elsewhere).push(candidate);
-  });
-  return inName.concat(elsewhere);
+/** How many of the terms a lead holds only outside its name. */
+type Ranker = (candidate: PreparedLead) => number;
+
+const [IN_NAME, ELSEWHERE, ABSENT] = [0, 1, -1];
+
+function rankerFor(term: Term, scope: SearchScope): Ranker {
+  const holds = testFor(term);
+  const noted = new Set<string>();
+  scope.notes.forEach((notes, leadId) => holds(prepareNotes(notes)) && noted.add(leadId));
+  const isNoted = noted.size > 0;
+
+  if (term.within === 'numbers')
+    return each => (holds(each) || (isNoted && noted.has(each.lead.id)) ? ELSEWHERE : ABSENT);
+  const { sought } = term;
+  return each => {
+    const at = each.text.indexOf(sought);
+    if (at !== -1) return at < each.nameLength ? IN_NAME : ELSEWHERE;
+    return isNoted && noted.has(each.lead.id) ? ELSEWHERE : ABSENT;
+  };
+}
+
+function both(first: Ranker, second: Ranker): Ranker {
+  return candidate => {
+    const a = first(candidate);
+    const b = a === ABSENT ? ABSENT : second(candidate);
+    return b === ABSENT ? ABSENT : a + b;
+  };
 }

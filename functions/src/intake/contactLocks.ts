@@ -15,11 +15,13 @@ export async function readContactLocks(data: WorkspaceData, contacts: readonly C
   const locks = recordsIn<{ id: string; expiresAt: number }>(data.workspace, 'contactLocks');
   const idsOf = (contact: Contact) => addressesOf(contact).map(address => derivedId(address));
   const existing = byId(await readExisting(locks, contacts.flatMap(idsOf)));
+  const taken = new Set<string>();
 
   return {
     take(batch: WriteBatch, contact: Contact, now: number) {
       const expiresAt = now + HOUR;
-      for (const id of idsOf(contact)) {
+      for (const id of idsOf(contact).filter(each => !taken.has(each))) {
+        taken.add(id);
         const lock = existing.get(id);
         if (lock)
           batch.update(lock.ref, stored({ expiresAt }), { lastUpdateTime: lock.updateTime });

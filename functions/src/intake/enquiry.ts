@@ -1,12 +1,18 @@
 import type { Alert } from '../../../domain/alerts/alert';
+import { addressesOf, isAddressField } from '../../../domain/leadFields/addresses';
 import { asNote, describeFields, type FieldLine } from '../../../domain/leadFields/describe';
 import { mergeFields } from '../../../domain/leadFields/merge';
 import type { LeadFields } from '../../../domain/leadFields/schema';
+import { hasUse } from '../../../domain/leadFields/uses';
+import { tracesOfEnquiry } from '../../../domain/leads/followUp';
 import { newLead, withFirstStageChange } from '../../../domain/leads/lifecycle';
-import type { Lead, LeadOrigin } from '../../../domain/model/lead';
+import { personOf, type Lead, type LeadOrigin } from '../../../domain/model/lead';
 import type { Language } from '../../../domain/model/member';
-import { ACTIVITY_LIMITS, newActivity } from '../../../domain/model/timeline';
+import type { Activity, StageChange } from '../../../domain/model/timeline';
 import type { Stage, Workspace } from '../../../domain/model/workspace';
+import { withOffers } from '../../../domain/people/offers';
+import { fieldsOfNextDeal, identityOf } from '../../../domain/people/person';
+import { entriesHolding } from './longEntries';
 
 /** Someone getting in touch, by any way in. */
 export interface Enquiry {
@@ -20,70 +26,83 @@ export interface Enquiry {
   consented?: boolean;
 }
 
+/** Where and when an enquiry arrives. */
+export interface Arrival {
+  workspace: Workspace;
+  /** Where a new deal starts. */
+  stage: Stage;
+  ownerId: string;
+  /** The owner's, for the labels in the timeline entry. */
+  language: Language;
+  at: number;
+}
+
+/** What an enquiry writes. Only one that opens a deal has a stage change. */
+export interface Intake {
+  lead: Lead;
+  stageChange?: StageChange;
+  activities: Activity[];
+  alert: Alert;
+}
+
 export function asNewLead(
-  { id, origin, fields, answers = [], consented }: Enquiry,
+  enquiry: Enquiry,
   ownerId: string,
   stage: Stage,
   at: number,
-) {
+): Required<Intake> & { activity: Activity } {
+  const { id, origin, fields, answers = [], consented } = enquiry;
   const lead = {
     ...newLead({ id, fields, ownerId, stage, origin, at }),
     consentAt: consented ? at : null,
   };
-  const alert: Alert = {
-    id,
-    leadId: id,
-    kind: 'newLead',
-    params: { leadName: lead.name, source: lead.source },
-  };
+  const activities = entriesHolding(asNote(answers), { id, leadId: id, event: 'enquiry', at });
   return {
     ...withFirstStageChange(lead, stage, null),
-    activity: newActivity({
+    activities,
+    activity: activities[0] as Activity,
+    alert: {
       id,
       leadId: id,
-      type: 'system',
-      event: 'enquiry',
-      summary: summaryOf(answers),
-      at,
-    }),
-    alert,
+      kind: 'newLead',
+      params: { leadName: lead.name, source: lead.source },
+    },
   };
 }
 
-export function asRepeat(
-  { id, fields, answers = [], consented }: Enquiry,
-  lead: Lead,
-  workspace: Workspace,
-  language: Language,
-  at: number,
-) {
-  // Anyone can send an enquiry, so one never adds an address that the lead's messages would go to.
-  const { filled, differing } = mergeFields(lead, fields);
-  const { phone, secondPhone, email, ...changes } = filled;
-  const lines = [
-    ...describeFields({ phone, secondPhone, email, ...differing }, workspace, language),
-    ...answers,
-  ];
-  const alert: Alert = {
-    id,
-    leadId: lead.id,
-    kind: 'repeatEnquiry',
-    params: { leadName: lead.name },
+/** A new deal for a person whose deals are all closed. `previous` is left as it is. */
+export function asReturn(enquiry: Enquiry, previous: Lead, arrival: Arrival): Intake {
+  const { id, origin } = enquiry;
+  const { stage, ownerId, at } = arrival;
+  const said = { ...enquiry.fields, ...identityOf(previous) };
+  const fields = { ...said, ...mergeFields(said, fieldsOfNextDeal(previous)).filled };
+  const deal = {
+    ...newLead({ id, fields, ownerId, personId: personOf(previous), stage, origin, at }),
+    optedOutAt: previous.optedOutAt,
   };
+  const { lead, stageChange } = withFirstStageChange(deal, stage, null);
+  return { ...asRepeat(enquiry, lead, arrival), stageChange };
+}
+
+export function asRepeat(enquiry: Enquiry, lead: Lead, arrival: Arrival): Intake {
+  const { id, fields, answers = [], consented } = enquiry;
+  const { workspace, language, at } = arrival;
+  // Anyone can send an enquiry, so an address that the lead's messages would go to is only offered.
+  const { filled, differing } = mergeFields(
+    lead,
+    fields,
+    field => hasUse(field, 'enquired') && !isAddressField(field),
+  );
+  const note = asNote([...describeFields(differing, workspace, language), ...answers]);
   return {
-    lead: { ...lead, ...changes, ...(consented && { consentAt: at }) },
-    activity: newActivity({
-      id,
-      leadId: lead.id,
-      type: 'system',
-      event: 'repeatEnquiry',
-      summary: summaryOf(lines),
-      at,
-    }),
-    alert,
+    lead: {
+      ...lead,
+      ...filled,
+      ...tracesOfEnquiry(lead, at),
+      offeredAddresses: withOffers(lead, addressesOf(fields)),
+      ...(consented && { consentAt: at }),
+    },
+    activities: entriesHolding(note, { id, leadId: lead.id, event: 'repeatEnquiry', at }),
+    alert: { id, leadId: lead.id, kind: 'repeatEnquiry', params: { leadName: lead.name } },
   };
-}
-
-function summaryOf(lines: FieldLine[]): string {
-  return asNote(lines).slice(0, ACTIVITY_LIMITS.summary);
 }

@@ -3,26 +3,27 @@ import { chunksOf } from '../../../domain/lists';
 import { deliverAlert } from '../alerts/sendAlert';
 import type { WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
+import type { StoredEnquiry } from './commitEnquiries';
 import type { Enquiry } from './enquiry';
-import { ENQUIRIES_PER_COMMIT, storeEnquiries, type StoredEnquiries } from './storeEnquiries';
+import { ENQUIRIES_PER_COMMIT, storeEnquiries } from './storeEnquiries';
 import { storeInTurn } from './storeInTurn';
 
 /**
- * The one way in: each enquiry becomes a lead and is assigned, or joins the lead
- * it matches, and the owner is alerted. Returns each enquiry's lead id, by enquiry id.
+ * The one way in: each enquiry joins its person's open deal or opens one, and the owner is
+ * alerted. If any cannot be stored, this throws once all the others have been.
  */
 export async function receiveEnquiries(
   services: Services,
   data: WorkspaceData,
   enquiries: readonly Enquiry[],
-): Promise<Map<string, string>> {
-  const leadIds = new Map<string, string>();
+): Promise<void> {
+  const errors: unknown[] = [];
   for (const chunk of chunksOf(enquiries, ENQUIRIES_PER_COMMIT)) {
-    const stored = await storeEnquiries(services, data, chunk);
-    stored.leadIds.forEach((leadId, enquiryId) => leadIds.set(enquiryId, leadId));
-    await deliverAll(services, stored.alerts);
+    const { stored, failures } = await storeEnquiries(services, data, chunk);
+    errors.push(...failures.values());
+    await pMap(stored.values(), each => deliver(services, each), { concurrency: 20 });
   }
-  return leadIds;
+  if (errors.length > 0) throw errors[0];
 }
 
 /** The same for a request that brings one enquiry, and may be one of a burst. Returns its lead's id. */
@@ -31,16 +32,13 @@ export async function receiveEnquiry(
   data: WorkspaceData,
   enquiry: Enquiry,
 ): Promise<string> {
-  const { leadIds, alerts } = await storeInTurn(services, data, enquiry);
-  const leadId = leadIds.get(enquiry.id);
-  if (!leadId) throw new Error(`The enquiry ${enquiry.id} was not stored`);
-  const own = alerts.filter(({ alert }) => alert.id === enquiry.id);
-  await deliverAll(services, own);
-  return leadId;
+  const { stored, failures } = await storeInTurn(services, data, enquiry);
+  const own = stored.get(enquiry.id);
+  if (!own) throw failures.get(enquiry.id);
+  await deliver(services, own);
+  return own.leadId;
 }
 
-function deliverAll(services: Services, alerts: StoredEnquiries['alerts']) {
-  return pMap(alerts, ({ owner, alert }) => deliverAlert(services, owner, alert), {
-    concurrency: 20,
-  });
+async function deliver(services: Services, { undelivered }: StoredEnquiry) {
+  if (undelivered) await deliverAlert(services, undelivered.owner, undelivered.alert);
 }

@@ -2,23 +2,31 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { FieldThatIs } from '../../../domain/leadFields/uses';
 import { Card } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
 import { SelectField } from '../../components/SelectField';
 import { FormTextField } from '../../components/TextField';
 import { useTeam } from '../../context/team';
 import { choicesWith } from './choicesWith';
+import { Fold } from './Fold';
+import { PasteButton } from './PasteButton';
 import type { LeadFormState } from './useLeadForm';
 
-type TextName = 'name' | 'phone' | 'email' | 'city' | 'area';
+type TextName = FieldThatIs<'personal'>;
+
+const RARE_FIELDS = ['secondPhone', 'company', 'address'] as const;
 
 interface Props {
   form: LeadFormState;
-  isNew: boolean;
+  /** Whether nothing is known of the person yet. */
+  isStranger: boolean;
   openingSource: string;
   duplicateHint: ReactNode;
 }
 
-export function ContactCard({ form, isNew, openingSource, duplicateHint }: Props) {
+export function ContactCard({ form, isStranger, openingSource, duplicateHint }: Props) {
   const { t } = useTranslation();
   const { workspace } = useTeam();
   const { control, setFocus } = form;
@@ -42,10 +50,11 @@ export function ContactCard({ form, isNew, openingSource, duplicateHint }: Props
 
   return (
     <Card icon={User} title={t('leadForm.cards.contact')}>
+      {isStranger && <PasteButton form={form} />}
       <FormTextField
         {...textField('name')}
         {...goesOnTo('phone')}
-        autoFocus={isNew}
+        autoFocus={isStranger}
         autoCapitalize="words"
         hint={t('leadForm.nameHint')}
       />
@@ -58,8 +67,23 @@ export function ContactCard({ form, isNew, openingSource, duplicateHint }: Props
         value={source.value}
         onChange={source.onChange}
       />
-      <FormTextField {...textField('city')} {...goesOnTo('area')} autoCapitalize="words" />
-      <FormTextField {...textField('area')} autoCapitalize="words" />
+      <Row gap="md" style={styles.place}>
+        <Column grow>
+          <FormTextField {...textField('city')} {...goesOnTo('area')} autoCapitalize="words" />
+        </Column>
+        <Column grow>
+          <FormTextField {...textField('area')} autoCapitalize="words" />
+        </Column>
+      </Row>
+      <Fold name="person" control={control} fields={RARE_FIELDS}>
+        <FormTextField {...textField('secondPhone')} {...goesOnTo('company')} inputMode="tel" />
+        <FormTextField {...textField('company')} {...goesOnTo('address')} autoCapitalize="words" />
+        <FormTextField {...textField('address')} autoCapitalize="words" />
+      </Fold>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  place: { alignItems: 'flex-start' },
+});

@@ -16,29 +16,48 @@ import { FormTextField } from '../../components/TextField';
 import { useFormat } from '../../hooks/useFormat';
 import { size } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { Fold } from './Fold';
 import { StageAndStatus } from './StageAndStatus';
 import type { LeadControl, LeadFormState } from './useLeadForm';
 
-export function DealCard({ form, lead }: { form: LeadFormState; lead?: Lead }) {
+const RARE_FIELDS = ['score', 'expectedCloseDate', 'tags'] as const;
+
+interface Props {
+  form: LeadFormState;
+  lead?: Lead;
+  /** Whether it is a new deal for a known person. */
+  isFurtherDeal: boolean;
+}
+
+export function DealCard({ form, lead, isFurtherDeal }: Props) {
   const { t } = useTranslation();
   const { control } = form;
   const { field: closeDate } = useController({ control, name: 'expectedCloseDate' });
   return (
     <Card icon={Handshake} title={t('leadForm.cards.deal')}>
-      <StageAndStatus form={form} lead={lead} />
-      <ScoreField control={control} />
-      <DealValueField control={control} />
-      <DayField
-        label={t('common.fields.expectedCloseDate')}
-        value={closeDate.value}
-        onChange={closeDate.onChange}
-      />
       <FormTextField
         control={control}
-        name="tags"
-        label={t('common.fields.tags')}
-        hint={t('leadForm.tagsHint')}
+        name="dealName"
+        label={t('common.fields.dealName')}
+        placeholder={t('leadForm.dealNameExample')}
+        autoFocus={isFurtherDeal}
       />
+      <DealValueField control={control} />
+      <StageAndStatus form={form} lead={lead} />
+      <Fold name="deal" control={control} fields={RARE_FIELDS}>
+        <ScoreField control={control} />
+        <DayField
+          label={t('common.fields.expectedCloseDate')}
+          value={closeDate.value}
+          onChange={closeDate.onChange}
+        />
+        <FormTextField
+          control={control}
+          name="tags"
+          label={t('common.fields.tags')}
+          hint={t('leadForm.tagsHint')}
+        />
+      </Fold>
     </Card>
   );
 }

@@ -21,6 +21,7 @@ interface Props {
 export function DuplicateHint({ control, duplicates }: Props) {
   const { t } = useTranslation();
   const phone = readPhone(useWatch({ control, name: 'phone' }));
+  const secondPhone = readPhone(useWatch({ control, name: 'secondPhone' }));
   const email = readEmail(useWatch({ control, name: 'email' }));
   const [match, setMatch] = useState<DuplicateMatch>();
 
@@ -28,7 +29,7 @@ export function DuplicateHint({ control, duplicates }: Props) {
     let isWanted = true;
     const timer = setTimeout(() => {
       duplicates
-        .checkAhead({ phone, secondPhone: null, email })
+        .checkAhead({ phone, secondPhone, email })
         .then(({ matches }) => isWanted && setMatch(matches[0]), reportError);
     }, TYPING_PAUSE_MS);
     return () => {
@@ -36,7 +37,7 @@ export function DuplicateHint({ control, duplicates }: Props) {
       clearTimeout(timer);
       setMatch(undefined);
     };
-  }, [duplicates, phone, email]);
+  }, [duplicates, phone, secondPhone, email]);
 
   if (!match) return null;
   const text = match.lead

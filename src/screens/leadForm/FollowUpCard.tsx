@@ -6,8 +6,11 @@ import { upserted } from '../../../domain/lists';
 import type { Lead } from '../../../domain/model/lead';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/DateField';
+import { QuickDateChips } from '../../components/NextDateChips';
 import { SelectField } from '../../components/SelectField';
+import { FormTextField } from '../../components/TextField';
 import { useTeam } from '../../context/team';
+import { useIsSolo } from '../../hooks/useIsSolo';
 import type { LeadControl } from './useLeadForm';
 
 interface Props {
@@ -15,10 +18,11 @@ interface Props {
   lead?: Lead;
 }
 
-/** When the lead is followed up, and by whom. */
+/** When the lead is followed up, about what, and by whom. */
 export function FollowUpCard({ control, lead }: Props) {
   const { t } = useTranslation();
   const { me } = useTeam();
+  const isSolo = useIsSolo();
   const { field } = useController({ control, name: 'nextFollowUpAt' });
   return (
     <Card icon={CalendarClock} title={t('leadForm.cards.followUp')}>
@@ -29,7 +33,9 @@ export function FollowUpCard({ control, lead }: Props) {
         onChange={field.onChange}
         onClear={() => field.onChange(null)}
       />
-      {canAssign(me) && <OwnerField control={control} lead={lead} />}
+      <QuickDateChips onPick={field.onChange} />
+      {!lead && <FormTextField multiline control={control} name="note" label={t('people.note')} />}
+      {canAssign(me) && !isSolo && <OwnerField control={control} lead={lead} />}
     </Card>
   );
 }

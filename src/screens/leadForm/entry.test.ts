@@ -1,4 +1,5 @@
 import { aLead } from '../../../__tests__/support/samples';
+import { leadFieldsSchema } from '../../../domain/leadFields/schema';
 import { byId } from '../../../domain/lists';
 import { STARTING_STAGES } from '../../../domain/model/workspace';
 import { changesToEdit, entryOf } from './entry';
@@ -8,7 +9,11 @@ const stages = byId(STARTING_STAGES);
 /** The changes for a lead in `fromStageId` whose form was given these values. */
 function changesFor(fromStageId, { fields, ...placement }) {
   const lead = aLead({ stageId: fromStageId });
-  const entry = { ...entryOf(lead), ...placement, fields: { ...lead, ...fields } };
+  const entry = {
+    ...entryOf(lead),
+    ...placement,
+    fields: leadFieldsSchema.parse({ ...lead, ...fields }),
+  };
   return changesToEdit(lead, entry, stages, null);
 }
 

@@ -1,9 +1,14 @@
+import { mergeFields } from '../../../domain/leadFields/merge';
 import { BLANK_FIELDS, type LeadFields } from '../../../domain/leadFields/schema';
 import { stageFields } from '../../../domain/leads/standing';
-import type { Lead } from '../../../domain/model/lead';
+import { personOf, type Lead } from '../../../domain/model/lead';
+import { ACTIVITY_LIMITS } from '../../../domain/model/timeline';
 import type { Stage } from '../../../domain/model/workspace';
 import { editBetween } from '../../../domain/ops/leadEdit';
-import type { Change, OpNamed } from '../../../domain/ops/op';
+import type { Change } from '../../../domain/ops/op';
+import { fieldsOfNextDeal } from '../../../domain/people/person';
+import type { Recheck } from '../../../domain/people/recheck';
+import { partsOf } from '../../../domain/readers/parts';
 
 /** All that the form says about a lead. */
 export interface LeadEntry {
@@ -13,9 +18,11 @@ export interface LeadEntry {
   ownerId: string | null;
   /** Goes with a move to a lost stage. */
   lostReason: string | null;
+  /** Set for a further deal with a known person. */
+  personId: string | null;
+  /** A new lead's first note, or nothing. */
+  note: string;
 }
-
-export type Recheck = OpNamed<'createLead'>['payload']['recheck'];
 
 export function blankEntry(stage: Stage, ownerId: string): LeadEntry {
   const status = stage.kind === 'lost' ? 'lost' : BLANK_FIELDS.status;
@@ -24,16 +31,45 @@ export function blankEntry(stage: Stage, ownerId: string): LeadEntry {
     stageId: stage.id,
     ownerId,
     lostReason: null,
+    personId: null,
+    note: '',
   };
 }
 
-export function entryOf(lead: Lead): LeadEntry {
-  return { fields: lead, stageId: lead.stageId, ownerId: lead.ownerId, lostReason: null };
+/** The start of a person's next deal. */
+export function entryAfter(deal: Lead, stage: Stage, ownerId: string): LeadEntry {
+  return {
+    ...blankEntry(stage, ownerId),
+    fields: { ...fieldsOfNextDeal(deal), source: deal.source },
+    personId: personOf(deal),
+  };
 }
 
-export function changeToCreate(leadId: string, entry: LeadEntry, recheck: Recheck): Change {
-  const { fields, stageId, ownerId } = entry;
-  return { op: 'createLead', payload: { leadId, fields, stageId, ownerId, recheck } };
+/** The entry as another deal of this lead's person, whose details fill its blanks. */
+export function asDealOf(deal: Lead, entry: LeadEntry): LeadEntry {
+  const { filled } = mergeFields(entry.fields, fieldsOfNextDeal(deal));
+  return { ...entry, fields: { ...entry.fields, ...filled }, personId: personOf(deal) };
+}
+
+export function entryOf(lead: Lead): LeadEntry {
+  const { stageId, ownerId, personId } = lead;
+  return { fields: lead, stageId, ownerId, personId, lostReason: null, note: '' };
+}
+
+export function changesToCreate(leadId: string, entry: LeadEntry, recheck: Recheck): Change[] {
+  const { fields, stageId, ownerId, personId, note } = entry;
+  return [
+    { op: 'createLead', payload: { leadId, fields, stageId, ownerId, personId, recheck } },
+    ...changesToNote(leadId, note),
+  ];
+}
+
+/** As many notes as the text needs. */
+export function changesToNote(leadId: string, text: string): Change[] {
+  return partsOf(text, ACTIVITY_LIMITS.summary).map(summary => ({
+    op: 'logActivity',
+    payload: { leadId, type: 'note', summary },
+  }));
 }
 
 /** What the member changed on `lead`, which is as it stood when the form opened. */
@@ -52,10 +88,10 @@ export function changesToEdit(
     changes.push({ op: 'moveLead', payload: move });
   }
 
-  // A status that only follows from the move is left to it, so it is not set if the move is too late.
+  // What only follows from the move is left to it, so it is not set if the move is too late.
   const newStage = isMoved ? stagesById.get(stageId) : undefined;
-  const { status } = newStage ? stageFields(lead, newStage, lead.updatedAt) : lead;
-  const edit = editBetween({ ...lead, status }, fields);
+  const moved = newStage ? { ...lead, ...stageFields(lead, newStage, lead.updatedAt) } : lead;
+  const edit = editBetween(moved, fields);
   if (edit) changes.push({ op: 'editLead', payload: { leadId, ...edit, recheck } });
 
   if (ownerId !== null && ownerId !== lead.ownerId) {

@@ -2,7 +2,12 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { LEAD_LIMITS, leadFieldsSchema, type LeadFields } from '../../../domain/leadFields/schema';
+import {
+  LEAD_LIMITS,
+  leadFieldsSchema,
+  type LeadFields,
+  type StandardField,
+} from '../../../domain/leadFields/schema';
 import type { CustomField } from '../../../domain/model/workspace';
 import { readAmount } from '../../../domain/readers/amount';
 import { readCustomValue } from '../../../domain/readers/customValue';
@@ -15,6 +20,9 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { readBy } from '../../utils/readBy';
 import type { LeadEntry } from './entry';
 
+/** A pasted chat can be several notes long. */
+export const LONGEST_NOTE = 20_000;
+
 /** A form that starts from an entry, and gives one back when it is submitted. */
 export function useLeadForm(opening: LeadEntry, customFields: readonly CustomField[]) {
   const { t } = useTranslation();
@@ -24,12 +32,7 @@ export function useLeadForm(opening: LeadEntry, customFields: readonly CustomFie
   );
   const { fields, ...placement } = opening;
   const { source, status, score, expectedCloseDate, nextFollowUpAt } = fields;
-  const { secondPhone, company, address, dealName } = fields;
   return useSchemaForm(schema, {
-    secondPhone,
-    company,
-    address,
-    dealName,
     ...placement,
     ...textsOf(fields),
     source,
@@ -44,15 +47,22 @@ export function useLeadForm(opening: LeadEntry, customFields: readonly CustomFie
 export type LeadFormState = ReturnType<typeof useLeadForm>;
 export type LeadControl = LeadFormState['control'];
 
-function textsOf({ name, phone, email, city, area, dealValue, tags }: LeadFields) {
+/** The others are typed, so the compiler asks for the text of any field that leads gain. */
+type PickedField = 'source' | 'status' | 'score' | 'expectedCloseDate' | 'nextFollowUpAt';
+
+function textsOf(fields: LeadFields): Record<Exclude<StandardField, PickedField>, string> {
   return {
-    name,
-    phone: formatPhone(phone ?? ''),
-    email: email ?? '',
-    city: city ?? '',
-    area: area ?? '',
-    dealValue: String(dealValue ?? ''),
-    tags: tags.join(', '),
+    name: fields.name,
+    phone: formatPhone(fields.phone ?? ''),
+    secondPhone: formatPhone(fields.secondPhone ?? ''),
+    email: fields.email ?? '',
+    company: fields.company ?? '',
+    address: fields.address ?? '',
+    city: fields.city ?? '',
+    area: fields.area ?? '',
+    dealName: fields.dealName ?? '',
+    dealValue: String(fields.dealValue ?? ''),
+    tags: fields.tags.join(', '),
   };
 }
 
@@ -87,15 +97,19 @@ function formSchema(stored: LeadFields, customFields: readonly CustomField[], t:
     return custom;
   }
 
-  const { name, city, area } = leadFieldsSchema.shape;
+  const { name, company, address, city, area, dealName } = leadFieldsSchema.shape;
   const tagLimits = { most: LEAD_LIMITS.tags, longest: LEAD_LIMITS.tag };
   return leadFieldsSchema
     .extend({
       name: typed('name', tidyText).pipe(name),
       phone: typed('phone', readPhone, t('leadForm.errors.phone')),
+      secondPhone: typed('secondPhone', readPhone, t('leadForm.errors.phone')),
       email: typed('email', readEmail, t('leadForm.errors.email')),
+      company: typed('company', tidyText).pipe(company),
+      address: typed('address', tidyText).pipe(address),
       city: typed('city', tidyText).pipe(city),
       area: typed('area', tidyText).pipe(area),
+      dealName: typed('dealName', tidyText).pipe(dealName),
       dealValue: typed('dealValue', readAmount, t('leadForm.errors.amount')),
       tags: typed('tags', readTags, t('leadForm.errors.tags', tagLimits)),
       custom: z.object(
@@ -104,11 +118,17 @@ function formSchema(stored: LeadFields, customFields: readonly CustomField[], t:
       stageId: z.string(),
       ownerId: z.string().nullable(),
       lostReason: z.string().nullable(),
+      personId: z.string().nullable(),
+      note: z.string().trim().max(LONGEST_NOTE),
     })
-    .transform(({ stageId, ownerId, lostReason, tags, custom, ...fields }): LeadEntry => ({
-      fields: { ...fields, tags: tags ?? [], custom: withStoredCustom(custom) },
-      stageId,
-      ownerId,
-      lostReason,
-    }));
+    .transform(
+      ({ stageId, ownerId, lostReason, personId, note, tags, custom, ...fields }): LeadEntry => ({
+        fields: { ...fields, tags: tags ?? [], custom: withStoredCustom(custom) },
+        stageId,
+        ownerId,
+        lostReason,
+        personId,
+        note,
+      }),
+    );
 }

@@ -6,7 +6,7 @@ import {
   openEditor,
   openLeads,
   openNewLead,
-} from '../leads/steps';
+} from './steps';
 import { choose, pickDate, tap, type } from '../support/app';
 import { createWorkspace } from '../support/server';
 

@@ -1,1 +1,0 @@
-export { searchLeads } from '../search/searchLeads';
