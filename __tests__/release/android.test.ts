@@ -62,3 +62,19 @@ test('the id and the version are the app’s', () => {
 test('the icons were drawn from the present mark', () => {
   expect(read('src/main/res/drawable/ic_notification.xml')).toContain(MARK.thread);
 });
+
+test('text is drawn as React Native measured it', () => {
+  expect(read('src/main/res/values/styles.xml')).toMatch(/"android:useBoundsForWidth".*>false</);
+});
+
+test.each(['text/csv', 'spreadsheetml.sheet', 'text/x-vcard'])('the app opens %s', type => {
+  expect(manifest).toMatch(new RegExp(`<data android:mimeType="[^"]*${type}" />`));
+});
+
+test('the task that keeps timers running is one that JavaScript registers', () => {
+  const source = read('src/main/java/com/dealdori/app/BackgroundTimers.kt');
+  const [, name] = /taskKey = "(\w+)"/.exec(source);
+  expect(readFileSync('src/services/phone/background.ts', 'utf8')).toContain(
+    `registerHeadlessTask('${name}'`,
+  );
+});

@@ -29,3 +29,21 @@ test.each([
   const line = `${setting} = ${value};`;
   expect(project.match(new RegExp(`${setting} = .*`, 'g'))).toEqual([line, line]);
 });
+
+test('the scene delegate that Info.plist names is built into the app', () => {
+  const [, name] = /<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)<\/string>/.exec(info);
+  expect(read(`DealDori/${name}.swift`)).toContain(
+    `class ${name}: UIResponder, UIWindowSceneDelegate`,
+  );
+  expect(project).toContain(`/* ${name}.swift in Sources */,`);
+});
+
+test.each([
+  ['UIBackgroundModes', 'fetch'],
+  ['BGTaskSchedulerPermittedIdentifiers', 'com.transistorsoft.fetch'],
+  ['LSItemContentTypes', 'public.comma-separated-values-text'],
+  ['LSItemContentTypes', 'public.vcard'],
+])('%s holds %s', (key, value) => {
+  const [, values] = new RegExp(`<key>${key}</key>(.*?)</array>`, 's').exec(info);
+  expect(values).toContain(`<string>${value}</string>`);
+});

@@ -1,20 +1,22 @@
 import { readFile, stat, unlink } from '@dr.pogodin/react-native-fs';
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { checkFileSize } from '../../../domain/importing/limits';
 import { reportError } from '../../utils/reportError';
 import { Relay } from '../Relay';
 import type { Files } from '../Services';
 import { copyToCache, pickAnyFile } from './picker';
 
-const FILE_ADDRESS = /^(content|file):/;
+/** On Android, a `file:` address from another app could name one of this app's own files. */
+const FILE_SCHEME = Platform.OS === 'android' ? 'content:' : 'file:';
 
 const opened = new Relay<string>();
-/** React Native gives the address that started the app each time it is asked. */
-let launchUrl: string | null | undefined;
+const reportedUrls = new Set<string>();
 
-function reportIfFile(url?: string | null) {
-  if (url && FILE_ADDRESS.test(url)) opened.report(url);
+function reportIfFile(url: string) {
+  if (!url.startsWith(FILE_SCHEME)) return;
+  reportedUrls.add(url);
+  opened.report(url);
 }
 
 Linking.addEventListener('url', ({ url }) => reportIfFile(url));
@@ -27,17 +29,17 @@ export const files: Files = {
   },
 
   onOpened(listener) {
+    // React Native gives the address that started the app each time it is asked.
     Linking.getInitialURL().then(url => {
-      if (url !== launchUrl) reportIfFile(url);
-      launchUrl = url;
+      if (url && !reportedUrls.has(url)) reportIfFile(url);
     }, reportError);
     return opened.listen(listener);
   },
 
   at(address) {
-    // Android's addresses do not hold the file's name, so MainActivity adds it as the fragment.
-    const [uri = '', name = uri.slice(uri.lastIndexOf('/') + 1)] = address.split('#');
-    return { name: decodeURIComponent(name), size: 0, read: () => read(uri) };
+    // Android's addresses do not end in the file's name, so MainActivity adds a fragment that does.
+    const name = decodeURIComponent(address.slice(address.lastIndexOf('/') + 1));
+    return { name, size: 0, read: () => read(address.replace(/#.*/, '')) };
   },
 };
 

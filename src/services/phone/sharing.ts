@@ -1,9 +1,9 @@
 import {
   appendFile,
   CachesDirectoryPath,
-  exists,
   mkdir,
   moveFile,
+  readDir,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -14,7 +14,9 @@ import type { Sharing } from '../Services';
 import { copyToCache, pickAnyFile } from './picker';
 
 /** The share sheet can read only the cache. The chosen app reads later, so a copy cannot go at once. */
-const COPIES = `${CachesDirectoryPath}/shared`;
+const COPIES = 'shared';
+/** Release 1.0 wrote its exports beside that folder. */
+const EARLIER_EXPORT = /\.(csv|xlsx)$/;
 const PIECE_BYTES = 512 * 1024;
 
 export const sharing: Sharing = {
@@ -36,7 +38,9 @@ export const sharing: Sharing = {
   },
 
   async removeCopies() {
-    if (await exists(COPIES)) await unlink(COPIES);
+    for (const { name, path } of await readDir(CachesDirectoryPath)) {
+      if (name === COPIES || EARLIER_EXPORT.test(name)) await unlink(path);
+    }
   },
 };
 
@@ -46,7 +50,7 @@ async function shareCopy(
   type: string | undefined,
   writeTo: (path: string) => Promise<void>,
 ): Promise<boolean> {
-  const folder = `${COPIES}/${newId()}`;
+  const folder = `${CachesDirectoryPath}/${COPIES}/${newId()}`;
   const fileName = name.replaceAll('/', '-');
   await mkdir(folder);
   await writeTo(`${folder}/${fileName}`);
