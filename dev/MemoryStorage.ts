@@ -1,6 +1,8 @@
 import type { Storage } from '../src/services/Services';
 
-/** A phone's storage, which can be made to fail. */
+const LARGEST_ROW_BYTES = 2 * 1024 * 1024;
+
+/** An Android phone's storage, which can be made to fail. */
 export class MemoryStorage implements Storage {
   values = new Map<string, string>();
   failsToRead = false;
@@ -12,6 +14,8 @@ export class MemoryStorage implements Storage {
 
   async getMany(keys: string[]): Promise<Record<string, string | null>> {
     if (this.failsToRead) throw new Error('Storage cannot be read');
+    if (keys.some(key => isTooLarge(this.values.get(key) ?? '')))
+      throw new Error('Row too big to fit into CursorWindow');
     return Object.fromEntries(keys.map(key => [key, this.values.get(key) ?? null]));
   }
 
@@ -23,4 +27,9 @@ export class MemoryStorage implements Storage {
   async removeMany(keys: string[]): Promise<void> {
     for (const key of keys) this.values.delete(key);
   }
+}
+
+/** A character takes three bytes at most, so short rows need no counting. */
+function isTooLarge(row: string): boolean {
+  return row.length > LARGEST_ROW_BYTES / 3 && Buffer.byteLength(row) > LARGEST_ROW_BYTES;
 }

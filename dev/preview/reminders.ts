@@ -25,8 +25,11 @@ class PageReminders extends FakeReminders {
 export const reminders = new PageReminders();
 
 // `?notifications=denied` previews a phone whose owner has refused them.
-if (new URLSearchParams(location.search).get('notifications') === 'denied') {
+const asked = new URLSearchParams(location.search);
+if (asked.get('notifications') === 'denied') {
   reminders.access = { isAllowed: false, hasExactAlarms: false, isBatteryLimited: true };
   reminders.allowsWhenAsked = false;
 }
+// `?alarms=denied` previews a new install on Android 14.
+if (asked.get('alarms') === 'denied') reminders.access.hasExactAlarms = false;
 setInterval(() => reminders.showDue(), SECOND);

@@ -1,6 +1,8 @@
 import type { Language } from '../../domain/model/member';
 import { SECOND } from '../../domain/time';
+import { watchNotifications } from '../api/notifications';
 import { watchSignedInUid } from '../api/session';
+import { watchOpenTasks } from '../api/tasks';
 import { phoneLanguage } from '../i18n';
 import type { Services } from '../services/Services';
 import { readPreferences } from '../store/preferences';
@@ -14,7 +16,7 @@ import { leadsWithHistoryBehind } from '../sync/keepHistories';
 import type { Scope } from '../sync/Scope';
 import type { Session } from '../sync/session';
 import { holdSession } from '../sync/sharedSession';
-import { until, within } from './waiting';
+import { until, untilAnswered, within } from './waiting';
 
 /** Both systems allow about 30 seconds. The rest is for the reminders, and for storage. */
 const SYNC_TIME = 20 * SECOND;
@@ -75,14 +77,6 @@ function onAccessEnded(
 
 /** The session does the work. This waits until it is done, or the phone is found to be offline. */
 async function sync(scope: Scope, { store, uid, syncNow }: Session, { firebase }: Services) {
-  const before = store.getState();
-  const isCaughtUp = (state: RootState) =>
-    state.connection.leads === 'current' &&
-    selectWaitingOps(state).length === 0 &&
-    // The server sends both of these whole at each sync.
-    state.notifications.inbox !== before.notifications.inbox &&
-    state.tasks !== before.tasks;
-
   scope.track(
     store,
     state => state.connection.isOnline,
@@ -94,10 +88,19 @@ async function sync(scope: Scope, { store, uid, syncNow }: Session, { firebase }
 
   const { workspaceId } = store.getState().account;
   if (!scope.isOpen() || workspaceId === null) return;
-  await findDeletedLeads(scope, store, { ...firebase, uid, workspaceId });
-  await until(
-    scope,
-    store,
-    state => state.areTimelinesRestored && leadsWithHistoryBehind(state).length === 0,
-  );
+  const backend = { ...firebase, uid, workspaceId };
+  // These join the session's own listeners, so they cost no reads.
+  await untilAnswered(scope, watchNotifications(backend));
+  await untilAnswered(scope, watchOpenTasks(backend));
+  await findDeletedLeads(scope, store, backend);
+  await until(scope, store, hasAllHistory);
+}
+
+function isCaughtUp(state: RootState): boolean {
+  const hasLeads = state.connection.leads === 'current' || state.feeds.isOverLimit;
+  return hasLeads && selectWaitingOps(state).length === 0;
+}
+
+function hasAllHistory(state: RootState): boolean {
+  return state.areTimelinesRestored && leadsWithHistoryBehind(state).length === 0;
 }

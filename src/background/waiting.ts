@@ -1,3 +1,4 @@
+import type { Watch } from '../api/records';
 import type { AppStore, RootState } from '../store/rootReducer';
 import type { Scope } from '../sync/Scope';
 
@@ -14,6 +15,13 @@ export function within(time: number, parent: Scope, work: (scope: Scope) => Prom
 export function until(parent: Scope, store: AppStore, isDone: (state: RootState) => boolean) {
   const scope = parent.inner();
   scope.track(store, isDone, (_, hasEnded) => hasEnded && scope.close());
+  return closingOf(scope);
+}
+
+/** Resolves once the server has answered the listener, or the scope has closed. */
+export function untilAnswered<T>(parent: Scope, watch: Watch<T>) {
+  const scope = parent.inner();
+  scope.watch(watch, scope.close);
   return closingOf(scope);
 }
 

@@ -14,6 +14,7 @@ import { UnreadableScreen } from '../screens/storage/UnreadableScreen';
 import { selectTeam } from '../store/selectors/account';
 import { AlertWatcher } from '../upkeep/AlertWatcher';
 import { Openings } from '../upkeep/Openings';
+import { SearchWarmUp } from '../upkeep/SearchWarmUp';
 import { Upkeep } from '../upkeep/Upkeep';
 import { reportError } from '../utils/reportError';
 import { ScreenStack } from './ScreenStack';
@@ -65,6 +66,7 @@ function SignedInNavigator() {
         keyOf={name => (name in dailyScreens ? undefined : access)}
       >
         <Upkeep />
+        <SearchWarmUp />
         <AlertWatcher />
         <Openings />
         <ExactAlarmSheet />

@@ -1,4 +1,5 @@
 import type { Storage } from '../services/Services';
+import { parsedOrNull } from '../utils/parsedOrNull';
 import { isUnsentWork, type Parts } from './storedParts';
 
 /** A part's first row is `user/<uid>/<name>`. Its further rows add `#1`, `#2` and so on. */
@@ -131,15 +132,6 @@ async function readRows(storage: Storage, keys: string[]): Promise<Record<string
     const rows = reads.flatMap(read => (read.status === 'fulfilled' ? [read.value] : []));
     if (rows.length === 0) throw error;
     return Object.assign({}, ...rows);
-  }
-}
-
-function parsedOrNull(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    if (error instanceof SyntaxError) return null;
-    throw error;
   }
 }
 

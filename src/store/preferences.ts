@@ -1,5 +1,6 @@
 import type { Language } from '../../domain/model/member';
 import type { Storage } from '../services/Services';
+import { parsedOrNull } from '../utils/parsedOrNull';
 
 export interface Preferences {
   theme: 'system' | 'light' | 'dark';
@@ -16,8 +17,8 @@ export async function readPreferences(storage: Storage): Promise<Preferences> {
   const names = Object.keys(DEFAULT_PREFERENCES);
   const texts = await storage.getMany(names.map(keyOf));
   const stored = names.flatMap(name => {
-    const text = texts[keyOf(name)];
-    return text ? [[name, JSON.parse(text)]] : [];
+    const value = parsedOrNull(texts[keyOf(name)] ?? '');
+    return value === null ? [] : [[name, value]];
   });
   return { ...DEFAULT_PREFERENCES, ...Object.fromEntries(stored) };
 }

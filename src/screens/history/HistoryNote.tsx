@@ -7,22 +7,25 @@ import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline, useStoreSelector } from '../../hooks/useStore';
 import { selectIsHistoryBehind } from '../../store/selectors/history';
 import { selectTimeline } from '../../store/selectors/timeline';
-import { useFollowedTimeline } from '../leadDetail/useFollowedTimeline';
+import { useFollowedTimeline } from './useFollowedTimeline';
 
 /** Keeps a lead's timeline and tasks current while it is mounted, and says so when it cannot. */
 export function HistoryNote({ leadId }: { leadId: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const isOnline = useIsOnline();
-  const { error, retry } = useFollowedTimeline(leadId);
+  const { isReachable, error, retry } = useFollowedTimeline(leadId);
+  const isRestored = useStoreSelector(state => state.areTimelinesRestored);
   const isKnown = useStoreSelector(state => selectTimeline(state, leadId).isKnown);
   const isBehind = useStoreSelector(state => selectIsHistoryBehind(state, leadId));
   const readAt = useStoreSelector(state => state.timelines[leadId]?.readAt);
 
   if (error !== null) return <ErrorBanner error={error} onRetry={retry} />;
-  if (isOnline) return isKnown ? null : <LoadingState />;
+  if (!isKnown && (isOnline || !isRestored)) return <LoadingState />;
   if (!isKnown) return <Banner tone="muted" icon={WifiOff} text={t('history.neverRead')} />;
-  if (readAt === undefined) return null;
+
+  const mayBeBehind = isReachable === undefined ? isBehind : !isReachable;
+  if (!mayBeBehind || readAt === undefined) return null;
   return (
     <Banner
       tone={isBehind ? 'warning' : 'muted'}

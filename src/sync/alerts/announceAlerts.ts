@@ -32,6 +32,8 @@ export function announceAlerts(
     const state = store.getState();
     const { inbox, unannouncedIds } = state.notifications;
     if (unannouncedIds.length === 0 || !scope.isOpen()) return;
+    // Whether an alert is news can depend on its lead, which may still be on its way.
+    if (state.connection.leads === 'catchingUp' && !state.feeds.isOverLimit) return;
     store.dispatch(arrivalsAnnounced());
 
     const alerts = (inbox ?? []).filter(

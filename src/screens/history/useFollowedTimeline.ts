@@ -8,19 +8,24 @@ import { useBackend } from '../../hooks/useBackend';
 import { useWatched } from '../../hooks/useRemote';
 import { useIsOnline, useStoreSelector } from '../../hooks/useStore';
 import { findIn } from '../../store/shards';
-import { Scope } from '../../sync/Scope';
 import { followTimeline } from '../../sync/followTimeline';
+import { Scope } from '../../sync/Scope';
 
-/**
- * Keeps the store's copy of a lead's timeline and tasks up to date, for as long
- * as it is mounted. `error` says why it cannot, though the phone is online.
- */
-export function useFollowedTimeline(leadId: string): { error: string | null; retry(): void } {
+interface Following {
+  /** Undefined while the first answer is awaited. */
+  isReachable: boolean | undefined;
+  /** Why there is nothing current to show, though the phone is online. */
+  error: string | null;
+  retry(): void;
+}
+
+/** Keeps the store's copy of a lead's timeline and tasks up to date, for as long as it is mounted. */
+export function useFollowedTimeline(leadId: string): Following {
   const { t } = useTranslation();
   const { store, syncNow } = useSession();
   const backend = useBackend();
   const isOnline = useIsOnline();
-  const hasCopy = useStoreSelector(state => leadId in state.timelines);
+  const hasCopy = useStoreSelector(state => (state.timelines[leadId]?.leadRevision ?? 0) > 0);
   // The rules deny the timeline of a lead that is still in the queue.
   const isOnServer = useStoreSelector(state => findIn(state.leads.shards, leadId) !== undefined);
 
@@ -40,8 +45,8 @@ export function useFollowedTimeline(leadId: string): { error: string | null; ret
   );
   const { data: isReachable, error, reload } = useWatched(watch);
 
-  if (!isOnline) return { error: null, retry: reload };
+  if (!isOnline) return { isReachable: false, error: null, retry: reload };
   if (isReachable === false && !hasCopy)
-    return { error: t('common.failures.unreachable'), retry: syncNow };
-  return { error, retry: reload };
+    return { isReachable, error: t('common.failures.unreachable'), retry: syncNow };
+  return { isReachable, error, retry: reload };
 }
