@@ -1,5 +1,10 @@
 import { expect, test } from './support/fixtures';
 
+async function leaveLead(phone) {
+  await phone.control('Timeline', 'tab').waitFor();
+  await phone.tap('Back');
+}
+
 test('an Agent adds a lead, finds it by phone, and is stopped from adding it twice', async ({
   phone,
   demo,
@@ -13,6 +18,7 @@ test('an Agent adds a lead, finds it by phone, and is stopped from adding it twi
   await phone.photograph('lead-form');
   await phone.type('Deal value', '450000');
   await phone.tap('Save');
+  await leaveLead(phone);
 
   await phone.type('Search leads', '+91 98220 12345');
   await expect(phone.text('1 lead')).toBeVisible();
@@ -26,16 +32,23 @@ test('an Agent adds a lead, finds it by phone, and is stopped from adding it twi
   await expect(phone.text('Possible duplicate')).toBeVisible();
   await phone.photograph('duplicate');
   await phone.tap('Merge');
+  await leaveLead(phone);
 
   await phone.type('Search leads', 'devika@');
   await expect(phone.control(/^Devika Sathe/)).toBeVisible();
 });
 
-test('an Admin filters the hot leads and tags them all', async ({ phone, demo }) => {
+test('an Admin sees six leads at once, filters the hot ones and tags them all', async ({
+  phone,
+  demo,
+}) => {
   const hotCount = demo.leads.filter(lead => lead.status === 'hot').length;
   await phone.signIn(demo.admin);
   await phone.openTab('Leads');
   await expect(phone.text('200 leads')).toBeVisible();
+  await phone.page.setViewportSize({ width: 360, height: 780 });
+  const rows = phone.page.getByRole('button').filter({ has: phone.page.getByTestId('lead-name') });
+  await expect(rows.nth(5)).toBeInViewport({ ratio: 1 });
   await phone.photograph('leads');
 
   await phone.tap('Filter by Status');

@@ -88,6 +88,8 @@ test('a lead added from the board joins its first column', async () => {
   await tap('Add lead');
   await type('Name', 'Meera Shah');
   await tap('Save');
+  await screen.findByRole('tab', { name: 'Timeline' });
+  await tap('Back');
 
   expect(await screen.findByLabelText(/^Contact: 2 leads/)).toBeOnTheScreen();
 });

@@ -78,9 +78,9 @@ function inOrderOf<Key>(
   const keyless: Lead[] = [];
   leads.forEach(lead => {
     const key = keyOf(lead);
-    const pile = key === null ? keyless : piles.get(key);
-    if (pile) pile.push(lead);
-    else if (key !== null) piles.set(key, [lead]);
+    if (key === null) return keyless.push(lead);
+    const pile = piles.get(key);
+    return pile ? pile.push(lead) : piles.set(key, [lead]);
   });
 
   const sorted: Lead[] = [];

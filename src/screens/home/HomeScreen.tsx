@@ -24,6 +24,7 @@ import { space } from '../../theme/tokens';
 import { AddLeadButton } from '../leads/AddLeadButton';
 import { ClockContext } from '../leads/Clock';
 import { NotificationsOffBanner } from '../notifications/NotificationsOffBanner';
+import { ComingUpCard } from '../occasions/ComingUpCard';
 import { FirstSteps } from '../onboarding/FirstSteps';
 import { TargetCard } from '../team/TargetCard';
 import { useMonth } from '../team/useMonth';
@@ -75,6 +76,7 @@ function Day({ now }: { now: number }) {
       )}
       <Starters hasCalls={awaitingContact.length + overdue.length + today.length > 0} />
       <Agenda overview={overview} />
+      <ComingUpCard now={now} />
       {today.length === 0 && <NothingToday hasLeads={figures.totalLeads > 0} />}
       <TargetCard month={month} />
     </ClockContext>

@@ -2,7 +2,9 @@ import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { boardOf } from '../../../domain/leads/board';
 import { filterLeads, type LeadFilter } from '../../../domain/leads/filter';
 import { overviewOf } from '../../../domain/leads/overview';
+import { rememberingSort } from '../../../domain/leads/rememberingSort';
 import { sortLeads, type LeadSort } from '../../../domain/leads/sort';
+import type { Lead } from '../../../domain/model/lead';
 import { dayOf } from '../../../domain/occasions/occurrence';
 import { searchLeads } from '../../../domain/search/searchLeads';
 import type { RootState } from '../rootReducer';
@@ -28,11 +30,16 @@ const selectCustomFields = (state: RootState) => state.account.workspace?.custom
 const selectNow = (_: RootState, __: LeadQuery, now: number) => now;
 const selectToday = createViewSelector([selectNow], dayOf);
 
-// Searching comes last, so a keystroke neither sorts nor filters again.
-const selectSorted = createViewSelector(
-  [selectLeads, (_, query: LeadQuery) => query.sort, selectToday, selectCustomFields],
-  (leads, sort, today, customFields = []) => sortLeads(leads, sort, { customFields, today }),
+const selectSort = createViewSelector(
+  [(_, query: LeadQuery) => query.sort, selectToday, selectCustomFields],
+  (order, today, customFields = []) => {
+    const sort = (leads: readonly Lead[]) => sortLeads(leads, order, { customFields, today });
+    return order === 'updated' ? sort : rememberingSort(sort);
+  },
 );
+
+// Searching comes last, so a keystroke neither sorts nor filters again.
+const selectSorted = createViewSelector([selectSort, selectLeads], (sort, leads) => sort(leads));
 const selectFiltered = createViewSelector(
   [selectSorted, (_, query: LeadQuery) => query.filter, selectNow, selectCustomFields],
   filterLeads,
