@@ -23,7 +23,7 @@ const shared = {
   resolver: '<rootDir>/__tests__/support/resolver.js',
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   setupFiles: ['<rootDir>/__tests__/support/freshConnections.js'],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/retryInCi.js'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/firestoreLog.js'],
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')})/)`],
 };
 

@@ -7,8 +7,6 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: 'build/e2e',
   workers: 1,
-  // For the reason given in __tests__/support/retryInCi.js.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 240_000,
   expect: { timeout: 40_000 },

@@ -11,6 +11,9 @@ const PROGRAMS = {
     'The Firebase CLI is not installed. Install it with: npm install --global firebase-tools',
 };
 
+/** The one port on the Fetch standard's block list that a multiple of 1000 can lead to. */
+const REFUSED_BY_BROWSERS = 10080;
+
 export function requirePrograms(): void {
   for (const [program, advice] of Object.entries(PROGRAMS)) {
     const { status } = spawnSync(program, ['--version'], {
@@ -22,6 +25,10 @@ export function requirePrograms(): void {
 
 export async function requireFreePorts(names: (keyof Ports)[]): Promise<void> {
   for (const name of names) {
+    if (ports[name] === REFUSED_BY_BROWSERS)
+      throw new SetupError(
+        `Browsers refuse port ${ports[name]} (${name}). Choose another PORT_OFFSET.`,
+      );
     const probe = createServer().listen(ports[name], LOOPBACK);
     try {
       await once(probe, 'listening');

@@ -6,6 +6,7 @@ import deployed from '../../firebase.json';
 import { LOOPBACK, PORT_OFFSET, ports } from '../ports';
 import { PROJECT_ID } from '../project';
 import { startStandIns } from '../standIns/server';
+import { forgetFaults, noteIfFault } from './emulatorFaults';
 import { requireFreePorts, requirePrograms } from './prerequisites';
 import { fail, SetupError, startProcess } from './processes';
 
@@ -41,6 +42,7 @@ async function buildFunctions() {
 
 function startEmulators(dataFolder?: string): Promise<void> {
   mkdirSync(WORK_FOLDER, { recursive: true });
+  forgetFaults();
   const args = [
     'emulators:start',
     '--only=auth,firestore,functions',
@@ -70,6 +72,7 @@ function startEmulators(dataFolder?: string): Promise<void> {
     if (!emulators.stdout) throw new Error('The emulators have no output to read');
     createInterface(emulators.stdout).on('line', line => {
       logFile.write(`${line}\n`);
+      noteIfFault(line);
       if (line.includes('Failed to load function'))
         failed(new SetupError(`The functions did not load. See ${EMULATOR_LOG}.`));
       if (line.includes('All emulators ready')) ready();
