@@ -5,6 +5,7 @@ const TESTS = ['**/*.test.{ts,tsx}', '__tests__/**', 'e2e/**'];
 const folder = (names, message) => ({ regex: `^\\.\\.?/(.*/)?(${names})(/|$)`, message });
 const noDev = folder('dev|bench|e2e|__tests__', 'Nothing that ships may import dev code.');
 const noServer = folder('functions', 'The phone and the server share only domain/.');
+const noPhone = folder('src', 'The phone and the server share only domain/.');
 const noScreens = folder(
   'screens|components|navigation|hooks|context',
   'Imports run from screens to sync, store, api and domain.',
@@ -61,7 +62,11 @@ module.exports = [
     noScreens,
     folder('sync|store', 'The api knows nothing of the store.'),
   ),
-  layer(['functions/src/**'], folder('src', 'The phone and the server share only domain/.')),
+  layer(['functions/src/**'], noPhone),
+  layer(['functions/src/sequences/**'], noPhone, {
+    regex: '^\\.\\./integrations/',
+    message: 'Integrations import sequences, and not the other way round.',
+  }),
   layer(['domain/**'], folder('src|functions', 'domain/ imports no other layer.'), {
     regex: '^(react|firebase|node:)',
     message: 'domain/ is pure.',

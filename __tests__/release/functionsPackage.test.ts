@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { isBuiltin } from 'node:module';
 import { build } from 'esbuild';
+import lock from '../../functions/package-lock.json';
 import deployed from '../../functions/package.json';
 import root from '../../package.json';
 
@@ -27,6 +28,10 @@ test('the deployed package lists every package that the bundle imports', () => {
 test('its versions are the exact ones that the tests ran on', () => {
   expect({ ...root.dependencies, ...root.devDependencies }).toMatchObject(deployed.dependencies);
   expect(Object.values(deployed.dependencies).filter(range => !/^[\d.]+$/.test(range))).toEqual([]);
+});
+
+test('its lock file is for those versions', () => {
+  expect(lock.packages[''].dependencies).toEqual(deployed.dependencies);
 });
 
 test('the example settings name every setting and secret', () => {
