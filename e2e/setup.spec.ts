@@ -29,7 +29,7 @@ test('an Admin adds a stage, moves it up and deletes another into it', async ({ 
 test('renaming a source carries its assignment rule along', async ({ phone }) => {
   await phone.tap('Assignment rules');
   await phone.tap('Add rule');
-  await phone.tap('Source', 'tab');
+  await phone.choose('Match leads by', 'Source');
   await phone.tap('Walk-in');
   await phone.tap(/^Give them to/);
   await phone.tap(/Priya Nair/, 'checkbox');

@@ -49,6 +49,8 @@ test('an Agent is invited, joins, is given a lead and a task, and is deactivated
     await asha.type('Name', 'Kiran Rao');
     await asha.choose('Owner', /Neha Joshi/);
     await asha.tap('Save');
+    await asha.text('Timeline').waitFor();
+    await asha.tap('Back');
     await expect(neha.control('Total leads: 1')).toBeVisible();
   });
 
@@ -76,6 +78,7 @@ test('an Agent is invited, joins, is given a lead and a task, and is deactivated
 
   await test.step('she is out of the workspace, and the Admin has her work', async () => {
     await expect(neha.text('Create your workspace')).toBeVisible();
+    await expect(neha.text(/^An Admin removed you from Sahyadri Realty/)).toBeVisible();
     await neha.photograph('welcome');
     await asha.openTab('Tasks');
     await expect(asha.control('Send the brochure', 'checkbox')).toBeVisible();

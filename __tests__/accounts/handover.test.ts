@@ -220,8 +220,8 @@ describe('a handover that was cut off halfway', () => {
 
   beforeEach(async () => {
     await giveLeads(300);
-    // One commit schedules the sweep, one takes the member out of the rules, one moves 250 leads.
-    const cutOff = cutOffAfter(3);
+    // The commits store the farewell, schedule the sweep, edit the rules, and move 250 leads.
+    const cutOff = cutOffAfter(4);
     await Promise.allSettled([deactivate(team.agent, team.otherAgent)]);
     cutOff.mockRestore();
   });

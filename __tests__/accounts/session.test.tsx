@@ -25,7 +25,7 @@ async function logCallOffline() {
   // The line stays whole: the emulator fails a write that denies a listener whose socket was cut.
   act(() => phone.tellNetwork(false));
   await openTab('Leads');
-  await tap(/Kiran Rao/);
+  await tap(/^Kiran Rao/);
   await tap('Log call');
   await screen.findByText('Call logged');
   await phone.restart();

@@ -67,7 +67,7 @@ async function replacePassword(services: Services, uid: string, email: string, p
   // Sign-ins are timed in whole seconds, so the next must not share one with the last.
   await sleep(SECOND);
   const minAuthTime = Math.floor(clock() / SECOND);
-  await shutOutBefore(services, { uid, email }, minAuthTime);
+  await shutOutBefore(services, uid, minAuthTime);
   await recordProof(services, { id: uid, email, minAuthTime });
 }
 

@@ -37,7 +37,7 @@ export const account: Feature = {
     }),
     forUser(endEarlierSignIns, async (services, user) => {
       await requireFreshSignIn(services, user);
-      await shutOutBefore(services, user, user.auth_time);
+      await shutOutBefore(services, user.uid, user.auth_time);
     }),
     forUser(readAccount, describeAccount),
     forUser(createWorkspace, foundWorkspace),

@@ -1,8 +1,9 @@
 import { refuseAuth } from '../../../domain/account/credentials';
 import { MINUTE, SECOND } from '../../../domain/time';
 import type { SignedInUser } from '../core/handlers';
+import { inTransaction } from '../core/inTransaction';
 import type { Services } from '../services';
-import { findMembership } from './membership';
+import { findMembership, readMembership } from './membership';
 import { findProof, proofsIn } from './proofs';
 
 const FRESH_FOR = 5 * MINUTE;
@@ -22,13 +23,11 @@ export async function requireFreshSignIn(services: Services, user: SignedInUser)
 }
 
 /** The rules and every call then refuse a sign-in from before `minAuthTime`, in seconds since 1970. */
-export async function shutOutBefore(
-  services: Services,
-  user: Pick<SignedInUser, 'uid' | 'email'>,
-  minAuthTime: number,
-): Promise<void> {
-  const membership = await findMembership(services.db, user.uid);
-  await membership?.data.members.doc(user.uid).update({ minAuthTime });
-  if (await findProof(services, user))
-    await proofsIn(services.db).doc(user.uid).update({ minAuthTime });
+export function shutOutBefore({ db }: Services, uid: string, minAuthTime: number): Promise<void> {
+  return inTransaction({ db }, async transaction => {
+    const membership = await readMembership(db, transaction, uid);
+    const proof = await transaction.get(proofsIn(db).doc(uid));
+    if (membership) transaction.update(membership.data.members.doc(uid), { minAuthTime });
+    if (proof.exists) transaction.update(proof.ref, { minAuthTime });
+  });
 }

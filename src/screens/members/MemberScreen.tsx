@@ -3,6 +3,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
+import Target from 'lucide-react-native/icons/target';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
@@ -64,6 +65,13 @@ function ActiveMember({ member }: { member: Member }) {
       footer={!isFixed && <FormFooter save={save} hasChanges={hasChanges} />}
     >
       <FactsCard member={member} />
+      <Card>
+        <ListRow
+          icon={Target}
+          title={t('team.member.link')}
+          onPress={() => navigation.navigate('TeamMember', { memberId })}
+        />
+      </Card>
       {isFixed ? (
         <Banner text={t('members.refusals.lastAdmin')} />
       ) : (
