@@ -15,7 +15,7 @@ export interface LeadAlertParams {
   };
   leadWaiting: { leadName: string; minutes: number };
   leadsWaiting: { count: number };
-  teamLeadWaiting: { leadName: string; ownerName: string; minutes: number };
+  teamLeadWaiting: { leadName: string; ownerName: string; minutes: number; isAway?: boolean };
   teamLeadsWaiting: { count: number };
 }
 

@@ -50,7 +50,7 @@ const en: WordingOf<LeadAlertParams> = {
   }),
   teamLeadWaiting: p => ({
     title: `${p.leadName} is still waiting`,
-    body: `${p.ownerName} has not made contact after ${waited(p.minutes, 'minutes', 'hours')}.`,
+    body: `${p.ownerName}${p.isAway ? ' is away, and' : ''} has not made contact after ${waited(p.minutes, 'minutes', 'hours')}.`,
   }),
   teamLeadsWaiting: p => ({
     title: `${p.count} of your team’s enquiries are still waiting`,
@@ -94,7 +94,7 @@ const hi: WordingOf<LeadAlertParams> = {
   }),
   teamLeadWaiting: p => ({
     title: `${p.leadName} अब भी इंतज़ार में हैं`,
-    body: `${p.ownerName} ने ${waited(p.minutes, 'मिनट', 'घंटे')} बाद भी संपर्क नहीं किया।`,
+    body: `${p.ownerName}${p.isAway ? ' छुट्टी पर हैं, और उन्होंने' : ' ने'} ${waited(p.minutes, 'मिनट', 'घंटे')} बाद भी संपर्क नहीं किया।`,
   }),
   teamLeadsWaiting: p => ({
     title: `आपकी टीम की ${p.count} पूछताछ अब भी इंतज़ार में हैं`,

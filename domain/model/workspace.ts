@@ -73,8 +73,6 @@ export const STARTING_STAGES: Stage[] = [
   { id: 'lost', name: 'Lost', order: 4, kind: 'lost' },
 ];
 
-export const RULE_FIELDS = ['city', 'source', 'area'] as const;
-
 type CustomFieldKey = `custom.${string}`;
 
 /** The field is any one of these spellings. */

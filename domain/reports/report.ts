@@ -2,7 +2,7 @@ import { UNDATED, type Lead } from '../model/lead';
 import type { Win } from './credit';
 import { countContactSpeeds, type ContactSpeed } from './firstContact';
 import { countSources, type SourceTally } from './sources';
-import { countMonths, type TrendMonth } from './trend';
+import { blankTrend, type TrendMonth } from './trend';
 
 export interface ReportScope {
   from: number;
@@ -33,7 +33,7 @@ export function reportOf(
 ): Report {
   const winners = winnerIds && new Set<string | null>(winnerIds);
   const sources = countSources();
-  const months = countMonths(now);
+  const { months, monthOf } = blankTrend(now);
   const speeds = countContactSpeeds();
   const stages = new Map<string, number>();
   const reasons = new Map<string | null, number>();
@@ -41,29 +41,31 @@ export function reportOf(
   function addWin(win: Win) {
     const { wonAt } = win;
     if (wonAt === null || winners?.has(win.wonById) === false) return;
-    months.addWon(wonAt);
+    const month = monthOf(wonAt);
+    if (month) month.won++;
     if (wonAt >= from && wonAt < until) sources.addWon(win);
   }
 
   movedWins.forEach(addWin);
   leads.forEach(lead => {
-    const { createdAt, wonAt, lostAt } = lead;
+    const { createdAt, wonAt, lostAt, source, stageId } = lead;
     if (wonAt === UNDATED) return;
     if (wonAt !== null) addWin(lead);
     if (ownerId !== null && lead.ownerId !== ownerId) return;
 
     if (lostAt !== null && lostAt >= from && lostAt < until)
       reasons.set(lead.lostReason, (reasons.get(lead.lostReason) ?? 0) + 1);
-    months.addCreated(createdAt);
+    const month = monthOf(createdAt);
+    if (month) month.created++;
     if (createdAt < from || createdAt >= until) return;
-    sources.addCreated(lead.source);
-    stages.set(lead.stageId, (stages.get(lead.stageId) ?? 0) + 1);
+    sources.addCreated(source);
+    stages.set(stageId, (stages.get(stageId) ?? 0) + 1);
     speeds.add(lead);
   });
 
   return {
     sources: sources.result(),
-    trend: months.result(),
+    trend: months,
     stages,
     speeds: speeds.result(),
     lostReasons: [...reasons]

@@ -12,8 +12,8 @@ export interface TrendMonth {
   won: number;
 }
 
-/** Leads created and leads won in the month of `now` and the eleven before it, oldest first. */
-export function countMonths(now: number) {
+/** The month of `now` and the eleven before it, oldest first, with nothing counted yet. */
+export function blankTrend(now: number) {
   const { from, until } = presetRange('last12Months', now);
   const months = Array.from({ length: MONTHS }, (_, index) => ({
     from: dayjs(from).add(index, 'month').valueOf(),
@@ -29,15 +29,5 @@ export function countMonths(now: number) {
     return next && at >= next.from ? next : months[index];
   }
 
-  return {
-    addCreated(at: number) {
-      const month = monthOf(at);
-      if (month) month.created++;
-    },
-    addWon(at: number) {
-      const month = monthOf(at);
-      if (month) month.won++;
-    },
-    result: (): TrendMonth[] => months,
-  };
+  return { months, monthOf };
 }

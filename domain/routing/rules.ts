@@ -3,7 +3,7 @@ import type { AssignmentRule, RuleCondition, TextCondition } from '../model/work
 import { sameText } from '../readers/text';
 import { refusalsOf } from '../refusal';
 
-export const RULE_LIMITS = { rules: 100, conditions: 6, spellings: 30, assignees: 200 } as const;
+export const RULE_LIMITS = { rules: 100, conditions: 6, spellings: 100, assignees: 200 } as const;
 
 export type RoutingRefusal = 'ruleRepeated' | 'tooManyRules' | 'fieldGone';
 export const refuseRouting = refusalsOf<RoutingRefusal>('routing');

@@ -10,8 +10,7 @@ export type WorkFigure = (typeof WORK_FIGURES)[number];
 export type MemberWork = Record<WorkFigure, number>;
 
 /** The last two count a member's leads as they stand, whichever day they date from. */
-export const DAY_FIGURES = ['calls', 'answered', 'meetings', 'waiting', 'overdue'] as const;
-export type DayFigure = (typeof DAY_FIGURES)[number];
+export type DayFigure = 'calls' | 'answered' | 'meetings' | 'waiting' | 'overdue';
 export type MemberDay = Record<DayFigure, number> & { memberId: string };
 
 export const ENTRIES_PER_PAGE = 100;

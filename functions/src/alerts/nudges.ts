@@ -105,7 +105,8 @@ async function whoIsNudged(data: WorkspaceData, owner: Member, whom: Whom, now: 
 function alertOf({ lead, since, owner, member }: Nudge, whom: Whom, now: number): Alert {
   const about = { id: `${whom}Nudge-${lead.id}-${since}`, leadId: lead.id };
   const params = { leadName: lead.name, minutes: Math.floor((now - since) / MINUTE) };
+  const ofOwner = { ownerName: owner.displayName, isAway: isAway(owner, now) };
   return member.id === owner.id
     ? { ...about, kind: 'leadWaiting', params }
-    : { ...about, kind: 'teamLeadWaiting', params: { ...params, ownerName: owner.displayName } };
+    : { ...about, kind: 'teamLeadWaiting', params: { ...params, ...ofOwner } };
 }

@@ -1,8 +1,4 @@
-import type {
-  DocumentReference,
-  Precondition,
-  QueryDocumentSnapshot,
-} from 'firebase-admin/firestore';
+import type { DocumentReference, Precondition } from 'firebase-admin/firestore';
 import { longestServingAdmin } from '../../../domain/leads/assignment';
 import { byId } from '../../../domain/lists';
 import type { Member } from '../../../domain/model/member';
@@ -29,7 +25,24 @@ export async function rotationFor(
 ) {
   const snapshots = leads.length > 0 ? (await data.rules.get()).docs : [];
   const rules = snapshots.map(rule => rule.data());
-  return rotationAmong(snapshots, await readNextOwners(data, rules, leads, now), now);
+  const members = await readNextOwners(data, rules, leads, now);
+  const atWork = byId(members.filter(member => isAtWork(member, now)));
+  const { assign, turns } = createAssigner(rules, id => atWork.has(id));
+
+  return {
+    nextOwner(lead: RoutedFields): Member {
+      const assignment = assign(lead);
+      return (assignment && atWork.get(assignment.ownerId)) ?? longestServingAdmin(members);
+    },
+    /** Adds the turns taken to a commit, which then fails if someone else took one first. */
+    saveTurns(writer: Writer) {
+      for (const rule of snapshots) {
+        const roundRobinIndex = turns.get(rule.id);
+        if (roundRobinIndex === undefined) continue;
+        writer.update(rule.ref, { roundRobinIndex }, { lastUpdateTime: rule.updateTime });
+      }
+    },
+  };
 }
 
 /** Reads only the members whose turn it is, and then whoever is next after any who are away. */
@@ -54,35 +67,4 @@ async function readNextOwners(
     }
     for (const id of unreadIds) readIds.add(id);
   }
-}
-
-function rotationAmong(
-  rules: QueryDocumentSnapshot<AssignmentRule>[],
-  members: readonly Member[],
-  now: number,
-) {
-  const atWork = byId(members.filter(member => isAtWork(member, now)));
-  const { assign, turns } = createAssigner(
-    rules.map(rule => rule.data()),
-    id => atWork.has(id),
-  );
-  return {
-    nextOwner(lead: RoutedFields): Member {
-      const assignment = assign(lead);
-      return (assignment && atWork.get(assignment.ownerId)) ?? longestServingAdmin(members);
-    },
-    /** Adds the turns taken to a commit, which then fails if someone else took one first. */
-    saveTurns(writer: Writer) {
-      for (const rule of rules) {
-        const roundRobinIndex = turns.get(rule.id);
-        if (roundRobinIndex === undefined) continue;
-        writer.update(rule.ref, { roundRobinIndex }, { lastUpdateTime: rule.updateTime });
-      }
-    },
-  };
-}
-
-export async function loadRotation(data: WorkspaceData, members: readonly Member[]) {
-  const rotation = rotationAmong((await data.rules.get()).docs, members, Date.now());
-  return { ...rotation, nextOwner: (lead: RoutedFields) => rotation.nextOwner(lead).id };
 }

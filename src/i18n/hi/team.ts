@@ -24,7 +24,7 @@ export const team: Translation<typeof english> = {
   today: {
     title: 'टीम का आज',
     hint: 'लक्ष्य और छुट्टी के लिए नाम पर टैप करें',
-    countedAt: 'पिछली गिनती: {{time}}।',
+    countedAt: 'पिछली गिनती {{time}} पर हुई।',
     counting: 'गिनती हो रही है…',
     offline: 'नए आँकड़े ऑनलाइन होने पर आएँगे।',
     countAgain: 'फिर से गिनें',

@@ -20,6 +20,7 @@ import { useToastedAction } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
 import { useFormat } from '../../hooks/useFormat';
 import { useNames } from '../../hooks/useNames';
+import { MergeSheet } from '../people/MergeSheet';
 
 interface Props {
   clash: Clash;
@@ -64,6 +65,7 @@ export function ClashCard({ clash: { id, at, first, second }, now, onSettled }: 
       {!both && <Text color="muted">{t('team.clashes.needsAdmin')}</Text>}
       {both && (
         <Row wrap>
+          <Button grow label={t('team.clashes.merge')} onPress={() => setSheet('merge')} />
           <Button
             grow
             variant="secondary"
@@ -78,6 +80,7 @@ export function ClashCard({ clash: { id, at, first, second }, now, onSettled }: 
         onPress={() => setSheet('dismiss')}
       />
 
+      {both && sheet === 'merge' && <MergeSheet leads={both} onDone={onSettled} onClose={close} />}
       {both && sheet === 'reassign' && (
         <MenuSheet
           title={t('team.clashes.reassign')}

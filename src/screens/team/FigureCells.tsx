@@ -36,6 +36,12 @@ export function FigureCells({ cells }: { cells: FigureCell[] }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.tile },
-  cell: { flexGrow: 1, alignItems: 'center', paddingVertical: space.xs, paddingHorizontal: 2 },
+  strip: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.tile,
+  },
+  cell: { flexGrow: 1, alignItems: 'center', padding: space.xs },
 });

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { DAY_FIGURES, type DayFigure } from '../../../domain/team/figures';
+import type { DayFigure } from '../../../domain/team/figures';
 import { Avatar } from '../../components/Avatar';
-import { Column } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { useShowLeads } from '../../hooks/useShowLeads';
 import type { Tone } from '../../theme/palettes';
 import { AwayBadge } from './AwayBadge';
 import { FigureCells } from './FigureCells';
 import type { DayRow } from './useTeamDay';
-
-const TONES: Partial<Record<DayFigure, Tone>> = { waiting: 'warning', overdue: 'danger' };
 
 export function MemberDayRow({ row: { member, counts, day }, now }: { row: DayRow; now: number }) {
   const { t } = useTranslation();
@@ -24,6 +22,14 @@ export function MemberDayRow({ row: { member, counts, day }, now }: { row: DayRo
     else navigation.navigate('Entries', { memberId, figure, range: day });
   }
 
+  const cellOf = (figure: DayFigure, tone?: Tone) => ({
+    label: t(`team.shortFigures.${figure}`),
+    spoken: `${t(`team.figures.${figure}`)}, ${name}: ${counts[figure]}`,
+    count: counts[figure],
+    tone,
+    onPress: () => open(figure),
+  });
+
   return (
     <Column gap="xs">
       <ListRow
@@ -32,15 +38,10 @@ export function MemberDayRow({ row: { member, counts, day }, now }: { row: DayRo
         badge={<AwayBadge member={member} now={now} />}
         onPress={() => navigation.navigate('TeamMember', { memberId })}
       />
-      <FigureCells
-        cells={DAY_FIGURES.map(figure => ({
-          label: t(`team.shortFigures.${figure}`),
-          spoken: `${t(`team.figures.${figure}`)}, ${name}: ${counts[figure]}`,
-          count: counts[figure],
-          tone: TONES[figure],
-          onPress: () => open(figure),
-        }))}
-      />
+      <Row wrap gap="xs">
+        <FigureCells cells={[cellOf('calls'), cellOf('answered'), cellOf('meetings')]} />
+        <FigureCells cells={[cellOf('waiting', 'warning'), cellOf('overdue', 'danger')]} />
+      </Row>
     </Column>
   );
 }
