@@ -7,7 +7,6 @@ export const radius = { tile: 10, control: 13, row: 14, card: 16, sheet: 20, rou
 export const size = {
   target: 44,
   field: 46,
-  fab: 52,
   avatar: 36,
   chip: 32,
   badge: 22,

@@ -18,6 +18,7 @@ import { useTeam } from '../../context/team';
 import { useToastedAction } from '../../hooks/useAction';
 import { useAssigneeOptions } from '../../hooks/useAssigneeOptions';
 import { useNames } from '../../hooks/useNames';
+import { usePersonMenuItems } from '../people/usePersonMenuItems';
 import { EnrolSheet } from '../sequences/EnrolSheet';
 
 /** The top bar's buttons, and the sheets that they lead to. */
@@ -30,6 +31,7 @@ export function LeadActions({ lead }: { lead: Lead }) {
   const [sheet, setSheet] = useState<'menu' | 'reassign' | 'enrol' | 'delete' | null>(null);
   const close = () => setSheet(null);
   const recipients = useAssigneeOptions();
+  const personItems = usePersonMenuItems(lead);
   const leadId = lead.id;
 
   // Either change can take the lead, and these sheets, off the screen, so a failure goes in a toast.
@@ -61,6 +63,7 @@ export function LeadActions({ lead }: { lead: Lead }) {
           title={lead.name}
           onClose={close}
           items={[
+            ...personItems,
             recipients.some(({ value }) => value !== lead.ownerId) && {
               icon: UserRoundPen,
               title: t('leadDetail.reassign.action'),

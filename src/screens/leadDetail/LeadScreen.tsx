@@ -12,6 +12,9 @@ import { useNow } from '../../hooks/useNow';
 import { useStoreSelector } from '../../hooks/useStore';
 import { selectLead } from '../../store/selectors/leads';
 import { HistoryNote } from '../history/HistoryNote';
+import { OfferedAddresses } from '../people/OfferedAddresses';
+import { RelatedLeadsCard } from '../people/RelatedLeadsCard';
+import { WaitingBanner } from '../people/WaitingBanner';
 import { LeadSequences } from '../sequences/LeadSequences';
 import { SyncProblems } from '../sync/SyncProblems';
 import { LeadTasks } from '../tasks/LeadTasks';
@@ -75,12 +78,15 @@ function OpenLead({ lead, onNote, onEdit }: OpenLeadProps) {
       footer={<QuickLogBar leadId={lead.id} onNote={onNote} />}
     >
       <SyncProblems leadId={lead.id} />
+      <WaitingBanner lead={lead} now={now} />
+      <OfferedAddresses lead={lead} />
       <Card>
         <LeadStanding lead={lead} />
         <StageProgress lead={lead} />
         <ContactButtons lead={lead} />
       </Card>
       <NextSteps lead={lead} now={now} />
+      <RelatedLeadsCard lead={lead} />
       <Segmented<Tab>
         options={TABS.map(value => ({ value, label: t(`leadDetail.tabs.${value}`) }))}
         value={tab}
