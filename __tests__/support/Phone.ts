@@ -9,8 +9,8 @@ import { SAMPLE_PASSWORD } from '../../dev/sample/people';
 import { eventually } from './eventually';
 import { Line } from './Line';
 
-// Firestore logs each dropped connection and denied write, and tests cause both on purpose.
-setLogLevel('silent');
+// firestoreLog.js reads its errors.
+setLogLevel('error');
 
 const phones = [];
 afterEach(() => Promise.all(phones.splice(0).map(phone => phone.discard())));

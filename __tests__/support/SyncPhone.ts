@@ -7,6 +7,8 @@ import { Phone } from './Phone';
 /** A phone that runs the app's store and sync, with no screens. */
 export class SyncPhone extends Phone {
   session;
+  /** How far the member has set the clock ahead since the last sync. */
+  clockError = 0;
 
   constructor(member) {
     super();
@@ -34,7 +36,15 @@ export class SyncPhone extends Phone {
   lead = id => selectLead(this.state(), id);
   waiting = () => selectWaitingOps(this.state());
   refused = () => selectRefusedOps(this.state());
-  save = async (op, payload) => (await this.session.save({ op, payload }))[0];
+
+  async save(op, payload) {
+    const { now } = Date;
+    Date.now = () => now() + this.clockError;
+    // The op is dated before the save first waits, so nothing else sees this clock.
+    const saving = this.session.save({ op, payload });
+    Date.now = now;
+    return (await saving)[0];
+  }
 
   /** Resolves once the queue is sent and the leads have caught up. */
   synced(timeout) {

@@ -48,6 +48,7 @@ test('a change made offline shows at once', async () => {
 });
 
 test('a member’s own changes reach the server without the functions', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   phone.firebase.functionsUrl += '/missing';
 
   await create();
@@ -88,6 +89,29 @@ test('changes are sent in the order they were made', async () => {
   await reconnect();
 
   expect(await team.readLead(lead.id)).toMatchObject({ stageId: 'won', revision: 4 });
+});
+
+test('200 changes made offline go in a few calls, in order and once each', async () => {
+  phone.goOffline();
+  const edits = Array.from({ length: 200 }, (_, index) => ({
+    op: 'editLead',
+    payload: {
+      leadId: lead.id,
+      before: { dealValue: index || null },
+      after: { dealValue: index + 1 },
+    },
+  }));
+  await phone.session.save(...edits);
+  const requests = jest.spyOn(global, 'fetch');
+
+  phone.goOnline();
+  await phone.synced(100_000);
+
+  const calls = requests.mock.calls.filter(([, { body }]) => /submitOp/.test(body));
+  requests.mockRestore();
+  expect(calls.length).toBeGreaterThan(0);
+  expect(calls.length).toBeLessThanOrEqual(10);
+  expect(await team.readLead(lead.id)).toMatchObject({ dealValue: 200, revision: 201 });
 });
 
 test('queued work survives a restart', async () => {

@@ -30,10 +30,10 @@ export function editActivity(
 ): OpOutcome {
   const { activity, activities } = documents;
   const { leadId, activityId: _, ...details } = payload;
+  const lead = liveLead(documents);
   if (activity?.leadId !== leadId) throw refuse('activityGone');
   if (!isLoggedBy(activity, actorId)) throw refuse('notAllowed');
 
-  const lead = liveLead(documents);
   const edited = { ...activity, ...details };
   const traces = activities
     ? tracesOf(lead, upserted(activities, [edited]))

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { callsOf } from '../call';
 import { leadFieldsSchema } from '../leadFields/schema';
+import { EVERYONE, type PageCursor } from '../leads/carrying';
 import type { Lead } from '../model/lead';
 import type { RefusalReason } from '../refusal';
-import { idSchema } from '../schemas';
+import { idSchema, timeSchema } from '../schemas';
 import { upgradedOp } from '../upgrade/work';
 import { opSchema, type Op } from './op';
 import type { OpOutcome } from './outcome';
@@ -11,6 +12,29 @@ import type { OpOutcome } from './outcome';
 const call = callsOf('sync');
 
 export const readServerTime = call('readServerTime', z.object({})).returning<number>();
+
+export const MOST_LEADS_PER_PAGE = 2000;
+
+export interface LeadPage {
+  /** The leads as text. Given objects, the SDK would walk through every field of each. */
+  json: string;
+  /** Null after the last page. */
+  next: PageCursor | null;
+}
+
+/** One owner's leads, deleted ones too, most recently changed first. With a `span`, only those last changed in it. */
+export const readLeads = call(
+  'readLeads',
+  z.object({
+    workspaceId: idSchema,
+    owner: idSchema.or(z.literal(EVERYONE)),
+    span: z.object({ from: timeSchema, until: timeSchema }).nullish(),
+    after: z
+      .object({ seconds: z.uint32(), nanoseconds: z.int().min(0).lt(1e9), leadId: idSchema })
+      .nullable(),
+    size: z.int().min(1).max(MOST_LEADS_PER_PAGE),
+  }),
+).returning<LeadPage>();
 
 /** A phone may still hold ops that an earlier release queued. */
 const queuedOpSchema = z

@@ -68,6 +68,12 @@ describe('undoing a move', () => {
     expect(withoutRevision(undo(move(lead, toStageId)).lead)).toEqual(withoutRevision(lead));
   });
 
+  test('out of Won does not leave a deal both won and Lost', () => {
+    const moved = move(aLead({ stageId: 'won', status: 'hot' }), 'demo');
+
+    expect(undo({ ...moved, lead: { ...moved.lead, status: 'lost' } }).lead.status).toBe('hot');
+  });
+
   test('after a later move is a conflict', () => {
     const first = move(aLead(), 'demo');
     const { lead } = move(first.lead, 'won');

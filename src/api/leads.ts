@@ -1,22 +1,27 @@
 import {
-  documentId,
   getAggregateFromServer,
   getCountFromServer,
-  getDocsFromServer,
   limit,
   onSnapshot,
   orderBy,
   query,
-  startAfter,
   sum,
-  Timestamp,
   where,
   type Query,
 } from 'firebase/firestore';
-import { EVERYONE, type PageCursor } from '../../domain/leads/carrying';
+import type { z } from 'zod';
+import { EVERYONE } from '../../domain/leads/carrying';
 import type { Departure, Lead } from '../../domain/model/lead';
+import { readLeads } from '../../domain/ops/calls';
+import { callServer } from './callServer';
 import { withDeadline } from './deadline';
-import { readAll, recordsIn, type Backend, type Watch } from './records';
+import { recordsIn, watchAll, type Backend, type Watch } from './records';
+
+/** From one time until before another. */
+export interface Span {
+  from: number;
+  until: number;
+}
 
 /** `owner` is a member's id, or EVERYONE. */
 function ownedBy<T extends Lead | Departure>(
@@ -32,84 +37,66 @@ function liveLeads(backend: Backend, owner: string) {
   return query(ownedBy<Lead>(backend, 'leads', owner), where('deletedAt', '==', null));
 }
 
-export async function countLeads(backend: Backend, owner: string): Promise<number> {
-  return (await withDeadline(getCountFromServer(liveLeads(backend, owner)))).data().count;
+function within<T>(source: Query<T>, field: string, { from, until }: Span) {
+  return query(source, where(field, '>=', new Date(from)), where(field, '<', new Date(until)));
 }
 
-/** The sum of the revisions of the live leads last changed from `from` until before `until`. */
-export async function sumRevisions(
-  backend: Backend,
-  owner: string,
-  from: number,
-  until: number,
-): Promise<number> {
-  const changed = query(
-    liveLeads(backend, owner),
-    where('updatedAt', '>=', new Date(from)),
-    where('updatedAt', '<', new Date(until)),
-  );
+function changedSince<T>(source: Query<T>, from: number) {
+  return query(source, where('updatedAt', '>=', new Date(from)), orderBy('updatedAt', 'desc'));
+}
+
+async function count<T>(source: Query<T>): Promise<number> {
+  return (await withDeadline(getCountFromServer(source))).data().count;
+}
+
+export function countLeads(backend: Backend, owner: string): Promise<number> {
+  return count(liveLeads(backend, owner));
+}
+
+export function countDeleted(backend: Backend, owner: string, span: Span): Promise<number> {
+  return count(within(ownedBy<Lead>(backend, 'leads', owner), 'deletedAt', span));
+}
+
+/** Of the live leads last changed in a span. Revisions only rise, so a phone that missed a change has another sum. */
+export async function sumRevisions(backend: Backend, owner: string, span: Span): Promise<number> {
+  const changed = within(liveLeads(backend, owner), 'updatedAt', span);
   const sums = await withDeadline(getAggregateFromServer(changed, { total: sum('revision') }));
   return sums.data().total;
 }
 
-export function readDeletedBetween(backend: Backend, owner: string, from: number, until: number) {
-  return readAll(
-    query(
-      ownedBy<Lead>(backend, 'leads', owner),
-      where('deletedAt', '>=', new Date(from)),
-      where('deletedAt', '<', new Date(until)),
-    ),
-  );
-}
-
-/** `next` is null after the last page. */
 export async function readLeadPage(
   backend: Backend,
-  owner: string,
-  after: PageCursor | null,
-  size: number,
+  page: Omit<z.input<typeof readLeads.input>, 'workspaceId'>,
 ) {
-  const start = after
-    ? [startAfter(new Timestamp(after.seconds, after.nanoseconds), after.leadId)]
-    : [];
-  const { docs } = await getDocsFromServer(
-    query(
-      ownedBy<Lead>(backend, 'leads', owner),
-      orderBy('updatedAt', 'desc'),
-      orderBy(documentId(), 'desc'),
-      ...start,
-      limit(size),
-    ),
-  );
-  const leads = docs.map(snapshot => snapshot.data());
-  const last = docs[size - 1];
-  if (!last) return { leads, next: null };
-  const { seconds, nanoseconds }: Timestamp = last.get('updatedAt');
-  return { leads, next: { seconds, nanoseconds, leadId: last.id } };
+  const { workspaceId } = backend;
+  const { json, next } = await callServer(backend, readLeads, { ...page, workspaceId });
+  const leads: Lead[] = JSON.parse(json);
+  return { leads, next };
 }
 
-export function watchChangedLeads(backend: Backend, owner: string, from: number) {
-  return watchChanges(ownedBy<Lead>(backend, 'leads', owner), from);
+/** The most recently changed leads, newest first. */
+export function watchLatestLeads(backend: Backend, owner: string, from: number, most: number) {
+  return watchAll(query(changedSince(ownedBy<Lead>(backend, 'leads', owner), from), limit(most)));
 }
 
-export function watchDepartures(backend: Backend, owner: string, from: number) {
-  return watchChanges(ownedBy<Departure>(backend, 'departures', owner), from);
-}
-
-export interface Changes<T> {
-  records: T[];
+interface NewDepartures {
+  departures: Departure[];
   /** Whether the server has now said everything it has. */
   isCurrent: boolean;
 }
 
-function watchChanges<T>(source: Query<T>, from: number): Watch<Changes<T>> {
+export function watchDepartures(
+  backend: Backend,
+  owner: string,
+  from: number,
+): Watch<NewDepartures> {
   return ({ next, error }) =>
     onSnapshot(
-      query(source, where('updatedAt', '>=', new Date(from)), orderBy('updatedAt', 'desc')),
+      changedSince(ownedBy<Departure>(backend, 'departures', owner), from),
       { includeMetadataChanges: true },
       snapshot =>
         next({
-          records: snapshot
+          departures: snapshot
             .docChanges()
             .filter(change => change.type !== 'removed')
             .map(change => change.doc.data()),

@@ -29,13 +29,33 @@ export const opDiscarded = createAction<string>('queue/discarded');
 
 const UNTRIED = { tries: 0, crashes: 0, refusal: null };
 
-/** Kept for each queue, so that a save adds one op to the order and sorts none. */
-const orders = new WeakMap<QueueState, PendingOp[]>();
+export interface QueueOrder {
+  all: PendingOp[];
+  waiting: PendingOp[];
+  refused: PendingOp[];
+  /** Stays the same for as long as ops are only added. */
+  lineage: symbol;
+}
 
-export function inQueueOrder(queue: QueueState): PendingOp[] {
-  const order = orders.get(queue) ?? allIn(queue).sort((a, b) => a.position - b.position);
+/** Kept for each queue, so that a save adds one op to the order and sorts none. */
+const orders = new WeakMap<QueueState, QueueOrder>();
+
+export function orderOf(queue: QueueState): QueueOrder {
+  const known = orders.get(queue);
+  if (known) return known;
+  const all = allIn(queue).sort((a, b) => a.position - b.position);
+  const order = {
+    all,
+    waiting: all.filter(op => op.refusal === null),
+    refused: all.filter(op => op.refusal !== null),
+    lineage: Symbol('lineage'),
+  };
   orders.set(queue, order);
   return order;
+}
+
+export function inQueueOrder(queue: QueueState): PendingOp[] {
+  return orderOf(queue).all;
 }
 
 export function queueReducer(queue: QueueState = [], action: Action): QueueState {
@@ -43,7 +63,8 @@ export function queueReducer(queue: QueueState = [], action: Action): QueueState
     const { op, subject } = action.payload;
     const queued = { ...op, ...UNTRIED, subject, position: nextPosition(queue) };
     const longer = put(queue, [queued]);
-    orders.set(longer, inQueueOrder(queue).concat(queued));
+    const { all, waiting, ...rest } = orderOf(queue);
+    orders.set(longer, { ...rest, all: all.concat(queued), waiting: waiting.concat(queued) });
     return longer;
   }
   if (opFailed.match(action)) {
@@ -54,7 +75,8 @@ export function queueReducer(queue: QueueState = [], action: Action): QueueState
   }
   if (opRefused.match(action)) {
     const op = findIn(queue, action.payload.id);
-    return op?.refusal === null ? setAside(queue, op, action.payload.refusal) : queue;
+    if (op?.refusal !== null) return queue;
+    return setAside(withoutEarlierWords(queue, op), op, action.payload.refusal);
   }
   if (opRetried.match(action)) {
     // It goes last, or it would undercut what the member has done since.
@@ -83,6 +105,17 @@ function discard(queue: QueueState, id: string): QueueState {
     queue,
     withDependants(queue, id).map(op => op.id),
   );
+}
+
+/** Of two refused changes to one thing only the later is kept, so that Retry cannot put the earlier over it. */
+function withoutEarlierWords(queue: QueueState, op: PendingOp): QueueState {
+  return inQueueOrder(queue)
+    .filter(other => other.position < op.position && other.refusal !== null)
+    .reduce((amended, earlier) => {
+      const { failed } = withLastWord(earlier, op);
+      if (failed === earlier) return amended;
+      return failed ? put(amended, [failed]) : withoutIds(amended, [earlier.id]);
+    }, queue);
 }
 
 /** Only what the member has not since changed again, or undone, is kept for them to retry. */

@@ -40,6 +40,16 @@ export class Scope {
     if (this.open) this.onClose(watch({ next, error: this.fail }));
   }
 
+  /** The same, and resolves once the first value has been handled. */
+  firstOf<T>(watch: Watch<T>, next: (value: T) => void): Promise<void> {
+    return new Promise(resolve =>
+      this.watch(watch, value => {
+        next(value);
+        resolve();
+      }),
+    );
+  }
+
   /** Runs `work` after a delay, unless the scope has closed by then. */
   after(delay: number, work: () => void): void {
     const cancel = () => clearTimeout(timer);

@@ -1,15 +1,16 @@
 import { isTooManyToCarry } from '../../domain/leads/carrying';
+import { MOST_LEADS_PER_PAGE } from '../../domain/ops/calls';
 import { countLeads, readLeadPage } from '../api/leads';
 import type { Backend } from '../api/records';
 import { connectionChanged } from '../store/connection';
 import { carries, feedAdvanced, limitExceeded } from '../store/feeds';
 import { leadsReceived } from '../store/leads';
 import type { AppStore } from '../store/rootReducer';
+import { noticeDelay } from './noticeDelay';
 import type { Scope } from './Scope';
 
 /** The first page is small, so that the member can start work soon. */
 const FIRST_PAGE_SIZE = 500;
-export const PAGE_SIZE = 2500;
 
 /** Downloads the leads of each carried owner that the phone lacks, going on from where it stopped. */
 export async function downloadMissing(
@@ -22,9 +23,10 @@ export async function downloadMissing(
   const unstarted = owners.filter(
     owner => !byOwner[owner] || byOwner[owner].download?.after === null,
   );
-  const counted = await Promise.all(
+  const counting = Promise.all(
     unstarted.map(async owner => ({ owner, total: await countLeads(backend, owner) })),
   );
+  const counted = await noticeDelay(scope, store, counting);
   if (!scope.isOpen()) return;
 
   const held = store
@@ -55,12 +57,8 @@ async function downloadPages(scope: Scope, store: AppStore, backend: Backend, ow
   let feed = store.getState().feeds.byOwner[owner];
   while (feed?.download && scope.isOpen()) {
     const { after, received, total } = feed.download;
-    const { leads, next } = await readLeadPage(
-      backend,
-      owner,
-      after,
-      after ? PAGE_SIZE : FIRST_PAGE_SIZE,
-    );
+    const size = after ? MOST_LEADS_PER_PAGE : FIRST_PAGE_SIZE;
+    const { leads, next } = await readLeadPage(backend, { owner, after, size });
     if (!scope.isOpen()) return;
     feed = { ...feed, download: next && { after: next, received: received + leads.length, total } };
     store.dispatch(connectionChanged({ leads: 'catchingUp' }));

@@ -17,6 +17,7 @@ import { notificationsReceived } from '../store/notifications';
 import type { AppStore } from '../store/rootReducer';
 import { openTasksReceived } from '../store/tasks';
 import { reportError } from '../utils/reportError';
+import { noticeDelay } from './noticeDelay';
 import type { Scope } from './Scope';
 
 /** Keeps the store told which workspace the user is active in, and wipes the copy when that ends. */
@@ -57,12 +58,13 @@ export function followMembership(
       token = 'renewed';
     }
     let member: Scope | undefined;
-    scope.watch(watchUser(firebase, uid), user => {
+    const heard = scope.firstOf(watchUser(firebase, uid), user => {
       member?.close();
       member = scope.inner();
       if (user) followMember(member, user.workspaceId);
       else leave();
     });
+    await noticeDelay(scope, store, heard);
   }
 
   parent.keepTrying(scope => followUser(scope).catch(scope.fail), onFailure);

@@ -3,16 +3,21 @@ import { connectionChanged } from '../store/connection';
 import type { AppStore } from '../store/rootReducer';
 import type { Scope } from './Scope';
 
-export const PATIENCE = 6 * SECOND;
+const PATIENCE = 6 * SECOND;
 
-/** Waits for a reply. While it is late, the strip says that the server is not answering. */
-export function noticeDelay<T>(parent: Scope, store: AppStore, reply: Promise<T>): Promise<T> {
+/** Waits for a reply. While it is late, the strip says so. `workTime` is what the server needs to work it out. */
+export function noticeDelay<T>(
+  parent: Scope,
+  store: AppStore,
+  reply: Promise<T>,
+  workTime = 0,
+): Promise<T> {
   const count = (step: number) =>
     store.dispatch(
       connectionChanged({ lateReplies: store.getState().connection.lateReplies + step }),
     );
   const waiting = parent.inner();
-  waiting.after(PATIENCE, () => {
+  waiting.after(PATIENCE + workTime, () => {
     waiting.onClose(() => count(-1));
     count(1);
   });

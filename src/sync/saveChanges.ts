@@ -15,7 +15,7 @@ import type { Sender } from './sender';
 /** Queues all of the changes or none. Resolves, with their ops' ids, once they are in storage. */
 export async function saveChanges(
   { store, flush }: OpenStore,
-  sender: Sender,
+  sender: Pick<Sender, 'unstoredIds' | 'sendNow'>,
   changes: Change[],
 ): Promise<string[]> {
   const { workspaceId } = store.getState().account;

@@ -20,6 +20,9 @@ const MOST_CRASHES = 3;
 /** How long the answers to a batch may hold the screen before taps get a turn. */
 const SLICE_MS = 30;
 
+/** About what the server takes over one op. */
+const COMMIT_MS = 80;
+
 type Batch = [head: PendingOp, ...rest: PendingOp[]];
 
 /** Sends the queue in order: a lone op by itself, and a backlog in batches. */
@@ -77,7 +80,8 @@ export class Sender {
 
   /** False if the first op keeps its place, to be sent again after a wait. */
   private async settle(scope: Scope, ops: Batch): Promise<boolean> {
-    const results = await noticeDelay(scope, this.store, this.send(ops)).catch(error =>
+    const reply = noticeDelay(scope, this.store, this.send(ops), ops.length * COMMIT_MS);
+    const results = await reply.catch(error =>
       scope.isOpen() ? this.resultsOfFailure(ops, error) : [],
     );
     let sliceEndsAt = Date.now() + SLICE_MS;

@@ -1,24 +1,17 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
+import { promisify } from 'node:util';
+import compression from 'compression';
 import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import { Refusal, refuse } from '../../../domain/refusal';
 import type { Services } from '../services';
 import type { Handler } from './handlers';
-import { hasStatus } from './retry';
-
-/** The database is away, overloaded, or closed to the server. No caller's input causes these. */
-const OUTAGES = [
-  GrpcStatus.ABORTED,
-  GrpcStatus.CANCELLED,
-  GrpcStatus.DEADLINE_EXCEEDED,
-  GrpcStatus.PERMISSION_DENIED,
-  GrpcStatus.RESOURCE_EXHAUSTED,
-  GrpcStatus.UNAUTHENTICATED,
-  GrpcStatus.UNAVAILABLE,
-];
+import { isOutage } from './outage';
 
 const envelopeSchema = z.object({ name: z.string(), input: z.unknown() });
+
+/** Cloud Run compresses nothing by itself, and members pay for their data. */
+const compressReply = promisify(compression());
 
 /** Runs the named handler, and turns its failure into an error that the phone can tell apart. */
 export async function answerCall(
@@ -26,13 +19,15 @@ export async function answerCall(
   handlers: Handler[],
   request: CallableRequest,
 ): Promise<unknown> {
+  const { rawRequest } = request;
+  if (rawRequest.res) await compressReply(rawRequest, rawRequest.res);
   const envelope = envelopeSchema.safeParse(request.data).data;
   try {
     const handler = handlers.find(each => each.name === envelope?.name);
     if (!handler) throw refuse('badInput');
     const result = await handler.run(
       services,
-      { token: request.auth?.token, ip: request.rawRequest.ip },
+      { token: request.auth?.token, ip: rawRequest.ip },
       envelope?.input,
     );
     return result ?? null;
@@ -41,7 +36,7 @@ export async function answerCall(
     if (error instanceof Refusal) {
       throw new HttpsError('failed-precondition', error.message, { refusal: error.reason });
     }
-    if (hasStatus(error, ...OUTAGES)) {
+    if (isOutage(error)) {
       logger.error(`The call ${envelope?.name} could not reach the database`, error);
       throw new HttpsError('unavailable', 'Try again later');
     }

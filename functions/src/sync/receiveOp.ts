@@ -1,28 +1,45 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { oversees } from '../../../domain/access';
 import type { Member } from '../../../domain/model/member';
 import { commitOp, type OpTransaction } from '../../../domain/ops/commit';
 import type { Op } from '../../../domain/ops/op';
 import type { OpOutcome } from '../../../domain/ops/outcome';
 import { isOwnWrite } from '../../../domain/ops/ownWrites';
-import { refuse } from '../../../domain/refusal';
+import { Refusal, refuse } from '../../../domain/refusal';
 import type { Caller } from '../core/handlers';
 import { derivedId } from '../core/ids';
 import { inTransaction } from '../core/inTransaction';
+import { isOutage } from '../core/outage';
 import { recordsIn } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
+import { redirectedOp } from '../people/merges';
+import { stopClosedEnrolments } from '../sequences/stop';
 import type { Services } from '../services';
+import { takeBackMove } from '../triggers/takeBackMove';
 import { alertAboutOp } from './alertAboutOp';
 import { decideOp } from './decideOp';
 import { receiptsOf } from './receipts';
+
+/** Work on a lead that has since been merged into another goes to that one. */
+export async function receiveOp(services: Services, caller: Caller, op: Op): Promise<OpOutcome> {
+  if (op.workspaceId !== caller.data.id) throw refuse('notMember');
+  try {
+    return await settle(services, caller, op);
+  } catch (error) {
+    const isLeadGone = error instanceof Refusal && error.reason.code === 'leadGone';
+    const redirected = isLeadGone ? await redirectedOp(caller.data, op) : op;
+    if (redirected === op) throw error;
+    return settle(services, caller, redirected);
+  }
+}
 
 /**
  * Applies an op, and does what follows from it. Under an id that was used before it does
  * nothing, unless it is the very same op and the first call was cut off before its end.
  */
-export async function receiveOp(services: Services, caller: Caller, op: Op): Promise<OpOutcome> {
+async function settle(services: Services, caller: Caller, op: Op): Promise<OpOutcome> {
   const { data, member } = caller;
-  if (op.workspaceId !== data.id) throw refuse('notMember');
   const digest = derivedId(JSON.stringify(op));
 
   const { outcome, unfinished } = await inTransaction(services, transaction =>
@@ -32,7 +49,11 @@ export async function receiveOp(services: Services, caller: Caller, op: Op): Pro
     })),
   );
   if (unfinished === digest) {
-    await followThrough(services, caller, op, outcome);
+    await followThrough(services, caller, op, outcome).catch(error => {
+      if (isOutage(error)) throw error;
+      // The op itself is saved, and its sender must not be told otherwise.
+      logger.error(`What follows from the op ${op.id} failed`, error);
+    });
     await receiptsOf(data, member.id).doc(op.id).update({ unfinished: FieldValue.delete() });
   }
   return visibleTo(member, outcome);
@@ -40,6 +61,9 @@ export async function receiveOp(services: Services, caller: Caller, op: Op): Pro
 
 /** Each step is safe to repeat. */
 async function followThrough(services: Services, caller: Caller, op: Op, outcome: OpOutcome) {
+  if (op.op === 'undoMove') await takeBackMove(services, caller.data, op.payload);
+  if (op.op === 'editLead' && op.payload.after.status === 'lost')
+    await stopClosedEnrolments(services, caller.data, [op.payload.leadId]);
   await alertAboutOp(services, caller, op, outcome);
 }
 

@@ -13,24 +13,24 @@ export function ConflictCard({ note }: { note: ConflictNote }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const words = useFieldWords();
+  const wording = note.isKeptLead ? 'sync.keptLead' : 'sync.conflict';
   return (
     <Card>
       <ListRow
         icon={GitCompare}
         tone="warning"
-        title={t('sync.conflict.title')}
+        title={t(`${wording}.title`)}
         detail={note.subject}
       />
+      {note.isKeptLead && <Text variant="body">{t('sync.keptLead.why')}</Text>}
       {note.conflicts.map(({ field, mine, theirs }) => (
         <Column key={field}>
           <Text variant="label" color="muted">
             {words.label(field)}
           </Text>
-          <Text variant="body">
-            {t('sync.conflict.kept', { value: words.value(field, theirs) })}
-          </Text>
+          <Text variant="body">{t(`${wording}.kept`, { value: words.value(field, theirs) })}</Text>
           <Text color="muted" selectable>
-            {t('sync.conflict.yours', { value: words.value(field, mine) })}
+            {t(`${wording}.yours`, { value: words.value(field, mine) })}
           </Text>
         </Column>
       ))}

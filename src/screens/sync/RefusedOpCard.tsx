@@ -1,8 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FieldValue } from '../../../domain/ops/conflicts';
-import type { Change, LeadEdit } from '../../../domain/ops/op';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -12,26 +10,23 @@ import { Text } from '../../components/Text';
 import { useSession } from '../../context/session';
 import { useRefusalText } from '../../hooks/useErrorText';
 import type { PendingOp } from '../../store/queue';
-import { useFieldWords } from './useFieldWords';
+import { useOpWords } from './useOpWords';
 
 /** Shows all that the member entered, so that nothing is lost even if the server never takes it. */
 export function RefusedOpCard({ op }: { op: PendingOp }) {
   const { t } = useTranslation();
   const { retry, discard } = useSession();
   const refusalText = useRefusalText();
-  const words = useFieldWords();
+  const { what, detail, entered } = useOpWords()(op);
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const entered = Object.entries(enteredValues(op))
-    .filter(([, value]) => op.op === 'editLead' || String(value ?? '') !== '')
-    .map(([field, value = null]) => `${words.label(field)}: ${words.value(field, value)}`);
 
   return (
     <Card>
       <ListRow
         icon={CircleAlert}
         tone="danger"
-        title={t('sync.notSaved', { what: t(`sync.ops.${op.op}`) })}
-        detail={op.subject}
+        title={t('sync.notSaved', { what })}
+        detail={detail}
       />
       {op.refusal && <Text variant="body">{refusalText(op.refusal)}</Text>}
       {entered.length > 0 && (
@@ -60,37 +55,4 @@ export function RefusedOpCard({ op }: { op: PendingOp }) {
       )}
     </Card>
   );
-}
-
-function enteredValues({ op, payload }: Change): Partial<Record<string, FieldValue>> {
-  switch (op) {
-    case 'createLead':
-      return flattened(payload.fields);
-    case 'editLead':
-      return flattened(payload.after);
-    case 'moveLead':
-      return { stageId: payload.toStageId, lostReason: payload.lostReason };
-    case 'reassignLead':
-      return { ownerId: payload.toOwnerId };
-    case 'logActivity':
-    case 'editActivity':
-      return {
-        summary: payload.summary,
-        outcome: payload.outcome,
-        durationMin: payload.durationMin,
-      };
-    case 'createTask':
-      return { dueAt: payload.dueAt };
-    case 'editTask':
-      return payload.after;
-    default:
-      return {};
-  }
-}
-
-function flattened({ custom = {}, ...standard }: LeadEdit) {
-  const customValues = Object.entries(custom).map(
-    ([id, value]) => [`custom.${id}`, value] as const,
-  );
-  return { ...standard, ...Object.fromEntries(customValues) };
 }

@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -14,6 +15,7 @@ import { useStoreSelector } from '../../hooks/useStore';
 import { selectWaitingOps } from '../../store/selectors/pending';
 import { selectSyncStatus } from '../../store/selectors/syncStatus';
 import { SyncProblems } from './SyncProblems';
+import { useOpWords } from './useOpWords';
 
 const MOST_LISTED = 30;
 
@@ -21,6 +23,7 @@ const LOOKS = {
   offline: { icon: WifiOff, tone: 'muted' },
   stalled: { icon: CloudOff, tone: 'warning' },
   working: { icon: RefreshCw, tone: 'info' },
+  unsaved: { icon: CircleAlert, tone: 'warning' },
   current: { icon: CircleCheck, tone: 'success' },
 } as const;
 
@@ -29,6 +32,7 @@ export function SyncScreen() {
   const { syncNow } = useSession();
   const waiting = useStoreSelector(selectWaitingOps);
   const condition = useCondition();
+  const wordsFor = useOpWords();
 
   return (
     <ScrollScreen title={t('sync.title')} hidesSyncStrip>
@@ -49,9 +53,10 @@ export function SyncScreen() {
       <SyncProblems />
       {waiting.length > 0 && (
         <Card title={t('sync.waitingCount', { count: waiting.length })}>
-          {waiting.slice(0, MOST_LISTED).map(op => (
-            <ListRow key={op.id} title={t(`sync.ops.${op.op}`)} detail={op.subject} />
-          ))}
+          {waiting.slice(0, MOST_LISTED).map(op => {
+            const { what, detail } = wordsFor(op);
+            return <ListRow key={op.id} title={what} detail={detail} />;
+          })}
           {waiting.length > MOST_LISTED && (
             <Text color="muted">
               {t('common.andMore', { count: waiting.length - MOST_LISTED })}
@@ -64,11 +69,15 @@ export function SyncScreen() {
 }
 
 function useCondition(): keyof typeof LOOKS {
-  const { isOnline, isStalled, waiting } = useStoreSelector(selectSyncStatus, shallowEqual);
+  const { isOnline, isStalled, waiting, refused } = useStoreSelector(
+    selectSyncStatus,
+    shallowEqual,
+  );
   const isCatchingUp = useStoreSelector(
     state => state.account.workspaceId !== null && state.connection.leads === 'catchingUp',
   );
   if (!isOnline) return 'offline';
   if (isStalled) return 'stalled';
-  return waiting > 0 || isCatchingUp ? 'working' : 'current';
+  if (waiting > 0 || isCatchingUp) return 'working';
+  return refused > 0 ? 'unsaved' : 'current';
 }

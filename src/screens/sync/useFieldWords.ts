@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { describeFields } from '../../../domain/leadFields/describe';
+import { UNDATED } from '../../../domain/model/lead';
 import type { FieldValue } from '../../../domain/ops/conflicts';
-import { formatCustomValue } from '../../../domain/wording/format';
+import { formatCustomValue, formatMoment } from '../../../domain/wording/format';
 import { usePreferences } from '../../context/PreferencesProvider';
 import { useLostReasonText } from '../../hooks/useLostReasonText';
 import { useStoreSelector } from '../../hooks/useStore';
@@ -30,11 +30,12 @@ export function useFieldWords() {
     if (given === null || String(given) === '') return t('common.notSet');
     if (typeof given === 'boolean') return t(given ? 'common.yes' : 'common.no');
     if (typeof given === 'number' && field.endsWith('At'))
-      return dayjs(given).locale(language).format('D MMM YYYY, h:mm a');
+      return given === UNDATED ? t('common.notSet') : formatMoment(given, language);
 
     const text = String(given);
     if (field === 'stageId') return team?.stagesById.get(text)?.name ?? t('common.deletedStage');
-    if (field === 'ownerId')
+    if (field === 'kind') return t(`tasks.kinds.${text}`, { defaultValue: text });
+    if (field === 'ownerId' || field === 'assigneeId')
       return team?.membersById.get(text)?.displayName ?? t('common.formerMember');
     if (field === 'lostReason') return lostReasonText(text);
     if (field === 'outcome') return t(`leadDetail.outcomes.${text}`, { defaultValue: text });

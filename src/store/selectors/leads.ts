@@ -11,7 +11,7 @@ import { NOTHING_PENDING, type Preview } from './preview';
 /** All that decides how a lead is shown. */
 interface View {
   held: LeadsState;
-  pending: Preview['leads'];
+  preview: Preview;
   owners: readonly string[];
 }
 
@@ -21,13 +21,13 @@ const lastLists = new WeakMap<LeadsState, { view: View; list: readonly Lead[] }>
 /** Every lead on the phone, with the pending ops applied, most recently updated first. */
 export const selectLeads = createSelector(
   [(state: RootState) => state.leads, selectPreview, (state: RootState) => state.feeds.owners],
-  (held, { leads: pending }, owners) => {
-    const view = { held, pending, owners };
+  (held, preview, owners) => {
+    const view = { held, preview, owners };
     const last = lastLists.get(held);
     const list =
-      last?.view.owners === owners
+      last && goesOnFrom(last.view, view)
         ? relisted(last.list, last.view, view)
-        : relisted(held.newestFirst, { ...view, pending: NOTHING_PENDING.leads }, view);
+        : relisted(held.newestFirst, { ...view, preview: NOTHING_PENDING }, view);
     lastLists.set(held, { view, list });
     return list;
   },
@@ -35,29 +35,32 @@ export const selectLeads = createSelector(
   { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: haveSameItems } },
 );
 
+function goesOnFrom(before: View, after: View): boolean {
+  const { outcomes } = before.preview;
+  return (
+    before.owners === after.owners &&
+    after.preview.outcomes[outcomes.length - 1] === outcomes.at(-1)
+  );
+}
+
 function relisted(list: readonly Lead[], before: View, after: View): readonly Lead[] {
-  const changedIds: string[] = [];
-  after.pending.forEach((lead, id) => {
-    if (before.pending.get(id) !== lead) changedIds.push(id);
-  });
-  before.pending.forEach((_, id) => {
-    if (!after.pending.has(id)) changedIds.push(id);
-  });
+  const added = after.preview.outcomes.slice(before.preview.outcomes.length);
+  const changedIds = [...new Set(added.flatMap(({ outcome }) => outcome.lead?.id ?? []))];
   const shownIn = (view: View) => changedIds.flatMap(id => shownLead(view, id) ?? []);
   return including(excluding(list, shownIn(before)), shownIn(after));
 }
 
 export function haveSameItems<T>(a: readonly T[], b: readonly T[]): boolean {
-  return a.length === b.length && a.every((item, index) => item === b[index]);
+  return a === b || (a.length === b.length && a.every((item, index) => item === b[index]));
 }
 
 export function selectLead(state: RootState, leadId: string): Lead | undefined {
-  const pending = selectPreview(state).leads;
-  return shownLead({ held: state.leads, pending, owners: state.feeds.owners }, leadId);
+  const view = { held: state.leads, preview: selectPreview(state), owners: state.feeds.owners };
+  return shownLead(view, leadId);
 }
 
-function shownLead({ held, pending, owners }: View, leadId: string): Lead | undefined {
-  const lead = pending.get(leadId);
+function shownLead({ held, preview, owners }: View, leadId: string): Lead | undefined {
+  const lead = preview.leads.get(leadId);
   if (!lead) return findIn(held.shards, leadId);
   return lead.deletedAt === null && carries(owners, lead.ownerId) ? lead : undefined;
 }

@@ -1,19 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { inQueueOrder, type PendingOp } from '../queue';
+import { orderOf, type PendingOp, type QueueOrder } from '../queue';
 import type { RootState } from '../rootReducer';
 import { selectTeam } from './account';
 import { NOTHING_PENDING, previewAfter, type Held, type Preview } from './preview';
 
-export const selectQueue = (state: RootState) => inQueueOrder(state.queue);
-export const selectWaitingOps = createSelector([selectQueue], ops =>
-  ops.filter(op => op.refusal === null),
-);
+const selectOrder = (state: RootState) => orderOf(state.queue);
 
-const NO_OPS: PendingOp[] = [];
-
-export const selectRefusedOps = createSelector([selectQueue, selectWaitingOps], (ops, waiting) =>
-  ops.length === waiting.length ? NO_OPS : ops.filter(op => op.refusal !== null),
-);
+export const selectQueue = (state: RootState) => selectOrder(state).all;
+export const selectWaitingOps = (state: RootState) => selectOrder(state).waiting;
+export const selectRefusedOps = (state: RootState) => selectOrder(state).refused;
 
 const selectHeld = createSelector(
   [
@@ -26,23 +21,29 @@ const selectHeld = createSelector(
 );
 
 /** The last preview of each copy. A save adds its op to that one, and replays none. */
-const lastPreviews = new WeakMap<Held, { ops: PendingOp[]; preview: Preview }>();
+const lastPreviews = new WeakMap<Held, { order: QueueOrder; preview: Preview }>();
 
-export const selectPreview = createSelector([selectWaitingOps, selectHeld], (ops, held) => {
-  if (ops.length === 0 || !held) return NOTHING_PENDING;
+export const selectPreview = createSelector([selectOrder, selectHeld], (order, held) => {
+  if (order.waiting.length === 0 || !held) return NOTHING_PENDING;
   const last = lastPreviews.get(held);
-  const start = last && onlyAdds(ops, last.ops) ? last : { ops: [], preview: NOTHING_PENDING };
-  const added = ops.slice(start.ops.length).filter(op => op.workspaceId === held.team.workspace.id);
-  const preview = previewAfter(start.preview, withoutUndoneLogs(added), held);
-  lastPreviews.set(held, { ops, preview });
+  const added = last && addedSince(last.order, order);
+  const ops = (added ?? order.waiting).filter(op => op.workspaceId === held.team.workspace.id);
+  const preview = previewAfter(
+    added ? last.preview : NOTHING_PENDING,
+    withoutUndoneLogs(ops),
+    held,
+  );
+  lastPreviews.set(held, { order, preview });
   return preview;
 });
 
-function onlyAdds(ops: PendingOp[], earlier: PendingOp[]): boolean {
-  return (
-    earlier.every((op, index) => op === ops[index]) &&
-    ops.slice(earlier.length).every(({ op }) => op !== 'removeActivity')
-  );
+/** Undefined if the earlier ops do not stand as they were. */
+function addedSince(earlier: QueueOrder, { lineage, waiting }: QueueOrder) {
+  const count = earlier.waiting.length;
+  if (lineage !== earlier.lineage || waiting[count - 1] !== earlier.waiting.at(-1))
+    return undefined;
+  const added = waiting.slice(count);
+  return added.some(({ op }) => op === 'removeActivity') ? undefined : added;
 }
 
 /** A log that is removed before it was sent leaves no trace, even on a lead whose history the phone lacks. */

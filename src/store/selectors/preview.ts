@@ -12,7 +12,7 @@ import {
 } from '../../../domain/ops/outcome';
 import { Refusal } from '../../../domain/refusal';
 import type { PendingOp } from '../queue';
-import { allIn, findIn, type Shards } from '../shards';
+import { allIn, findIn, indexed, type Shards } from '../shards';
 import { entriesAfter, NO_ENTRIES, type TimelineEntries, type TimelinesState } from '../timelines';
 import type { Team } from './account';
 
@@ -59,7 +59,7 @@ function documentsFor(op: PendingOp, preview: Preview, held: Held): OpDocuments 
   const leadId = ids.lead ?? '';
   const timeline = () => timelineOf(leadId, preview, held);
   const found: OpDocuments = {};
-  if (ids.lead) found.lead = preview.leads.get(leadId) ?? findIn(held.leads, leadId);
+  if (ids.lead) found.lead = preview.leads.get(leadId) ?? findIn(indexed(held.leads), leadId);
   if (ids.stage) found.stage = team.stagesById.get(ids.stage);
   if (ids.fromStage) found.fromStage = team.stagesById.get(ids.fromStage);
   if (ids.recipient) found.recipient = team.membersById.get(ids.recipient);

@@ -69,6 +69,16 @@ describe('a move to a stage that was deleted meanwhile', () => {
     await screen.findByText('That stage was deleted.');
   });
 
+  test('says whom it was about, and when it was made', () => {
+    expect(screen.getByText(/^Kiran Rao · \d+ \w+ \d{4}, \d+:\d\d [ap]m$/)).toBeOnTheScreen();
+  });
+
+  test('keeps Sync from saying “Up to date”', async () => {
+    await tap('1 change was not saved');
+
+    expect(await screen.findByText('Not everything is saved')).toBeOnTheScreen();
+  });
+
   test('goes through with Retry once the stage is back', async () => {
     await workspace.data.stages.doc('demo').set(stage('demo'));
 

@@ -1,0 +1,55 @@
+import fc from 'fast-check';
+import { aLead } from '../../../__tests__/support/samples';
+import { STARTING_STAGES } from '../../../domain/model/workspace';
+import { accountReceived } from '../account';
+import { ownersChanged } from '../feeds';
+import { leadsReceived } from '../leads';
+import { opDiscarded, opQueued } from '../queue';
+import { rootReducer } from '../rootReducer';
+import { selectLeads } from './leads';
+
+const me = { id: 'priya', displayName: 'Priya', active: true };
+const SIGNING_IN = [
+  accountReceived({ me, members: [me], workspace: { id: 'team' }, stages: STARTING_STAGES }),
+  ownersChanged(['priya']),
+];
+
+function actionFor([kind, leadId, earlier], index) {
+  const time = index + 1;
+  const queued = (op, payload) =>
+    opQueued({
+      op: {
+        id: `op-${index}`,
+        workspaceId: 'team',
+        createdAt: time,
+        op,
+        payload: { leadId, ...payload },
+      },
+    });
+  return {
+    receive: leadsReceived([aLead({ id: leadId, revision: time, updatedAt: time })]),
+    log: queued('logActivity', { type: 'call' }),
+    undo: queued('removeActivity', { activityId: `op-${earlier % (index || 1)}` }),
+    remove: queued('deleteLead'),
+    discard: opDiscarded(`op-${earlier}`),
+  }[kind];
+}
+
+test('a list that is kept up step by step is the one that a fresh start gives', () => {
+  const kind = fc.constantFrom('receive', 'receive', 'log', 'log', 'undo', 'remove', 'discard');
+  const step = fc.tuple(kind, fc.constantFrom('a', 'b', 'c'), fc.nat(20));
+
+  fc.assert(
+    fc.property(fc.array(step, { minLength: 20 }), steps => {
+      const play = look =>
+        [...SIGNING_IN, ...steps.map(actionFor)].reduce((state, action) => {
+          const next = rootReducer(state, action);
+          look(next);
+          return next;
+        }, undefined);
+
+      expect(selectLeads(play(selectLeads))).toEqual(selectLeads(play(() => {})));
+    }),
+    { seed: 1 },
+  );
+});
