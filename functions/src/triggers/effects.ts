@@ -9,6 +9,7 @@ import { DAY, HOUR, MINUTE } from '../../../domain/time';
 import { recipientOrOwner, type Trigger } from '../../../domain/triggers/trigger';
 import type { StageEntry } from '../../../domain/webhooks/payload';
 import type { Delivery, Webhook, WebhookEvent } from '../../../domain/webhooks/webhook';
+import { taskParams } from '../alerts/taskParams';
 import { derivedId } from '../core/ids';
 import { readOne } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
@@ -77,17 +78,16 @@ function taskFor(
   const filled = tidyText(fillTemplate(template, contextFor(move, template)));
   const [title = lead.name] = partsOf(filled, MAX_TASK_TITLE);
   const thisMinute = now - (now % MINUTE);
-  return {
-    task: newTask({
-      id,
-      leadId: lead.id,
-      title,
-      assigneeId: member.id,
-      createdById: null,
-      dueAt: thisMinute + Math.max(dueInDays * DAY, LEAST_TIME_FOR_A_TASK),
-    }),
-    notice: { member, alert: { id, leadId: lead.id, kind: 'taskAssigned', params: { title } } },
-  };
+  const task = newTask({
+    id,
+    leadId: lead.id,
+    title,
+    assigneeId: member.id,
+    createdById: null,
+    dueAt: thisMinute + Math.max(dueInDays * DAY, LEAST_TIME_FOR_A_TASK),
+  });
+  const params = taskParams(task, lead, member);
+  return { task, notice: { member, alert: { id, leadId: lead.id, kind: 'taskAssigned', params } } };
 }
 
 function noticeTo(member: Member, { changeId, lead, stage }: Move): Effect {
