@@ -84,3 +84,13 @@ test('a failed sequence is not resumed for a lead who has replied since', async 
 
   expect(await enrolmentOf(workspace, lead)).toMatchObject({ stopReason: 'replied' });
 });
+
+test('an address whose mail did not go has not had the sequence', async () => {
+  const email = uniqueEmail('defer');
+  const [first, second] = await workspace.addLeads([{ email }, { email }]);
+  const sequence = await addSequence(workspace);
+  await enrol(admin, sequence, first);
+  await runSequences();
+
+  expect(await enrol(admin, sequence, second)).toEqual([]);
+});

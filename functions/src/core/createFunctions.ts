@@ -19,6 +19,7 @@ const LOWER_CONCURRENCY: Partial<Record<string, number>> = {
   members: 4,
   setup: 4,
   bulk: 20,
+  sync: 30,
 };
 
 /** Turns features into Cloud Functions, by deployed name. */

@@ -23,6 +23,12 @@ export interface ClaimedStep {
   obstacle: StepResult | null;
 }
 
+export type SendableStep = ClaimedStep & { address: string; obstacle: null };
+
+export function isSendable(claimed: ClaimedStep): claimed is SendableStep {
+  return claimed.address !== null && claimed.obstacle === null;
+}
+
 /** What fills the placeholders of a message that reads as `text` does. */
 export function contextFor(
   { lead, owner, workspace }: Pick<ClaimedStep, 'lead' | 'owner' | 'workspace'>,
@@ -61,7 +67,7 @@ export type StepResult =
 export type Channel = (
   services: Services,
   data: WorkspaceData,
-  claimed: ClaimedStep & { address: string },
+  claimed: SendableStep,
 ) => Promise<StepResult>;
 
 /** `down` is a number whose whole account has lately been refused. */

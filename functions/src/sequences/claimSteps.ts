@@ -6,10 +6,10 @@ import { hasProvedAdmin } from '../mail/allowance';
 import { readSequenceAllowance } from '../mail/sequenceAllowance';
 import type { Services } from '../services';
 import { quietly, readEnrolments, writeChanges } from './changeEnrolments';
-import type { ClaimedStep, StepResult } from './channel';
+import { isSendable, type ClaimedStep, type StepResult } from './channel';
 import { awaitedProofs, MENDING_RECHECKED_AFTER } from './holds';
 import { reviewDue } from './reviewDue';
-import { readStepLog } from './stepLog';
+import { readStepLog, recipientOf } from './stepLog';
 
 /** Longer than a run can live. A claim that is still there after this was left by a crash. */
 const CLAIM_LASTS = 10 * MINUTE;
@@ -33,11 +33,6 @@ export function createClaimer(services: Services): Claimer {
   };
 }
 
-/** Whether a step spends from the mail allowance. */
-export function isMailToSend({ step, address, obstacle }: ClaimedStep): boolean {
-  return step.channel === 'email' && address !== null && obstacle === null;
-}
-
 /**
  * Takes the steps that are still due for this run alone to send. Mail that the
  * workspace may not send yet is put off instead, and says why.
@@ -56,27 +51,20 @@ function claimSteps(
     const due = enrolments.filter(({ nextRunAt }) => nextRunAt !== null && nextRunAt <= now);
     const reviewed = await reviewDue(services, data, due, now);
     const steps = reviewed.filter(each => 'step' in each);
-    const log = await readStepLog(
-      transaction,
-      data,
-      steps.flatMap(({ sequence, address }) =>
-        address ? { sequenceId: sequence.id, address } : [],
-      ),
-    );
+    const log = await readStepLog(transaction, data, steps.filter(isSendable).map(recipientOf));
 
     const mostMails = isProved ? allowance.left : 0;
+    let mails = 0;
     const claimed: ClaimedStep[] = [];
     const held: Enrolment[] = [];
     for (const each of steps) {
-      const { enrolment, step, address, obstacle } = each;
-      if (address === null || obstacle) {
-        claimed.push(each);
-      } else if (log.wouldRepeat({ enrolment, step, address })) {
-        claimed.push({ ...each, obstacle: REPEAT });
-      } else if (isMailToSend(each) && claimed.filter(isMailToSend).length >= mostMails) {
-        held.push(enrolment);
-      } else {
-        log.add({ enrolment, step, address }, now);
+      const isMail = each.step.channel === 'email';
+      if (!isSendable(each)) claimed.push(each);
+      else if (log.wouldRepeat(each)) claimed.push({ ...each, obstacle: REPEAT });
+      else if (isMail && mails === mostMails) held.push(each.enrolment);
+      else {
+        if (isMail) mails++;
+        log.add(each, now);
         claimed.push(each);
       }
     }
@@ -85,7 +73,7 @@ function claimSteps(
     const heldBy = isProved ? 'mailCapReached' : 'addressUnproved';
     if (!isProved && held.length > 0)
       transaction.set(awaitedProofs(data).doc(data.id), { id: data.id, recheckAt });
-    allowance.spend(claimed.filter(isMailToSend).length);
+    allowance.spend(mails);
     writeChanges(transaction, data, [
       ...reviewed.filter(each => 'entries' in each),
       ...held.map(enrolment => quietly(enrolment, { heldBy, nextRunAt: recheckAt })),

@@ -52,8 +52,9 @@ export async function reviewDue(
     if (opensAt > now && !goesAtAnyHour(enrolment, step, now))
       return quietly(enrolment, { nextRunAt: opensAt });
 
-    const obstacle = obstacleTo({ ...around, step }, whatsApp);
-    return { ...around, step, obstacle, address: await addressFor(step, lead) };
+    const address = await addressFor(step, lead);
+    const obstacle = address === null ? null : obstacleTo({ ...around, step }, whatsApp);
+    return { ...around, step, address, obstacle };
   });
 }
 

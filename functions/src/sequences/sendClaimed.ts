@@ -7,9 +7,9 @@ import type { Services } from '../services';
 import { afterStep } from './afterStep';
 import { alertOfFailures, alertOfHolds, type Attempt } from './alertOfTrouble';
 import { changeEnrolments } from './changeEnrolments';
-import type { ClaimedStep, StepResult } from './channel';
-import { isMailToSend } from './claimSteps';
+import { isSendable, type ClaimedStep, type StepResult } from './channel';
 import { sendByEmail } from './emailChannel';
+import { readStepLog, recipientOf } from './stepLog';
 
 /** Sends one turn's steps, records what became of each, and tells whoever must act. */
 export async function sendClaimed(
@@ -37,7 +37,7 @@ export async function sendClaimed(
   const failedSteps = failed.flatMap(({ id }) => tried.get(id)?.claimed ?? []);
   await alertOfFailures(services, data, failedSteps, now);
   await alertOfHolds(services, data, [...tried.values()], now);
-  await giveBackUnsentMail(services, data, [...tried.values()], now);
+  await giveBackUnsent(services, data, [...tried.values()], now);
 }
 
 async function sendStep(
@@ -45,25 +45,28 @@ async function sendStep(
   data: WorkspaceData,
   claimed: ClaimedStep,
 ): Promise<StepResult> {
-  const { step, address, obstacle } = claimed;
-  if (address === null) return { kind: 'skipped', event: 'stepSkippedNoAddress' };
-  const send = step.channel === 'email' ? sendByEmail : services.whatsApp.send;
-  return obstacle ?? send(services, data, { ...claimed, address });
+  if (claimed.obstacle) return claimed.obstacle;
+  if (!isSendable(claimed)) return { kind: 'skipped', event: 'stepSkippedNoAddress' };
+  const send = claimed.step.channel === 'email' ? sendByEmail : services.whatsApp.send;
+  return send(services, data, claimed);
 }
 
-/** Otherwise the tries of mail that is held would use up the day's allowance. */
-async function giveBackUnsentMail(
+/** A step that did not go spends none of the mail allowance, and its address has not had it. */
+async function giveBackUnsent(
   services: Services,
   data: WorkspaceData,
   attempts: Attempt[],
   now: number,
 ) {
-  const unsent = attempts.filter(
-    ({ claimed, result }) => isMailToSend(claimed) && result.kind !== 'sent',
-  );
+  const unsent = attempts
+    .filter(({ result }) => result.kind !== 'sent')
+    .map(({ claimed }) => claimed)
+    .filter(isSendable);
   if (unsent.length === 0) return;
   await inTransaction(data, async transaction => {
     const allowance = await readSequenceAllowance(services, data, transaction, now);
-    allowance.spend(-unsent.length);
+    const log = await readStepLog(transaction, data, unsent.map(recipientOf));
+    allowance.spend(-unsent.filter(({ step }) => step.channel === 'email').length);
+    unsent.forEach(log.remove);
   });
 }

@@ -21,6 +21,10 @@ type AddressedStep = Pick<ClaimedStep, 'enrolment' | 'step'> & { address: string
 
 const idOf = (sequenceId: string, address: string) => derivedId(sequenceId, address);
 
+export function recipientOf({ enrolment, address }: AddressedStep): Recipient {
+  return { sequenceId: enrolment.sequenceId, address };
+}
+
 /** Leads can share an address, so what has been sent is kept by address too. */
 export async function readStepLog(
   transaction: Transaction,
@@ -31,6 +35,12 @@ export async function readStepLog(
   const ids = new Set(recipients.map(({ sequenceId, address }) => idOf(sequenceId, address)));
   const found = ids.size === 0 ? [] : await transaction.getAll(...[...ids].map(id => log.doc(id)));
   const records = byId(found.flatMap(snapshot => snapshot.data() ?? []));
+
+  function write(record: StepsHad) {
+    records.set(record.id, record);
+    if (Object.keys(record.steps).length > 0) transaction.set(log.doc(record.id), record);
+    else transaction.delete(log.doc(record.id));
+  }
 
   return {
     hasHadAny: ({ sequenceId, address }: Recipient) => records.has(idOf(sequenceId, address)),
@@ -45,8 +55,13 @@ export async function readStepLog(
     add({ enrolment, step, address }: AddressedStep, time: number): void {
       const id = idOf(enrolment.sequenceId, address);
       const steps = { ...records.get(id)?.steps, [step.id]: { enrolmentId: enrolment.id, time } };
-      records.set(id, { id, steps });
-      transaction.set(log.doc(id), { id, steps });
+      write({ id, steps });
+    },
+
+    remove({ enrolment, step, address }: AddressedStep): void {
+      const id = idOf(enrolment.sequenceId, address);
+      const { [step.id]: removed, ...steps } = records.get(id)?.steps ?? {};
+      if (removed?.enrolmentId === enrolment.id) write({ id, steps });
     },
   };
 }

@@ -4,6 +4,7 @@ import { RemoteView } from '../../components/RemoteView';
 import { ScrollScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useTeam } from '../../context/team';
+import { PortalsCard } from '../portals/PortalsCard';
 import { ConsentCard } from './ConsentCard';
 import { MailSyncCard } from './MailSyncCard';
 import { useIntegrations } from './useIntegrations';
@@ -26,6 +27,7 @@ export function IntegrationsScreen() {
                   <Heading text={t('integrations.forWorkspace')} />
                   <WhatsAppCard {...card} />
                   <ConsentCard {...card} service="leadAds" />
+                  <PortalsCard />
                   <MailSyncCard {...card} />
                   <Heading text={t('integrations.forYou')} />
                 </>

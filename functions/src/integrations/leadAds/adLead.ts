@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { readLeadFields, type LeadTexts } from '../../../../domain/leadFields/read';
 import type { Workspace } from '../../../../domain/model/workspace';
-import { listedEmails } from '../../../../domain/readers/email';
-import { listedPhones } from '../../../../domain/readers/phone';
 import { derivedId } from '../../core/ids';
 import type { Enquiry } from '../../intake/enquiry';
 import { metaIdSchema } from '../meta/graph';
@@ -63,16 +61,15 @@ export function asEnquiry(lead: AdLead, form: AdForm, workspace: Workspace): Enq
     answer => answer.field && answer === answers.find(({ field }) => field === answer.field),
   );
   const texts: LeadTexts = Object.fromEntries(used.map(({ field, value }) => [field, value]));
-  const { fields, problems } = readLeadFields(
+  const { fields, problems, overfull } = readLeadFields(
     { ...texts, name: nameIn(answers), source },
     workspace,
   );
 
-  const notWhole = new Set<string | undefined>(problems.map(({ field }) => field));
-  for (const field of ['phone', 'secondPhone'] as const) {
-    if (listedPhones(texts[field] ?? '').length > 1) notWhole.add(field);
-  }
-  if (listedEmails(texts.email ?? '').length > 1) notWhole.add('email');
+  const notWhole = new Set<string | undefined>([
+    ...overfull,
+    ...problems.map(({ field }) => field),
+  ]);
   const others = answers.filter(
     answer => notWhole.has(answer.field) || !(used.includes(answer) || answer.field === 'name'),
   );
