@@ -3,6 +3,7 @@ import type { RoundProgress } from './progress';
 
 /** It keeps no list of calls made. A lead's last contact says that, so an undone call brings its lead back. */
 export interface CallRound {
+  /** By the clock that times a logged contact, which is not always the phone's. */
   startedAt: number;
   leadIds: string[];
   skippedIds: string[];

@@ -10,7 +10,7 @@ export interface MessageRound {
   sentIds: string[];
   skippedIds: string[];
   /** The chat that was opened, until the member says whether its message went. */
-  opened: { leadId: string; text: string } | null;
+  opened: { leadId: string; text: string; at: number } | null;
 }
 
 export const LEFT_OUT_REASONS = ['optedOut', 'noPhone', 'samePhone'] as const;

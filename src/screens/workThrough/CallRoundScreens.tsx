@@ -8,6 +8,7 @@ import { useSession } from '../../context/session';
 import { useTeam } from '../../context/team';
 import { useNow } from '../../hooks/useNow';
 import { useScreenSelector, useStoreSelector } from '../../hooks/useStore';
+import { selectTrueTime } from '../../store/clock';
 import { listRound, todaysRound } from '../../store/rounds';
 import { selectOverview } from '../../store/selectors/views';
 import { useContact, useLeadInContact } from '../contacting/useContact';
@@ -49,7 +50,7 @@ function Calls({ title, kept, due }: Props) {
   const { store } = useSession();
   const contact = useContact();
   const inContactId = useLeadInContact();
-  const [untouched] = useState(() => newCallRound([], Date.now()));
+  const [untouched] = useState(() => newCallRound([], selectTrueTime(store.getState())));
   const round = useStoreSelector(kept.select) ?? untouched;
   const leads = useLeadsWithIds(round.leadIds);
   const progress = callProgress(round, { leads, toCall: due ?? leads, inContactId });

@@ -33,7 +33,7 @@ export function useMessageRound(round: MessageRound) {
 
     async openChat(lead: Lead, draft: Draft) {
       setIsAway(true);
-      update({ opened: { leadId: lead.id, text: summaryOf(draft) } });
+      update({ opened: { leadId: lead.id, text: summaryOf(draft), at: Date.now() } });
       await flush();
       const hasOpened = await openApp('whatsapp', addressOn('whatsapp', lead), draft);
       if (!hasOpened) update({ opened: null });

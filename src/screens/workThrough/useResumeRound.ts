@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { HOUR } from '../../../domain/time';
 import { useSession } from '../../context/session';
 import type { RootState } from '../../store/rootReducer';
 import { listRound, messageRound, todaysRound } from '../../store/rounds';
@@ -20,7 +21,11 @@ export function useResumeRound() {
 
 function interruptedScreen(state: RootState) {
   const leadId = selectLeadInContact(state);
-  if (leadId === null) return messageRound.select(state)?.opened ? 'MessageRound' : null;
+  if (leadId === null) {
+    // An older question about a chat can wait on Home.
+    const openedAt = messageRound.select(state)?.opened?.at ?? 0;
+    return Date.now() - openedAt < HOUR ? 'MessageRound' : null;
+  }
   if (todaysRound.select(state)?.dialledId === leadId) return 'WorkThrough';
   return listRound.select(state)?.dialledId === leadId ? 'ListRound' : null;
 }

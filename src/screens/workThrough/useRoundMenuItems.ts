@@ -6,6 +6,7 @@ import { MAX_ROUND_LEADS } from '../../../domain/rounds/progress';
 import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import type { MenuItem } from '../../components/MenuSheet';
 import { useSession } from '../../context/session';
+import { selectTrueTime } from '../../store/clock';
 import { listRound } from '../../store/rounds';
 
 /** The two actions that turn a list or a selection into a round. Both work offline. */
@@ -31,7 +32,7 @@ export function useRoundMenuItems(leads: readonly Lead[], onStart?: () => void):
 
   return [
     item('call', () => {
-      store.dispatch(listRound.set(newCallRound(leads, Date.now())));
+      store.dispatch(listRound.set(newCallRound(leads, selectTrueTime(store.getState()))));
       navigation.navigate('ListRound');
     }),
     item('whatsapp', () =>
