@@ -19,6 +19,8 @@ test('a newcomer signs up, imports a sheet, logs a call, wins the deal and sees 
     await phone.tap('Sign up');
     await phone.type('Your name', 'Nisha Bhat');
     await phone.type('Workspace name', 'Bhat Insurance');
+    await phone.tap('Insurance');
+    await phone.photograph('create-workspace');
     await phone.tap('Create workspace');
     await expect(phone.text('No follow-ups today')).toBeVisible();
     await phone.photograph('home-empty');
@@ -54,7 +56,7 @@ test('a newcomer signs up, imports a sheet, logs a call, wins the deal and sees 
     await phone.openTab('Pipeline');
     const finger = await touchDown(
       page,
-      await centreOf(page.getByTestId('column-contact').getByText('Kiran Rao')),
+      await centreOf(page.getByTestId('column-prospect').getByText('Kiran Rao')),
     );
     await page.getByTestId('lifted-card').waitFor();
     // Scrolling at the edge has its own journey. Stopping it on one column would be a race.
@@ -62,7 +64,7 @@ test('a newcomer signs up, imports a sheet, logs a call, wins the deal and sees 
     await won.scrollIntoViewIfNeeded();
     await finger.slideTo(await centreOf(won));
     await finger.lift();
-    await expect(page.getByLabel('Won: 1 lead')).toBeVisible();
+    await expect(page.getByLabel('Policy issued: 1 lead')).toBeVisible();
   });
 
   await test.step('sees Home change', async () => {

@@ -30,7 +30,9 @@ test('renaming a source carries its assignment rule along', async ({ phone }) =>
   await phone.tap('Assignment rules');
   await phone.tap('Add rule');
   await phone.choose('Match leads by', 'Source');
-  await phone.tap('Walk-in');
+  await phone.tap(/^Source:/);
+  await phone.tap('Walk-in', 'checkbox');
+  await phone.tap('Done');
   await phone.tap(/^Give them to/);
   await phone.tap(/Priya Nair/, 'checkbox');
   await phone.tap(/Sana Qureshi/, 'checkbox');
@@ -42,6 +44,7 @@ test('renaming a source carries its assignment rule along', async ({ phone }) =>
   await phone.tap('Sources');
   await phone.photograph('sources');
   await phone.tap('Walk-in');
+  await phone.photograph('source-form');
   await phone.type('Source name', 'Site office');
   await phone.tap('Save');
   await expect(phone.control('Site office')).toBeVisible();
@@ -56,6 +59,9 @@ test('an Admin adds a choice field, removes it and brings it back', async ({ pho
   await phone.tap('Custom fields');
   await phone.tap('Add field');
   await phone.type('Field name', 'Flat size');
+  await phone.tap('Date', 'tab');
+  await phone.tap(/^Remind the owner/, 'switch');
+  await phone.photograph('date-field-form');
   await phone.tap('Choice', 'tab');
   await phone.type('Choice 1', '2 BHK');
   await phone.tap('Add choice');
@@ -70,13 +76,16 @@ test('an Admin adds a choice field, removes it and brings it back', async ({ pho
   await phone.photograph('custom-fields');
 });
 
-test('an Admin restores a deleted lead', async ({ phone, demo }) => {
-  const [lead] = demo.leads;
-  await demo.data.leads.doc(lead.id).update({ deletedAt: new Date() });
+test('an Admin restores a deleted lead, after hearing of its twin', async ({ phone, demo }) => {
+  const [lead, twin] = demo.leads;
+  await demo.data.leads.doc(lead.id).update({ deletedAt: new Date(), phone: twin.phone });
   await phone.tap('Deleted leads');
+  await phone.photograph('deleted-leads');
   await phone.tap(`Restore ${lead.name}`);
-  await phone.photograph('restore-lead');
   await phone.tap('Restore lead');
+  await expect(phone.text(/has the same phone or email/)).toBeVisible();
+  await phone.photograph('restore-lead');
+  await phone.tap('Restore anyway');
 
   await expect(phone.text('No deleted leads')).toBeVisible();
 });

@@ -8,6 +8,7 @@ const PROJECT = {
   label: 'Project',
   type: 'choice',
   choices: ['Skyline', 'Riverside'],
+  reminder: null,
   removed: false,
 };
 const VALUES = { [PROJECT.id]: 'Skyline', budget: '4500000' };

@@ -49,6 +49,7 @@ export async function createDemoWorkspace(services: Services, emailOf = (email: 
         ...person,
         email: emailOf(person.email),
         managerId: index < 2 ? manager.id : null,
+        target: { measure: 'value', amount: 1_000_000 },
       }),
     ),
   );

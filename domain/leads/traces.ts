@@ -9,7 +9,9 @@ export function isContact({ type, event }: Activity): boolean {
 }
 
 /** Words of a member's own, or from an imported file. */
-export function isRemark({ summary, event }: Activity): boolean {
+export function isRemark({ type, summary, event, outcome }: Activity): boolean {
+  // A WhatsApp message logged with no outcome holds the text that was sent, and no remark about it.
+  if (type === 'whatsapp' && outcome === null) return false;
   return summary !== '' && (event === null || event === 'imported');
 }
 

@@ -93,21 +93,27 @@ async function mendHistory(
   const closeTime = (at: number | null) =>
     at === null ? null : (moveTimes.get(at) ?? noLaterThan(updateTime, at));
   const wonAt = closeTime(lead.wonAt);
+  const winningMove = moved.docs.map(entry => entry.data()).find(({ at }) => at === lead.wonAt);
   return {
     ...lead,
     ...(activities.length > 0 && tracesOf(lead, activities)),
     createdAt,
     wonAt,
-    wonById: wonAt === null ? null : (ownerAt(wonAt, departures) ?? lead.wonById),
+    wonById: wonAt === null ? null : (ownerAt(wonAt, departures, winningMove) ?? lead.wonById),
     lostAt: closeTime(lead.lostAt),
   };
 }
 
-/** The first owner to lose the lead after that time had it then. */
-function ownerAt(time: number, departures: Departure[]): string | undefined {
-  return departures
+/**
+ * The first owner to lose the lead after that time had it then. Only an owner's
+ * last departure is kept, so one who also made the move is the surer guess.
+ */
+function ownerAt(time: number, departures: Departure[], move?: StageChange): string | undefined {
+  const ownerIds = departures
     .filter(departure => departure.updatedAt > time)
-    .sort((a, b) => a.revision - b.revision)[0]?.ownerId;
+    .sort((a, b) => a.revision - b.revision)
+    .map(departure => departure.ownerId);
+  return ownerIds.find(id => id === move?.byMemberId) ?? ownerIds[0];
 }
 
 function noLaterThan(storedTime: Timestamp, at: number): number {

@@ -1,0 +1,15 @@
+import { aLead } from '../../__tests__/support/samples';
+import { newActivity } from '../model/timeline';
+import { tracesOfAdding } from './traces';
+
+const remarkAfter = (type, summary) =>
+  tracesOfAdding(aLead(), newActivity({ id: 'entry', leadId: 'lead', type, summary, at: 5 }))
+    .lastRemark;
+
+test('a greeting that was sent does not replace the last remark', () => {
+  expect(remarkAfter('whatsapp', 'Happy Diwali, Ritu!')).toBeUndefined();
+});
+
+test('a long remark is never cut in the middle of an emoji', () => {
+  expect(remarkAfter('note', `a${'🌸'.repeat(80)}`)).toBe(`a${'🌸'.repeat(59)}`);
+});
