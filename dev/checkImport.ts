@@ -57,7 +57,9 @@ export function checkImport(table: Table, onMatch: MatchChoice = 'skip') {
   const mapped = Object.entries(mapping)
     .map(([field, columns = []]) => [field, named(columns)] as const)
     .filter(([, headings]) => headings.length > 0);
-  const unmapped = unmappedColumns(table.headings, mapping);
+  const unmapped = unmappedColumns(table.headings, mapping).filter(column =>
+    table.rows.some(({ cells }) => cells[column]),
+  );
   const worded = ({ row, cause }: Rejection) => ({ row, cause: words.causes[cause] });
   return {
     mapping: Object.fromEntries(mapped.filter(([field]) => MAIN_FIELDS.includes(field))),

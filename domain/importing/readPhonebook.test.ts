@@ -52,6 +52,13 @@ test('a number that WhatsApp saved a second time is one number', () => {
   expect(leadOf(...ASHA, 'TEL;CELL:+919876500101')).not.toHaveProperty('secondPhone');
 });
 
+test.each([
+  ['spaces after a soft line break', 'NOTE;ENCODING=QUOTED-PRINTABLE:Met=0A=  ', 'at six'],
+  ['a bare line break', 'NOTE:Met', 'at six'],
+])('a note with %s is whole', (_, ...lines) => {
+  expect(leadOf(...lines, ...ASHA).note).toBe('Notes: Met\nat six');
+});
+
 test('a photo that ends in “=” does not swallow the next line', () => {
   expect(leadOf('PHOTO;ENCODING=b:AAA=', ...ASHA).name).toBe('Asha Rao');
 });

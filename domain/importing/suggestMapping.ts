@@ -19,7 +19,7 @@ import { isOurRejectedRows, type Meaning } from './headings';
 import { findOwner } from './suggestMeaning';
 import { holdsEmail, holdsPhone, type Table } from './table';
 
-const LOOKS_LIKE_A_NAME = /^[^\d@]+$/;
+const LOOKS_LIKE_A_NAME = /^(?!(?:true|false|yes|no)$)[^\d@]+$/i;
 
 const hasPhone = (text: string) => readPhones(text).values.length > 0;
 const hasEmail = (text: string) => readEmails(text).values.length > 0;

@@ -47,13 +47,15 @@ function unfold(text: string): string[] {
   for (const piece of text.split('\n')) {
     const isFolded = !goesOn && /^[ \t]/.test(piece);
     if (!goesOn && !isFolded) {
-      lines.push([]);
+      // Some apps leave a note's own line breaks as they are.
+      if (LINE.test(piece)) lines.push([]);
+      else lines.at(-1)?.push('\n');
       isQuoted = QUOTED_PRINTABLE.test(piece);
     }
-    goesOn = isQuoted && piece.endsWith('=');
-    lines.at(-1)?.push(piece.slice(isFolded ? 1 : 0, goesOn ? -1 : undefined));
+    goesOn = isQuoted && piece.trimEnd().endsWith('=');
+    lines.at(-1)?.push(piece.slice(isFolded ? 1 : 0, goesOn ? piece.lastIndexOf('=') : undefined));
   }
-  return lines.map(pieces => pieces.join(''));
+  return lines.map(pieces => pieces.join('').trimEnd());
 }
 
 function fromQuotedPrintable(text: string): string {

@@ -35,10 +35,15 @@ test.each([
   [{ name: 'A'.repeat(121) }, 'name', 'tooLong'],
   [{ phone: '' }, 'phone', 'noContact'],
   [{ phone: '9.19877E+11' }, 'phone', 'digitsLost'],
+  [{ phone: '6175550143', countryCode: 'America' }, 'phone', 'invalid'],
   [{ score: '101' }, 'score', 'invalid'],
   [{ 'custom.loan': 'Maybe' }, 'custom.loan', 'invalid'],
 ])('%j is reported', (texts, field, cause) => {
   expect(read(texts).problems).toMatchObject([{ field, cause }]);
+});
+
+test.each(['1', '+1', '001', '1.0', 'US', 'USA'])('%s is a country code', countryCode => {
+  expect(read({ phone: '6.175550143E+09', countryCode }).fields.phone).toBe('+16175550143');
 });
 
 test.each(['HOT', 'Hot.', 'हॉट'])('%s is a status', status => {

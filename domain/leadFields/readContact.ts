@@ -6,7 +6,7 @@ import {
   readPhones,
   type Listing,
 } from '../readers/phone';
-import { filledText } from '../readers/text';
+import { filledContact, filledText } from '../readers/text';
 import type { AddressField, Contact } from './addresses';
 import type { FieldProblem, LeadTextField, LeadTexts } from './read';
 
@@ -14,8 +14,8 @@ const NOTHING: Listing = { values: [], isWhole: true };
 
 /** The first two numbers and the first email that the texts list. */
 export function readContact(texts: LeadTexts) {
-  const country = filledText(texts.countryCode ?? '');
-  const callingCode = (country && readCallingCode(country)) || undefined;
+  const country = texts.countryCode && filledContact(texts.countryCode);
+  const callingCode = country ? readCallingCode(country) : undefined;
   const listings: Record<AddressField, Listing> = {
     phone: texts.phone ? readPhones(texts.phone, callingCode) : NOTHING,
     secondPhone: texts.secondPhone ? readPhones(texts.secondPhone, callingCode) : NOTHING,

@@ -20,6 +20,10 @@ const REMARK_WORD = /((?<![^\s(-])[a-z\u0900-\u0963]+(?![^\s().:-]))/i;
 const GROUP_BREAK = /\.?[\s():\u2010-\u2015-]+/;
 const MOST_GROUPS_IN_A_NUMBER = 7;
 
+const COUNTRY_NAMES = new Map(
+  Object.entries({ india: 'IN', ind: 'IN', भारत: 'IN', usa: 'US', uk: 'GB', uae: 'AE' }),
+);
+
 /** The phones or emails that a text lists. */
 export interface Listing {
   values: string[];
@@ -49,13 +53,17 @@ export function hasLostDigits(text: string): boolean {
 
 /** The digits of a country's code, from `971`, `+971`, `00971` or `AE`. */
 export function readCallingCode(text: string): string | null {
-  const country = text.toUpperCase();
+  const country = COUNTRY_NAMES.get(text.toLowerCase()) ?? text.toUpperCase();
   if (isSupportedCountry(country)) return getCountryCallingCode(country);
-  return /^\D*0*([1-9]\d{0,2})(?:\.0+|\D*)$/.exec(withLatinDigits(text))?.[1] ?? null;
+  const figures = withLatinDigits(text);
+  return /^\D*0*([1-9]\d{0,2})\D*$/.exec(String(Number(figures) || figures))?.[1] ?? null;
 }
 
-/** Every number in a text such as `98765 03101 98765 03191 (Husband)`. Those with no code get `callingCode`. */
-export function readPhones(text: string, callingCode = '91'): Listing {
+/**
+ * Every number in a text such as `98765 03101 98765 03191 (Husband)`. Those with no code
+ * get `callingCode`, and cannot be read if it is null.
+ */
+export function readPhones(text: string, callingCode: string | null = '91'): Listing {
   const plain = callingCode === '91' && PLAIN_MOBILE.exec(text);
   if (plain) return { values: [`+91${plain[1]}${plain[2]}`], isWhole: true };
 
@@ -78,9 +86,10 @@ export function listedPhones(text: string): string[] {
     .filter(Boolean);
 }
 
-function readAbroad(text: string, callingCode: string): string | null {
-  const bare = text.replace(WRAPPING, '').replace(/\.0$/, '');
+function readAbroad(text: string, callingCode: string | null): string | null {
+  const bare = text.replace(WRAPPING, '').replace(/\.0$/, '').replace(SCIENTIFIC, '$1$2');
   if (/^\(?(?:\+|00)/.test(bare)) return readPhone(bare);
+  if (callingCode === null || hasLostDigits(text)) return null;
   const hasCodeAlready = bare.startsWith(callingCode);
   return readPhone(`+${callingCode}${bare}`) ?? (hasCodeAlready ? readPhone(`+${bare}`) : null);
 }
