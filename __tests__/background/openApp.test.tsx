@@ -6,7 +6,7 @@ import { AppPhone, expectGone, openApp, tap } from '../support/app';
 import { expectOpened } from '../support/leadScreens';
 import { createWorkspace, services } from '../support/server';
 
-const LATE_BANNER = /^Reminders may come up to an hour late/;
+const LATE_BANNER = /^Reminders may come late/;
 const alertOf = id => ({ id, kind: 'leadsAssigned', params: { count: 2 }, leadId: null });
 const runTask = phone =>
   act(() => catchUpInBackground(phone.services, new AbortController().signal));

@@ -58,7 +58,7 @@ test('the note on a handed-over lead is there after an offline restart', async (
   await tap(/^Kiran Rao/);
 
   expect(await screen.findByText('Do not call before 6 pm')).toBeOnTheScreen();
-  expect(screen.getByText(/^Newer entries will load.* Last read: Today, /)).toBeOnTheScreen();
+  expect(screen.getByText(/^May be behind. Last read: Today, /)).toBeOnTheScreen();
 });
 
 test('a colleague’s lead that has changed since it was opened says that it is behind', async () => {

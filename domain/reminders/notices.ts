@@ -60,16 +60,17 @@ export function manyDueNotice(dues: Due[], at: number, language: Language): Noti
 
 export function occasionsNotice({ day, occasions }: ReminderDay, language: Language): Notice {
   const words = REMINDER_WORDING[language];
-  const texts = occasions.map(occasion => ({
+  const texts = occasions.slice(0, MOST_NAMED).map(occasion => ({
     title: words.occasion(occasion.field.label, occasion.lead.name),
     body: words.daysAway(daysBetween(day, occasion.day)),
   }));
   const lines = texts.map(({ title, body }) => `${title} (${body.toLowerCase()})`);
   const [first] = texts;
+  const count = occasions.length;
   const text =
-    first && texts.length === 1
+    first && count === 1
       ? first
-      : { title: words.manyOccasions(texts.length), body: listed(lines, language) };
+      : { title: words.manyOccasions(count), body: listed(lines, language, count) };
   return { id: `occasions-${day}`, kind: 'occasions', leadId: null, ...text };
 }
 
@@ -88,8 +89,9 @@ function alertNotice(alert: Alert, language: Language): Notice {
   return { id: alert.id, kind: alert.kind, leadId: alert.leadId, ...alertText(alert, language) };
 }
 
-function listed(names: string[], language: Language): string {
+/** The first few names, and how many more of `count` there are. */
+function listed(names: string[], language: Language, count = names.length): string {
   const named = names.slice(0, MOST_NAMED).join(', ');
-  const rest = names.length - MOST_NAMED;
+  const rest = count - MOST_NAMED;
   return rest > 0 ? `${named} ${REMINDER_WORDING[language].andMore(rest)}` : named;
 }

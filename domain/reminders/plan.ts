@@ -29,6 +29,7 @@ const LONGEST_DELAY = HOUR;
 /** A reminder can sit in the tray for days before it is snoozed. */
 const LATEST_SNOOZE = 7 * DAY;
 
+/** Each opening of the app, and each background run, looks this far ahead. */
 const OCCASION_DAYS = 30;
 
 export interface Workload {

@@ -5,8 +5,7 @@ import type { Scope } from '../sync/Scope';
 /** Runs `work` in an inner scope, and resolves when it is done, its time is up or the scope closes. */
 export function within(time: number, parent: Scope, work: (scope: Scope) => Promise<void>) {
   const scope = parent.inner();
-  const timer = setTimeout(scope.close, time);
-  scope.onClose(() => clearTimeout(timer));
+  scope.after(time, scope.close);
   work(scope).catch(scope.fail).finally(scope.close);
   return closingOf(scope);
 }

@@ -3,12 +3,11 @@ import { keptValue } from './kept';
 import type { DamagedParts } from './partsStorage';
 import { folderOf, type Parts } from './storedParts';
 
-/** All that the server can send again counts as the copy. */
-const IRREPLACEABLE = ['queue', 'conflictNotes', 'kept'] as const;
-export type DamageKind = (typeof IRREPLACEABLE)[number] | 'copy';
+/** The gravest first. All that the server can send again counts as the copy. */
+const KINDS = ['queue', 'conflictNotes', 'kept', 'copy'] as const;
 
 export interface Damage {
-  kinds: DamageKind[];
+  kinds: (typeof KINDS)[number][];
   /** The leads and tasks whose unsent changes were lost, as far as their names could be made out. */
   subjects: string[];
 }
@@ -20,12 +19,12 @@ export function describeDamage(damaged: DamagedParts, earlier: Damage | null): D
   const kinds = new Set(earlier?.kinds);
   const subjects = new Set(earlier?.subjects);
   for (const [name, text] of Object.entries(damaged)) {
-    const kind = IRREPLACEABLE.find(each => each === folderOf(name)) ?? 'copy';
+    const kind = KINDS.find(each => each === folderOf(name)) ?? 'copy';
     kinds.add(kind);
     if (kind !== 'queue') continue;
     for (const [, subject = ''] of text.matchAll(/"subject":"([^"\\]+)/g)) subjects.add(subject);
   }
-  return { kinds: [...kinds], subjects: [...subjects] };
+  return { kinds: KINDS.filter(kind => kinds.has(kind)), subjects: [...subjects] };
 }
 
 /** The parts that could be read, arranged so that the next sync brings back what the others held. */

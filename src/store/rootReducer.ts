@@ -8,7 +8,7 @@ import { keptReducer, type KeptState } from './kept';
 import { leadsReducer, type LeadsState } from './leads';
 import { notificationsSlice, type NotificationsState } from './notifications';
 import { queueReducer, type QueueState } from './queue';
-import { findIn } from './shards';
+import { findIn, indexed } from './shards';
 import { tasksReducer, type TasksState } from './tasks';
 import {
   timelinesReducer,
@@ -63,6 +63,6 @@ export function rootReducer(whole: Partial<RootState> = {}, action: Action): Roo
 }
 
 function timelinesOfHeld(timelines: TimelinesState, leads: LeadsState): TimelinesState {
-  const lostIds = Object.keys(timelines).filter(leadId => !findIn(leads.shards, leadId));
+  const lostIds = Object.keys(timelines).filter(leadId => !findIn(indexed(leads.shards), leadId));
   return withoutTimelines(timelines, lostIds);
 }

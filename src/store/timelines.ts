@@ -28,8 +28,9 @@ export function timelinesReducer(timelines: TimelinesState = {}, action: Action)
   if (timelinesDropped.match(action)) return withoutTimelines(timelines, action.payload);
   if (opSent.match(action)) {
     const { op, outcome } = action.payload;
-    const { leadId } = op.payload;
-    if (leadId === null || !outcome.lead) return timelines;
+    if (!outcome.lead) return timelines;
+    // Not the op's own lead, which may have been merged into this one.
+    const leadId = outcome.lead.id;
     const leadRevision = op.op === 'createLead' ? 1 : 0;
     const timeline = timelines[leadId] ?? { ...NO_ENTRIES, leadRevision, readAt: op.createdAt };
     return { ...timelines, [leadId]: { ...timeline, ...entriesAfter(timeline, outcome) } };

@@ -5,7 +5,7 @@ export const pocket = {
       'Your phone may hold a reminder back for up to an hour. To stop that, switch on “Alarms and reminders” for DealDori.',
     allow: 'Open settings',
     notNow: 'Not now',
-    banner: 'Reminders may come up to an hour late. Allow alarms to get them on time.',
+    banner: 'Reminders may come late. Allow alarms to get them on time.',
   },
   damage: {
     title: 'Some data could not be read',

@@ -3,9 +3,10 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { LoadingState } from '../../components/States';
+import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline, useStoreSelector } from '../../hooks/useStore';
-import { selectIsHistoryBehind } from '../../store/selectors/history';
+import { selectHistoryReadAt, selectIsHistoryBehind } from '../../store/selectors/history';
 import { selectTimeline } from '../../store/selectors/timeline';
 import { useFollowedTimeline } from './useFollowedTimeline';
 
@@ -18,7 +19,7 @@ export function HistoryNote({ leadId }: { leadId: string }) {
   const isRestored = useStoreSelector(state => state.areTimelinesRestored);
   const isKnown = useStoreSelector(state => selectTimeline(state, leadId).isKnown);
   const isBehind = useStoreSelector(state => selectIsHistoryBehind(state, leadId));
-  const readAt = useStoreSelector(state => state.timelines[leadId]?.readAt);
+  const readAt = useStoreSelector(state => selectHistoryReadAt(state, leadId));
 
   if (error !== null) return <ErrorBanner error={error} onRetry={retry} />;
   if (!isKnown && (isOnline || !isRestored)) return <LoadingState />;
@@ -26,11 +27,12 @@ export function HistoryNote({ leadId }: { leadId: string }) {
 
   const mayBeBehind = isReachable === undefined ? isBehind : !isReachable;
   if (!mayBeBehind || readAt === undefined) return null;
+  const when = format.dayAndTime(readAt);
+  if (isBehind)
+    return <Banner tone="warning" icon={History} text={t('history.behind', { when })} />;
   return (
-    <Banner
-      tone={isBehind ? 'warning' : 'muted'}
-      icon={History}
-      text={t(isBehind ? 'history.behind' : 'history.asOf', { when: format.dayAndTime(readAt) })}
-    />
+    <Text variant="caption" color="muted">
+      {t('history.asOf', { when })}
+    </Text>
   );
 }

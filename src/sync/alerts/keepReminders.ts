@@ -1,10 +1,13 @@
 import type { Language } from '../../../domain/model/member';
+import { minuteOf } from '../../../domain/reminders/notices';
 import { MINUTE } from '../../../domain/time';
 import type { Reminders } from '../../services/Reminders';
 import type { Services } from '../../services/Services';
 import { keptValue } from '../../store/kept';
 import { accessRead, permissionAsked } from '../../store/notifications';
-import type { AppStore } from '../../store/rootReducer';
+import type { AppStore, RootState } from '../../store/rootReducer';
+import { selectLeads } from '../../store/selectors/leads';
+import { selectOpenTasks } from '../../store/selectors/timeline';
 import { afterChanges } from '../afterChanges';
 import type { Scope } from '../Scope';
 import { Scheduler } from './Scheduler';
@@ -38,7 +41,11 @@ export function keepReminders(
     state => state.notifications.access?.hasExactAlarms ?? null,
     scope => {
       const scheduler = new Scheduler(scope, store, reminders, language);
+      let plannedFrom: unknown[] = [];
       const replanSoon = afterChanges(scope, store, async () => {
+        const inputs = inputsOf(store.getState());
+        if (inputs.every((input, index) => input === plannedFrom[index])) return;
+        plannedFrom = inputs;
         const hasReminders = await scheduler.replan();
         // The questions make most sense when there first is something to be reminded of.
         if (hasReminders && background.isInFront()) await askWhatIsMissing(store, reminders);
@@ -48,6 +55,18 @@ export function keepReminders(
       scope.onClose(() => clearInterval(timer));
     },
   );
+}
+
+/** What the plan depends on. A replan reads every lead, so other changes to the store start none. */
+function inputsOf(state: RootState): unknown[] {
+  const { account, notifications } = state;
+  return [
+    selectLeads(state),
+    selectOpenTasks(state),
+    account,
+    notifications.access,
+    minuteOf(Date.now()),
+  ];
 }
 
 async function askWhatIsMissing(store: AppStore, reminders: Reminders) {
