@@ -2,9 +2,13 @@ import { selectLeads } from '../../src/store/selectors/leads';
 import { selectQueue } from '../../src/store/selectors/pending';
 import { selectOpenTasks, selectTimeline } from '../../src/store/selectors/timeline';
 import formatOne from '../fixtures/phone-format-1.json';
+import formatTwo from '../fixtures/phone-format-2.json';
 import { stateIn, storageOf } from './stored';
 
-describe.each([[1, formatOne]])('what format %i stored', (_, fixture) => {
+describe.each([
+  [1, formatOne],
+  [2, formatTwo],
+])('what format %i stored', (_, fixture) => {
   test.each([1, 2])('is whole after %i openings', async count => {
     const storage = storageOf(fixture);
     if (count === 2) await stateIn(storage);
@@ -24,6 +28,14 @@ describe.each([[1, formatOne]])('what format %i stored', (_, fixture) => {
 
     expect(await fieldsIn(storageOf(fixture))).toEqual(await fieldsIn(storageOf()));
   });
+});
+
+test('the present format is stored again just as it was', async () => {
+  const storage = storageOf(formatTwo);
+
+  await stateIn(storage);
+
+  expect(storage.values).toEqual(storageOf(formatTwo).values);
 });
 
 test('a newer format is refused, not written over', async () => {

@@ -20,16 +20,15 @@ export function leadsToKeepHistoryOf(
   const open: Lead[] = [];
   const closed: Lead[] = [];
   const othersDue: Lead[] = [];
+  const isDue = (lead: Lead) => (openFollowUpAt(lead) ?? Infinity) <= dueBy;
 
   for (const lead of newestFirst) {
-    const isDue = (openFollowUpAt(lead) ?? Infinity) <= dueBy;
     if (lead.ownerId !== memberId) {
-      if (isDue) othersDue.push(lead);
-    } else if (isDue || isAwaitingContact(lead)) due.push(lead);
+      if (othersDue.length < HISTORY_LIMITS.othersDue && isDue(lead)) othersDue.push(lead);
+    } else if (isDue(lead) || isAwaitingContact(lead)) due.push(lead);
     else if (isClosed(lead)) closed.push(lead);
     else open.push(lead);
   }
 
-  const own = due.concat(open, closed).slice(0, HISTORY_LIMITS.own);
-  return own.concat(othersDue.slice(0, HISTORY_LIMITS.othersDue));
+  return due.concat(open, closed).slice(0, HISTORY_LIMITS.own).concat(othersDue);
 }

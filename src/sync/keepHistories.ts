@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import dayjs from 'dayjs';
 import { LEADS_PER_REQUEST, readHistories } from '../../domain/history/calls';
 import { HISTORY_LIMITS, leadsToKeepHistoryOf } from '../../domain/history/choose';
@@ -46,9 +47,11 @@ export function leadsWithHistoryBehind(state: RootState): Lead[] {
   );
 }
 
+const chooseLeads = lruMemoize(leadsToKeepHistoryOf);
+
 function wantedLeads({ leads, account }: RootState): Lead[] {
   const tonight = dayjs().endOf('day').valueOf();
-  return account.me ? leadsToKeepHistoryOf(leads.newestFirst, account.me.id, tonight) : [];
+  return account.me ? chooseLeads(leads.newestFirst, account.me.id, tonight) : [];
 }
 
 /** Resolves with the ids that need not be asked for again. */
