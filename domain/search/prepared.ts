@@ -29,7 +29,9 @@ export function prepareText(raw: string): PreparedText {
 }
 
 export function prepareNotes(notes: readonly string[]): PreparedText {
-  const prepared = byNotes.get(notes) ?? prepareText(notes.join('\n'));
+  const held = byNotes.get(notes);
+  if (held) return held;
+  const prepared = prepareText(notes.join('\n'));
   byNotes.set(notes, prepared);
   return prepared;
 }
