@@ -84,10 +84,16 @@ function occasionsBetween(
   until: string,
 ): Occasion[] {
   const byPersonAndDate = new Map<string, Occasion>();
+  // Many leads share a date, and most dates are far off, so that is worked out once for each.
+  const farOff = new Set<string>();
   for (const lead of leads) {
+    const date = lead.custom[field.id];
+    if (date === undefined || farOff.has(date)) continue;
+    if ((nextOccurrence(lead, field, from) ?? date) > until) farOff.add(date);
+
     const day = nextUndone(lead, field, from);
     if (day === null || day < from || day > until || lead.status === 'lost') continue;
-    const key = `${personOf(lead)} ${lead.custom[field.id]}`;
+    const key = `${personOf(lead)} ${date}`;
     const occasion = byPersonAndDate.get(key);
     if (occasion) occasion.alsoOn.push(lead);
     else byPersonAndDate.set(key, { lead, alsoOn: [], field, day });

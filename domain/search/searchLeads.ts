@@ -29,19 +29,19 @@ export function searchLeads(
       : prepareLeads(leads, scope.customFields);
   const rankOf = terms.map(term => rankerFor(term, scope)).reduce(both);
 
-  const found: PreparedLead[] = [];
-  const piles = [...terms, null].map((): Lead[] => []);
-  candidates.forEach(candidate => {
+  // One pass both finds the leads and deals them into a pile for each rank.
+  const piles = Array.from({ length: terms.length + 1 }, (): Lead[] => []);
+  const found = candidates.filter(candidate => {
     const rank = rankOf(candidate);
-    if (rank === ABSENT) return;
-    found.push(candidate);
+    if (rank === ABSENT) return false;
     piles[rank]?.push(candidate.lead);
+    return true;
   });
   lastSearch = { leads, scope, terms, found };
   return ([] as Lead[]).concat(...piles);
 }
 
-/** How many of the terms a lead holds only outside its name. */
+/** How many of the terms a lead holds only outside its name, or `ABSENT` if it lacks one. */
 type Ranker = (candidate: PreparedLead) => number;
 
 const [IN_NAME, ELSEWHERE, ABSENT] = [0, 1, -1];

@@ -50,17 +50,15 @@ export function asNewLead(
   ownerId: string,
   stage: Stage,
   at: number,
-): Required<Intake> & { activity: Activity } {
+): Required<Intake> {
   const { id, origin, fields, answers = [], consented } = enquiry;
   const lead = {
     ...newLead({ id, fields, ownerId, stage, origin, at }),
     consentAt: consented ? at : null,
   };
-  const activities = entriesHolding(asNote(answers), { id, leadId: id, event: 'enquiry', at });
   return {
     ...withFirstStageChange(lead, stage, null),
-    activities,
-    activity: activities[0] as Activity,
+    activities: entriesHolding(asNote(answers), { id, leadId: id, event: 'enquiry', at }),
     alert: {
       id,
       leadId: id,

@@ -4,7 +4,7 @@ export const leadForm = {
   added: 'Lead added',
   cards: { contact: 'Person', deal: 'Deal', followUp: 'Follow-up', custom: 'More details' },
   nameHint: 'Only the name is required.',
-  dealNameExample: 'Such as 2 BHK, or Term plan',
+  dealNameExample: '2 BHK, Term plan…',
   folds: {
     person: 'Second phone, company, address',
     deal: 'Score, close date, tags',

@@ -10,7 +10,7 @@ import { Row } from '../../components/Layout';
 import { StageBadge, StatusBadge } from '../../components/LeadBadges';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { useIsSolo } from '../../hooks/useIsSolo';
+import { useTeam } from '../../context/team';
 import { useStoreSelector } from '../../hooks/useStore';
 import { selectLead } from '../../store/selectors/leads';
 
@@ -28,7 +28,7 @@ interface Props extends MatchChoices {
 
 export function DuplicateMatchCard({ lead, owner, onOpen, onMerge, onNewDeal }: Props) {
   const { t } = useTranslation();
-  const isSolo = useIsSolo();
+  const { me } = useTeam();
   const isOnPhone = useStoreSelector(state => selectLead(state, lead.id) !== undefined);
   const details = [lead.dealName, ...addressesOf(lead).map(formatPhone)].filter(Boolean);
   return (
@@ -37,7 +37,7 @@ export function DuplicateMatchCard({ lead, owner, onOpen, onMerge, onNewDeal }: 
       <Row wrap>
         <StatusBadge status={lead.status} />
         <StageBadge stageId={lead.stageId} />
-        {!isSolo && (
+        {lead.ownerId !== me.id && (
           <Text variant="caption" color="muted">
             {owner}
           </Text>
