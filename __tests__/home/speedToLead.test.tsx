@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { HOUR } from '../../domain/time';
-import { inIndia, runOnTime } from '../alerts/jobs';
+import { inIndia, runLate, runOnTime } from '../alerts/jobs';
 import { expectGone, openApp, tap } from '../support/app';
 import { createTeam, createWorkspace, takeTurnsOn } from '../support/server';
 
@@ -39,7 +39,8 @@ test.each([
   await team.addLead({ origin: 'webhook', ownerId: team.agent.id, createdAt: inIndia('11:00') });
   await openApp(team[role]);
 
-  await runOnTime('sendNudges', inIndia(time));
+  await runOnTime('sendNudges', inIndia('11:00'));
+  await runLate('sendNudges', inIndia(time));
   await tap('Notifications, 1 unread');
   await tap(nudge);
 

@@ -1,4 +1,3 @@
-import { soonestDueFirst } from '../leads/sort';
 import type { Overview } from '../leads/overview';
 import type { Lead } from '../model/lead';
 
@@ -10,7 +9,7 @@ export function callListOf(
   { awaitingContact, overdue, today }: Overview,
   memberId: string,
 ): Lead[] {
-  const all = [...new Set([...awaitingContact, ...soonestDueFirst([...overdue, ...today])])];
+  const all = [...new Set([...awaitingContact, ...overdue, ...today])];
   return [
     ...all.filter(lead => lead.ownerId === memberId),
     ...all.filter(lead => lead.ownerId !== memberId),

@@ -58,7 +58,7 @@ export function CallStep({ title, lead, progress, onReach, onSkip }: Props) {
     >
       <LeadBrief lead={lead} />
       {!hasPhone && <Banner tone="warning" text={t('workThrough.noPhone')} />}
-      <RecentHistory leadId={lead.id} now={now} />
+      <RecentHistory lead={lead} now={now} />
       <HistoryNote leadId={lead.id} />
     </RoundStep>
   );

@@ -55,13 +55,14 @@ export function LeadBrief({ lead }: { lead: Lead }) {
   );
 }
 
-/** What was last said. */
-export function RecentHistory({ leadId, now }: { leadId: string; now: number }) {
+/** What was last said. Where the phone lacks the timeline, that is the lead's last remark. */
+export function RecentHistory({ lead, now }: { lead: Lead; now: number }) {
   const { t } = useTranslation();
-  const { activities } = useStoreSelector(state => selectTimeline(state, leadId));
-  if (activities.length === 0) return null;
+  const { activities } = useStoreSelector(state => selectTimeline(state, lead.id));
+  if (activities.length === 0 && lead.lastRemark === null) return null;
   return (
     <Card title={t('workThrough.lately')}>
+      {activities.length === 0 && <Text>{lead.lastRemark}</Text>}
       {newestFirst({ activities, stageChanges: [] })
         .slice(0, ENTRIES_SHOWN)
         .map(entry => (

@@ -2,7 +2,7 @@ import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { boardOf } from '../../../domain/leads/board';
 import { filterLeads, type LeadFilter } from '../../../domain/leads/filter';
 import { overviewOf } from '../../../domain/leads/overview';
-import { rememberingSort } from '../../../domain/leads/rememberingSort';
+import { rememberingList } from '../../../domain/leads/remembering';
 import { sortLeads, type LeadSort } from '../../../domain/leads/sort';
 import type { Lead } from '../../../domain/model/lead';
 import { dayOf } from '../../../domain/occasions/occurrence';
@@ -34,7 +34,7 @@ const selectSort = createViewSelector(
   [(_, query: LeadQuery) => query.sort, selectToday, selectCustomFields],
   (order, today, customFields = []) => {
     const sort = (leads: readonly Lead[]) => sortLeads(leads, order, { customFields, today });
-    return order === 'updated' ? sort : rememberingSort(sort);
+    return order === 'updated' ? sort : rememberingList(sort);
   },
 );
 
@@ -63,4 +63,13 @@ export const selectBoard = createViewSelector([selectLeads, selectTeam], (leads,
 export const selectOverview = createViewSelector(
   [selectLeads, selectTeam, (_, now: number) => now],
   (leads, team, now) => overviewOf(leads, team?.stages ?? [], now),
+);
+
+const selectOwnListing = createViewSelector([state => state.account.me?.id], memberId =>
+  rememberingList(leads => leads.filter(lead => lead.ownerId === memberId)),
+);
+
+/** The member's own leads. It stays the same list when only a colleague's lead changes. */
+export const selectOwnLeads = createViewSelector([selectOwnListing, selectLeads], (list, leads) =>
+  list(leads),
 );

@@ -1,6 +1,7 @@
 import { aLead } from '../../__tests__/support/samples';
 import { createRandom } from '../../dev/sample/random';
-import { rememberingSort } from './rememberingSort';
+import { overviewOf } from './overview';
+import { rememberingList } from './remembering';
 import { LEAD_SORTS, sortLeads } from './sort';
 
 const random = createRandom(15);
@@ -15,28 +16,43 @@ const someLeads = count =>
       createdAt: random.between(1, 20),
       name: random.pick(['amit', 'Amit', 'Bina', 'Zoya']),
       score: random.between(0, 5),
-      dealValue: random.pick([null, 0, 500, 9000]),
+      dealValue: random.pick([null, 0, 500.1, 9000]),
       nextFollowUpAt: random.pick([null, 10, 20]),
     }),
   ).reverse();
 
-test.each(LEAD_SORTS)('through any run of changes, "%s" is as if sorted afresh', order => {
-  const sort = rememberingSort(sortBy(order));
-  const idsOf = leads => leads.map(lead => lead.id);
+/** The phone's leads after each of a run of changes, small and large. */
+function* changingLeads() {
   let leads = someLeads(120);
-
   for (let round = 0; round < 40; round++) {
     const shareLeaving = random.pick([0, 0.02, 0.02, 0.6]);
     const staying = leads.filter(() => !random.chance(shareLeaving));
     leads = [...someLeads(random.pick([0, 1, 3, 70])), ...staying];
+    yield leads;
+  }
+}
 
-    expect(idsOf(sort(leads))).toEqual(idsOf(sortBy(order)(leads)));
+const idsOf = leads => leads.map(lead => lead.id);
+
+test.each([
+  ...LEAD_SORTS.map(order => [`the sort "${order}"`, sortBy(order)]),
+  ['a filter', leads => leads.filter(lead => lead.score > 2)],
+])('through any run of changes, %s gives what it would afresh', (_, list) => {
+  const remembered = rememberingList(list);
+
+  for (const leads of changingLeads()) expect(idsOf(remembered(leads))).toEqual(idsOf(list(leads)));
+});
+
+test('through any run of changes, the pipeline value is the sum of the deals', () => {
+  for (const leads of changingLeads()) {
+    const sum = leads.reduce((total, lead) => total + (lead.dealValue ?? 0), 0);
+    expect(overviewOf(leads, [], 0).pipelineValue).toBeCloseTo(sum, 5);
   }
 });
 
 test('one edit does not sort the whole list again', () => {
   const plainSort = jest.fn(sortBy('name'));
-  const sort = rememberingSort(plainSort);
+  const sort = rememberingList(plainSort);
   const leads = someLeads(200);
   sort(leads);
   plainSort.mockClear();
