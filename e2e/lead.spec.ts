@@ -40,6 +40,7 @@ test('an Agent calls a lead, logs the outcome and sets the next date', async ({ 
   await phone.photograph('note-mention');
   await phone.tap('Manoj Verma');
   await phone.tap('Save note');
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
   await expect(phone.text('Needs a discount @Manoj Verma')).toBeVisible();
 
   await phone.openTab('Details');
@@ -96,6 +97,7 @@ test('an Admin writes a quick message and sends it to a lead', async ({ phone, d
   await phone.tap('Open WhatsApp');
   await phone.tap('Log it');
 
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
   await expect(
     phone.text(`Namaste ${lead.name}, shall we meet at the site on Sunday?`),
   ).toBeVisible();

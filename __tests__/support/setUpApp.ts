@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { configure, fireEvent } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 // The only module mocks are those that the libraries' makers supply.
@@ -12,6 +12,9 @@ jest.mock(
 
 setUpTests();
 configure({ asyncUtilTimeout: 40_000 });
+
+// On a phone every press has an event. This is a screen reader's, which has no place on the screen.
+fireEvent.press = (element, event = { nativeEvent: {} }) => fireEvent(element, 'press', event);
 
 function hide(level, noise) {
   const log = console[level];

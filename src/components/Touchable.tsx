@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -14,20 +13,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of all that can be tapped: a thumb's size, a role, a look when pressed, and one act for a double tap. */
-export function Touchable({ style, disabled, onPressIn, onPress, ...rest }: TouchableProps) {
-  const isStray = useRef(false);
+export function Touchable({ style, disabled, onPress, ...rest }: TouchableProps) {
   return (
     <Pressable
       role="button"
       disabled={disabled}
       {...rest}
-      onPressIn={event => {
-        isStray.current = isSecondTap(event.nativeEvent);
-        onPressIn?.(event);
-      }}
       onPress={event => {
-        if (!isStray.current) onPress?.(event);
-        isStray.current = false;
+        if (!isSecondTap(event)) onPress?.(event);
       }}
       style={({ pressed }) => [
         styles.target,

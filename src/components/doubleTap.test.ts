@@ -6,7 +6,7 @@ beforeEach(() => {
 });
 
 const touch = (after, pageX = 100) =>
-  isSecondTap({ pageX, pageY: 700, timestamp: startedAt + after });
+  isSecondTap({ nativeEvent: { pageX, pageY: 700 }, timeStamp: startedAt + after });
 
 test.each([150, 200])('a touch on the same spot %i ms later is a second tap', after => {
   expect([touch(0), touch(after, 108)]).toEqual([false, true]);
@@ -18,4 +18,10 @@ test('a touch as quick on the next control is deliberate', () => {
 
 test('steady taps on one spot all count', () => {
   expect([touch(0), touch(400), touch(800)]).toEqual([false, false, false]);
+});
+
+test('a screen reader’s presses all count', () => {
+  const press = () => isSecondTap({ nativeEvent: {}, timeStamp: startedAt });
+
+  expect([press(), press()]).toEqual([false, false]);
 });
