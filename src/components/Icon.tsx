@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tint, type Palette, type Tone } from '../theme/palettes';
 import { radius, size as sizes } from '../theme/tokens';
@@ -11,14 +12,19 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ icon: Glyph, color = 'text', size = sizes.icon }: Props) {
+/** Memoised, since an SVG is the costliest part of most controls. */
+export const Icon = memo(function IconView({
+  icon: Glyph,
+  color = 'text',
+  size = sizes.icon,
+}: Props) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} strokeWidth={1.9} />
     </View>
   );
-}
+});
 
 export function IconTile({ icon, tone = 'accent' }: { icon: LucideIcon; tone?: Tone }) {
   const { colors } = useTheme();

@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { isStageChange, type HistoryEntry } from '../../domain/leads/history';
 import type { Activity } from '../../domain/model/timeline';
 import { isLoggedBy } from '../../domain/ops/activityOps';
@@ -61,7 +62,12 @@ export const TimelineEntry = memo(function TimelineEntryView({
       )}
     </Row>
   );
-});
+}, drawsTheSame);
+
+/** The server's answer brings every entry anew, though at most one has changed. */
+function drawsTheSame({ entry: a, ...restOfA }: Props, { entry: b, ...restOfB }: Props): boolean {
+  return shallowEqual(a, b) && shallowEqual(restOfA, restOfB);
+}
 
 const styles = StyleSheet.create({
   entry: { alignItems: 'flex-start' },

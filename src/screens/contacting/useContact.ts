@@ -17,6 +17,8 @@ import { reportError } from '../../utils/reportError';
 import { useFillMessage } from '../quickMessages/useFillMessage';
 import { contacting, newAttempt, type Contacting } from './contacting';
 
+export type Reachable = Pick<Lead, 'id' | 'phone' | 'secondPhone' | 'email'>;
+
 /** Starts a contact with a lead from anywhere. `ContactSheets` takes it from there. */
 export function useContact() {
   const { t } = useTranslation();
@@ -44,7 +46,7 @@ export function useContact() {
       open,
 
       /** The same, after offering the channel's quick messages if it has any. */
-      async reach(lead: Lead, channel: Channel, address = addressOn(channel, lead)) {
+      async reach(lead: Reachable, channel: Channel, address = addressOn(channel, lead)) {
         if (address && quickMessages.some(message => message.channel === channel))
           keep({ step: 'writing', leadId: lead.id, channel, address, message: null });
         else await open(lead.id, channel, address);

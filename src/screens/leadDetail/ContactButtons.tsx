@@ -1,18 +1,17 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { addressesOn, addressOn, CHANNELS, type Channel } from '../../../domain/leads/contactLinks';
-import type { Lead } from '../../../domain/model/lead';
 import { formatPhone } from '../../../domain/wording/format';
 import { ACTIVITY_ICONS } from '../../components/activityIcons';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { MenuSheet } from '../../components/MenuSheet';
 import { space } from '../../theme/tokens';
-import { useContact } from '../contacting/useContact';
+import { useContact, type Reachable } from '../contacting/useContact';
 
 /** Call, WhatsApp and Email. For a lead with two phones, the first two ask which. */
-export function ContactButtons({ lead }: { lead: Lead }) {
+export const ContactButtons = memo(function ContactButtonsView(lead: Reachable) {
   const { t } = useTranslation();
   const contact = useContact();
   const [choosingFor, setChoosingFor] = useState<Channel | null>(null);
@@ -49,7 +48,7 @@ export function ContactButtons({ lead }: { lead: Lead }) {
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { paddingHorizontal: space.sm, gap: space.xs },

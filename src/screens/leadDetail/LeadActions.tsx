@@ -1,50 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Mails from 'lucide-react-native/icons/mails';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canDelete } from '../../../domain/access';
-import type { Lead } from '../../../domain/model/lead';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
-import { MenuSheet } from '../../components/MenuSheet';
-import { OptionSheet } from '../../components/OptionSheet';
-import { showToast } from '../../components/Toasts';
-import { useSession } from '../../context/session';
-import { useTeam } from '../../context/team';
-import { useToastedAction } from '../../hooks/useAction';
-import { useAssigneeOptions } from '../../hooks/useAssigneeOptions';
-import { useNames } from '../../hooks/useNames';
-import { usePersonMenuItems } from '../people/usePersonMenuItems';
-import { EnrolSheet } from '../sequences/EnrolSheet';
+import { useStoreSelector } from '../../hooks/useStore';
+import { selectLead } from '../../store/selectors/leads';
+import { LeadMenu, type MenuSheetName } from './LeadMenu';
 
-/** The top bar's buttons, and the sheets that they lead to. */
-export function LeadActions({ lead }: { lead: Lead }) {
+/** The top bar's buttons. They follow the lead only while the menu is open. */
+export const LeadActions = memo(function LeadActionsView({ leadId }: { leadId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { save } = useSession();
-  const { me } = useTeam();
-  const names = useNames();
-  const [sheet, setSheet] = useState<'menu' | 'reassign' | 'enrol' | 'delete' | null>(null);
-  const close = () => setSheet(null);
-  const recipients = useAssigneeOptions();
-  const personItems = usePersonMenuItems(lead);
-  const leadId = lead.id;
-
-  // Either change can take the lead, and these sheets, off the screen, so a failure goes in a toast.
-  const reassign = useToastedAction(async (toOwnerId: string) => {
-    if (toOwnerId === lead.ownerId) return;
-    await save({ op: 'reassignLead', payload: { leadId, fromOwnerId: lead.ownerId, toOwnerId } });
-    showToast(t('leadDetail.reassign.done', { name: names.member(toOwnerId) }));
-  });
-  const remove = useToastedAction(async () => {
-    navigation.goBack();
-    await save({ op: 'deleteLead', payload: { leadId } });
-    showToast(t('leadDetail.delete.done'));
-  });
+  const [sheet, setSheet] = useState<MenuSheetName | null>(null);
+  const lead = useStoreSelector(state => sheet && selectLead(state, leadId));
 
   return (
     <>
@@ -58,47 +27,7 @@ export function LeadActions({ lead }: { lead: Lead }) {
         label={t('common.more')}
         onPress={() => setSheet('menu')}
       />
-      {sheet === 'menu' && (
-        <MenuSheet
-          title={lead.name}
-          onClose={close}
-          items={[
-            ...personItems,
-            recipients.some(({ value }) => value !== lead.ownerId) && {
-              icon: UserRoundPen,
-              title: t('leadDetail.reassign.action'),
-              onPress: () => setSheet('reassign'),
-            },
-            { icon: Mails, title: t('leadDetail.enrol'), onPress: () => setSheet('enrol') },
-            canDelete(me, lead) && {
-              icon: Trash,
-              tone: 'danger',
-              title: t('leadDetail.delete.action'),
-              onPress: () => setSheet('delete'),
-            },
-          ]}
-        />
-      )}
-      {sheet === 'reassign' && (
-        <OptionSheet
-          title={t('leadDetail.reassign.title')}
-          options={recipients}
-          value={lead.ownerId}
-          onPick={reassign.run}
-          onClose={close}
-        />
-      )}
-      {sheet === 'enrol' && <EnrolSheet lead={lead} onClose={close} />}
-      {sheet === 'delete' && (
-        <ConfirmSheet
-          isDestructive
-          title={t('leadDetail.delete.title', { name: lead.name })}
-          message={t('leadDetail.delete.message')}
-          confirmLabel={t('common.delete')}
-          onConfirm={remove.run}
-          onClose={close}
-        />
-      )}
+      {sheet && lead && <LeadMenu lead={lead} sheet={sheet} setSheet={setSheet} />}
     </>
   );
-}
+});

@@ -1,6 +1,7 @@
 import type { RouteProp } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { contactOf } from '../../../domain/leadFields/addresses';
 import { addressOn } from '../../../domain/leads/contactLinks';
 import type { Lead } from '../../../domain/model/lead';
 import type { Activity } from '../../../domain/model/timeline';
@@ -43,12 +44,13 @@ export function LeadScreen({ route }: { route: RouteProp<LeadDetailRoutes, 'Lead
 function LeadAndDrafts({ leadId }: { leadId: string }) {
   const lead = useStoreSelector(state => selectLead(state, leadId));
   const [isWritingNote, setIsWritingNote] = useState(false);
+  const writeNote = useCallback(() => setIsWritingNote(true), []);
   const [editing, setEditing] = useState<Activity | null>(null);
 
   return (
     <>
       {lead ? (
-        <OpenLead lead={lead} onNote={() => setIsWritingNote(true)} onEdit={setEditing} />
+        <OpenLead lead={lead} onNote={writeNote} onEdit={setEditing} />
       ) : (
         <MissingLead leadId={leadId} />
       )}
@@ -64,8 +66,8 @@ interface OpenLeadProps {
   onEdit(entry: Activity): void;
 }
 
+/** Its memoised parts get only the fields that they draw, so a logged call draws few of them again. */
 function OpenLead({ lead, onNote, onEdit }: OpenLeadProps) {
-  const { t } = useTranslation();
   const now = useNow();
   const [tab, setTab] = useState<Tab>('timeline');
   const phone = addressOn('call', lead);
@@ -74,7 +76,7 @@ function OpenLead({ lead, onNote, onEdit }: OpenLeadProps) {
     <ScrollScreen
       title={lead.name}
       subtitle={phone ? formatPhone(phone) : (lead.email ?? undefined)}
-      actions={<LeadActions lead={lead} />}
+      actions={<LeadActions leadId={lead.id} />}
       footer={<QuickLogBar leadId={lead.id} onNote={onNote} />}
     >
       <SyncProblems leadId={lead.id} />
@@ -82,16 +84,12 @@ function OpenLead({ lead, onNote, onEdit }: OpenLeadProps) {
       <OfferedAddresses lead={lead} />
       <Card>
         <LeadStanding lead={lead} />
-        <StageProgress lead={lead} />
-        <ContactButtons lead={lead} />
+        <StageProgress id={lead.id} stageId={lead.stageId} />
+        <ContactButtons id={lead.id} {...contactOf(lead)} />
       </Card>
       <NextSteps lead={lead} now={now} />
       <RelatedLeadsCard lead={lead} />
-      <Segmented<Tab>
-        options={TABS.map(value => ({ value, label: t(`leadDetail.tabs.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
+      <TabStrip tab={tab} onChange={setTab} />
       {tab !== 'details' && <HistoryNote leadId={lead.id} />}
       {tab === 'timeline' && <Timeline leadId={lead.id} now={now} onEdit={onEdit} />}
       {tab === 'tasks' && <LeadTasks lead={lead} />}
@@ -104,3 +102,15 @@ function OpenLead({ lead, onNote, onEdit }: OpenLeadProps) {
     </ScrollScreen>
   );
 }
+
+const TabStrip = memo(function TabStripView({
+  tab,
+  onChange,
+}: {
+  tab: Tab;
+  onChange(tab: Tab): void;
+}) {
+  const { t } = useTranslation();
+  const options = TABS.map(value => ({ value, label: t(`leadDetail.tabs.${value}`) }));
+  return <Segmented options={options} value={tab} onChange={onChange} />;
+});

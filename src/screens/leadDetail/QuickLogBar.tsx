@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ACTIVITY_ICONS } from '../../components/activityIcons';
@@ -12,7 +13,13 @@ import { useContact } from '../contacting/useContact';
 
 const TYPES = ['call', 'meeting', 'email', 'note'] as const;
 
-export function QuickLogBar({ leadId, onNote }: { leadId: string; onNote(): void }) {
+export const QuickLogBar = memo(function QuickLogBarView({
+  leadId,
+  onNote,
+}: {
+  leadId: string;
+  onNote(): void;
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const log = useToastedAction(useContact().log);
@@ -33,7 +40,7 @@ export function QuickLogBar({ leadId, onNote }: { leadId: string; onNote(): void
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { alignItems: 'stretch' },

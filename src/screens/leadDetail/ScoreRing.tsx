@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
@@ -11,7 +12,7 @@ const CENTRE = SIZE / 2;
 const RING = { cx: CENTRE, cy: CENTRE, r: CENTRE - STROKE / 2, strokeWidth: STROKE, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 
-export function ScoreRing({ score }: { score: number }) {
+export const ScoreRing = memo(function ScoreRingView({ score }: { score: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -35,7 +36,7 @@ export function ScoreRing({ score }: { score: number }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },

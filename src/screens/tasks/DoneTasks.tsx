@@ -1,6 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useMemo } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -25,7 +25,7 @@ export function DoneTasks() {
   const tasks = useScreenSelector(selectDoneTasks);
   const remote = useWatched(useMemo(() => watchDoneTasks(backend, DONE_TASKS_KEPT), [backend]));
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (remote.data) dispatch(doneTasksReceived(remote.data));
   }, [dispatch, remote.data]);
 

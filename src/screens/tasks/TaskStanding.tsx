@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Lead } from '../../../domain/model/lead';
 import type { Task } from '../../../domain/model/task';
@@ -39,7 +39,7 @@ export function TaskStanding({ task, lead }: { task: Task; lead: Lead | undefine
           start={<Avatar name={lead.name} />}
           title={lead.name}
           detail={t('tasks.openLead')}
-          onPress={() => navigation.navigate('Lead', { leadId: lead.id }, { pop: true })}
+          onPress={() => navigation.dispatch(StackActions.push('Lead', { leadId: lead.id }))}
         />
       )}
     </Card>
