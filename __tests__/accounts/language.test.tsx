@@ -47,7 +47,7 @@ describe('Hindi chosen in Settings', () => {
       dueAt: Date.now(),
     });
 
-    await eventually(async () => expect(await titlesPushedTo(agent)).toEqual(['आपके लिए नया काम']));
+    await eventually(async () => expect(await titlesPushedTo(agent)).toEqual(['Asha Deshpande ने नया काम दिया']));
   });
 });
 

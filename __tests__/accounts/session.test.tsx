@@ -69,7 +69,7 @@ describe('signing out with unsent work', () => {
     expect(stored()).toContain(lead.id);
 
     await tap('Sign out anyway');
-    await screen.findByText('Welcome back');
+    await screen.findByRole('button', { name: 'Sign in' });
 
     expect(stored()).not.toContain(lead.id);
   });
@@ -82,7 +82,7 @@ describe('a session that expired with unsent work', () => {
     const reset = { email, code: await askForCode(email), newPassword: SAMPLE_PASSWORD };
     await callAs(null, redeemCode, { ...reset, ifUnproved: 'keep' });
     act(() => phone.goOnline());
-    await screen.findByText('Welcome back');
+    await screen.findByRole('button', { name: 'Sign in' });
   });
 
   test('returns to Sign in, which says that the work is kept', () => {
