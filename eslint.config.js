@@ -7,7 +7,7 @@ const noDev = folder('dev|bench|e2e|__tests__', 'Nothing that ships may import d
 const noServer = folder('functions', 'The phone and the server share only domain/.');
 const noPhone = folder('src', 'The phone and the server share only domain/.');
 const noScreens = folder(
-  'screens|components|navigation|hooks|context',
+  'screens|upkeep|components|navigation|hooks|context',
   'Imports run from screens to sync, store, api and domain.',
 );
 const wholeIconSet = {
@@ -45,11 +45,11 @@ module.exports = [
   },
 
   layer(['index.js', 'App.tsx', 'src/**'], noServer),
-  layer(['src/{screens,components,navigation,hooks,context}/**'], noServer, {
+  layer(['src/{screens,upkeep,components,navigation,hooks,context}/**'], noServer, {
     regex: '^firebase/',
     message: 'Firebase calls belong in src/api.',
   }),
-  layer(['src/sync/**'], noServer, noScreens),
+  layer(['src/{sync,background}/**'], noServer, noScreens),
   layer(
     ['src/store/**'],
     noServer,

@@ -4,7 +4,7 @@ export const onboarding = {
     title: 'Create your workspace',
     explanation: 'You are not in a workspace. Create one for yourself or your team, as its Admin.',
     nameExample: 'Your business or team',
-    trade: 'What do you sell?',
+    trade: 'Your trade',
     tradeHint: 'This sets up fitting stages, fields and messages. You can change them all.',
     currency: 'Currency',
     currencyHint: 'For deal values. It cannot be changed later.',
@@ -13,8 +13,8 @@ export const onboarding = {
   trades: {
     property: 'Property',
     insurance: 'Insurance',
-    marketing: 'Marketing services',
-    b2b: 'To businesses (B2B)',
+    marketing: 'Marketing',
+    b2b: 'B2B',
     none: 'Something else',
   },
   farewell: {

@@ -7,7 +7,7 @@ export const onboarding: Translation<typeof english> = {
     title: 'अपना वर्कस्पेस बनाएँ',
     explanation: 'आप किसी वर्कस्पेस में नहीं हैं। अपने या अपनी टीम के लिए एक बनाएँ। आप उसके एडमिन होंगे।',
     nameExample: 'आपका कारोबार या टीम',
-    trade: 'आप क्या बेचते हैं?',
+    trade: 'आपका कारोबार',
     tradeHint: 'इससे आपके काम के चरण, फ़ील्ड और संदेश बन जाएँगे। आप इन्हें बाद में बदल सकते हैं।',
     currency: 'मुद्रा',
     currencyHint: 'डील की रकम के लिए। इसे बाद में बदला नहीं जा सकता।',
@@ -16,8 +16,8 @@ export const onboarding: Translation<typeof english> = {
   trades: {
     property: 'प्रॉपर्टी',
     insurance: 'बीमा',
-    marketing: 'मार्केटिंग सेवाएँ',
-    b2b: 'कारोबारियों को (B2B)',
+    marketing: 'मार्केटिंग',
+    b2b: 'B2B',
     none: 'कुछ और',
   },
   farewell: {
