@@ -16,14 +16,24 @@ import { anyStep, FAULTS } from './steps';
 
 const STEPS = Number(process.env.FAULT_STEPS ?? 150);
 const RUNS = Number(process.env.FAULT_RUNS ?? 2);
+/** How many changes a member makes in one step. */
+const BURST = Number(process.env.FAULT_BURST ?? 1);
 const SEED = Number(process.env.FAULT_SEED ?? 20270107);
-const TIME_PER_RUN = 120_000 + STEPS * 500;
+const TIME_PER_RUN = 120_000 + STEPS * BURST * 500;
+
+function asBurst(step) {
+  return Array.from({ length: FAULTS[step.name] ? 1 : BURST }, (_, index) => ({
+    ...step,
+    number: step.number + index,
+    leadNumber: step.leadNumber + index,
+  }));
+}
 
 /** Plays the steps, and returns the ops that the phones said were saved. */
 async function play(steps, team) {
   const { phones, admin, manager, agent, otherAgent } = team;
   const saved = [];
-  for (const step of steps) {
+  for (const step of steps.flatMap(asBurst)) {
     const phone = phones[step.phoneNumber];
     await sleep(step.number % 20);
     if (FAULTS[step.name]) {

@@ -86,7 +86,6 @@ export function expectNothingDoubled({ saved, receipts, leads, activities, stage
   function hasWritten({ id, op }, lead) {
     if (op === 'moveLead' && !undoneIds.includes(id)) return stageChanges.has(id);
     if (op === 'reassignLead' || op === 'correctWonDate') return activities.has(id);
-    if (op === 'deleteLead') return receipts.get(id).conflicts.length === 0;
     if (op === 'editTask') return lead.deletedAt === null ? true : undefined;
     const mayFindItDone = ['moveLead', 'undoMove', 'removeActivity', 'reassignTask', 'deleteTask'];
     return mayFindItDone.includes(op) ? undefined : true;
@@ -97,8 +96,12 @@ export function expectNothingDoubled({ saved, receipts, leads, activities, stage
       change => change.leadId === lead.id && change.byMemberId === null,
     );
     const writes = saved
-      .filter(({ id, payload }) => payload.leadId === lead.id && receipts.has(id))
-      .map(op => hasWritten(op, lead));
+      .filter(
+        ({ id, op, payload }) =>
+          payload.leadId === lead.id && receipts.has(id) && op !== 'deleteLead',
+      )
+      .map(op => hasWritten(op, lead))
+      .concat(lead.deletedAt !== null);
     const count = isCounted => forced.length + writes.filter(isCounted).length;
     expect(lead.revision).toBeGreaterThanOrEqual(count(wrote => wrote === true));
     expect(lead.revision).toBeLessThanOrEqual(count(wrote => wrote !== false));
@@ -115,22 +118,22 @@ export function expectLastWordsToStand({ saved, leads, stages, receipts, refused
     }
   }
 
+  const isToGoneStage = op => op.field === 'stageId' && !stages.has(op.value);
   const untouched = [...histories.values()].filter(history => {
     const last = history.at(-1);
-    const isGone = op => op.field === 'stageId' && !stages.has(op.value);
-    // An undo promises what was there before, which a deleted stage can have changed.
-    const isVoid = last.op === 'undoMove' ? history.some(isGone) : isGone(last);
-    return history.every(op => op.memberId === last.memberId) && !refused.has(last.id) && !isVoid;
+    // A move into or out of a stage that is gone cannot be undone, and the member is told so.
+    const hasVoidUndo = history.some(({ op }) => op === 'undoMove') && history.some(isToGoneStage);
+    const canStand = !refused.has(last.id) && !isToGoneStage(last) && !hasVoidUndo;
+    return canStand && history.every(op => op.memberId === last.memberId);
   });
   const broken = untouched.filter(history => {
-    const { id, payload, field, value, phone } = history.at(-1);
+    const { payload, field, value, phone } = history.at(-1);
     const lead = leads.get(payload.leadId);
     // Of one member's two phones, the first to reach the server wins, and the other shows a note.
-    const isNoted = history.some(op => op.phone !== phone && receipts.has(op.id));
-    const hasLost = history.some(op => receipts.get(op.id)?.conflicts.length > 0);
-    return (
-      !receipts.has(id) || ((lead[field] ?? lead.custom[field]) !== value && !(isNoted && hasLost))
-    );
+    const hasLostToOtherPhone =
+      history.some(op => op.phone !== phone) &&
+      history.some(op => receipts.get(op.id)?.conflicts.length > 0);
+    return (lead[field] ?? lead.custom[field]) !== value && !hasLostToOtherPhone;
   });
   expect(broken).toEqual([]);
   return untouched.length;

@@ -175,6 +175,16 @@ describe('a Manager who was demoted', () => {
   });
 });
 
+test('a Manager’s note on his new lead arrives, though the rules gave it to another team', async () => {
+  const fields = { ...BLANK_FIELDS, name: 'Meera' };
+  const create = anOp('createLead', { leadId: 'new', fields, stageId: 'contact', ownerId: null });
+  const note = anOp('logActivity', { leadId: 'new', type: 'note', summary: 'Keen' });
+
+  await callAs(team.manager, submitOps, { ops: [create, note] });
+
+  expect(await team.readLead('new')).toMatchObject({ ownerId: team.admin.id, lastRemark: 'Keen' });
+});
+
 describe('a call from a phone whose clock is wrong', () => {
   test('is never dated in the future', async () => {
     const { activity } = await send(team.agent, aCall({ createdAt: Date.now() + 365 * DAY }));

@@ -85,6 +85,10 @@ test('a call that arrives late moves the first contact back but not the last', (
   });
 });
 
+test('deleting a lead that is deleted already does nothing', () => {
+  expect(apply('deleteLead', {}, { lead: aLead({ deletedAt: 1 }) })).toEqual({});
+});
+
 test('nothing is logged on a deleted lead', () => {
   expect(() => apply('logActivity', { type: 'call' }, { lead: aLead({ deletedAt: 1 }) })).toThrow(
     'leadGone',

@@ -13,6 +13,9 @@ const call = callsOf('sync');
 
 export const readServerTime = call('readServerTime', z.object({})).returning<number>();
 
+/** Does nothing but fail as any call would, if the sign-in has been shut out. */
+export const checkSignIn = call('checkSignIn', z.object({})).returning();
+
 export const MOST_LEADS_PER_PAGE = 2000;
 
 export interface LeadPage {

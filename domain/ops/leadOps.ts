@@ -92,6 +92,7 @@ export function deleteLead(
   { payload, createdAt }: OpNamed<'deleteLead'>,
   documents: OpDocuments,
 ): OpOutcome {
+  if (documents.lead && documents.lead.deletedAt !== null) return {};
   const lead = liveLead(documents);
   const conflicts = payload.seen ? changesSince(payload.seen, lead) : [];
   if (conflicts.length > 0) return { conflicts };

@@ -5,7 +5,7 @@ import { CALL_TIMEOUT_SECONDS, type Call } from '../../domain/call';
 import { readServerTime } from '../../domain/ops/calls';
 import { SECOND } from '../../domain/time';
 import { DEADLINE, withDeadline } from './deadline';
-import { codeOf } from './failure';
+import { codeOf, minAuthTimeIn } from './failure';
 import type { Firebase } from './firebase';
 import { renewToken } from './session';
 
@@ -45,6 +45,12 @@ async function callAsUser<Schema extends z.ZodType, Result>(
     return await send();
   } catch (error) {
     if (codeOf(error) !== 'unauthenticated' || !user || user !== auth.currentUser) throw error;
+    // Only signing in again undoes being shut out, so no new token is asked for.
+    const { claims } = await user.getIdTokenResult();
+    if (Number(claims.auth_time) < minAuthTimeIn(error)) {
+      await signOut(auth);
+      throw error;
+    }
   }
   // On a poor connection the SDK sends a call without its token, so only a second refusal ends the session.
   await renewToken(firebase);

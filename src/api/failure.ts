@@ -45,6 +45,11 @@ export function isHandlerCrash(error: unknown): boolean {
   return fieldOf(fieldOf(error, 'details'), 'crashed') === true;
 }
 
+/** If the server has shut out earlier sign-ins, the time from which it admits one, in seconds. Otherwise 0. */
+export function minAuthTimeIn(error: unknown): number {
+  return Number(fieldOf(fieldOf(error, 'details'), 'minAuthTime') ?? 0);
+}
+
 function fieldOf(value: unknown, name: string): unknown {
   return typeof value === 'object' && value !== null ? Reflect.get(value, name) : undefined;
 }

@@ -10,7 +10,7 @@ import {
   watchLatestLeads,
   type Span,
 } from '../api/leads';
-import type { Backend } from '../api/records';
+import type { Backend, Watch } from '../api/records';
 import { selectTrueTime } from '../store/clock';
 import { carries, limitExceeded } from '../store/feeds';
 import { leadsReceived } from '../store/leads';
@@ -23,6 +23,9 @@ import type { Scope } from './Scope';
 
 /** A listener costs a phone milliseconds for each lead, so it reports only the latest few. */
 const LATEST = 5;
+
+/** After a flood of changes the listener rests, so that the commits of an import are read together. */
+const REST = 2 * SECOND;
 
 /** A write can land behind later ones, out of the listener's sight. A busy spell is checked for this long. */
 const SETTLING = 30 * SECOND;
@@ -49,8 +52,7 @@ export class LeadFollower {
   async listen(from: number): Promise<void> {
     this.heardUntil = from;
     const watch = watchLatestLeads(this.backend, this.owner, from, LATEST);
-    const heard = this.scope.firstOf(watch, latest => this.hear(latest));
-    await noticeDelay(this.scope, this.store, heard);
+    await noticeDelay(this.scope, this.store, this.listenTo(watch));
     this.keepEchoes();
     await this.lastJob;
   }
@@ -82,24 +84,38 @@ export class LeadFollower {
     return leads.filter(lead => carries(owners, lead.ownerId));
   }
 
-  private hear(latest: Lead[]) {
+  private listenTo(watch: Watch<Lead[]>): Promise<void> {
+    const listening = this.scope.inner();
+    return listening.firstOf(watch, latest => {
+      this.keepUnlessEchoes(latest);
+      if (!this.lookBehind(latest).isFlood) return;
+      listening.close();
+      this.scope.after(REST, () => this.listenTo(watch));
+    });
+  }
+
+  private keepUnlessEchoes(latest: Lead[]) {
     const state = this.store.getState();
     for (const lead of latest) this.echoes.set(lead.id, lead);
     const hasLeft = (lead: Lead) => lead.revision === state.leads.departed[lead.id];
     const isKnown = (lead: Lead) =>
       lead.deletedAt === null ? isEcho(lead, selectLead(state, lead.id)) : hasLeft(lead);
     if (!latest.every(isKnown)) this.keepEchoes();
+  }
 
+  /** Sees to the changes that the listener may have had no room for. */
+  private lookBehind(latest: Lead[]) {
     const { heardUntil } = this;
     this.heardUntil = Math.max(heardUntil, ...latest.map(lead => lead.updatedAt + 1));
     const oldestAt = latest[LATEST - 1]?.updatedAt;
-    if (oldestAt === undefined) return;
+    if (oldestAt === undefined) return { isFlood: false };
 
     const hasGap = oldestAt >= heardUntil;
     if (hasGap) this.readSoon({ from: heardUntil, until: oldestAt + 1 });
-    const isBusy = oldestAt > selectTrueTime(state) - SETTLING;
+    const isBusy = oldestAt > selectTrueTime(this.store.getState()) - SETTLING;
     if (hasGap || isBusy)
       this.checkLater(Math.min(heardUntil, oldestAt), isBusy ? SETTLING / CHECK_EVERY : 1);
+    return { isFlood: hasGap && isBusy };
   }
 
   private readSoon({ from, until }: Span) {

@@ -1,4 +1,6 @@
-import { codeOf } from '../api/failure';
+import { checkSignIn } from '../../domain/ops/calls';
+import { callServer } from '../api/callServer';
+import { codeOf, failureOf } from '../api/failure';
 import type { Firebase } from '../api/firebase';
 import { watchNotifications } from '../api/notifications';
 import type { Backend, Watch } from '../api/records';
@@ -54,6 +56,7 @@ export function followMembership(
 
   async function followUser(scope: Scope) {
     if (token !== 'trusted') {
+      await signOutIfShutOut(firebase);
       await renewToken(firebase);
       token = 'renewed';
     }
@@ -68,6 +71,15 @@ export function followMembership(
   }
 
   parent.keepTrying(scope => followUser(scope).catch(scope.fail), onFailure);
+}
+
+async function signOutIfShutOut(firebase: Firebase) {
+  try {
+    await callServer(firebase, checkSignIn, {});
+  } catch (error) {
+    // Someone who is no longer a member is refused, and stays signed in.
+    if (failureOf(error).kind !== 'refused') throw error;
+  }
 }
 
 /** Follows the small collections that the phone holds whole. */

@@ -70,23 +70,25 @@ export function forMember<Schema extends z.ZodType, Result>(
 ): Handler {
   return forUser(call, async (services, user, input) => {
     const caller = await findCaller(services, user);
-    if (!caller) throw refuse('notMember');
     if (!roles.includes(caller.member.role)) throw refuse('notAllowed');
     return work(services, caller, input);
   });
 }
 
-/** The user as a member, or undefined if they are active in no workspace. */
-async function findCaller({ db }: Services, user: SignedInUser): Promise<Caller | undefined> {
+async function findCaller({ db }: Services, user: SignedInUser): Promise<Caller> {
   const workspaceId = await workspaceIdOf(db, user.uid);
-  if (!workspaceId) return undefined;
+  if (!workspaceId) throw refuse('notMember');
   const data = workspaceData(db, workspaceId);
-  const member = await readOne(data.members.doc(user.uid));
-  if (!member?.active) return undefined;
-  if (user.auth_time < member.minAuthTime) throw signInAgain();
-  return { member, user, data };
+  return { member: admitted(user, await readOne(data.members.doc(user.uid))), user, data };
 }
 
-function signInAgain() {
-  return new HttpsError('unauthenticated', 'Sign in again');
+/** A user's member record, provided that it lets this sign-in into the workspace. */
+export function admitted(user: SignedInUser, member: Member | undefined): Member {
+  if (!member?.active) throw refuse('notMember');
+  if (user.auth_time < member.minAuthTime) throw signInAgain({ minAuthTime: member.minAuthTime });
+  return member;
+}
+
+function signInAgain(details?: Pick<Member, 'minAuthTime'>) {
+  return new HttpsError('unauthenticated', 'Sign in again', details);
 }

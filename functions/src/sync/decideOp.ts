@@ -1,5 +1,6 @@
 import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 import { canAssign, oversees } from '../../../domain/access';
+import { departureOf } from '../../../domain/leads/lifecycle';
 import type { Lead } from '../../../domain/model/lead';
 import type { Member } from '../../../domain/model/member';
 import { firstOpenStage } from '../../../domain/model/workspace';
@@ -37,7 +38,11 @@ export async function decideOp(
   if (op.op === 'createLead') {
     const stage = documents.stage ?? firstOpenStage(await readAll(data.stages));
     const recipient = await ownerOfNewLead(hearing, op, documents.recipient);
-    return applyOp(op, member.id, { ...documents, stage, recipient });
+    const outcome = applyOp(op, member.id, { ...documents, stage, recipient });
+    if (!outcome.lead || oversees(member, recipient.id)) return outcome;
+    // Until now it showed as its author's, so what they logged on it comes from a former owner.
+    const asShown = { ...outcome.lead, ownerId: member.id, revision: 0 };
+    return { ...outcome, departure: departureOf(asShown, now) };
   }
   if (op.op === 'moveLead' && lead && (await wasForcedOutOf(op.payload.fromStageId, lead, data))) {
     const fromStage = await readOne(data.stages.doc(lead.stageId));
@@ -94,11 +99,13 @@ async function ownerOfNewLead(
   return owner;
 }
 
-/** Whether a lead left this stage only because stages were deleted, and no member has moved it since. */
+/** Whether a lead would be in this stage if no stage had been deleted. */
 async function wasForcedOutOf(stageId: string, lead: Lead, data: WorkspaceData): Promise<boolean> {
   let changeId = lead.stageId === stageId ? null : lead.lastStageChangeId;
   while (changeId !== null) {
     const change = await readOne(data.stageChanges.doc(changeId));
+    // A lead that was added to a deleted stage began in another.
+    if (change?.fromStageId === null) return !(await readOne(data.stages.doc(stageId)));
     if (change?.byMemberId !== null) return false;
     if (change.fromStageId === stageId) return true;
     changeId = change.before?.lastStageChangeId ?? null;

@@ -1,5 +1,6 @@
 import { ROLES } from '../../../domain/model/member';
 import {
+  checkSignIn,
   findDuplicates,
   readLeads,
   readServerTime,
@@ -16,6 +17,7 @@ import { receiveOps } from './receiveOps';
 export const sync: Feature = {
   calls: [
     forAnyone(readServerTime, async ({ clock }) => clock()),
+    forMember(checkSignIn, ROLES, async () => {}),
     forMember(readLeads, ROLES, serveLeadPage),
     forMember(submitOp, ROLES, receiveOp),
     forMember(submitOps, ROLES, receiveOps),

@@ -7,7 +7,7 @@ import type { Op } from '../../../domain/ops/op';
 import type { OpOutcome } from '../../../domain/ops/outcome';
 import { isOwnWrite } from '../../../domain/ops/ownWrites';
 import { Refusal, refuse } from '../../../domain/refusal';
-import type { Caller } from '../core/handlers';
+import { admitted, type Caller } from '../core/handlers';
 import { derivedId } from '../core/ids';
 import { inTransaction } from '../core/inTransaction';
 import { isOutage } from '../core/outage';
@@ -39,17 +39,27 @@ export async function receiveOp(services: Services, caller: Caller, op: Op): Pro
  * nothing, unless it is the very same op and the first call was cut off before its end.
  */
 async function settle(services: Services, caller: Caller, op: Op): Promise<OpOutcome> {
-  const { data, member } = caller;
+  const { data } = caller;
   const digest = derivedId(JSON.stringify(op));
+  const { member, outcome, unfinished } = await inTransaction(services, async transaction => {
+    // Read afresh, since a role can change in the middle of a batch.
+    const record = await transaction.get(data.members.doc(caller.member.id));
+    const sender = admitted(caller.user, record.data());
+    const hearing = { ...caller, member: sender, transaction };
+    const decision = await commitOp(
+      asOpTransaction(transaction, data),
+      op,
+      sender.id,
+      async documents => ({
+        outcome: await decideOp({ ...hearing, now: services.clock() }, op, documents),
+        unfinished: isOwnWrite(op, sender.id, documents) ? undefined : digest,
+      }),
+    );
+    return { ...decision, member: sender };
+  });
 
-  const { outcome, unfinished } = await inTransaction(services, transaction =>
-    commitOp(asOpTransaction(transaction, data), op, member.id, async documents => ({
-      outcome: await decideOp({ ...caller, transaction, now: services.clock() }, op, documents),
-      unfinished: isOwnWrite(op, member.id, documents) ? undefined : digest,
-    })),
-  );
   if (unfinished === digest) {
-    await followThrough(services, caller, op, outcome).catch(error => {
+    await followThrough(services, { ...caller, member }, op, outcome).catch(error => {
       if (isOutage(error)) throw error;
       // The op itself is saved, and its sender must not be told otherwise.
       logger.error(`What follows from the op ${op.id} failed`, error);

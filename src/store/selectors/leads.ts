@@ -51,7 +51,10 @@ function relisted(list: readonly Lead[], before: View, after: View): readonly Le
 }
 
 export function haveSameItems<T>(a: readonly T[], b: readonly T[]): boolean {
-  return a === b || (a.length === b.length && a.every((item, index) => item === b[index]));
+  if (a.length !== b.length) return false;
+  // A bare loop, since 50,000 calls of a callback would cost half a frame.
+  for (let index = 0; index < a.length; index++) if (a[index] !== b[index]) return false;
+  return true;
 }
 
 export function selectLead(state: RootState, leadId: string): Lead | undefined {

@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { createSampleWorkspace } from '../dev/sample/people';
+import { writeRecords } from '../dev/sample/writeRecords';
+import { aLead } from '../__tests__/support/samples';
+import { leadUpdate } from '../functions/src/core/workspaceData';
+import { expect, test } from './support/fixtures';
+
+test('work done offline that cannot be saved is shown, with what, when and why', async ({
+  phone,
+  services,
+  context,
+}) => {
+  const { data, admin } = await createSampleWorkspace(services, 'Sahyadri Realty', {
+    displayName: 'Asha Deshpande',
+  });
+  const [kiran, meera] = ['Kiran Rao', 'Meera Iyer'].map(name =>
+    aLead({ id: randomUUID(), name, ownerId: admin.id }),
+  );
+  await writeRecords(data.leads, [kiran, meera]);
+  await phone.signIn(admin);
+  await phone.openTab('Leads');
+  await phone.tap(/^Kiran Rao/);
+
+  await context.setOffline(true);
+  await phone.tap('Add note');
+  await phone.type('Note', 'Wants to see the 2 BHK on Sunday');
+  await phone.tap('Save note');
+  await phone.tap('Back');
+  await phone.tap(/^Meera Iyer/);
+  await phone.tap('More');
+  await phone.tap('Delete lead');
+  await phone.tap('Delete');
+  await phone.tap('Offline · 2 changes waiting');
+  await phone.photograph('sync-waiting');
+
+  await data.leads.doc(kiran.id).update(leadUpdate({ deletedAt: Date.now() }));
+  await data.leads.doc(meera.id).update(leadUpdate({ stageId: 'negotiation', dealValue: 4500000 }));
+  await context.setOffline(false);
+
+  await expect(phone.text('Not everything is saved')).toBeVisible();
+  await expect(phone.text('Note not saved')).toBeVisible();
+  await expect(phone.text('Lead not deleted')).toBeVisible();
+  await expect(phone.text('Now: Negotiation')).toBeVisible();
+  await phone.photograph('sync-problems');
+
+  await phone.tap('Back');
+  await phone.switchToHindi();
+  await phone.tap(/सेव नहीं हुआ · /);
+  await expect(phone.text('लीड नहीं हटाई गई')).toBeVisible();
+  await phone.photograph('sync-problems-hindi');
+});
