@@ -10,8 +10,9 @@ import { TEST_REMINDER_ID } from '../../../domain/reminders/reminder';
 import type { Reminders } from '../../services/Reminders';
 import { alertsHandled, remindersCancelled } from '../../store/notifications';
 import type { AppStore } from '../../store/rootReducer';
-import { selectLead, selectLeads } from '../../store/selectors/leads';
+import { selectLead } from '../../store/selectors/leads';
 import { selectOpenTasks } from '../../store/selectors/timeline';
+import { selectOwnLeads } from '../../store/selectors/views';
 import type { Scope } from '../Scope';
 
 /** Brings the phone's reminders into line with the store. It schedules nothing once its scope has closed. */
@@ -54,7 +55,7 @@ export class Scheduler {
     return {
       member: me,
       language: this.language,
-      leads: selectLeads(state),
+      leads: selectOwnLeads(state),
       findLead: leadId => selectLead(state, leadId),
       openTasks: selectOpenTasks(state),
       customFields: workspace.customFields,

@@ -6,8 +6,8 @@ import type { Services } from '../../services/Services';
 import { keptValue } from '../../store/kept';
 import { accessRead, permissionAsked } from '../../store/notifications';
 import type { AppStore, RootState } from '../../store/rootReducer';
-import { selectLeads } from '../../store/selectors/leads';
 import { selectOpenTasks } from '../../store/selectors/timeline';
+import { selectOwnLeads } from '../../store/selectors/views';
 import { afterChanges } from '../afterChanges';
 import type { Scope } from '../Scope';
 import { Scheduler } from './Scheduler';
@@ -57,11 +57,11 @@ export function keepReminders(
   );
 }
 
-/** What the plan depends on. A replan reads every lead, so other changes to the store start none. */
+/** What the plan depends on. A replan reads every own lead, so other changes to the store start none. */
 function inputsOf(state: RootState): unknown[] {
   const { account, notifications } = state;
   return [
-    selectLeads(state),
+    selectOwnLeads(state),
     selectOpenTasks(state),
     account,
     notifications.access,
