@@ -67,7 +67,7 @@ async function newestOfEach<Time extends string, T extends { leadId: string | nu
 }
 
 /** The first always goes, so that asking again for the rest makes progress. */
-function thoseThatFit(histories: LeadHistory[]): LeadHistory[] {
+export function thoseThatFit(histories: LeadHistory[]): LeadHistory[] {
   let characters = 0;
   return histories.filter((history, index) => {
     characters += JSON.stringify(history).length;
