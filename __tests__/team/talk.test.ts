@@ -28,6 +28,18 @@ describe('notes', () => {
     ]);
   });
 
+  test('a colleague’s call alerts the owner once it is given a remark, and not at each edit', async () => {
+    const call = { leadId: lead.id, type: 'call' };
+    const { activity } = await team.change(team.manager, 'logActivity', call);
+    for (const summary of ['Wants a loan', 'Wants a home loan'])
+      await team.change(team.manager, 'editActivity', {
+        leadId: lead.id,
+        activityId: activity.id,
+        summary,
+      });
+    expect(await inboxOf(team, team.agent)).toMatchObject([{ body: 'Wants a loan' }]);
+  });
+
   test('the owner’s own note alerts nobody', async () => {
     await write(team.agent);
     expect(await Promise.all([team.agent, team.manager].map(titlesOf))).toEqual([[], []]);

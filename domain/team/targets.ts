@@ -27,6 +27,17 @@ export function maySetTargetOf(member: Member, otherId: string): boolean {
   return member.role === 'admin' || (otherId !== member.id && oversees(member, otherId));
 }
 
+/** The deals won in the month of `now`, and the open ones that are expected to close in it. */
+export function leadsOfMonth(leads: readonly Lead[], now: number): Lead[] {
+  const month = presetRange('thisMonth', now);
+  const startOfItsDays = dayjs(now).format('YYYY-MM');
+  return leads.filter(lead =>
+    lead.wonAt === null
+      ? lead.expectedCloseDate?.startsWith(startOfItsDays) && !isClosed(lead)
+      : isWithin(month, lead.wonAt),
+  );
+}
+
 /** The month of `now` by member id: what each won, and what they expect of the leads that they own. */
 export function monthByMember(
   leads: readonly Lead[],
@@ -34,7 +45,6 @@ export function monthByMember(
   now: number,
 ): Map<string, MonthFigures> {
   const month = presetRange('thisMonth', now);
-  const startOfItsDays = dayjs(now).format('YYYY-MM');
   const figures = new Map<string, MonthFigures>();
 
   function add(memberId: string, part: keyof MonthFigures, value: number | null) {
@@ -53,11 +63,10 @@ export function monthByMember(
   }
 
   movedWins.forEach(addWin);
-  leads.forEach(lead => {
-    if (lead.wonAt !== null) addWin(lead);
-    else if (lead.expectedCloseDate?.startsWith(startOfItsDays) && !isClosed(lead))
-      add(lead.ownerId, 'expected', lead.dealValue);
-  });
+  for (const lead of leadsOfMonth(leads, now)) {
+    if (lead.wonAt === null) add(lead.ownerId, 'expected', lead.dealValue);
+    else addWin(lead);
+  }
   return figures;
 }
 

@@ -9,21 +9,22 @@ import type { Services } from '../services';
 import { activeAdminsOf } from '../team/members';
 import { colleaguesOf } from './colleagues';
 
-/** Tells the lead's owner of a colleague's words, and those mentioned who may see the lead. */
+/** Tells the lead's owner of a colleague's words, and those mentioned who may see the lead, once an entry. */
 export async function alertAboutNote(
   services: Services,
   caller: Caller,
-  { id, payload, createdAt }: OpNamed<'logActivity'>,
+  { id, op, payload, createdAt }: OpNamed<'logActivity' | 'editActivity'>,
   lead: Lead,
 ) {
-  const { summary = '', mentionIds = [] } = payload;
-  const text = remarkOf({ summary, at: createdAt }).lastRemark;
+  const activityId = op === 'logActivity' ? id : payload.activityId;
+  const mentionIds = (op === 'logActivity' && payload.mentionIds) || [];
+  const text = remarkOf({ summary: payload.summary ?? '', at: createdAt }).lastRemark;
   if (!text) return;
   const params = { leadName: lead.name, byName: caller.member.displayName, text };
 
   await colleaguesOf(services, caller).alert(
     [lead.ownerId, ...mentionIds],
-    { id: derivedId(caller.member.id, id), leadId: lead.id },
+    { id: derivedId(caller.member.id, activityId), leadId: lead.id },
     member => {
       if (!oversees(member, lead.ownerId)) return null;
       return { kind: mentionIds.includes(member.id) ? 'mentioned' : 'noteAdded', params };

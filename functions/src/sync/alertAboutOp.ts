@@ -27,7 +27,8 @@ export async function alertAboutOp(
 
   const { lead, conflicts = [] } = outcome;
   if (!lead) return;
-  if (name === 'logActivity') await alertAboutNote(services, caller, op, lead);
+  if (name === 'logActivity' || name === 'editActivity')
+    await alertAboutNote(services, caller, op, lead);
   if (name === 'removeActivity')
     await withdrawNoteAlerts(services, caller, op.payload.activityId, lead);
 

@@ -1,6 +1,7 @@
+import { rememberingList } from '../../../domain/leads/remembering';
 import type { Win } from '../../../domain/reports/credit';
 import { reportOf, type ReportScope } from '../../../domain/reports/report';
-import { monthByMember } from '../../../domain/team/targets';
+import { leadsOfMonth, monthByMember } from '../../../domain/team/targets';
 import { selectLeads } from './leads';
 import { createViewSelector } from './views';
 
@@ -12,8 +13,18 @@ export const selectReport = createViewSelector(
   reportOf,
 );
 
+const selectMonth = (_: unknown, __: unknown, startOfMonth: number) => startOfMonth;
+const selectMonthListing = createViewSelector([selectMonth], month =>
+  rememberingList(leads => leadsOfMonth(leads, month)),
+);
+
+/** The same list for as long as only other leads change, so Home then counts nothing again. */
+const selectLeadsOfMonth = createViewSelector([selectMonthListing, selectLeads], (list, leads) =>
+  list(leads),
+);
+
 /** Call as `selectMonthByMember(state, movedWins, startOfMonth)`. */
 export const selectMonthByMember = createViewSelector(
-  [selectLeads, selectMovedWins, (_, __: unknown, month: number) => month],
+  [selectLeadsOfMonth, selectMovedWins, selectMonth],
   monthByMember,
 );
