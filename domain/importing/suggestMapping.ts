@@ -101,7 +101,7 @@ export function takeContactColumns(columns: FreeColumns): Mapping {
     return named.filter(column => suited.includes(column) || !columns.isFilled(column));
   }
 
-  const phone = columns.take(main('phone', hasPhone));
+  const phone = columns.take([...main('phone', hasPhone), ...holding('person', holdsPhone)]);
   const secondPhone = columns.take(holding('secondPhone', text => /\d{4}/.test(text)));
   return {
     ...(phone.length > 0 ? { phone, secondPhone } : { phone: secondPhone, secondPhone: [] }),

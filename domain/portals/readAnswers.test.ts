@@ -47,6 +47,10 @@ test('whatever no field takes is in the note, the message first', () => {
   ]);
 });
 
+test('“contact” is the phone when it holds one', () => {
+  expect(read({ name: 'Zoya', contact: '7034567890' }).fields.phone).toBe('+917034567890');
+});
+
 test('a lead that is nested in the body is read', () => {
   expect(read({ data: { lead: ZOYA }, listing: { name: 'Aria' } })).toMatchObject({
     fields: { name: 'Zoya Khan', phone: '+917034567890' },

@@ -1,4 +1,4 @@
-import { listedEmails, readEmail } from './email';
+import { readEmail, readEmails } from './email';
 
 test.each([' Asha@Example.IN ', 'mailto:asha@example.in', 'Asha D <asha@example.in>'])(
   '%s is the same address',
@@ -12,5 +12,8 @@ test.each(['asha@example', 'asha d@example.in', '@example.in'])('%s is not an ad
 });
 
 test.each([', ', '; ', ' ::: ', ' '])('two addresses can be parted by %j', mark => {
-  expect(listedEmails(`a@example.in${mark}b@example.in`)).toEqual(['a@example.in', 'b@example.in']);
+  expect(readEmails(`a@example.in${mark}b@example.in`).values).toEqual([
+    'a@example.in',
+    'b@example.in',
+  ]);
 });

@@ -27,7 +27,7 @@ export function readEmails(text: string): Listing {
 }
 
 /** The entries of a text that may list several addresses. */
-export function listedEmails(text: string): string[] {
+function listedEmails(text: string): string[] {
   return text
     .replace(/#?\bN\/A\b|#DIV\/0!/gi, '')
     .replace(/(@[^\s@]+) +(?=[^\s@]+@)/g, '$1,')

@@ -17,6 +17,7 @@ const NAMED_ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quo
 /** A cell with its attributes and its value, unless it holds inline text. */
 const CELL =
   /<c( [^<>]*?)(?:\/>|>\s*(?:<f[^<>]*>(?:[^<]*<\/f>)?\s*)?(?:(?:<v>([^<]*)<\/v>|<v ?\/>)\s*)?<\/c>)/g;
+const EMPTY_ROW = /<row [^<>]*?(?:\/>|>\s*<\/row>)/g;
 const NOT_A_NUMBER_CELL = / t="(?!n")/;
 const TYPE_OR_STYLE = / [ts]="\w*"/g;
 /** 31 December 9999. */
@@ -49,18 +50,18 @@ export function mendAndPack(parts: WorkbookParts): Buffer {
     Buffer.from(
       path === OUTLINE
         ? xml.replace(/date1904=["']true["']/, 'date1904="1"')
-        : xml.replace(CELL, mendCell),
+        : xml.replace(CELL, mendCell).replace(EMPTY_ROW, ''),
     ),
   ]);
   return Buffer.from(zipSync(Object.fromEntries(mended), { level: 0 }).buffer);
 }
 
-/** A formula with no result is empty. A phone in a date's format, or an error given as a number, is text. */
+/** A cell with no value goes. A phone in a date's format, or an error given as a number, is text. */
 function mendCell(cell: string, attributes: string, value = ''): string {
-  const bare = () => attributes.replace(TYPE_OR_STYLE, '');
-  if (value === '') return `<c${bare()}/>`;
+  if (value === '') return '';
   if (NOT_A_NUMBER_CELL.test(attributes) || Math.abs(Number(value)) <= LAST_DAY) return cell;
-  return `<c${bare()} t="${Number.isFinite(Number(value)) ? 'n' : 'str'}"><v>${value}</v></c>`;
+  const type = Number.isFinite(Number(value)) ? 'n' : 'str';
+  return `<c${attributes.replace(TYPE_OR_STYLE, '')} t="${type}"><v>${value}</v></c>`;
 }
 
 function tagsIn(xml: string | undefined, name: string): string[] {

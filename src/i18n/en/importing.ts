@@ -37,8 +37,8 @@ export const importing = {
   },
   sheet: { label: 'Sheet', hint: 'One sheet is imported at a time.', hidden: 'Hidden in Excel' },
   people: {
-    title: 'Choose whom to import',
-    search: 'Search by name, phone or company',
+    title: 'Choose contacts',
+    search: 'Search contacts',
     all: 'Tick all {{total, number}}',
     none: 'No contact matches this search.',
     ticked: '{{ticked, number}} of {{total, number}} ticked',

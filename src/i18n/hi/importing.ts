@@ -37,8 +37,8 @@ export const importing: Translation<typeof english> = {
   },
   sheet: { label: 'शीट', hint: 'एक बार में एक शीट इंपोर्ट होती है।', hidden: 'Excel में छिपी हुई' },
   people: {
-    title: 'किन्हें इंपोर्ट करना है',
-    search: 'नाम, फ़ोन या कंपनी से खोजें',
+    title: 'संपर्क चुनें',
+    search: 'संपर्क खोजें',
     all: 'सभी {{total, number}} चुनें',
     none: 'इस खोज से कोई संपर्क नहीं मिला।',
     ticked: '{{total, number}} में से {{ticked, number}} चुने',
