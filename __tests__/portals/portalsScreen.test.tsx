@@ -19,6 +19,7 @@ test('an Admin forwards a new address with its steps, and sees its first lead ar
   await tap('Make its address');
   await tap('Forward address and steps');
   await waitFor(() => expect(phone.shared).toHaveLength(1));
+  await tap('Done');
 
   const [url] = JSON.stringify(phone.shared).match(/http[^\\]+/);
   await postJson(url, { name: 'Zoya', mobile: '7034567890' });

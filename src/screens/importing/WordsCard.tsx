@@ -33,10 +33,19 @@ export function WordsCard({ field, draft, onChoose }: ChoiceProps & { field: Wor
   function choiceFor(word: string) {
     const meaning = vocabulary.meaningOf(field, word);
     const options = optionsFor(word);
-    const chosen = options.find(
+    const chosen = options.findIndex(
       ({ value }) => value?.field === meaning?.field && value?.value === meaning?.value,
     );
-    return { options, value: chosen?.value, label: chosen?.label ?? '' };
+    return {
+      options: options.map(({ label }, place) => ({ value: place, label })),
+      value: chosen,
+      label: options[chosen]?.label ?? '',
+    };
+  }
+
+  function match(word: string, place: number) {
+    const meaning = optionsFor(word)[place]?.value ?? null;
+    onChoose({ words: withMatch(choices.words, { field, word, meaning }) });
   }
 
   return (
@@ -60,9 +69,7 @@ export function WordsCard({ field, draft, onChoose }: ChoiceProps & { field: Wor
         <OptionSheet
           {...choiceFor(openWord)}
           title={t('importing.words.question', { word: excerpt(openWord) })}
-          onPick={meaning =>
-            onChoose({ words: withMatch(choices.words, { field, word: openWord, meaning }) })
-          }
+          onPick={place => match(openWord, place)}
           onClose={() => setOpenWord(undefined)}
         />
       )}
