@@ -2,6 +2,7 @@ import { isTooManyToCarry, type PageCursor } from '../../domain/leads/carrying';
 import type { Lead } from '../../domain/model/lead';
 import { MOST_LEADS_PER_PAGE } from '../../domain/ops/calls';
 import { SECOND } from '../../domain/time';
+import { withDeadline } from '../api/deadline';
 import {
   countDeleted,
   countLeads,
@@ -52,7 +53,7 @@ export class LeadFollower {
   async listen(from: number): Promise<void> {
     this.heardUntil = from;
     const watch = watchLatestLeads(this.backend, this.owner, from, LATEST);
-    await noticeDelay(this.scope, this.store, this.listenTo(watch));
+    await noticeDelay(this.scope, this.store, withDeadline(this.listenTo(watch)));
     this.keepEchoes();
     await this.lastJob;
   }
