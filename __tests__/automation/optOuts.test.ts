@@ -4,6 +4,7 @@ import { BLANK_FIELDS } from '../../domain/leadFields/schema';
 import { checkOptOut, optOutLead } from '../../domain/sequences/calls';
 import { DAY } from '../../domain/time';
 import { leadUpdate } from '../../functions/src/core/workspaceData';
+import { optOutsIn } from '../../functions/src/sequences/addressLists';
 import { resubscribe } from '../../functions/src/sequences/optIns';
 import { recordOptOut } from '../../functions/src/sequences/optOuts';
 import { eventually } from '../support/eventually';
@@ -137,6 +138,15 @@ describe('an opt-out', () => {
     await runSequences();
 
     expect(await mailTo(email)).toEqual([]);
+  });
+
+  test.each([1, 35])('is found among many leads, when the workspace has %i', async count => {
+    const { data, admin, sequence, addLeads } = await withEnrolledLead();
+    const leads = await addLeads(Array.from({ length: 40 }, () => ({ email: uniqueEmail() })));
+    const entries = leads.slice(0, count).map(({ email }) => optOutsIn(data).entryOf(email));
+    await Promise.all(entries.map(entry => entry.set({ at: 1, emailId: null })));
+
+    expect(await enrol(admin, sequence, ...leads)).toEqual(Array(count).fill('optedOut'));
   });
 
   test('does not reach into another workspace', async () => {

@@ -1,7 +1,17 @@
 import { whoCanGet, whoCanList, whoCanWrite } from './world';
 
 const STATUSES = ['integrations/whatsapp', 'integrations/gmail-owner', 'integrations/mailSync'];
-const CLOSED = ['secrets/gmail-owner', 'secrets/consent-one', 'whatsAppSenders/one'];
+const CLOSED = [
+  'secrets/gmail-owner',
+  'secrets/consent-one',
+  'whatsAppSenders/one',
+  'stepsHad/one',
+  'unfinishedSheets/one',
+  '/awaitedProofs/ours',
+  '/mailUsage/sequences',
+  '/outbox/one',
+  '/unprovedMails/one',
+];
 
 const ownersAt = path => ({ [path]: { memberId: 'owner', leadId: 'lead' } });
 

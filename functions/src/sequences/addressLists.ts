@@ -2,6 +2,9 @@ import { derivedId } from '../core/ids';
 import { readExisting, recordsIn } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
 
+/** Most teams' lists are shorter, and are then read whole for less than it costs to ask after each address. */
+const SHORT_LIST = 30;
+
 interface Entry {
   id: string;
   at: number;
@@ -28,12 +31,20 @@ function addressList<T extends Entry>(data: WorkspaceData, name: string) {
   const entries = recordsIn<T>(data.workspace, name);
   const idOf = (address: string) => derivedId(address);
 
+  async function readCovering(addresses: string[]) {
+    if (addresses.length > SHORT_LIST) {
+      const { docs } = await entries.limit(SHORT_LIST).get();
+      if (docs.length < SHORT_LIST) return docs;
+    }
+    return readExisting(entries, addresses.map(idOf));
+  }
+
   return {
     entries,
     entryOf: (address: string) => entries.doc(idOf(address)),
     /** Those of the addresses that are on the list. */
     async among(addresses: string[]): Promise<Set<string>> {
-      const listed = await readExisting(entries, addresses.map(idOf));
+      const listed = await readCovering(addresses);
       const ids = new Set(listed.map(entry => entry.id));
       return new Set(addresses.filter(address => ids.has(idOf(address))));
     },

@@ -53,11 +53,19 @@ export function writeChanges(
   data: WorkspaceData,
   changes: EnrolmentChange[],
 ): void {
-  for (const { enrolment, entries } of changes) {
-    transaction.set(enrolmentsIn(data).doc(enrolment.id), enrolment);
-    for (const entry of entries) transaction.set(data.activities.doc(entry.id), entry);
-  }
-  const leadIds = new Set(changes.flatMap(({ entries }) => entries.map(entry => entry.leadId)));
+  const enrolments = enrolmentsIn(data);
+  for (const { enrolment } of changes) transaction.set(enrolments.doc(enrolment.id), enrolment);
+  writeEntries(transaction, data, changes);
+}
+
+export function writeEntries(
+  transaction: Transaction,
+  data: WorkspaceData,
+  changes: EnrolmentChange[],
+): void {
+  const entries = changes.flatMap(change => change.entries);
+  for (const entry of entries) transaction.set(data.activities.doc(entry.id), entry);
+  const leadIds = new Set(entries.map(entry => entry.leadId));
   for (const leadId of leadIds) transaction.update(data.leads.doc(leadId), leadUpdate({}));
 }
 

@@ -1,12 +1,16 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { byId } from '../../../domain/lists';
 import type { Enrolment } from '../../../domain/sequences/enrolment';
 import { MINUTE } from '../../../domain/time';
-import { inTransaction } from '../core/inTransaction';
+import { readExisting, stored } from '../core/records';
+import { retryIfContended } from '../core/retry';
 import type { WorkspaceData } from '../core/workspaceData';
 import { hasProvedAdmin } from '../mail/allowance';
 import { readSequenceAllowance } from '../mail/sequenceAllowance';
 import type { Services } from '../services';
-import { quietly, readEnrolments, writeChanges } from './changeEnrolments';
+import { writeEntries } from './changeEnrolments';
 import { isSendable, type ClaimedStep, type StepResult } from './channel';
+import { enrolmentsIn } from './collections';
 import { awaitedProofs, MENDING_RECHECKED_AFTER } from './holds';
 import { reviewDue } from './reviewDue';
 import { readStepLog, recipientOf } from './stepLog';
@@ -18,69 +22,93 @@ const REPEAT: StepResult = { kind: 'skipped', event: 'stepSkippedRepeat' };
 
 type Claimer = (data: WorkspaceData, enrolmentIds: string[], now: number) => Promise<ClaimedStep[]>;
 
-/** Makes one run's claims one at a time, since they all spend from the same mail counter. */
+/**
+ * Gives one run the means to take the steps that are still due, for it alone to send. A claim
+ * commits only over the enrolments that it reviewed, and is made afresh if one has changed.
+ */
 export function createClaimer(services: Services): Claimer {
-  const proofs = new Map<string, boolean>();
-  let latest = Promise.resolve<ClaimedStep[]>([]);
-  return (data, enrolmentIds, now) => {
-    async function claim() {
-      const isProved = proofs.get(data.id) ?? (await hasProvedAdmin(services, data));
-      proofs.set(data.id, isProved);
-      return claimSteps(services, data, enrolmentIds, { now, isProved });
-    }
-    latest = latest.then(claim, claim);
-    return latest;
+  const inTurn = createQueue(services);
+
+  return (data, enrolmentIds, now) =>
+    retryIfContended(async () => {
+      const found = byId(await readExisting(enrolmentsIn(data), enrolmentIds));
+      const due = [...found.values()]
+        .map(each => each.data())
+        .filter(({ nextRunAt }) => nextRunAt !== null && nextRunAt <= now);
+      if (due.length === 0) return [];
+      const [reviewed, isProved] = await Promise.all([
+        reviewDue(services, data, due, now),
+        hasProvedAdmin(services, data),
+      ]);
+
+      return inTurn(async transaction => {
+        const steps = reviewed.filter(each => 'step' in each);
+        const { claimed, held, hold } = await ration(services, data, transaction, steps, {
+          now,
+          isProved,
+        });
+        const changes = reviewed.filter(each => 'entries' in each);
+
+        function update({ id }: Enrolment, fields: Partial<Enrolment>) {
+          const lastUpdateTime = found.get(id)?.updateTime;
+          transaction.update(enrolmentsIn(data).doc(id), stored(fields), { lastUpdateTime });
+        }
+        for (const { enrolment } of changes) update(enrolment, enrolment);
+        for (const { enrolment } of held) update(enrolment, hold);
+        for (const { enrolment, step } of claimed)
+          update(enrolment, { claimedStepId: step.id, nextRunAt: now + CLAIM_LASTS, heldBy: null });
+        writeEntries(transaction, data, changes);
+        return claimed;
+      });
+    });
+}
+
+/** Runs transactions one at a time, since a run's claims all spend from the same mail counter. */
+function createQueue({ db }: Services) {
+  let latest: Promise<unknown> = Promise.resolve();
+  return <T>(work: (transaction: Transaction) => Promise<T>): Promise<T> => {
+    const run = () => db.runTransaction(work);
+    const result = latest.then(run, run);
+    latest = result;
+    return result;
   };
 }
 
-/**
- * Takes the steps that are still due for this run alone to send. Mail that the
- * workspace may not send yet is put off instead, and says why.
- */
-function claimSteps(
+/** Lets each address have a step once, and holds the mail that the workspace may not send yet. */
+async function ration(
   services: Services,
   data: WorkspaceData,
-  enrolmentIds: string[],
+  transaction: Transaction,
+  steps: ClaimedStep[],
   { now, isProved }: { now: number; isProved: boolean },
-): Promise<ClaimedStep[]> {
-  return inTransaction(data, async transaction => {
-    const [enrolments, allowance] = await Promise.all([
-      readEnrolments(transaction, data, enrolmentIds),
-      readSequenceAllowance(services, data, transaction, now),
-    ]);
-    const due = enrolments.filter(({ nextRunAt }) => nextRunAt !== null && nextRunAt <= now);
-    const reviewed = await reviewDue(services, data, due, now);
-    const steps = reviewed.filter(each => 'step' in each);
-    const log = await readStepLog(transaction, data, steps.filter(isSendable).map(recipientOf));
+) {
+  const [allowance, log] = await Promise.all([
+    readSequenceAllowance(services, data, transaction, now),
+    readStepLog(transaction, data, steps.filter(isSendable).map(recipientOf)),
+  ]);
 
-    const mostMails = isProved ? allowance.left : 0;
-    let mails = 0;
-    const claimed: ClaimedStep[] = [];
-    const held: Enrolment[] = [];
-    for (const each of steps) {
-      const isMail = each.step.channel === 'email';
-      if (!isSendable(each)) claimed.push(each);
-      else if (log.wouldRepeat(each)) claimed.push({ ...each, obstacle: REPEAT });
-      else if (isMail && mails === mostMails) held.push(each.enrolment);
-      else {
-        if (isMail) mails++;
-        log.add(each, now);
-        claimed.push(each);
-      }
+  const mostMails = isProved ? allowance.left : 0;
+  let mails = 0;
+  const claimed: ClaimedStep[] = [];
+  const held: ClaimedStep[] = [];
+  for (const each of steps) {
+    const isMail = each.step.channel === 'email';
+    if (!isSendable(each)) claimed.push(each);
+    else if (log.wouldRepeat(each)) claimed.push({ ...each, obstacle: REPEAT });
+    else if (isMail && mails === mostMails) held.push(each);
+    else {
+      if (isMail) mails++;
+      log.add(each, now);
+      claimed.push(each);
     }
+  }
+  allowance.spend(mails);
 
-    const recheckAt = isProved ? allowance.renewsAt : now + MENDING_RECHECKED_AFTER;
-    const heldBy = isProved ? 'mailCapReached' : 'addressUnproved';
-    if (!isProved && held.length > 0)
-      transaction.set(awaitedProofs(data).doc(data.id), { id: data.id, recheckAt });
-    allowance.spend(mails);
-    writeChanges(transaction, data, [
-      ...reviewed.filter(each => 'entries' in each),
-      ...held.map(enrolment => quietly(enrolment, { heldBy, nextRunAt: recheckAt })),
-      ...claimed.map(({ enrolment, step }) =>
-        quietly(enrolment, { claimedStepId: step.id, nextRunAt: now + CLAIM_LASTS, heldBy: null }),
-      ),
-    ]);
-    return claimed;
-  });
+  const recheckAt = now + MENDING_RECHECKED_AFTER;
+  if (!isProved && held.length > 0)
+    transaction.set(awaitedProofs(services).doc(data.id), { id: data.id, recheckAt });
+  const hold: Partial<Enrolment> = isProved
+    ? { heldBy: 'mailCapReached', nextRunAt: allowance.renewsAt }
+    : { heldBy: 'addressUnproved', nextRunAt: recheckAt };
+  return { claimed, held, hold };
 }

@@ -28,7 +28,7 @@ export async function releaseHeld(data: WorkspaceData, hold: Hold, now: number):
 }
 
 /** The workspaces whose mail waits for an Admin's proof, each until its steps are next looked at. */
-export function awaitedProofs({ db }: Pick<Services, 'db'>) {
+export function awaitedProofs({ db }: Services) {
   return recordsIn<{ id: string; recheckAt: number }>(db, 'awaitedProofs');
 }
 
