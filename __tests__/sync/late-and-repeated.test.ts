@@ -199,6 +199,28 @@ describe('a call from a phone whose clock is wrong', () => {
   });
 });
 
+describe('an edit that was refused, on a lead that has since come back', () => {
+  let edit;
+
+  beforeEach(async () => {
+    edit = anOp('editLead', { before: { city: null }, after: { city: 'Pune' } }, { retries: 0 });
+    await send(team.admin, reassignment());
+    await callAs(team.agent, submitOps, { ops: [edit] });
+    const back = { fromOwnerId: team.otherAgent.id, toOwnerId: team.agent.id };
+    await send(team.admin, anOp('reassignLead', back));
+  });
+
+  test('is not applied by a call that was still under way', async () => {
+    await expect(send(team.agent, edit)).rejects.toMatchObject(refusal('leadReassigned'));
+  });
+
+  test('is applied by Retry', async () => {
+    await send(team.agent, { ...edit, retries: 1 });
+
+    expect(await team.readLead(lead.id)).toMatchObject({ city: 'Pune' });
+  });
+});
+
 test('a malformed op in a batch fails no other', async () => {
   const results = await callAs(team.agent, submitOps, { ops: [aCall(), { op: 'fly' }, aCall()] });
 

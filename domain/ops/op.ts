@@ -114,6 +114,8 @@ export const opSchema = z
     workspaceId: idSchema,
     /** When the member did it, as nearly as their phone could tell. */
     createdAt: timeSchema,
+    /** How often the member has tapped Retry. Only that has a refusal decided again. */
+    retries: z.int().min(0).optional(),
   })
   .and(changeSchema);
 

@@ -61,7 +61,7 @@ export function inQueueOrder(queue: QueueState): PendingOp[] {
 export function queueReducer(queue: QueueState = [], action: Action): QueueState {
   if (opQueued.match(action)) {
     const { op, subject } = action.payload;
-    const queued = { ...op, ...UNTRIED, subject, position: nextPosition(queue) };
+    const queued = { ...op, ...UNTRIED, retries: 0, subject, position: nextPosition(queue) };
     const longer = put(queue, [queued]);
     const { all, waiting, ...rest } = orderOf(queue);
     orders.set(longer, { ...rest, all: all.concat(queued), waiting: waiting.concat(queued) });
@@ -84,7 +84,12 @@ export function queueReducer(queue: QueueState = [], action: Action): QueueState
     const retried = withDependants(queue, action.payload);
     return put(
       queue,
-      retried.map((op, index) => ({ ...op, ...UNTRIED, position: position + index })),
+      retried.map((op, index) => ({
+        ...op,
+        ...UNTRIED,
+        retries: (op.retries ?? 0) + 1,
+        position: position + index,
+      })),
     );
   }
   if (opDiscarded.match(action)) return discard(queue, action.payload);

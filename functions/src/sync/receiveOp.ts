@@ -1,24 +1,19 @@
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { oversees } from '../../../domain/access';
 import type { Member } from '../../../domain/model/member';
-import { commitOp, type OpTransaction } from '../../../domain/ops/commit';
 import type { Op } from '../../../domain/ops/op';
 import type { OpOutcome } from '../../../domain/ops/outcome';
-import { isOwnWrite } from '../../../domain/ops/ownWrites';
 import { Refusal, refuse } from '../../../domain/refusal';
-import { admitted, type Caller } from '../core/handlers';
+import type { Caller } from '../core/handlers';
 import { derivedId } from '../core/ids';
-import { inTransaction } from '../core/inTransaction';
 import { isOutage } from '../core/outage';
-import { recordsIn } from '../core/records';
-import type { WorkspaceData } from '../core/workspaceData';
 import { redirectedOp } from '../people/merges';
 import { stopClosedEnrolments } from '../sequences/stop';
 import type { Services } from '../services';
 import { takeBackMove } from '../triggers/takeBackMove';
 import { alertAboutOp } from './alertAboutOp';
-import { decideOp } from './decideOp';
+import { commitOnServer } from './commitOnServer';
 import { receiptsOf } from './receipts';
 
 /** Work on a lead that has since been merged into another goes to that one. */
@@ -41,23 +36,7 @@ export async function receiveOp(services: Services, caller: Caller, op: Op): Pro
 async function settle(services: Services, caller: Caller, op: Op): Promise<OpOutcome> {
   const { data } = caller;
   const digest = derivedId(JSON.stringify(op));
-  const { member, outcome, unfinished } = await inTransaction(services, async transaction => {
-    // Read afresh, since a role can change in the middle of a batch.
-    const record = await transaction.get(data.members.doc(caller.member.id));
-    const sender = admitted(caller.user, record.data());
-    const hearing = { ...caller, member: sender, transaction };
-    const decision = await commitOp(
-      asOpTransaction(transaction, data),
-      op,
-      sender.id,
-      async documents => ({
-        outcome: await decideOp({ ...hearing, now: services.clock() }, op, documents),
-        unfinished: isOwnWrite(op, sender.id, documents) ? undefined : digest,
-      }),
-    );
-    return { ...decision, member: sender };
-  });
-
+  const { member, outcome, unfinished } = await commitOnServer(services, caller, op, digest);
   if (unfinished === digest) {
     await followThrough(services, { ...caller, member }, op, outcome).catch(error => {
       if (isOutage(error)) throw error;
@@ -86,15 +65,5 @@ function visibleTo(member: Member, outcome: OpOutcome): OpOutcome {
     ...rest,
     ...(seesLead && { lead, activity, stageChange, movedTasks }),
     ...(seesTask && { task }),
-  };
-}
-
-function asOpTransaction(transaction: Transaction, { workspace }: WorkspaceData): OpTransaction {
-  return {
-    get: async <T extends { id: string }>(collection: string, id: string) =>
-      (await transaction.get(recordsIn<T>(workspace, collection).doc(id))).data(),
-    set: (collection, record) =>
-      transaction.set(recordsIn(workspace, collection).doc(record.id), record),
-    delete: (collection, id) => transaction.delete(workspace.collection(collection).doc(id)),
   };
 }
