@@ -197,11 +197,14 @@ test('the result counts only the leads that changed', async () => {
   expect(result).toEqual({ changedCount: 1, refused: [] });
 });
 
-test('a won deal is not marked Lost', async () => {
+test.each([
+  ['won', 'lost'],
+  ['lost', 'hot'],
+])('a %s deal is not given the status %s', async (stageId, status) => {
   const { admin, addLead } = await createWorkspace();
-  const lead = await addLead({ stageId: 'won' });
+  const lead = await addLead({ stageId });
 
-  expect(await send(admin, { kind: 'status', status: 'lost' }, [lead])).toEqual({
-    [lead.id]: 'isWon',
+  expect(await send(admin, { kind: 'status', status }, [lead])).toEqual({
+    [lead.id]: 'statusIsFixed',
   });
 });

@@ -98,6 +98,19 @@ test('a move to the lost stage asks once for the reason', async () => {
   await expectOnServer(team, lost('Kiran Rao'), lost('Meera Shah'), lost('Omkar Patil'));
 });
 
+test('a move of several leads is undone as one', async () => {
+  const team = await openThreeLeads();
+  await selectAll();
+  await chooseAction('Move to a stage');
+  await tap('Won');
+  await tap('Move');
+
+  await tap('Undo');
+
+  const back = name => ({ name, stageId: 'contact', wonAt: null, revision: 3 });
+  await expectOnServer(team, back('Kiran Rao'), back('Meera Shah'), back('Omkar Patil'));
+});
+
 test('enrolling takes the open leads, and reports the lost one', async () => {
   const { admin } = await openThreeLeads();
   const step = { id: 'first', delayDays: 30, channel: 'email', subject: 'Hello', body: 'Namaste' };

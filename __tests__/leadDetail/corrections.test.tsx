@@ -88,6 +88,14 @@ describe('a win', () => {
   });
 });
 
+test('reopening a lead that was imported as lost keeps its reason on the timeline', async () => {
+  await openKiran({ stageId: 'lost', lostReason: 'price' });
+
+  await moveTo('Demo');
+
+  expect(await screen.findByText('Earlier lost reason: Price too high')).toBeOnTheScreen();
+});
+
 describe('the status', () => {
   test('two taps mark a lead Hot', async () => {
     const { expectLeadOnServer } = await openKiran();

@@ -1,5 +1,7 @@
 import { isAwaitingContact } from '../../domain/leads/followUp';
+import { newActivity } from '../../domain/model/timeline';
 import { MINUTE } from '../../domain/time';
+import { derivedId } from '../../functions/src/core/ids';
 import { upgradeLead } from '../../functions/src/upgrade/upgradeLead';
 import { creditStoredWins } from '../../functions/src/upgrade/upgradeStoredLeads';
 import { createFormatOneTeam } from '../support/formatOne';
@@ -29,6 +31,15 @@ test('a stored follow-up that was due before the close ends', async () => {
   expect((await upgraded('won')).lead.nextFollowUpAt).toBeNull();
 });
 
+test('a stored follow-up that was overdue when the status was set to Lost ends', async () => {
+  const { data, readLead } = await createFormatOneTeam();
+  await data.leads.doc('open').update({ status: 'lost', nextFollowUpAt: new Date('2026-11-10') });
+
+  await upgradeLead(data, 'open');
+
+  expect((await readLead('open')).nextFollowUpAt).toBeNull();
+});
+
 test('a stored follow-up for after the close stands', async () => {
   expect((await upgraded('wonWithLaterCall')).lead.nextFollowUpAt).not.toBeNull();
 });
@@ -44,6 +55,17 @@ test('a stored lead gains its last remark, and keeps its place in the list', asy
     lastRemark: 'Do not call before 6 pm',
     updatedAt: before.updatedAt,
   });
+});
+
+test('a remark that 1.0 imported becomes nobody’s activity', async () => {
+  const { data, admin } = await createFormatOneTeam();
+  const note = data.activities.doc(derivedId('importNote', 'won', 'Remarks: Paid'));
+  const written = { leadId: 'won', type: 'note', summary: 'Remarks: Paid', byMemberId: admin.id };
+  await note.set(newActivity({ ...written, at: Date.now() }));
+
+  await upgradeLead(data, 'won');
+
+  expect((await note.get()).data()).toMatchObject({ event: 'imported', byMemberId: null });
 });
 
 test('a deleted lead keeps the day on which it was deleted', async () => {

@@ -1,4 +1,6 @@
 import { LEAD_LIMITS, type LeadFields } from '../leadFields/schema';
+import { statusChanges } from '../leads/moves';
+import { mayHaveStatus } from '../leads/standing';
 import type { Lead } from '../model/lead';
 import type { Member } from '../model/member';
 import { applyOp } from '../ops/applyOp';
@@ -22,7 +24,7 @@ export function applyAction(
 ): OpOutcome {
   const op = { ...identity, ...changeFor(action, seen, documents.lead) };
   checkPermission(op, actor, documents);
-  if (wouldLoseAWin(action, documents.lead)) throw refuseBulk('isWon');
+  if (defiesItsStage(action, documents.lead)) throw refuseBulk('statusIsFixed');
   const outcome = applyOp(op, actor.id, documents);
   if (outcome.conflicts?.length) throw refuseBulk('changedElsewhere');
   if ((outcome.lead?.tags.length ?? 0) > LEAD_LIMITS.tags)
@@ -30,11 +32,12 @@ export function applyAction(
   return changesAnything(op) ? outcome : {};
 }
 
-export function wouldLoseAWin(action: BulkAction, lead: Lead): boolean {
-  return action.kind === 'status' && action.status === 'lost' && lead.wonAt !== null;
+export function defiesItsStage(action: BulkAction, lead: Lead): boolean {
+  return action.kind === 'status' && !mayHaveStatus(lead, action.status);
 }
 
 export function changesAnything({ op, payload }: Change): boolean {
+  if (op === 'moveLead') return payload.fromStageId !== payload.toStageId;
   return op !== 'editLead' || Object.keys(payload.after).length > 0;
 }
 
@@ -61,11 +64,7 @@ export function changeFor(action: BulkAction, seen: SeenLead, lead: Lead): Chang
     case 'tag':
       return edit({ tags: action.tags.reduce(withTag, lead.tags) });
     case 'status':
-      // Lost ends the follow-up anyway. Saying so lets Undo bring it back.
-      return edit({
-        status: action.status,
-        ...(action.status === 'lost' && { nextFollowUpAt: null }),
-      });
+      return statusChanges(lead, action.status)[0] ?? edit({});
     case 'followUp':
       return edit({ nextFollowUpAt: action.at });
     case 'delete':

@@ -5,7 +5,7 @@ import { refusalsOf } from '../refusal';
 import { idSchema, textSchema, timeSchema } from '../schemas';
 import type { RefusedLead } from '../sequences/calls';
 
-export type BulkRefusal = 'changedElsewhere' | 'isWon' | 'tooManyTags' | 'unsent';
+export type BulkRefusal = 'changedElsewhere' | 'statusIsFixed' | 'tooManyTags' | 'unsent';
 
 export const refuseBulk = refusalsOf<BulkRefusal>('bulk');
 

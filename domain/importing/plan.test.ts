@@ -1,3 +1,4 @@
+import { aLead } from '../../__tests__/support/samples';
 import { readAsSuggested } from '../../dev/checkImport';
 import { planImport } from './plan';
 import { readCsv } from './readCsv';
@@ -48,6 +49,17 @@ describe('updating', () => {
 
   test('finds each of a person’s deals unchanged, in whatever order they come', () => {
     expect(plan([HEALTH, WIFE, TERM], 'update', [TERM, HEALTH, WIFE]).updates).toEqual([]);
+  });
+
+  test.each([
+    ['Lost', 'won'],
+    ['Hot', 'lost'],
+  ])('only notes the status %s for a deal that is %s', (status, stageId) => {
+    const table = readCsv(`Name,Phone,Status\nKiran Rao,9876503401,${status}`);
+    const row = readAsSuggested(table).readRow(table.rows[0]);
+    const lead = aLead({ stageId, phone: '+919876503401' });
+
+    expect(updateOf({ row, barred: [] }, lead)).toEqual({ changes: {}, note: `Status: ${status}` });
   });
 
   test('does not let a row typed twice overwrite the person’s other deal', () => {

@@ -2,7 +2,7 @@ import { ADDRESS_FIELDS, addressesOf } from '../leadFields/addresses';
 import { LEAD_LIMITS, type LeadFields } from '../leadFields/schema';
 import { fieldsThatAre } from '../leadFields/uses';
 import { newLead } from '../leads/lifecycle';
-import { withStatus } from '../leads/standing';
+import { mayHaveStatus, withStatus } from '../leads/standing';
 import { remarkOf } from '../leads/traces';
 import type { Lead } from '../model/lead';
 import { filledText } from '../readers/text';
@@ -59,6 +59,7 @@ export function updateOf({ row, barred }: Omit<PlannedUpdate, 'leadId'>, lead: L
     changes.secondPhone = lead.phone;
   if (changes.secondPhone && lead.secondPhone && lead.secondPhone === row.fields.phone)
     changes.phone = lead.secondPhone;
+  if (changes.status && !mayHaveStatus(lead, changes.status)) delete changes.status;
   if (changes.status) Object.assign(changes, withStatus(lead, changes.status));
   if (changes.status === 'lost') changes.nextFollowUpAt = row.fields.nextFollowUpAt;
 
@@ -79,6 +80,7 @@ function fieldsMissingFrom(lead: Lead, row: ReadRow): FileField[] {
     ['tags', tags.some(tag => !lead.tags.includes(tag))],
     ['stage', row.stage.id !== lead.stageId],
     ['status', row.stage.id !== lead.stageId && row.texts.status === undefined],
+    ['status', 'status' in differencesOf(row, lead)],
     ['owner', row.ownerId !== lead.ownerId],
     ['createdAt', isOtherDay(row.createdAt, lead.createdAt)],
     ['lastContactAt', isOtherDay(row.lastContactAt, lead.lastContactAt)],

@@ -3,6 +3,7 @@ import type { Lead } from '../model/lead';
 import type { Stage } from '../model/workspace';
 import { editBetween } from '../ops/leadEdit';
 import type { Change } from '../ops/op';
+import { isAwaitingContact } from './followUp';
 
 export function changeToMove(lead: Lead, stage: Stage, lostReason: string | null): Change {
   return {
@@ -11,10 +12,15 @@ export function changeToMove(lead: Lead, stage: Stage, lostReason: string | null
   };
 }
 
-/** Lost ends the follow-up. The edit says so itself, so that undoing it brings the follow-up back. */
+/** Lost ends the follow-up and the wait. The edit says so itself, so that undoing it brings them back. */
 export function statusChanges(lead: Lead, status: LeadStatus): Change[] {
   const edit = editBetween(lead, { status, ...(status === 'lost' && { nextFollowUpAt: null }) });
-  return edit ? [{ op: 'editLead', payload: { leadId: lead.id, ...edit } }] : [];
+  if (!edit) return [];
+  if (status === 'lost' && isAwaitingContact(lead)) {
+    edit.before.enquiredAt = lead.enquiredAt;
+    edit.after.enquiredAt = null;
+  }
+  return [{ op: 'editLead', payload: { leadId: lead.id, ...edit } }];
 }
 
 export function firstLostStage(stages: readonly Stage[]): Stage | undefined {

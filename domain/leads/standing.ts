@@ -15,6 +15,11 @@ export function isClosed({ wonAt, lostAt, status }: Standing): boolean {
   return wonAt !== null || lostAt !== null || status === 'lost';
 }
 
+/** A won deal is never Lost, and one in a lost stage always is. */
+export function mayHaveStatus({ wonAt, lostAt }: Standing, status: LeadStatus): boolean {
+  return status === 'lost' ? wonAt === null : lostAt === null;
+}
+
 export function withStatus(lead: Status, status: LeadStatus): Status {
   if (status !== 'lost') return { status, statusBeforeLost: null };
   return { status, statusBeforeLost: lead.status === 'lost' ? lead.statusBeforeLost : lead.status };

@@ -20,7 +20,6 @@ export type ActivityEvent =
   | 'stepSent'
   | 'stepSkippedNoAddress'
   | 'stepSkippedNoWhatsApp'
-  | 'stepSkippedBlank'
   | 'stepSkippedRepeat'
   | 'stepFailed'
   | 'sequenceResumed'

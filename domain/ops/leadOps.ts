@@ -1,7 +1,7 @@
 import type { LeadFields } from '../leadFields/schema';
 import { newLead, revised, withFirstStageChange } from '../leads/lifecycle';
 import { planReassignment } from '../leads/reassignment';
-import { withStatus } from '../leads/standing';
+import { mayHaveStatus, withStatus } from '../leads/standing';
 import type { Lead } from '../model/lead';
 import { refuse } from '../refusal';
 import { reconcile } from './conflicts';
@@ -33,10 +33,10 @@ export function editLead(
   const standard = reconcile(lead, before, after);
   const custom = reconcile(lead.custom, customBefore, customAfter);
 
-  // A won deal is never Lost as well.
-  if (standard.accepted.status === 'lost' && lead.wonAt !== null) {
+  const { status } = standard.accepted;
+  if (status && !mayHaveStatus(lead, status)) {
     delete standard.accepted.status;
-    standard.conflicts.push({ field: 'status', mine: 'lost', theirs: lead.status });
+    standard.conflicts.push({ field: 'status', mine: status, theirs: lead.status });
   }
 
   const changes = {

@@ -6,7 +6,10 @@ import { daySchema, idSchema, textSchema, timeSchema } from '../schemas';
 
 /** The fields an edit touches. Custom values go one by one, and null clears one. */
 const leadEditSchema = leadFieldsSchema
-  .extend({ custom: z.record(idSchema, customValueSchema.nullable()) })
+  .extend({
+    custom: z.record(idSchema, customValueSchema.nullable()),
+    enquiredAt: timeSchema.nullable(),
+  })
   .partial();
 export type LeadEdit = z.infer<typeof leadEditSchema>;
 

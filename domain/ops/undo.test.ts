@@ -1,5 +1,7 @@
 import { aLead, stage } from '../../__tests__/support/samples';
 import { isOverdue } from '../leads/followUp';
+import { statusChanges } from '../leads/moves';
+import { changesToUndo } from '../leads/undo';
 import { applyOp } from './applyOp';
 
 const apply = (op, payload, documents, { id = 'op', createdAt = 5000, by = 'priya' } = {}) =>
@@ -86,6 +88,18 @@ describe('undoing a move', () => {
   test('is refused to anyone but its mover', () => {
     expect(() => undo(move(aLead(), 'demo'), { by: 'manoj' })).toThrow('notAllowed');
   });
+});
+
+test('undoing the status Lost brings back the follow-up and the wait for an answer', () => {
+  const waiting = aLead({ origin: 'form', status: 'hot', nextFollowUpAt: 9000 });
+  const changes = statusChanges(waiting, 'lost');
+
+  const restored = [...changes, ...changesToUndo(changes, ['op'])].reduce(
+    (lead, { op, payload }) => apply(op, payload, { lead }).lead,
+    waiting,
+  );
+
+  expect(withoutRevision(restored)).toEqual(withoutRevision(waiting));
 });
 
 describe('removing an entry', () => {

@@ -41,7 +41,8 @@ function fromFormatOne(stored: Lead): Lead {
     offeredAddresses: [],
     doneOccasions: {},
   };
-  const closedAt = wonAt ?? stored.lostAt;
+  // A status set to Lost by hand has no time of its own, so the lead's last change stands for it.
+  const closedAt = wonAt ?? stored.lostAt ?? (status === 'lost' ? stored.updatedAt : null);
   const hasEnded = nextFollowUpAt !== null && closedAt !== null && nextFollowUpAt <= closedAt;
   return {
     ...added,

@@ -29,16 +29,20 @@ export function useEntryWording(): (entry: HistoryEntry) => Wording {
   const names = useNames();
   const lostReasonText = useLostReasonText();
 
+  /** An imported lead has no move into Lost, so the move out of it tells the reason too. */
+  function reasonIn({ lostReason, before }: StageChange): string | undefined {
+    if (lostReason) return `${t('common.fields.lostReason')}: ${lostReasonText(lostReason)}`;
+    if (!before?.lostReason) return undefined;
+    return t('leadDetail.timeline.earlierReason', { reason: lostReasonText(before.lostReason) });
+  }
+
   function wordMove(move: StageChange): Wording {
     const from = move.fromStageId && (move.fromStageName ?? names.stage(move.fromStageId));
     const to = move.toStageName ?? names.stage(move.toStageId);
     const title = from
       ? t('leadDetail.timeline.moved', { from, to })
       : t('leadDetail.timeline.added', { to });
-    const text = move.lostReason
-      ? `${t('common.fields.lostReason')}: ${lostReasonText(move.lostReason)}`
-      : undefined;
-    return { icon: ArrowRightLeft, tone: 'info', title, text };
+    return { icon: ArrowRightLeft, tone: 'info', title, text: reasonIn(move) };
   }
 
   function wordActivity({ type, event, summary, outcome, durationMin }: Activity): Wording {

@@ -1,5 +1,6 @@
 import { FieldValue, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 import type { Notification } from '../../../domain/alerts/alert';
+import type { Work } from '../../../domain/leads/followUp';
 import type { Departure, Lead } from '../../../domain/model/lead';
 import type { Member } from '../../../domain/model/member';
 import type { Task } from '../../../domain/model/task';
@@ -61,11 +62,16 @@ export async function workspaceIdOf(db: Firestore, uid: string): Promise<string 
  */
 export function leadUpdateOver(lead: Lead, changes: Partial<Lead>) {
   const { revision, updatedAt, deletedAt, ...unchanged } = lead;
-  return leadUpdate({ ...unchanged, ...changes });
+  return nextRevision({ ...unchanged, ...changes });
 }
 
-/** The fields for an `update` of a lead. Phones see a change only if these two move with it. */
-export function leadUpdate(changes: Partial<Lead>) {
+/** For an `update` of any other fields of a lead. */
+export function leadUpdate(changes: Partial<Lead> & { [F in keyof Work | 'ownerId']?: never }) {
+  return nextRevision(changes);
+}
+
+/** Phones see a change only if these two move with it. */
+function nextRevision(changes: Partial<Lead>) {
   return {
     ...stored(changes),
     revision: FieldValue.increment(1),

@@ -4,7 +4,7 @@ import type { Lead } from '../../../domain/model/lead';
 import type { Member } from '../../../domain/model/member';
 import { asNotification } from '../alerts/sendAlert';
 import { readExisting } from '../core/records';
-import { leadUpdate, type WorkspaceData } from '../core/workspaceData';
+import { leadUpdateOver, type WorkspaceData } from '../core/workspaceData';
 import { waitForImportOf } from '../importing/importLock';
 import { readMembers } from '../team/members';
 import { readContactLocks } from './contactLocks';
@@ -89,7 +89,8 @@ export async function commitEnquiries(
 
   for (const lead of touched.values()) {
     const lastUpdateTime = matches.find(match => match.lead.id === lead.id)?.lastUpdateTime;
-    if (lastUpdateTime) batch.update(data.leads.doc(lead.id), leadUpdate(lead), { lastUpdateTime });
+    if (lastUpdateTime)
+      batch.update(data.leads.doc(lead.id), leadUpdateOver(lead, {}), { lastUpdateTime });
     else batch.create(data.leads.doc(lead.id), lead);
   }
   if (placements.some(({ joinsId }) => !joinsId)) importLock.guard(batch);

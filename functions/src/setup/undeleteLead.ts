@@ -8,7 +8,7 @@ import { refuseSetup } from '../../../domain/setup/refusal';
 import type { Caller } from '../core/handlers';
 import { inTransaction } from '../core/inTransaction';
 import { readOne } from '../core/records';
-import { leadUpdate, type WorkspaceData } from '../core/workspaceData';
+import { leadUpdateOver, type WorkspaceData } from '../core/workspaceData';
 import { findMatches } from '../intake/findMatches';
 import { inheritOptOut } from '../sequences/optOuts';
 import { stopEnrolments } from '../sequences/stop';
@@ -47,8 +47,7 @@ export async function undeleteLead(
     }
 
     const ownerId = owner?.active ? owner.id : member.id;
-    const changes = { deletedAt: null, ownerId, wonById: lead.wonById };
-    transaction.update(data.leads.doc(leadId), leadUpdate(changes));
+    transaction.update(data.leads.doc(leadId), leadUpdateOver(lead, { deletedAt: null, ownerId }));
     for (const each of entries) transaction.create(data.activities.doc(each.id), each);
   });
 }

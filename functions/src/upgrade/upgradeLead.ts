@@ -13,7 +13,7 @@ import { isFormatOne } from '../../../domain/upgrade/work';
 import { derivedId } from '../core/ids';
 import { readAll, stored } from '../core/records';
 import { retryIfContended } from '../core/retry';
-import { leadUpdate, type WorkspaceData } from '../core/workspaceData';
+import { leadUpdateOver, type WorkspaceData } from '../core/workspaceData';
 
 /** A phone's clock that is out by less than this did no harm worth a write. */
 const CLOCK_TOLERANCE = 5 * MINUTE;
@@ -40,7 +40,7 @@ export function upgradeLead(data: WorkspaceData, leadId: string): Promise<void> 
     // Phones work out the rest for themselves, and are spared downloading every lead again.
     if (!isDeepStrictEqual(mended, { ...lead, lastRemark, lastRemarkAt })) {
       const rewrites = lead.importId !== null && { rewrites: FieldValue.increment(1) };
-      batch.update(snapshot.ref, { ...leadUpdate(fields), ...rewrites }, precondition);
+      batch.update(snapshot.ref, { ...leadUpdateOver(lead, fields), ...rewrites }, precondition);
     } else if (isFormatOne(unread.data() ?? {}) || lastRemark !== lead.lastRemark) {
       batch.update(snapshot.ref, stored(fields), precondition);
     }

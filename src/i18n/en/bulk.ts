@@ -72,7 +72,7 @@ export const bulk = {
   refused_other: '{{count, number}} leads were left out',
   refusals: {
     changedElsewhere: 'This lead was changed elsewhere first.',
-    isWon: 'A won deal cannot be marked Lost. Move it to another stage first.',
+    statusIsFixed: 'This status does not fit the deal’s stage. Move it to another stage first.',
     tooManyTags: 'A lead can have at most {{most}} tags.',
     unsent: 'This lead has changes that are not sent yet. Try again once they are.',
   } satisfies Record<BulkRefusal, string>,

@@ -90,6 +90,7 @@ export const leadDetail = {
   timeline: {
     added: 'Added to {{to}}',
     moved: 'Moved from {{from}} to {{to}}',
+    earlierReason: 'Earlier lost reason: {{reason}}',
     showOlder: 'Show older',
     olderOffline: 'Older entries need a connection.',
     empty: 'Nothing logged yet',
@@ -107,7 +108,6 @@ export const leadDetail = {
     stepSent: 'Sequence message sent',
     stepSkippedNoAddress: 'Sequence step skipped: no address to send to',
     stepSkippedNoWhatsApp: 'Sequence step skipped: WhatsApp is not connected',
-    stepSkippedBlank: 'Sequence step skipped: a value that it needs is blank',
     stepSkippedRepeat: 'Sequence step skipped: another lead with this address has had it',
     sequenceResumed: 'Sequence resumed',
     stepFailed: 'Sequence message could not be sent',

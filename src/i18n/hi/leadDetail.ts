@@ -88,6 +88,7 @@ export const leadDetail: Translation<typeof english> = {
   timeline: {
     added: '{{to}} में जोड़ी गई',
     moved: '{{from}} से {{to}} में भेजी गई',
+    earlierReason: 'खोने का पिछला कारण: {{reason}}',
     showOlder: 'और पुराना देखें',
     olderOffline: 'इससे पुराना देखने के लिए इंटरनेट चाहिए।',
     empty: 'अभी कुछ दर्ज नहीं',
@@ -105,7 +106,6 @@ export const leadDetail: Translation<typeof english> = {
     stepSent: 'सीक्वेंस का संदेश भेजा गया',
     stepSkippedNoAddress: 'सीक्वेंस का संदेश छूटा: भेजने का पता नहीं है',
     stepSkippedNoWhatsApp: 'सीक्वेंस का संदेश छूटा: WhatsApp जुड़ा नहीं है',
-    stepSkippedBlank: 'सीक्वेंस का संदेश छूटा: उसमें लगने वाली जानकारी खाली है',
     stepSkippedRepeat: 'सीक्वेंस का संदेश छूटा: इसी पते वाली दूसरी लीड को यह भेजा जा चुका है',
     sequenceResumed: 'सीक्वेंस फिर चालू हुआ',
     stepFailed: 'सीक्वेंस का संदेश नहीं जा सका',

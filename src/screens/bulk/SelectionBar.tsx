@@ -8,7 +8,7 @@ import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canAssign, canDelete } from '../../../domain/access';
-import { LEADS_PER_PART, type BulkEdit } from '../../../domain/bulk/calls';
+import { LEADS_PER_PART } from '../../../domain/bulk/calls';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Row } from '../../components/Layout';
@@ -40,15 +40,12 @@ export function SelectionBar({ selection, bulk }: { selection: Selection; bulk: 
 
   const roundItems = useRoundMenuItems(leads, selection.end);
   const queuedEdit = useQueuedEdit();
-  const fitsTheQueue = count <= LEADS_PER_PART;
+  const goesByQueue = (kind: BulkChoice['kind']) =>
+    ['status', 'followUp', 'move'].includes(kind) && count <= LEADS_PER_PART;
 
-  const item = (
-    kind: BulkChoice['kind'],
-    icon: MenuItem['icon'],
-    worksOffline = false,
-  ): MenuItem => ({
+  const item = (kind: BulkChoice['kind'], icon: MenuItem['icon']): MenuItem => ({
     icon,
-    disabled: !isOnline && !worksOffline,
+    disabled: !isOnline && !goesByQueue(kind),
     title: t(`bulk.actions.${kind}`),
     onPress: () => (kind === 'delete' ? propose({ choice: { kind } }) : setSheet(kind)),
   });
@@ -60,13 +57,8 @@ export function SelectionBar({ selection, bulk }: { selection: Selection; bulk: 
   }
 
   function start(choice: BulkChoice) {
-    bulk.start(choice, leads);
-    selection.end();
-  }
-
-  function edit(choice: BulkEdit) {
-    if (!fitsTheQueue) return start(choice);
-    queuedEdit.run(choice, leads);
+    if (choice.kind !== 'enrol' && goesByQueue(choice.kind)) queuedEdit.run(choice, leads);
+    else bulk.start(choice, leads);
     selection.end();
   }
 
@@ -102,8 +94,8 @@ export function SelectionBar({ selection, bulk }: { selection: Selection; bulk: 
           onClose={close}
           items={[
             ...roundItems,
-            item('status', Flame, fitsTheQueue),
-            item('followUp', CalendarClock, fitsTheQueue),
+            item('status', Flame),
+            item('followUp', CalendarClock),
             canAssign(me) && !isSolo && item('reassign', UserRoundPen),
             item('move', ArrowRightLeft),
             item('tag', Tag),
@@ -119,7 +111,7 @@ export function SelectionBar({ selection, bulk }: { selection: Selection; bulk: 
         <DestinationSheet kind={sheet} count={count} onPick={propose} onClose={close} />
       )}
       {(sheet === 'status' || sheet === 'followUp') && (
-        <EditSheet kind={sheet} count={count} onPick={edit} onClose={close} />
+        <EditSheet kind={sheet} count={count} onPick={start} onClose={close} />
       )}
       {proposal && winsUndone > 0 && (
         <LeaveWonSheet

@@ -10,6 +10,7 @@ import { showToast } from '../../components/Toasts';
 import { useSession } from '../../context/session';
 import { useTeam } from '../../context/team';
 import { useAction } from '../../hooks/useAction';
+import { useSaveWithUndo } from '../../hooks/useOfferUndo';
 import { selectLead } from '../../store/selectors/leads';
 import { selectRelations } from '../../store/selectors/people';
 import { newId } from '../../utils/newId';
@@ -34,6 +35,7 @@ export function useSaveLead(form: LeadFormState, { lead, earlierDeal, savedWith 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useSession();
+  const saveWithUndo = useSaveWithUndo();
   const { stagesById } = useTeam();
   const [leadId] = useState(() => lead?.id ?? newId());
   const duplicates = useDuplicateCheck(leadId, lead ?? earlierDeal);
@@ -48,7 +50,10 @@ export function useSaveLead(form: LeadFormState, { lead, earlierDeal, savedWith 
 
   /** Leads on to the lead `nextLeadId` if the phone has it, and otherwise back. */
   async function saveAndLeave(changes: Change[], confirmation: string, nextLeadId = '') {
-    if (changes.length > 0) {
+    const has = (op: Change['op']) => changes.some(change => change.op === op);
+    if (has('moveLead') && !has('reassignLead')) {
+      await saveWithUndo(confirmation, ...changes);
+    } else if (changes.length > 0) {
       await session.save(...changes);
       showToast(confirmation);
     }
