@@ -20,6 +20,10 @@ async function sendInvitesTo(text) {
   await tap('Send invites');
 }
 
+test('a member is listed with their address', async () => {
+  expect(await screen.findByText(team.agent.email, { exact: false })).toBeOnTheScreen();
+});
+
 test('several people are invited at once, and listed', async () => {
   const [first, second] = [uniqueEmail(), uniqueEmail()];
 

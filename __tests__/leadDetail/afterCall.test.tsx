@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DAY, MINUTE } from '../../domain/time';
+import { clockChecked } from '../../src/store/clock';
+import { holdSession } from '../../src/sync/sharedSession';
 import { expectGone, tap } from '../support/app';
 import { expectOpened } from '../support/leadScreens';
 import { at } from '../support/samples';
@@ -25,6 +27,17 @@ test('an outcome alone logs the call, with the time away as its length', async (
   await tap('Interested');
 
   await expectOnServer([{ type: 'call', outcome: 'interested', durationMin: 6 }]);
+});
+
+test('a follow-up that only a fast clock shows as due is said to stand', async () => {
+  const { phone } = await openKiran({ nextFollowUpAt: Date.now() - MINUTE });
+  const hold = holdSession(phone.services, phone.firebase.auth.currentUser.uid);
+  (await hold.opening).store.dispatch(clockChecked({ checkedAt: 0, error: -10 * MINUTE }));
+  await hold.release();
+
+  await call(phone);
+
+  expect(await screen.findByText(/^Still due:/)).toBeOnTheScreen();
 });
 
 test('dismissing the sheet logs nothing', async () => {

@@ -73,7 +73,6 @@ export function callAs(member, call, input, overrides = {}) {
   const token = member && {
     uid: member.id,
     email: member.email,
-    email_verified: true,
     auth_time: Math.ceil(Date.now() / 1000),
   };
   return handler.run({ ...services, ...overrides }, { token }, input);

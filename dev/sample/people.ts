@@ -38,11 +38,7 @@ export async function createSampleWorkspace(services: Services, name: string, fo
     trade: 'none',
     displayName: founder.displayName,
   } as const;
-  const { workspaceId } = await foundWorkspace(
-    services,
-    { ...user, email_verified: true, auth_time: 0 },
-    input,
-  );
+  const { workspaceId } = await foundWorkspace(services, { ...user, auth_time: 0 }, input);
   const data = workspaceData(services.db, workspaceId);
   const admin = await readOne(data.members.doc(user.uid));
   if (!admin) throw new Error('The new workspace has no Admin');

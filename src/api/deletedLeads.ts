@@ -8,6 +8,7 @@ import {
   type Query,
 } from 'firebase/firestore';
 import type { Lead } from '../../domain/model/lead';
+import { withDeadline } from './deadline';
 import { recordsIn, type Backend } from './records';
 
 const PAGE_SIZE = 50;
@@ -33,7 +34,7 @@ export function readDeletedLeads(backend: Backend, since: number): Promise<Delet
 }
 
 async function readPage(page: Query<DeletedLead>): Promise<DeletedLeadsPage> {
-  const { docs } = await getDocsFromServer(page);
+  const { docs } = await withDeadline(getDocsFromServer(page));
   const last = docs[PAGE_SIZE - 1];
   return {
     leads: docs.map(snapshot => snapshot.data()),

@@ -9,7 +9,7 @@ import type { Services } from '../services';
 import { readOne } from './records';
 import { workspaceData, workspaceIdOf, type WorkspaceData } from './workspaceData';
 
-export type SignedInUser = Pick<DecodedIdToken, 'uid' | 'email' | 'email_verified' | 'auth_time'>;
+export type SignedInUser = Pick<DecodedIdToken, 'uid' | 'email' | 'auth_time'>;
 
 export interface Visitor {
   token?: SignedInUser;

@@ -16,6 +16,7 @@ import { Segmented } from '../../components/Segmented';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useStoreSelector } from '../../hooks/useStore';
+import { selectTrueTime } from '../../store/clock';
 import { selectLead } from '../../store/selectors/leads';
 import type { Attempt } from './contacting';
 import { EntryFields, useEntryForm } from './EntryFields';
@@ -96,7 +97,8 @@ export function OutcomeSheet({ attempt }: { attempt: Attempt }) {
 function StandingFollowUp({ lead: { nextFollowUpAt } }: { lead: Lead }) {
   const { t } = useTranslation();
   const format = useFormat();
-  if (nextFollowUpAt === null || nextFollowUpAt <= Date.now()) return null;
+  const isToCome = useStoreSelector(state => (nextFollowUpAt ?? 0) > selectTrueTime(state));
+  if (nextFollowUpAt === null || !isToCome) return null;
   const when = format.dayAndTime(nextFollowUpAt);
   return <Banner icon={CalendarClock} text={t('contacting.stillDue', { when })} />;
 }

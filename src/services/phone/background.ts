@@ -1,4 +1,4 @@
-import { AppRegistry, AppState } from 'react-native';
+import { AppRegistry, AppState, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import { reportError } from '../../utils/reportError';
 import type { Background } from '../Services';
@@ -9,8 +9,18 @@ const INTERVAL_MINUTES = 15;
 // MainActivity starts and ends this task, which keeps timers running while the app is not in front.
 AppRegistry.registerHeadlessTask('KeepTimersRunning', () => () => new Promise(() => {}));
 
+const isInFront = () => AppState.currentState === 'active';
+
+function onceInFront(work: () => void) {
+  const subscription = AppState.addEventListener('change', state => {
+    if (state !== 'active') return;
+    subscription.remove();
+    work();
+  });
+}
+
 export const background: Background = {
-  isInFront: () => AppState.currentState === 'active',
+  isInFront,
 
   runRegularly(task) {
     let running = new AbortController();
@@ -36,6 +46,9 @@ export const background: Background = {
       startOnBoot: true,
       enableHeadless: true,
     };
-    BackgroundFetch.configure(settings, run, cutShort).catch(reportError);
+    const schedule = () => BackgroundFetch.configure(settings, run, cutShort).catch(reportError);
+    // On Android, scheduling ends the job under way, which may be the one that has just started the app.
+    if (Platform.OS === 'android' && !isInFront()) onceInFront(schedule);
+    else schedule();
   },
 };
