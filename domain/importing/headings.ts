@@ -18,6 +18,7 @@ const NUMBER = '(?:numbers?|num|nos?|नंबर|नम्बर|नं|सं�
 const MOBILE = `(?:mobile|mob|mo|cell|मोबाइल|मोबाईल|मो)(?:phone|फोन)?${NUMBER}?`;
 const PHONE = `(?:(?:phone|ph|telephone|tel|फोन|दूरभाष)${NUMBER}?|(?:contact|संपर्क|सम्पर्क)${NUMBER})`;
 const EMAIL = '(?:e?mail|ईमेल|मेल)(?:address|ids?|आईडी|पता)?';
+const POLICY_HOLDER = '(?:policyholder|proposer|lifeassured|बीमाधारक|पॉलिसीधारक)';
 const FIRST = '1?(?:value)?';
 const OTHER =
   '(?:alt|alternate|alternative|secondary|other|work|home|office|business|personal|दूसरा|वैकल्पिक|[2-9](?:value)?)';
@@ -29,6 +30,7 @@ const WORDINGS: Record<Meaning, string[]> = {
   name: [
     '(?:full)?names?|(?:पूरा)?नाम|naam',
     'nameof(?:the)?(?:lead|customer|client|person|party|buyer|student)|displayname|contactperson',
+    `(?:nameof(?:the)?)?${POLICY_HOLDER}(?:s?name|कानाम)?|insureds?name|nameof(?:the)?insured`,
   ],
   firstName: ['(?:first|given|f)name|first|पहलानाम|प्रथमनाम'],
   middleName: ['(?:middle|additional)name'],
@@ -45,6 +47,7 @@ const WORDINGS: Record<Meaning, string[]> = {
   ],
   countryCode: [
     '(?:phone|mobile)?(?:country(?:calling|dial)?|dial(?:l?ing)?|calling|isd)code|isd|देश(?:का)?कोड',
+    '(?:country)?phonecode',
   ],
   company: [
     '(?:company|organi[sz]ation1?|firm)(?:name)?|(?:कंपनी|कम्पनी|फर्म)(?:कानाम)?',

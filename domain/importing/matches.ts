@@ -1,12 +1,12 @@
 import { addressesOf } from '../leadFields/addresses';
 import type { LeadFields } from '../leadFields/schema';
 import { isClosed } from '../leads/standing';
-import type { Lead } from '../model/lead';
+import { UNDATED, type Lead } from '../model/lead';
 import { looseKey } from '../readers/text';
 import { SECOND } from '../time';
 import type { ReadRow } from './readRow';
 import { gistOf } from './rowNote';
-import { differencesOf } from './rowToLead';
+import { differencesOf, isOtherDay } from './rowToLead';
 
 /** These move as a lead is worked, so a row is still that lead's if only they differ. */
 const WORKING_FIELDS = ['name', 'status', 'score', 'nextFollowUpAt'];
@@ -45,7 +45,13 @@ export function createMatcher(leads: readonly Lead[]): (row: ReadRow) => Lead[] 
 
 /** Whether the lead already has every value of the row, its note aside. */
 export function hasFieldsOf(lead: Lead, row: ReadRow): boolean {
+  const closedAt = row.closedAt === UNDATED ? null : row.closedAt;
+  const isOfOtherDay =
+    row.createdAt === null
+      ? isClosed(lead) && isOtherDay(closedAt, lead.wonAt ?? lead.lostAt)
+      : isOtherDay(row.createdAt, lead.createdAt);
   return (
+    !isOfOtherDay &&
     isNamesake(lead, row.fields) &&
     Object.keys(differencesOf(row, lead)).every(field => WORKING_FIELDS.includes(field))
   );

@@ -7,7 +7,7 @@ import { importedLead, updateOf } from './rowToLead';
 function rowsOf(lines) {
   if (lines.length === 0) return [];
   const table = readCsv(
-    ['Sr No,Name,Phone,Premium', ...lines.map((line, at) => `${at},${line}`)].join('\n'),
+    ['Sr No,Name,Phone,Premium,Date', ...lines.map((line, at) => `${at},${line}`)].join('\n'),
   );
   return table.rows.map(readAsSuggested(table).readRow);
 }
@@ -33,6 +33,12 @@ describe('keeping matches', () => {
 
   test('skips a row that differs from an earlier one only in its serial number', () => {
     expect(plan([TERM, TERM], 'keep').skipped).toEqual([{ row: 3, cause: 'identical' }]);
+  });
+
+  test('makes another deal of a row that differs from its lead only in its date', () => {
+    const [first, renewal] = [`${TERM},18/02/2024`, `${TERM},18/02/2025`];
+
+    expect(plan([first, renewal], 'keep', [first]).kept).toEqual([{ row: 3, as: 'deal' }]);
   });
 
   test('tells nothing of the name on a lead that the member may not see', () => {

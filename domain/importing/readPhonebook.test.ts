@@ -48,6 +48,12 @@ test.each([
   expect(leadOf(line, 'TEL:9876500101').name).toBe(name);
 });
 
+test('a label that was typed for a number reaches the note', () => {
+  expect(leadOf(...ASHA, 'item1.TEL:9876500102', 'item1.X-ABLabel:Husband').note).toBe(
+    'Other details: Husband: 9876500102',
+  );
+});
+
 test('a number that WhatsApp saved a second time is one number', () => {
   expect(leadOf(...ASHA, 'TEL;CELL:+919876500101')).not.toHaveProperty('secondPhone');
 });

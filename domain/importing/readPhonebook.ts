@@ -38,7 +38,7 @@ function cellsOf(card: CardLine[]): Record<(typeof HEADINGS)[number], string> {
   function take(name: string, most = Infinity): string[][] {
     const lines = card.filter(line => line.name === name).sort((a, b) => rankOf(b) - rankOf(a));
     return lines.slice(0, most).map(line => {
-      left.delete(line);
+      if (!hasTypedLabel(line, card)) left.delete(line);
       return line.parts;
     });
   }
@@ -70,10 +70,19 @@ function rankOf({ parameters }: CardLine): number {
   return (parameters.includes('PREF') ? 2 : 0) + (/CELL|IPHONE/.test(parameters) ? 1 : 0);
 }
 
+function labelOf(group: string, card: CardLine[]): string | undefined {
+  return card.find(line => group && line.group === group && line.name === 'X-ABLABEL')?.parts[0];
+}
+
+/** Such as "Husband" on a number. An iPhone writes its own labels as `_$!<Other>!$_`. */
+function hasTypedLabel({ group }: CardLine, card: CardLine[]): boolean {
+  const label = labelOf(group, card) ?? '';
+  return label !== '' && !label.startsWith('_$!<');
+}
+
 function detailOf({ name, group, parts }: CardLine, card: CardLine[]): string[] {
-  const ownLabel = card.find(line => group && line.group === group && line.name === 'X-ABLABEL');
   const label =
-    ownLabel?.parts[0]?.replace(/^_\$!<|>!\$_$/g, '') ??
+    labelOf(group, card)?.replace(/^_\$!<|>!\$_$/g, '') ??
     DETAIL_LABELS[name] ??
     name.replace(/^X-/, '').toLowerCase();
   return joined(parts) ? [`${label}: ${joined(parts)}`] : [];

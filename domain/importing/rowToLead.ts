@@ -66,11 +66,14 @@ export function updateOf({ row, barred }: Omit<PlannedUpdate, 'leadId'>, lead: L
   return { changes, note: row.noteWith(fieldsMissingFrom({ ...lead, ...changes }, row)) };
 }
 
+/** Whether a row gives a date, and the lead holds another or none. */
+export function isOtherDay(said: number | null, held: number | null): boolean {
+  return said !== null && Math.abs(said - (held ?? 0)) >= DAY;
+}
+
 function fieldsMissingFrom(lead: Lead, row: ReadRow): FileField[] {
   const addresses = addressesOf(lead);
   const lacks = (address: string | null) => address !== null && !addresses.includes(address);
-  const isOtherDay = (said: number | null, held: number | null) =>
-    said !== null && Math.abs(said - (held ?? 0)) >= DAY;
   const { phone, secondPhone, email, tags } = row.fields;
 
   const isMissing: [FileField, boolean][] = [

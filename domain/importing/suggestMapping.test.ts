@@ -18,6 +18,15 @@ test.each([
   expect(suggested(`Name,${heading}`, 'Asha,later').phone).toEqual([heading]);
 });
 
+test.each(['Policy Holder', 'Insured Name', 'Name of Life Assured', 'बीमाधारक का नाम'])(
+  'a register’s leads are named from “%s”, and not after their plan',
+  heading => {
+    const { name } = suggested(`Plan,${heading},Mobile`, 'Jeevan Anand,Asha Rao,9876500101');
+
+    expect(name).toEqual([heading]);
+  },
+);
+
 test('a name and a surname are joined', () => {
   expect(suggested('Surname,Name,Phone', 'Rao,Asha,9876500101').name).toEqual(['Name', 'Surname']);
 });
@@ -35,6 +44,8 @@ test('“Contact” is the phone or the name, by what it holds', () => {
 
 test.each([
   ['Alternate Phone', '9876500102', 'secondPhone'],
+  ['Phone Code', '1', 'countryCode'],
+  ['Code', '+1', 'countryCode'],
   ['शहर (City)', 'Pune', 'city'],
   ['શહેર / City', 'Surat', 'city'],
   ['City / District', 'Pune', 'city'],

@@ -20,6 +20,7 @@ import { findOwner } from './suggestMeaning';
 import { holdsEmail, holdsPhone, type Table } from './table';
 
 const LOOKS_LIKE_A_NAME = /^(?!(?:true|false|yes|no)$)[^\d@]+$/i;
+const LOOKS_LIKE_A_COUNTRY_CODE = /^\s*\+[1-9]\d{0,2}\s*$/;
 
 const hasPhone = (text: string) => readPhones(text).values.length > 0;
 const hasEmail = (text: string) => readEmails(text).values.length > 0;
@@ -68,6 +69,9 @@ function suggestMapping(table: Table, { workspace, owners }: Destination): Mappi
   otherwise('status', () => columns.meaning('stage').slice(0, 1));
   otherwise('phone', () => columns.mostlyHolding(holdsPhone));
   otherwise('email', () => columns.mostlyHolding(holdsEmail));
+  otherwise('countryCode', () =>
+    columns.mostlyHolding(text => LOOKS_LIKE_A_COUNTRY_CODE.test(text)),
+  );
   otherwise('name', () => nameColumns(columns));
   otherwise('notes', () => columns.meaning('notes').filter(columns.isFilled));
   otherwise('name', () => mapping.company ?? []);

@@ -36,6 +36,7 @@ test.each([
   ['Value ₹ Cr', '1.250', 12_500_000],
   ["Premium (Rs '000)", '48', 48_000],
   ['बजट (लाख में)', '45', 4_500_000],
+  ['बजट (लाखों में)', '45', 4_500_000],
   ['Budget (up to 50 lakh)', '45000', 45_000],
 ])('under “%s”, %s is %i', (heading, text, amount) => {
   expect(readAmount(text, scaleOfHeading(heading))).toBe(amount);

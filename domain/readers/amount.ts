@@ -20,6 +20,9 @@ const EUROPEAN = /^(\d{1,3}(?:[ .]\d{3})+|\d{4,})(?:,(\d\d?))?$/;
 /** `150.000` could be either of two amounts a thousand times apart, so it is not guessed. */
 const POINT_OR_GROUP = /^[1-9]\d{0,2}\.\d{3}$/;
 
+/** As in `लाखों में`. */
+const HINDI_PLURAL = /\u094b\u0902/g;
+
 /** Under "in lakhs" or "in crores", a figure this large was typed in full. */
 const TYPED_IN_FULL = 1e5;
 
@@ -53,6 +56,7 @@ export function scaleOfHeading(heading: string): number {
   const words = heading
     .normalize('NFKC')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(HINDI_PLURAL, '')
     .toLowerCase()
     .split(/[^a-z\d\u0900-\u0963]+/);
   // In "Budget (above 50 lakh)" the unit belongs to the 50.

@@ -26,6 +26,7 @@ test.each([
   ['3/4/2027 2:30 PM', { seconds: 14.5 * 3600, offset: null }],
   ['3/4/2027 4 PM', { seconds: 16 * 3600, offset: null }],
   ['3 Apr 2027 at 4.30 p.m.', { seconds: 16.5 * 3600, offset: null }],
+  ['3/4/2027 16.30', { seconds: 16.5 * 3600, offset: null }],
   ['3/4/2027 12:00 am', { seconds: 0, offset: null }],
   ['2027-04-03T09:00:00+05:30', { seconds: 9 * 3600, offset: 330 }],
   ['2027-04-03T09:00:00.000Z', { seconds: 9 * 3600, offset: 0 }],
@@ -39,6 +40,7 @@ test.each([
   ['19/08/44', 'past', '1944-08-19'],
   ['19/08/55', 'future', '2055-08-19'],
   ['15 Jan', 'future', '2027-01-15'],
+  ['15/01', 'future', '2027-01-15'],
   ['Dec 28', 'future', '2026-12-28'],
   ['15 Jan', 'past', '2026-01-15'],
 ])('on 8 January 2027, %s in a column of tense %s is %s', (text, tense, day) => {

@@ -49,6 +49,10 @@ const TIME =
   /(?:t|,? |,? (?:at|@|-) )(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)? ?([ap]m)? ?(z|utc|gmt|ist|(?:utc|gmt)?[+-]\d\d:?\d\d)?$/;
 /** `4 PM` and `4.30 p.m.`, as people type a time. */
 const SPOKEN_TIME = / (\d{1,2})(?:[.:]([0-5]\d))? ?([ap])\.?m\b\.?/;
+/** `16.30`, after a date that ends in its year. */
+const DOTTED_TIME = /(\d{4} \d{1,2})\.([0-5]\d)$/;
+/** `15/01`. With a dash or a point it could be a range or a fraction. */
+const DAY_AND_MONTH = /^\d{1,2}\/\d{1,2}$/;
 const PLAIN_DATE = /^(\d\d)[/-](\d\d)[/-](\d{4})$/;
 const NAMED_OFFSETS: Record<string, number> = { z: 0, utc: 0, gmt: 0, ist: 330 };
 
@@ -59,7 +63,7 @@ export function readDay(text: string, hints?: DateHints): string | null {
 
 /** A day with any time and zone that follow it, or null if the text is not one. */
 export function readMoment(text: string, hints: DateHints = {}): Moment | null {
-  const { parts, time } = splitDate(text);
+  const { parts, time } = splitDate(text, hints);
   const day = dayOf(parts, hints);
   if (day === null) return null;
   if (!time) return { day, seconds: null, offset: null };
@@ -101,18 +105,21 @@ export function zonelessText(time: number): string {
     .replace('T', ' ');
 }
 
-function splitDate(text: string) {
+function splitDate(text: string, { tense }: DateHints) {
   const plain = PLAIN_DATE.exec(text);
   if (plain) return { parts: plain.slice(1), time: null };
 
   const tidy = withLatinDigits(tidyText(text))
     .toLowerCase()
     .replace(SPOKEN_TIME, (_, hour, minutes, half) => ` ${hour}:${minutes ?? '00'} ${half}m`)
+    .replace(DOTTED_TIME, '$1:$2')
     .replace(DAY_COUNT, days => zonelessText((Number(days) - SPREADSHEET_DAYS_TO_1970) * DAY));
   if (MONTH_AND_YEAR.test(tidy)) return { parts: [], time: null };
   const time = TIME.exec(tidy);
   const date = tidy.slice(0, time?.index).replace(WEEKDAY, '').replace(ORDINAL, '$1');
-  return { parts: date.split(/[ ,./'-]+/), time };
+  const parts = date.split(/[ ,./'-]+/);
+  const hasBlankYear = tense !== undefined && DAY_AND_MONTH.test(date);
+  return { parts: hasBlankYear ? [...parts, ''] : parts, time };
 }
 
 function dayOf(parts: string[], hints: DateHints): string | null {

@@ -16,7 +16,8 @@ const WRAPPING = /^(?:p:|tel:|['’`]|=?")+|"$|(?<=\d{10})\.00?$/gi;
 const SEPARATORS = /[\s().\u2010-\u2015\u2212-]|\u200c|\u200d/g;
 const GROUPED_AS_AN_AMOUNT = /^\d{1,3}(?:,\d{2,3})+(?:\.00)?$/gm;
 const SCIENTIFIC = /^(\d)[.,](\d+)e\+?(\d+)$/i;
-const REMARK_WORD = /((?<![^\s(-])[a-z\u0900-\u0963]+(?![^\s().:-]))/i;
+/** In English or in any Indian script. */
+const REMARK_WORD = /((?<![^\s(-])[\u0900-\u0963\u0980-\u0dffa-z'’[\]]+(?![^\s().:-]))/i;
 const GROUP_BREAK = /\.?[\s():\u2010-\u2015-]+/;
 const MOST_GROUPS_IN_A_NUMBER = 7;
 
