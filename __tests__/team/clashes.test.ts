@@ -73,6 +73,14 @@ test('a clash leaves a Manager’s list when his team’s lead is given to an ou
   expect(await clashesOf(team.manager)).toEqual([]);
 });
 
+test('a clash joins a Manager’s list when one of its leads is given to her', async () => {
+  const nisha = await team.addMember('Nisha Kapoor', { role: 'manager' });
+  const { second } = await clash();
+  const owners = { fromOwnerId: team.otherAgent.id, toOwnerId: nisha.id };
+  await team.change(team.admin, 'reassignLead', { leadId: second.id, ...owners });
+  expect(await clashesOf(nisha)).toHaveLength(1);
+});
+
 test('giving both leads to one member settles it', async () => {
   const { second } = await clash();
   const owners = { fromOwnerId: team.otherAgent.id, toOwnerId: team.agent.id };

@@ -39,6 +39,8 @@ describe('conditions', () => {
     'pune maharashtra',
     'Pune, Maharashtra, India',
     'Pune - 411001',
+    'Pune 411001, Maharashtra',
+    'पुणे, महाराष्ट्र।',
     'Poona',
     'पुणे',
     'पुणे, महाराष्ट्र',
@@ -87,6 +89,14 @@ describe('choosing a rule', () => {
     const conditions = [{ field: 'source', values: ['Website'] }];
     const bySource = rule({ id: 'web', order: 1, conditions, assigneeIds: ['rohan'] });
     expect(ownerOf([bySource, rule()], { city: 'Pune, MH' })).toBe('priya');
+  });
+
+  test('a rule for large deals keeps a lead that a later, wider rule spells better', () => {
+    const from = min => ({ field: 'dealValue', min, max: null });
+    const large = rule({ conditions: [city('Pune'), from(1e7)] });
+    const conditions = [city('Pune', 'Poona'), from(2e6)];
+    const wider = rule({ id: 'wider', order: 1, conditions, assigneeIds: ['rohan'] });
+    expect(ownerOf([large, wider], { city: 'Poona', dealValue: 2e7 })).toBe('priya');
   });
 
   test('the rule with no conditions takes everything else', () => {

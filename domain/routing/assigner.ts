@@ -19,18 +19,19 @@ export function createAssigner(
 ): Assigner {
   const staffed = inOrder(rules)
     .filter(rule => rule.assigneeIds.some(isAtWork))
-    .map(rule => ({ rule, tests: rule.conditions.map(testOf), fields: fieldsOf(rule) }));
+    .map(rule => ({ rule, tests: rule.conditions.map(testOf), field: onlyFieldOf(rule) }));
   const turns = new Map<string, number>();
 
-  /** The first that matches. But of rules for "Pune" and for "Pune, MH", each keeps its own spelling. */
+  /** The first that matches. But of rules for just "Pune" and just "Pune, MH", each keeps its own spelling. */
   function ruleFor(lead: RoutedFields) {
     const matching = staffed.filter(({ tests }) => tests.every(test => test(lead)));
     const [first] = matching;
+    if (!first?.field) return first?.rule;
     const exact = matching.find(
-      ({ rule, fields }) =>
-        fields === first?.fields && rule.conditions.every(each => isSpeltAlike(each, lead)),
+      ({ rule, field }) =>
+        field === first.field && rule.conditions.every(each => isSpeltAlike(each, lead)),
     );
-    return (exact ?? first)?.rule;
+    return (exact ?? first).rule;
   }
 
   function takeTurn(rule: AssignmentRule): Assignment | undefined {
@@ -51,9 +52,6 @@ export function createAssigner(
   };
 }
 
-function fieldsOf({ conditions }: AssignmentRule): string {
-  return conditions
-    .map(condition => condition.field)
-    .sort()
-    .join();
+function onlyFieldOf({ conditions }: AssignmentRule): string | undefined {
+  return conditions.length === 1 ? conditions[0]?.field : undefined;
 }

@@ -34,11 +34,11 @@ export function spellingOf(field: TextCondition['field'], text: string): Spellin
   if (field !== 'city' && field !== 'area') return { name: bare(plain(text)), state: null };
 
   const address = plain(text)
-    .replace(/\.(?!\d)/g, '')
+    .replace(/\.(?!\d)|।/g, '')
     .replace(PIN_OR_COUNTRY, '');
   const [, place = '', ending = ''] = PLACE_AND_STATE.exec(address) ?? [];
   const state = PART_OF_A_STATE.test(place) ? null : (STATE_NAMES.get(ending) ?? null);
-  const name = bare(state ? place : address);
+  const name = bare(state ? place.replace(PIN_OR_COUNTRY, '') : address);
   return { name: CITY_NAMES.get(name) ?? name, state };
 }
 

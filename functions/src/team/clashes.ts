@@ -81,11 +81,11 @@ export async function dropClash(_: Services, { data, member }: Caller, { id }: {
 async function readNewest({ data, member }: Caller): Promise<StoredClash[]> {
   const newest = clashesOf(data).orderBy('at', 'desc').limit(MOST_CLASHES_LISTED);
   if (member.role === 'admin') return readAll(newest);
-  const found = await Promise.all(
-    chunksOf([member.id, ...member.teamIds], VALUES_PER_QUERY).map(ids =>
-      readAll(newest.where('ownerIds', 'array-contains-any', ids)),
-    ),
+  const ofTeam = chunksOf([member.id, ...member.teamIds], VALUES_PER_QUERY).map(ids =>
+    newest.where('ownerIds', 'array-contains-any', ids),
   );
+  // The workspace's newest too, since a lead of theirs may have been given to this team.
+  const found = await Promise.all([newest, ...ofTeam].map(query => readAll(query)));
   return [...byId(found.flat()).values()]
     .filter(clash => !clash.dismissedByIds.includes(member.id))
     .sort((a, b) => b.at - a.at);
