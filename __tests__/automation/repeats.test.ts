@@ -1,4 +1,5 @@
 import { uniqueEmail } from '../../dev/sample/people';
+import { mergeLeads } from '../../domain/people/calls';
 import { resumeFailed } from '../../domain/sequences/calls';
 import { DAY } from '../../domain/time';
 import { stopForReply } from '../../functions/src/sequences/stop';
@@ -65,6 +66,15 @@ describe('once an address has had a sequence', () => {
 
   test('enrolling any lead with it by hand asks first', async () => {
     expect(await enrol(admin, sequence, lead, twin)).toEqual(['enrolledBefore', 'enrolledBefore']);
+  });
+
+  test('merging in a duplicate that is still in it sends nothing twice', async () => {
+    const duplicate = await workspace.addLead({ email: uniqueEmail() });
+    await enrol(admin, sequence, duplicate);
+    await callAs(admin, mergeLeads, { keptId: lead.id, otherId: duplicate.id });
+    await runSequences();
+
+    expect(await subjectsTo(lead)).toEqual(['Only']);
   });
 
   test('a member’s yes sends it once more', async () => {

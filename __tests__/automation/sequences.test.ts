@@ -147,6 +147,43 @@ describe('enrolling', () => {
   });
 });
 
+describe('an enrolment that has failed', () => {
+  let workspace;
+  beforeEach(async () => {
+    workspace = await withEnrolledLead({}, [emailStep('Homes in {city}')]);
+    await runSequences();
+  });
+
+  test('stops when its lead is won', async () => {
+    await move(workspace, workspace.lead, 'won');
+
+    expect(await workspace.enrolment()).toMatchObject({ status: 'stopped', stopReason: 'won' });
+  });
+
+  test('waits for a member again when that move is undone', async () => {
+    await (await move(workspace, workspace.lead, 'won')).undo();
+
+    expect(await workspace.enrolment()).toMatchObject({ status: 'failed', stopReason: null });
+  });
+
+  test('stops when its lead’s status is set to Lost', async () => {
+    const { admin, change, lead, enrolment } = workspace;
+    await change(admin, 'editLead', {
+      leadId: lead.id,
+      after: { status: 'lost' },
+      before: { status: 'new' },
+    });
+
+    expect(await enrolment()).toMatchObject({ status: 'stopped', stopReason: 'lost' });
+  });
+
+  test('stops when its sequence is deleted', async () => {
+    await callAs(workspace.admin, deleteSequence, { sequenceId: workspace.sequence.id });
+
+    expect(await workspace.enrolment()).toMatchObject({ stopReason: 'sequenceDeleted' });
+  });
+});
+
 describe('an enrolment', () => {
   test.each(['won', 'lost'])('stops when its lead is moved to %s', async stageId => {
     const workspace = await withEnrolledLead();

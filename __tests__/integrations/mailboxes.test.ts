@@ -3,6 +3,8 @@ import { setMailSync } from '../../domain/integrations/calls';
 import { isAwaitingContact, isOverdue } from '../../domain/leads/followUp';
 import { MINUTE } from '../../domain/time';
 import { readAll } from '../../functions/src/core/records';
+import { readConnected } from '../../functions/src/integrations/connections';
+import { logMails } from '../../functions/src/integrations/mailboxes/logMails';
 import { syncMailboxes } from '../../functions/src/integrations/polling';
 import { addSequence, alertsOf, emailStep, enrol, enrolmentOf } from '../automation/automation';
 import { callAs, createTeam, refusal, services, takeTurnsOn } from '../support/server';
@@ -153,6 +155,26 @@ describe('mail with a lead', () => {
     box = await withMailbox('gmail');
   });
 
+  test('leaves it waiting if it wrote last, though the inbox is read before the sent mail', async () => {
+    const mail = (id, minutesAgo, isSent) => ({
+      id,
+      isSent,
+      isAutomatic: false,
+      correspondents: [box.lead.email],
+      subject: 'Site visit',
+      preview: '',
+      at: Date.now() - minutesAgo * MINUTE,
+    });
+    const connected = await readConnected(box.team.data, (await box.status()).id);
+    await logMails(services, connected, [
+      mail('question', 3, false),
+      mail('further question', 1, false),
+      mail('answer', 2, true),
+    ]);
+
+    expect(isAwaitingContact(await readLead())).toBe(true);
+  });
+
   test('that the lead sends puts it on the waiting list, until the member writes back', async () => {
     await box.addMail();
     await box.sync();
@@ -174,6 +196,23 @@ describe('mail with a lead', () => {
     await box.sync();
 
     expect(isOverdue(await readLead(), Date.now())).toBe(isStillOverdue);
+  });
+
+  test('answers the deal that their reply went to, though that has another address', async () => {
+    const { team, lead } = box;
+    const deal = await team.addLead({
+      email: uniqueEmail(),
+      ownerId: team.agent.id,
+      personId: lead.id,
+      createdAt: lead.createdAt + MINUTE,
+    });
+    await box.addMail();
+    await box.sync();
+    expect(isAwaitingContact(await team.readLead(deal.id))).toBe(true);
+
+    await box.addMail({ folder: 'sentitems' });
+    await box.sync();
+    expect(isAwaitingContact(await team.readLead(deal.id))).toBe(false);
   });
 
   test('that reaches its former owner stops the sequence, and the new owner hears of it', async () => {

@@ -49,6 +49,13 @@ export function stepsAhead(
   return sequence.steps.filter(step => !enrolment.passedStepIds.includes(step.id));
 }
 
+/** A failed enrolment can be resumed, so whatever stops a running one stops it too. */
+export const UNFINISHED: Enrolment['status'][] = ['active', 'failed'];
+
+export function isUnfinished({ status }: Enrolment): boolean {
+  return UNFINISHED.includes(status);
+}
+
 export function barTo(lead: Lead, hasAddressOptedOut: boolean): Bar | null {
   if (lead.deletedAt !== null) return 'deleted';
   if (hasAddressOptedOut || lead.optedOutAt !== null) return 'optedOut';

@@ -51,7 +51,7 @@ function threadOf(lead: Lead): string {
 }
 
 /** Every live deal of these leads' people, oldest first. */
-async function withOtherDeals(data: WorkspaceData, leads: Lead[]): Promise<Lead[]> {
+export async function withOtherDeals(data: WorkspaceData, leads: Lead[]): Promise<Lead[]> {
   const others = await pMap(new Set(leads.map(personOf)), async personId => {
     const [first, later] = await Promise.all([
       readOne(data.leads.doc(personId)),

@@ -1,4 +1,4 @@
-import type { Enrolment } from '../../../domain/sequences/enrolment';
+import { UNFINISHED, type Enrolment } from '../../../domain/sequences/enrolment';
 import type { Sequence } from '../../../domain/sequences/sequence';
 import { derivedId } from '../core/ids';
 import { recordsIn } from '../core/records';
@@ -24,6 +24,10 @@ export function failedEnrolments(data: WorkspaceData, sequenceId: string) {
   return enrolmentsIn(data).where('sequenceId', '==', sequenceId).where('status', '==', 'failed');
 }
 
-export function activeEnrolments(data: WorkspaceData, field: 'leadId' | 'sequenceId', id: string) {
-  return enrolmentsIn(data).where(field, '==', id).where('status', '==', 'active');
+export function unfinishedEnrolments(
+  data: WorkspaceData,
+  field: 'leadId' | 'sequenceId',
+  id: string,
+) {
+  return enrolmentsIn(data).where(field, '==', id).where('status', 'in', UNFINISHED);
 }

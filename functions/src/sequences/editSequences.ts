@@ -1,7 +1,7 @@
 import { unknownPlaceholders } from '../../../domain/leads/placeholders';
 import type { Workspace } from '../../../domain/model/workspace';
 import { refuseSequence } from '../../../domain/sequences/calls';
-import type { Enrolment } from '../../../domain/sequences/enrolment';
+import { isUnfinished, type Enrolment } from '../../../domain/sequences/enrolment';
 import {
   firstDraftStep,
   SEQUENCE_LIMITS,
@@ -14,7 +14,7 @@ import { readAll } from '../core/records';
 import { readWorkspace, type WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
 import { changeEnrolments, quietly } from './changeEnrolments';
-import { activeEnrolments, sequencesIn } from './collections';
+import { sequencesIn, unfinishedEnrolments } from './collections';
 import { scheduled, type Hours } from './schedule';
 import { stopping } from './stop';
 
@@ -53,7 +53,7 @@ export async function writeSendingHours(
 }
 
 async function reschedule(data: WorkspaceData, sequence: Sequence, hours: Hours) {
-  const { docs } = await activeEnrolments(data, 'sequenceId', sequence.id).select().get();
+  const { docs } = await unfinishedEnrolments(data, 'sequenceId', sequence.id).select().get();
   await changeEnrolments(data, docs, enrolment =>
     isTimedByItsStep(enrolment)
       ? quietly(scheduled(enrolment, sequence, hours), { heldBy: null })
@@ -73,10 +73,8 @@ export async function removeSequence(
   { sequenceId }: { sequenceId: string },
 ) {
   await sequencesIn(data).doc(sequenceId).delete();
-  const active = await readAll(activeEnrolments(data, 'sequenceId', sequenceId));
-  await changeEnrolments(data, active, enrolment =>
-    enrolment.status === 'active'
-      ? stopping(enrolment, 'sequenceDeleted', clock(), member.id)
-      : null,
+  const unfinished = await readAll(unfinishedEnrolments(data, 'sequenceId', sequenceId));
+  await changeEnrolments(data, unfinished, enrolment =>
+    isUnfinished(enrolment) ? stopping(enrolment, 'sequenceDeleted', clock(), member.id) : null,
   );
 }

@@ -3,6 +3,7 @@ import { addressesOf } from '../../../domain/leadFields/addresses';
 import type { Lead } from '../../../domain/model/lead';
 import { refuse } from '../../../domain/refusal';
 import { refuseSequence } from '../../../domain/sequences/calls';
+import { isUnfinished } from '../../../domain/sequences/enrolment';
 import type { Caller } from '../core/handlers';
 import { readOne } from '../core/records';
 import type { Services } from '../services';
@@ -18,9 +19,7 @@ export async function stopForMember(
 ) {
   const lead = await readOverseenLead(caller, leadId);
   await changeEnrolments(caller.data, [{ id: enrolmentId(lead.id, sequenceId) }], enrolment =>
-    enrolment.status === 'active' || enrolment.status === 'failed'
-      ? stopping(enrolment, 'byMember', clock(), caller.member.id)
-      : null,
+    isUnfinished(enrolment) ? stopping(enrolment, 'byMember', clock(), caller.member.id) : null,
   );
 }
 

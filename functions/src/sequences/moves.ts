@@ -2,15 +2,15 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { byId } from '../../../domain/lists';
 import type { Lead } from '../../../domain/model/lead';
 import type { StageChange } from '../../../domain/model/timeline';
-import { barTo } from '../../../domain/sequences/enrolment';
+import { barTo, isUnfinished, type Enrolment } from '../../../domain/sequences/enrolment';
 import { inTransaction } from '../core/inTransaction';
 import { readExisting } from '../core/records';
 import { leadUpdate, readWorkspace, type WorkspaceData } from '../core/workspaceData';
 import type { Services } from '../services';
-import { writeChanges, type EnrolmentChange } from './changeEnrolments';
-import { activeEnrolments, enrolmentsIn, enrolmentsOfLead, sequencesIn } from './collections';
+import { quietly, writeChanges, type EnrolmentChange } from './changeEnrolments';
+import { enrolmentsIn, enrolmentsOfLead, sequencesIn, unfinishedEnrolments } from './collections';
 import { enrolledEntryId } from './enrol';
-import { resuming } from './resume';
+import { resuming, type Occasion } from './resume';
 import { stopping } from './stop';
 
 /** News of a move can come late. So one that is undone stops nothing, nor does one from before an enrolment. */
@@ -21,7 +21,7 @@ export function stopForMove(
   reason: 'won' | 'lost',
 ): Promise<void> {
   return inTransaction(data, async transaction => {
-    const { docs } = await transaction.get(activeEnrolments(data, 'leadId', move.leadId));
+    const { docs } = await transaction.get(unfinishedEnrolments(data, 'leadId', move.leadId));
     const earlier = docs.map(each => each.data()).filter(each => each.enrolledAt <= move.storedAt);
     if (earlier.length === 0) return;
     if (!(await transaction.get(data.stageChanges.doc(move.id))).exists) return;
@@ -58,14 +58,20 @@ export async function takeBackEnrolments(
     const sequence = sequences.get(enrolment.sequenceId)?.data();
     if (enrolment.stoppedByMoveId === moveId) {
       if (sequence && !barTo(lead, false))
-        changes.push(resuming(enrolment, { sequence, hours, byMemberId: null, now }));
+        changes.push(restoring(enrolment, { sequence, hours, byMemberId: null, now }));
     } else if (status === 'active' && passedStepIds.length === 0 && claimedStepId === null) {
       transaction.delete(enrolmentsIn(data).doc(enrolment.id));
       transaction.delete(data.activities.doc(enrolledEntryId(enrolment)));
       transaction.update(data.leads.doc(lead.id), leadUpdate({}));
-    } else if (status === 'active' || status === 'failed') {
+    } else if (isUnfinished(enrolment)) {
       changes.push(stopping(enrolment, 'moveUndone', now));
     }
   }
   writeChanges(transaction, data, changes);
+}
+
+/** One whose step had failed waits for a member to resume it. */
+function restoring(enrolment: Enrolment, occasion: Occasion): EnrolmentChange {
+  if (enrolment.failures === 0) return resuming(enrolment, occasion);
+  return quietly(enrolment, { status: 'failed', stopReason: null, stoppedByMoveId: null });
 }

@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { byId } from '../../../domain/lists';
+import type { Enrolment } from '../../../domain/sequences/enrolment';
 import { derivedId } from '../core/ids';
 import { recordsIn } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
@@ -9,7 +10,7 @@ import type { ClaimedStep } from './channel';
 interface StepsHad {
   id: string;
   /** By step id, the enrolment that last took it, and when. */
-  steps: Record<string, { enrolmentId: string; time: number }>;
+  steps: Record<string, { taker: string; time: number }>;
 }
 
 interface Recipient {
@@ -20,6 +21,9 @@ interface Recipient {
 type AddressedStep = Pick<ClaimedStep, 'enrolment' | 'step'> & { address: string };
 
 const idOf = (sequenceId: string, address: string) => derivedId(sequenceId, address);
+
+/** An id alone will not do: enrolling again, or a merge, puts another enrolment under it. */
+const takerOf = ({ id, enrolledAt }: Enrolment) => `${id} ${enrolledAt}`;
 
 export function recipientOf({ enrolment, address }: AddressedStep): Recipient {
   return { sequenceId: enrolment.sequenceId, address };
@@ -48,20 +52,20 @@ export async function readStepLog(
     /** An enrolment may try its own step again, and one that was asked for again may repeat older ones. */
     wouldRepeat({ enrolment, step, address }: AddressedStep): boolean {
       const taken = records.get(idOf(enrolment.sequenceId, address))?.steps[step.id];
-      if (!taken || taken.enrolmentId === enrolment.id) return false;
+      if (!taken || taken.taker === takerOf(enrolment)) return false;
       return !enrolment.isRepeat || taken.time >= enrolment.enrolledAt;
     },
 
     add({ enrolment, step, address }: AddressedStep, time: number): void {
       const id = idOf(enrolment.sequenceId, address);
-      const steps = { ...records.get(id)?.steps, [step.id]: { enrolmentId: enrolment.id, time } };
+      const steps = { ...records.get(id)?.steps, [step.id]: { taker: takerOf(enrolment), time } };
       write({ id, steps });
     },
 
     remove({ enrolment, step, address }: AddressedStep): void {
       const id = idOf(enrolment.sequenceId, address);
       const { [step.id]: removed, ...steps } = records.get(id)?.steps ?? {};
-      if (removed?.enrolmentId === enrolment.id) write({ id, steps });
+      if (removed?.taker === takerOf(enrolment)) write({ id, steps });
     },
   };
 }

@@ -3,6 +3,7 @@ import type { Lead } from '../../../domain/model/lead';
 import {
   barTo,
   ended,
+  isUnfinished,
   type Bar,
   type Enrolment,
   type StopReason,
@@ -12,7 +13,7 @@ import type { WorkspaceData } from '../core/workspaceData';
 import { VALUES_PER_QUERY } from '../intake/findMatches';
 import type { Services } from '../services';
 import { changeEnrolments, entryAbout, quietly, type EnrolmentChange } from './changeEnrolments';
-import { activeEnrolments, enrolmentsIn, enrolmentsOfLead } from './collections';
+import { enrolmentsIn, enrolmentsOfLead, unfinishedEnrolments } from './collections';
 
 /** Stops every sequence that a lead is in. */
 export async function stopEnrolments(
@@ -21,9 +22,9 @@ export async function stopEnrolments(
   leadId: string,
   reason: StopReason,
 ): Promise<void> {
-  const active = await readAll(activeEnrolments(data, 'leadId', leadId));
-  await changeEnrolments(data, active, enrolment =>
-    enrolment.status === 'active' ? stopping(enrolment, reason, clock()) : null,
+  const unfinished = await readAll(unfinishedEnrolments(data, 'leadId', leadId));
+  await changeEnrolments(data, unfinished, enrolment =>
+    isUnfinished(enrolment) ? stopping(enrolment, reason, clock()) : null,
   );
 }
 
@@ -34,14 +35,13 @@ export async function stopClosedEnrolments(
   leadIds: readonly string[],
 ): Promise<void> {
   for (const ids of chunksOf(leadIds, VALUES_PER_QUERY)) {
-    const active = await readAll(
-      enrolmentsIn(data).where('leadId', 'in', ids).where('status', '==', 'active'),
-    );
-    const enrolledIds = active.map(({ leadId }) => leadId);
+    const enrolments = await readAll(enrolmentsIn(data).where('leadId', 'in', ids));
+    const unfinished = enrolments.filter(isUnfinished);
+    const enrolledIds = unfinished.map(({ leadId }) => leadId);
     const leads = byId(await readExisting(data.leads, enrolledIds));
-    await changeEnrolments(data, active, enrolment => {
+    await changeEnrolments(data, unfinished, enrolment => {
       const lead = leads.get(enrolment.leadId)?.data();
-      const bar = lead && enrolment.status === 'active' && barTo(lead, false);
+      const bar = lead && isUnfinished(enrolment) && barTo(lead, false);
       return bar ? stoppingAtBar(enrolment, lead, bar, clock()) : null;
     });
   }
@@ -58,9 +58,9 @@ export async function stopForReply(
   repliedAt: number,
 ): Promise<void> {
   await changeEnrolments(data, await readAll(enrolmentsOfLead(data, leadId)), enrolment => {
-    const { enrolledAt, status, stopReason, stoppedByMoveId } = enrolment;
+    const { enrolledAt, stopReason, stoppedByMoveId } = enrolment;
     if (enrolledAt > repliedAt) return null;
-    if (status === 'active' || status === 'failed') return stopping(enrolment, 'replied', clock());
+    if (isUnfinished(enrolment)) return stopping(enrolment, 'replied', clock());
     if (stopReason === 'moveUndone') return quietly(enrolment, { stopReason: 'replied' });
     return stoppedByMoveId === null ? null : quietly(enrolment, { stoppedByMoveId: null });
   });

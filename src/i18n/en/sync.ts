@@ -66,7 +66,6 @@ export const sync = {
     kind: 'Kind',
     place: 'Place',
     assigneeId: 'For',
-    enquiredAt: 'Waiting since',
     wonAt: 'Won on',
     dismissed: 'Dismissed',
     lastContactAt: 'Last contact',

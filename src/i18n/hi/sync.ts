@@ -68,7 +68,6 @@ export const sync: Translation<typeof english> = {
     kind: 'प्रकार',
     place: 'जगह',
     assigneeId: 'किसके लिए',
-    enquiredAt: 'कब से इंतज़ार',
     wonAt: 'जीत की तारीख',
     dismissed: 'हटाया गया',
     lastContactAt: 'पिछला संपर्क',

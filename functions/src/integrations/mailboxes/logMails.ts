@@ -1,4 +1,5 @@
 import { NO_CONTACT } from '../../../../domain/leadFields/addresses';
+import { waitingSince } from '../../../../domain/leads/followUp';
 import { departureId } from '../../../../domain/leads/lifecycle';
 import { isClosed } from '../../../../domain/leads/standing';
 import type { Lead } from '../../../../domain/model/lead';
@@ -10,7 +11,7 @@ import { findMatches } from '../../intake/findMatches';
 import type { Services } from '../../services';
 import type { Connected } from '../connections';
 import { putOnTimeline, type Message } from '../logMessage';
-import { receiveReply, stopSequences } from '../receiveReply';
+import { receiveReply, stopSequences, withOtherDeals } from '../receiveReply';
 import type { Mail } from './MailReader';
 
 /** People go on answering the address that last wrote to them. */
@@ -25,7 +26,8 @@ export async function logMails(services: Services, { data, connection }: Connect
   const matches = await findMatches(data, contacts);
   const formerIds = await formerLeadIds(data, memberId, matches, now);
 
-  for (const mail of mails) {
+  // Oldest first, since whoever wrote last decides whether the lead is waiting.
+  for (const mail of [...mails].sort((a, b) => a.at - b.at)) {
     // The member's own out-of-office reply is no contact.
     if (mail.isSent && mail.isAutomatic) continue;
     const leads = matches.filter(({ email }) => email !== null && emailsIn(mail).includes(email));
@@ -33,7 +35,8 @@ export async function logMails(services: Services, { data, connection }: Connect
     const message = asMessage(mail, now);
 
     if (mail.isSent) {
-      for (const { id } of current(own))
+      const answered = await dealsWaitingAt(data, memberId, own, message.at);
+      for (const id of new Set([...current(own), ...answered].map(lead => lead.id)))
         await putOnTimeline(data, id, message, { event: 'messageSent', byMemberId: memberId });
     } else if (mail.isAutomatic) {
       for (const { id } of current(own))
@@ -61,6 +64,14 @@ function current(leads: Lead[]): Lead[] {
   const hasOpenDeal = ({ email }: Lead) =>
     leads.some(each => each.email === email && !isClosed(each));
   return leads.filter(lead => !isClosed(lead) || !hasOpenDeal(lead));
+}
+
+/** A person can be waiting on any of their deals, even a closed one or one with another address. */
+async function dealsWaitingAt(data: WorkspaceData, memberId: string, leads: Lead[], at: number) {
+  return (await withOtherDeals(data, leads)).filter(deal => {
+    const since = waitingSince(deal);
+    return deal.ownerId === memberId && since !== null && since <= at;
+  });
 }
 
 async function formerLeadIds(data: WorkspaceData, memberId: string, leads: Lead[], now: number) {
