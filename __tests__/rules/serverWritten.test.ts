@@ -21,6 +21,7 @@ const READERS = {
   'invites/one': ADMIN,
   'inboundAddresses/one': ADMIN,
   'merges/one': NOBODY,
+  'members/owner/refusals/one': NOBODY,
   'renameSweeps/one': NOBODY,
   'members/owner/formerReach/one': NOBODY,
   '/farewells/owner': NOBODY,
