@@ -199,6 +199,14 @@ describe('a client whose deals are all closed', () => {
     expect(await readAll(data.leads)).toHaveLength(2);
   });
 
+  test('gets one new deal from enquiring at once by phone alone and by email alone', async () => {
+    const email = 'kiran@example.com';
+    const { data, addLead } = await createWorkspace();
+    await addLead({ phone, email, stageId: 'won' });
+    await Promise.all([receive(data, enquiry()), receive(data, enquiry({ phone: null, email }))]);
+    expect(await readAll(data.leads)).toHaveLength(2);
+  });
+
   test('gets no new deal from a chat message', async () => {
     const { data, addLead } = await createWorkspace();
     const { id } = await addLead({ phone, stageId: 'won' });

@@ -6,6 +6,8 @@ test.each([
   ['Dr.Anjali Mehta', 'Anjali'],
   ['Dr (Mrs) Anjali Mehta', 'Anjali'],
   ['Smt Kavita Joshi', 'Kavita'],
+  ['Sri Ramesh Kumar', 'Ramesh'],
+  ['Advocate Rahul Jain', 'Rahul'],
   ['K. Ramesh', 'Ramesh'],
   ['K.S. Ramesh Kumar', 'Ramesh'],
   ['AK Ramesh', 'Ramesh'],
@@ -35,6 +37,15 @@ test.each([
   expect(firstNameOf(fullName)).toBe(greeted);
 });
 
+test.each([
+  ['Anita Pandit', 'Anita'],
+  ['अनीता पंडित', 'अनीता'],
+  ['Suresh MS', 'Suresh'],
+  ['MS Ramesh', 'Ramesh'],
+])('a surname or initials are not taken for a title: %s is %s', (fullName, greeted) => {
+  expect(firstNameOf(fullName)).toBe(greeted);
+});
+
 test('a firm is greeted by its whole name', () => {
   expect(firstNameOf('M/s. Sharma Traders')).toBe('Sharma Traders');
 });
@@ -43,6 +54,6 @@ test('someone known only by initials is greeted by them', () => {
   expect(firstNameOf('K. R.')).toBe('K. R.');
 });
 
-test('a phone number is no name', () => {
-  expect(firstNameOf('+91 98765 43210')).toBeNull();
+test.each(['+91 98765 43210', 'kiran77@example.com'])('%s is no name', address => {
+  expect(firstNameOf(address)).toBeNull();
 });

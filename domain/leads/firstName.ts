@@ -2,7 +2,8 @@ const wordsIn = (list: string) => new Set(list.normalize('NFC').split(' '));
 
 const TITLES = wordsIn(
   'mr mrs ms miss dr prof adv er ca capt col maj lt shri sh smt shrimati sushri pt pandit sardar ' +
-    'श्री श्रीमती श्रीमान सुश्री सौ कु डॉ डा डॉक्टर प्रो एड इंजी पं पंडित सरदार',
+    'sri shree sau km advocate doctor ' +
+    'श्री श्रीमती श्रीमान सुश्री सौ कु डॉ डा डॉक्टर प्रो एड एडवोकेट इंजी पं पंडित सरदार',
 );
 
 /** Latin initials as Hindi spells them. */
@@ -14,17 +15,19 @@ const HINDI_INITIALS = wordsIn(
 const PREFIXES = wordsIn('md mohd मो');
 
 const LATIN_INITIALS = /^(?:[A-Za-z]|[B-DF-HJ-NP-TV-XZ]{2,3})$/;
+const TWO_CAPITALS = /^[A-Z]{2}$/;
 const HAS_LETTERS = /[A-Za-z\u00c0-\u1fff\u3040-\ud7af]/;
 const FIRM = /^(?:m\/s\.?|messrs\.?|मेसर्स)\s*/i;
 
 /**
  * What to call someone in a greeting: "Anjali" for Dr. Anjali Mehta, "Ramesh" for K. Ramesh.
- * A lone name keeps its title, as it may be a surname. Null if there is no name, only a number.
+ * A lone name keeps its title, as it may be a surname. Null for a number or an email alone.
  */
 export function firstNameOf(fullName: string): string | null {
   if (FIRM.test(fullName)) return fullName.replace(FIRM, '') || null;
 
-  const words = (fullName.match(/[^\s.,()॰०]+[.॰०]?/g) ?? []).filter(word =>
+  const withoutEmail = fullName.replace(/\S+@\S+\.\S+/g, '');
+  const words = (withoutEmail.match(/[^\s.,()॰०]+[.॰०]?/g) ?? []).filter(word =>
     HAS_LETTERS.test(bare(word)),
   );
   const isShouted = fullName === fullName.toUpperCase();
@@ -32,7 +35,10 @@ export function firstNameOf(fullName: string): string | null {
   if (!first) return words.length > 0 ? fullName : null;
 
   const name = capitalised(bare(first));
-  const title = words.find(isTitle);
+  // After the name, Pandit is a surname. MS, with no full stop, is a pair of initials.
+  const title = words
+    .slice(0, words.indexOf(first))
+    .find(word => isTitle(word) && (isShouted || !TWO_CAPITALS.test(word)));
   return title && !second ? `${capitalised(title)} ${name}` : name;
 }
 
@@ -48,7 +54,7 @@ function isTitle(word: string): boolean {
 function isInitial(word: string, isShouted: boolean): boolean {
   const letters = bare(word);
   if (HINDI_INITIALS.has(letters) || PREFIXES.has(letters.toLowerCase())) return true;
-  return LATIN_INITIALS.test(letters) || (!isShouted && /^[A-Z]{2}$/.test(letters));
+  return LATIN_INITIALS.test(letters) || (!isShouted && TWO_CAPITALS.test(letters));
 }
 
 /** A name that has both cases, such as McKenzie, stays as it was typed. */

@@ -1,7 +1,7 @@
 import { aLead } from '../../__tests__/support/samples';
 import { createRandom } from '../../dev/sample/random';
 import { overviewOf } from './overview';
-import { rememberingList } from './remembering';
+import { rememberingList, rememberingMap } from './remembering';
 import { LEAD_SORTS, sortLeads } from './sort';
 
 const random = createRandom(15);
@@ -48,6 +48,12 @@ test('through any run of changes, the pipeline value is the sum of the deals', (
     const sum = leads.reduce((total, lead) => total + (lead.dealValue ?? 0), 0);
     expect(overviewOf(leads, [], 0).pipelineValue).toBeCloseTo(sum, 5);
   }
+});
+
+test('through any run of changes, a map gives what it would afresh', () => {
+  const remembered = rememberingMap(lead => lead.id);
+
+  for (const leads of changingLeads()) expect(remembered(leads)).toEqual(idsOf(leads));
 });
 
 test('one edit does not sort the whole list again', () => {

@@ -46,6 +46,28 @@ export function rememberingList(list: Listing): Listing {
   });
 }
 
+/** Gives what `leads.map(valueOf)` would. */
+export function rememberingMap<T>(
+  valueOf: (lead: Lead) => T,
+): (leads: readonly Lead[]) => readonly T[] {
+  let last: { leads: readonly Lead[]; values: readonly T[] } = { leads: [], values: [] };
+
+  function mend(leads: readonly Lead[], { leaving, arriving }: Changes): T[] {
+    const values = last.values.slice();
+    // The last goes first, so that the others stay in their places.
+    for (const lead of [...leaving].reverse()) values.splice(last.leads.indexOf(lead), 1);
+    for (const lead of arriving) values.splice(leads.indexOf(lead), 0, valueOf(lead));
+    return values;
+  }
+
+  return leads => {
+    if (last.leads === leads) return last.values;
+    const changes = changesBetween(last.leads, leads);
+    last = { leads, values: changes ? mend(leads, changes) : leads.map(valueOf) };
+    return last.values;
+  };
+}
+
 /** Null if there are many. It compares the objects and reads none, which is what makes it quick. */
 function changesBetween(before: readonly Lead[], after: readonly Lead[]): Changes | null {
   const leaving: Lead[] = [];

@@ -84,6 +84,14 @@ test('a birthday on two deals of one person is one occasion, and is marked on bo
   ]);
 });
 
+test('a policy and the deal that renewed it come up once', () => {
+  const leads = [
+    lead('a', { renewal: '2026-01-20' }),
+    lead('b', { renewal: '2027-01-20' }, { personId: 'a' }),
+  ];
+  expect(daysOf(leads)).toEqual(['2027-01-20']);
+});
+
 test('the phone reminds on the day that an occasion comes into view, and on the day itself', () => {
   const days = reminderDays([lead('a', { renewal: '2020-02-10' })], [renewal], TODAY, 60);
   expect(days.map(({ day }) => day)).toEqual(['2027-01-11', '2027-02-10']);

@@ -11,7 +11,7 @@ export type RemindingField = CustomField & { reminder: DateReminder };
 /** A renewal or a birthday, on one day. */
 export interface Occasion {
   lead: Lead;
-  /** The person's other deals that hold the same date, as all of them may hold a birthday. */
+  /** The person's other deals whose date falls on this day: a birthday, or a policy and its renewal. */
   alsoOn: Lead[];
   field: RemindingField;
   day: string;
@@ -83,28 +83,36 @@ function occasionsBetween(
   from: string,
   until: string,
 ): Occasion[] {
-  const byPersonAndDate = new Map<string, Occasion>();
-  // Many leads share a date, and most dates are far off, so that is worked out once for each.
-  const farOff = new Set<string>();
-  for (const lead of leads) {
-    const date = lead.custom[field.id];
-    if (date === undefined || farOff.has(date)) continue;
-    if ((nextOccurrence(lead, field, from) ?? date) > until) farOff.add(date);
-
-    const day = nextUndone(lead, field, from);
-    if (day === null || day < from || day > until || lead.status === 'lost') continue;
-    const key = `${personOf(lead)} ${date}`;
-    const occasion = byPersonAndDate.get(key);
-    if (occasion) occasion.alsoOn.push(lead);
-    else byPersonAndDate.set(key, { lead, alsoOn: [], field, day });
+  const fieldId = field.id;
+  function dayInView(lead: Lead, start: string): string | null {
+    const day = nextOccurrence(lead, field, start);
+    return day !== null && day >= start && day <= until ? day : null;
   }
-  return [...byPersonAndDate.values()];
-}
 
-function nextUndone(lead: Lead, field: RemindingField, from: string): string | null {
-  const day = nextOccurrence(lead, field, from);
-  if (day === null || day !== lead.doneOccasions[field.id]) return day;
-  return field.reminder.repeatsYearly ? nextOccurrence(lead, field, daysAfter(day, 1)) : null;
+  const byDayAndPerson = new Map<string, Map<string, Occasion>>();
+  function add(lead: Lead, day: string) {
+    const byPerson = byDayAndPerson.get(day) ?? new Map<string, Occasion>();
+    const person = personOf(lead);
+    const occasion = byPerson.get(person);
+    if (occasion) occasion.alsoOn.push(lead);
+    else byDayAndPerson.set(day, byPerson.set(person, { lead, alsoOn: [], field, day }));
+  }
+
+  // Many leads share a date, so its day is worked out once.
+  const dayByDate = new Map<string, string | null>();
+  leads.forEach(lead => {
+    const date = lead.custom[fieldId];
+    if (date === undefined) return;
+    let day = dayByDate.get(date);
+    if (day === undefined) {
+      day = dayInView(lead, from);
+      dayByDate.set(date, day);
+    }
+    if (day === null || lead.status === 'lost') return;
+    if (day === lead.doneOccasions[fieldId]) day = dayInView(lead, daysAfter(day, 1));
+    if (day !== null) add(lead, day);
+  });
+  return [...byDayAndPerson.values()].flatMap(byPerson => [...byPerson.values()]);
 }
 
 function byDay(a: Occasion, b: Occasion): number {

@@ -7,6 +7,7 @@ test.each([
   'उनका नंबर ९८७६५४३२१० है',
   'Ph: +91-98765-43210.',
   'Flat 402 9876543210',
+  'Rent 60000-70000, call 9876543210',
   'no. (0) 987 654 3210',
   '919876543210',
 ])('the phone is found in "%s"', text => {
@@ -38,6 +39,15 @@ test.each(['Name: Kiran Rao', '*Name:* Kiran Rao', 'Hello\nनाम - Kiran Rao
     expect(readPastedMessage(text).name).toBe('Kiran Rao');
   },
 );
+
+test.each([
+  'Name: Kiran Rao Mobile: 9876543210',
+  'Name - Kiran Rao +91 98765 43210',
+  'Name: Kiran Rao (9876543210)',
+  'Name: Kiran Rao kiran@example.com',
+])('a name ends before the address on its line, in %j', text => {
+  expect(readPastedMessage(text).name).toBe('Kiran Rao');
+});
 
 test('a name is not guessed from running text', () => {
   expect(readPastedMessage('Suresh says Kiran wants a flat').name).toBeNull();

@@ -5,6 +5,10 @@ import { tidyText, withLatinDigits } from '../readers/text';
 /** WhatsApp starts each of several copied messages with `[08/01/27, 10:15 am] Sender: `. */
 const CHAT_HEADING = /^\[[^\]]{4,40}\] ([^:]{1,60}): /;
 const NAME_LINE = /^\*?(?:(?:client|customer|full) )?(?:name|नाम)\*? ?[:–-]\*? ?([^,\d]{2,60})/i;
+/** What leads on to a phone or an email on the name's own line. */
+const AFTER_NAME = / (?:(?:mob|mobile|ph|phone|contact|email)\b|मोबाइल).*|[ (+:|/–-]+$/i;
+/** As in "rent 60000-70000", which has the digits of a phone. */
+const RANGE_OF_AMOUNTS = /\b\d\d[05]00 ?- ?\d\d[05]00\b/g;
 const EMAIL = /[\w.+-]{1,64}@[\w-]{1,63}(?:\.[\w-]{1,63}){1,5}/g;
 const RUN_OF_NUMBERS = /\+?\d[\d ()-]*/g;
 const NUMBER = /\+?\d+/g;
@@ -23,12 +27,16 @@ export function readPastedMessage(message: string): PastedMessage {
   const senders = lines.map(line => CHAT_HEADING.exec(line)?.[1] ?? '');
   const said = lines.map(line => line.replace(CHAT_HEADING, ''));
   const text = said.join('\n');
-  const phones = phonesIn(text.replace(EMAIL, '\n'));
+  const phones = phonesIn(text.replace(EMAIL, '\n').replace(RANGE_OF_AMOUNTS, '\n'));
   return {
-    name: said.map(line => NAME_LINE.exec(line)?.[1]?.trim()).find(Boolean) ?? null,
+    name: said.map(nameIn).find(Boolean) ?? null,
     phones: phones.length > 0 ? phones : phonesIn(senders.join('\n')),
     email: text.match(EMAIL)?.map(readEmail).find(Boolean) ?? null,
   };
+}
+
+function nameIn(line: string): string | undefined {
+  return NAME_LINE.exec(line.replace(EMAIL, ','))?.[1]?.replace(AFTER_NAME, '').trim();
 }
 
 function phonesIn(text: string): string[] {

@@ -35,6 +35,7 @@ const OCCASION_DAYS = 30;
 export interface Workload {
   member: Pick<Member, 'id' | 'notify'>;
   language: Language;
+  /** The member's own. */
   leads: readonly Lead[];
   findLead(leadId: string): Lead | undefined;
   openTasks: readonly Task[];
@@ -82,10 +83,10 @@ function forEachDue(
   isWanted: (at: number) => boolean,
   visit: (due: Due) => void,
 ) {
-  for (const lead of leads) {
-    const at = lead.ownerId === member.id ? openFollowUpAt(lead) : null;
-    if (at !== null && isWanted(at)) visit({ at, lead });
-  }
+  leads.forEach(lead => {
+    const at = lead.nextFollowUpAt;
+    if (at !== null && isWanted(at) && openFollowUpAt(lead) !== null) visit({ at, lead });
+  });
   for (const task of openTasks) {
     if (task.assigneeId === member.id && isWanted(task.dueAt)) visit({ at: task.dueAt, task });
   }
@@ -126,8 +127,7 @@ function planMinute(dues: Due[], { findLead, language }: Workload): Planned[] {
 function planOccasions(workload: Workload, now: number, dayCount = OCCASION_DAYS): Planned[] {
   const { member, leads, customFields, language } = workload;
   if (remindingFields(customFields).length === 0) return [];
-  const ownLeads = leads.filter(lead => lead.ownerId === member.id);
-  return reminderDays(ownLeads, customFields, dayOf(now), dayCount).map(day => {
+  return reminderDays(leads, customFields, dayOf(now), dayCount).map(day => {
     const at = dayjs(`${day.day} ${member.notify.summaryTime}`).valueOf();
     return { reminder: { ...occasionsNotice(day, language), at }, alertIds: [] };
   });

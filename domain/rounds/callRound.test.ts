@@ -41,6 +41,13 @@ test('an enquiry that arrives during a call does not take the turn from it', () 
   ]);
 });
 
+test('a lead whose retry falls due during the round gets another turn', () => {
+  const leads = [calledAt(meera, START + 1), calledAt(dev, START + 2)];
+  const isDueAgain = lead => lead.id === 'meera';
+
+  expect(progress(round, leads, { isDueAgain }).waiting).toEqual(['meera']);
+});
+
 test('a skipped lead who is then called from a list counts as done, once', () => {
   const skipping = { ...round, skippedIds: ['meera', 'dev'] };
 

@@ -27,16 +27,19 @@ interface Situation {
   toCall: readonly Lead[];
   /** The lead whose call, or the sheet after it, is under way. */
   inContactId: string | null;
+  /** Whether a lead that has had its turn needs another, as when its retry has fallen due. */
+  isDueAgain?(lead: Lead): boolean;
 }
 
 export function callProgress(
   { startedAt, skippedIds, dialledId }: CallRound,
-  { leads, toCall, inContactId }: Situation,
+  { leads, toCall, inContactId, isDueAgain }: Situation,
 ): RoundProgress {
   // Logging a call would end the lead's turn, but its next date is still to be asked.
   const held = leads.filter(({ id }) => id === inContactId && id === dialledId);
   const isHeld = (lead: Lead) => lead.id === held[0]?.id;
-  const isDone = (lead: Lead) => (lead.lastContactAt ?? 0) >= startedAt && !isHeld(lead);
+  const isDone = (lead: Lead) =>
+    (lead.lastContactAt ?? 0) >= startedAt && !isHeld(lead) && !isDueAgain?.(lead);
   const skipped = new Set(skippedIds);
 
   const uncalled = toCall.filter(lead => !isDone(lead) && !isHeld(lead));

@@ -1,3 +1,4 @@
+import { rememberingMap } from '../leads/remembering';
 import type { Lead } from '../model/lead';
 import type { CustomField } from '../model/workspace';
 import { fold, numbersIn } from './fold';
@@ -21,7 +22,12 @@ export interface PreparedLead extends PreparedText {
 const byLead = new WeakMap<Lead, PreparedLead>();
 const byNotes = new WeakMap<readonly string[], PreparedText>();
 
-let lastList: { leads: readonly Lead[]; fieldIds: string; prepared: PreparedLead[] } | undefined;
+interface ListPreparer {
+  fieldIds: string;
+  prepare(leads: readonly Lead[]): readonly PreparedLead[];
+}
+
+let lastPreparer: ListPreparer | undefined;
 
 export function prepareText(raw: string): PreparedText {
   const text = fold(raw);
@@ -56,21 +62,11 @@ export function leadPreparer(customFields: readonly CustomField[]) {
 export function prepareLeads(
   leads: readonly Lead[],
   customFields: readonly CustomField[],
-): PreparedLead[] {
+): readonly PreparedLead[] {
   const fieldIds = idsOf(customFields);
-  const { leads: before = [], prepared: known = [] } =
-    lastList?.fieldIds === fieldIds ? lastList : {};
-  if (before === leads) return known;
-
-  // A list is mostly the last one with a lead or two moved. Walking both in step saves looking each up.
-  const prepare = leadPreparer(customFields);
-  let place = 0;
-  const prepared = leads.map(lead => {
-    if (before[place] !== lead && before[place + 1] === lead) place++;
-    return (before[place] === lead && known[place++]) || prepare(lead);
-  });
-  lastList = { leads, fieldIds, prepared };
-  return prepared;
+  if (lastPreparer?.fieldIds !== fieldIds)
+    lastPreparer = { fieldIds, prepare: rememberingMap(leadPreparer(customFields)) };
+  return lastPreparer.prepare(leads);
 }
 
 function idsOf(fields: readonly CustomField[]): string {

@@ -52,9 +52,13 @@ function rankerFor(term: Term, scope: SearchScope): Ranker {
   scope.notes.forEach((notes, leadId) => holds(prepareNotes(notes)) && noted.add(leadId));
   const isNoted = noted.size > 0;
 
-  if (term.within === 'numbers')
-    return each => (holds(each) || (isNoted && noted.has(each.lead.id)) ? ELSEWHERE : ABSENT);
-  const { sought } = term;
+  const { sought, phoneStart } = term;
+  if (term.within === 'numbers') {
+    return each => {
+      if (each.numbers.includes(sought) || (phoneStart !== null && holds(each))) return ELSEWHERE;
+      return isNoted && noted.has(each.lead.id) ? ELSEWHERE : ABSENT;
+    };
+  }
   return each => {
     const at = each.text.indexOf(sought);
     if (at !== -1) return at < each.nameLength ? IN_NAME : ELSEWHERE;

@@ -79,7 +79,7 @@ export async function commitEnquiries(
     for (const activity of activities) batch.create(data.activities.doc(activity.id), activity);
     if (stageChange) {
       batch.create(data.stageChanges.doc(stageChange.id), stageChange);
-      locks.take(batch, placement.enquiry.fields, now);
+      locks.take(batch, lead, now);
     }
 
     const owner = owners.get(lead.ownerId);

@@ -14,10 +14,12 @@ import type { WorkspaceData } from '../core/workspaceData';
 export async function readContactLocks(data: WorkspaceData, contacts: readonly Contact[]) {
   const locks = recordsIn<{ id: string; expiresAt: number }>(data.workspace, 'contactLocks');
   const idsOf = (contact: Contact) => addressesOf(contact).map(address => derivedId(address));
-  const existing = byId(await readExisting(locks, contacts.flatMap(idsOf)));
+  const readIds = contacts.flatMap(idsOf);
+  const existing = byId(await readExisting(locks, readIds));
   const taken = new Set<string>();
 
   return {
+    /** A returning client's new deal can hold addresses that no enquiry gave. Their locks are taken unread. */
     take(batch: WriteBatch, contact: Contact, now: number) {
       const expiresAt = now + HOUR;
       for (const id of idsOf(contact).filter(each => !taken.has(each))) {
@@ -25,7 +27,8 @@ export async function readContactLocks(data: WorkspaceData, contacts: readonly C
         const lock = existing.get(id);
         if (lock)
           batch.update(lock.ref, stored({ expiresAt }), { lastUpdateTime: lock.updateTime });
-        else batch.create(locks.doc(id), { id, expiresAt });
+        else if (readIds.includes(id)) batch.create(locks.doc(id), { id, expiresAt });
+        else batch.set(locks.doc(id), { id, expiresAt });
       }
     },
   };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isAwaitingContact, isOverdue } from '../../../domain/leads/followUp';
 import type { Lead } from '../../../domain/model/lead';
 import { callListOf } from '../../../domain/rounds/callList';
 import { callProgress, newCallRound, withDialled } from '../../../domain/rounds/callRound';
@@ -25,12 +26,15 @@ export function TodaysRoundScreen() {
   const now = useNow();
   const agenda = useScreenSelector(state => selectOverview(state, now));
   const due = useMemo(() => callListOf(agenda, me.id), [agenda, me.id]);
+  const isDueAgain = (lead: Lead) => isAwaitingContact(lead) || isOverdue(lead, now);
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => store.dispatch(todaysRound.set(null))),
     [navigation, store],
   );
-  return <Calls title={t('home.workThrough')} kept={todaysRound} due={due} />;
+  return (
+    <Calls title={t('home.workThrough')} kept={todaysRound} due={due} isDueAgain={isDueAgain} />
+  );
 }
 
 export function ListRoundScreen() {
@@ -43,9 +47,10 @@ interface Props {
   kept: typeof listRound;
   /** Who is to be called, if not the leads that the round began with. */
   due?: readonly Lead[];
+  isDueAgain?(lead: Lead): boolean;
 }
 
-function Calls({ title, kept, due }: Props) {
+function Calls({ title, kept, due, isDueAgain }: Props) {
   const { t } = useTranslation();
   const { store } = useSession();
   const contact = useContact();
@@ -53,7 +58,7 @@ function Calls({ title, kept, due }: Props) {
   const [untouched] = useState(() => newCallRound([], selectTrueTime(store.getState())));
   const round = useStoreSelector(kept.select) ?? untouched;
   const leads = useLeadsWithIds(round.leadIds);
-  const progress = callProgress(round, { leads, toCall: due ?? leads, inContactId });
+  const progress = callProgress(round, { leads, toCall: due ?? leads, inContactId, isDueAgain });
   const { done: called, skipped } = progress;
   const [lead] = progress.waiting;
   const skipOnly = (skippedIds: string[]) => store.dispatch(kept.set({ ...round, skippedIds }));

@@ -7,12 +7,24 @@ import { leadsReceived } from '../leads';
 import { opDiscarded, opQueued } from '../queue';
 import { rootReducer } from '../rootReducer';
 import { selectLeads } from './leads';
+import { selectOwnLeads } from './views';
 
 const me = { id: 'priya', displayName: 'Priya', active: true };
 const SIGNING_IN = [
   accountReceived({ me, members: [me], workspace: { id: 'team' }, stages: STARTING_STAGES }),
   ownersChanged(['priya']),
 ];
+
+test('the leads that remind a member leave out a colleague’s', () => {
+  const state = [
+    ...SIGNING_IN,
+    ownersChanged(['priya', 'rohan']),
+    leadsReceived([aLead({ id: 'own' }), aLead({ id: 'other', ownerId: 'rohan' })]),
+  ].reduce(rootReducer, undefined);
+
+  expect(selectLeads(state)).toHaveLength(2);
+  expect(selectOwnLeads(state)).toMatchObject([{ id: 'own' }]);
+});
 
 function actionFor([kind, leadId, earlier], index) {
   const time = index + 1;

@@ -1,5 +1,5 @@
 import { chunksOf } from '../../../domain/lists';
-import { leadPreparer, prepareNotes } from '../../../domain/search/prepared';
+import { leadPreparer, prepareLeads, prepareNotes } from '../../../domain/search/prepared';
 import type { RootState } from '../rootReducer';
 import { relationIndexOf } from './people';
 import { selectSearchScope } from './search';
@@ -12,10 +12,13 @@ export function warmUpSteps(state: RootState): (() => unknown)[] {
   const { customFields, notes } = selectSearchScope(state);
   const inSteps = <T>(items: readonly T[], prepare: (item: T) => unknown) =>
     chunksOf(items, LEADS_PER_STEP).map(chunk => () => chunk.forEach(item => prepare(item)));
+  // Held in the order that a search reads them, so that the collector leaves them side by side.
+  const inOrder: unknown[] = [];
+  const prepareLead = leadPreparer(customFields);
   return [
     ...shards.map(shard => () => relationIndexOf(shard)),
-    // In the order that a search reads them, so that they lie side by side in memory.
-    ...inSteps(newestFirst, leadPreparer(customFields)),
+    ...inSteps(newestFirst, lead => inOrder.push(prepareLead(lead))),
+    () => prepareLeads(newestFirst, customFields),
     ...inSteps([...notes.values()], prepareNotes),
   ];
 }
