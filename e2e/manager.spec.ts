@@ -13,7 +13,7 @@ test('a Manager sets an Agent’s target and leave, and opens the team’s day',
   await phone.signIn(demo.manager);
   await phone.control(/^Calls, Priya Nair/).scrollIntoViewIfNeeded();
   await phone.tap(/^Priya Nair/);
-  await phone.tap('Set a target');
+  await phone.tap('Change the target');
   await phone.type('Value to win each month', '2 Cr');
   await phone.photograph('team-target-sheet');
   await phone.tap('Save');
@@ -60,7 +60,7 @@ test('an Admin merges a clash, reads the log and tries a rule', async ({
   const { name, phone: number } = (await readAll(data.leads.where('ownerId', '==', owner.id))).find(
     lead => lead.phone && lead.stageId === 'contact',
   );
-  const actor = { data, member: saver };
+  const actor = { data, member: saver, user: { uid: saver.id, auth_time: 0 } };
   await receiveOp(services, actor, {
     id: randomUUID(),
     workspaceId: data.id,

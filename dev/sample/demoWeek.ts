@@ -6,9 +6,8 @@ import { newTask, type Task } from '../../domain/model/task';
 import { newActivity, type Activity, type StageChange } from '../../domain/model/timeline';
 import { firstOpenStage, type Stage } from '../../domain/model/workspace';
 import { DAY, HOUR, MINUTE } from '../../domain/time';
+import { midnightBefore } from './india';
 import { createRandom, type Random } from './random';
-
-const INDIA_OFFSET = 5.5 * HOUR;
 
 const FIRST_CALLS = [
   { outcome: 'interested', summary: 'Wants a 2 BHK near the metro, ready to move in.' },
@@ -110,8 +109,4 @@ function inWorkingHours(time: number): number {
   const morning = midnight + 10 * HOUR + (time % HOUR);
   if (time < midnight + 10 * HOUR) return morning;
   return time < midnight + 20 * HOUR ? time : morning + DAY;
-}
-
-function midnightBefore(time: number): number {
-  return time - ((time + INDIA_OFFSET) % DAY);
 }

@@ -6,6 +6,7 @@ import { LOST_REASONS } from '../../domain/leads/lostReasons';
 import type { Lead } from '../../domain/model/lead';
 import { firstOpenStage, type Stage } from '../../domain/model/workspace';
 import { DAY, HOUR, MINUTE } from '../../domain/time';
+import { midnightBefore } from './india';
 import { createRandom, type Random } from './random';
 
 const FIRST_NAMES =
@@ -90,7 +91,8 @@ function sampleFields(
   const name = `${random.pick(FIRST_NAMES)} ${random.pick(LAST_NAMES)}`;
   const { city, areas } = random.pick(PLACES);
   const inDays = (min: number, max: number) => dayjs(now + random.between(min, max) * DAY);
-  const followUp = () => inDays(-1, 8).hour(random.between(10, 19)).startOf('hour').valueOf();
+  const followUp = () =>
+    midnightBefore(now) + random.between(-1, 8) * DAY + random.between(10, 19) * HOUR;
 
   return {
     ...BLANK_FIELDS,
