@@ -7,6 +7,7 @@ import { Refusal } from '../../domain/refusal';
 import { readLeaderboard } from '../../domain/reports/calls';
 import { deleteStage, restoreLead, saveStage } from '../../domain/setup/calls';
 import { readAll } from '../../functions/src/core/records';
+import { upgradeLead } from '../../functions/src/upgrade/upgradeLead';
 import { createFormatOneTeam } from '../support/formatOne';
 import { at } from '../support/samples';
 import { callAs } from '../support/server';
@@ -86,6 +87,8 @@ test('no reassignment, handover, stage edit or undone move changes an earlier mo
       await team.addLead({ ...rohans, stageId: 'won', wonAt: at('2026-11-30 23:50') });
 
       for (const step of steps) await take(team, step);
+      // 1.0 had already moved this win to Rohan. The job gives it back, however late it comes.
+      await upgradeLead(team.data, 'wonThenReassigned');
 
       const rows = await callAs(team.admin, readLeaderboard, NOVEMBER);
       expect(rows.filter(row => row.won > 0)).toMatchObject([
