@@ -47,7 +47,9 @@ describe('Hindi chosen in Settings', () => {
       dueAt: Date.now(),
     });
 
-    await eventually(async () => expect(await titlesPushedTo(agent)).toEqual(['Asha Deshpande ने नया काम दिया']));
+    await eventually(async () =>
+      expect(await titlesPushedTo(agent)).toEqual(['Asha Deshpande ने नया काम दिया']),
+    );
   });
 });
 
