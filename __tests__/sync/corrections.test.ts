@@ -116,16 +116,27 @@ describe.each(['online', 'offline'])('%s', mode => {
   });
 });
 
-test('a move that was sent just before the signal went is undone on screen at once', async () => {
-  const phone = await syncedPhone(team.agent);
-  const move = { leadId: lead.id, fromStageId: 'contact', toStageId: 'lost' };
-  const stageChangeId = await phone.save('moveLead', move);
-  await phone.synced();
-  phone.goOffline();
+describe('a move that was sent just before the signal went', () => {
+  let phone;
 
-  await phone.save('undoMove', { leadId: lead.id, stageChangeId, toStageId: 'contact' });
+  beforeEach(async () => {
+    phone = await syncedPhone(team.agent);
+    const move = { leadId: lead.id, fromStageId: 'contact', toStageId: 'lost' };
+    const stageChangeId = await phone.save('moveLead', move);
+    await phone.synced();
+    phone.goOffline();
+    await phone.save('undoMove', { leadId: lead.id, stageChangeId, toStageId: 'contact' });
+  });
 
-  expect(phone.lead(lead.id)).toMatchObject({ stageId: 'contact', status: 'hot' });
+  test('is undone on screen at once', () => {
+    expect(phone.lead(lead.id)).toMatchObject({ stageId: 'contact', status: 'hot' });
+  });
+
+  test('is still undone after a restart, before any history has been read', async () => {
+    await phone.restart();
+
+    expect(phone.lead(lead.id)).toMatchObject({ stageId: 'contact', status: 'hot' });
+  });
 });
 
 test('a task that followed its lead leaves its former assignee’s phone', async () => {

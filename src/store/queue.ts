@@ -1,4 +1,5 @@
 import { createAction, type Action } from '@reduxjs/toolkit';
+import type { StageChange } from '../../domain/model/timeline';
 import { withLastWord } from '../../domain/ops/lastWord';
 import type { Op } from '../../domain/ops/op';
 import type { RefusalReason } from '../../domain/refusal';
@@ -13,6 +14,8 @@ export type PendingOp = Op & {
   position: number;
   /** The lead's name or the task's title, for when the phone no longer has either. */
   subject: string;
+  /** The move that an undo takes back, so that the undo shows even while the phone lacks that history. */
+  undoneMove?: StageChange;
   tries: number;
   crashes: number;
   /** Set while the op is put aside for the member to retry or discard. */
@@ -21,7 +24,9 @@ export type PendingOp = Op & {
 
 export type QueueState = Shards<PendingOp>;
 
-export const opQueued = createAction<{ op: Op; subject: string }>('queue/queued');
+type Queued = { op: Op } & Pick<PendingOp, 'subject' | 'undoneMove'>;
+
+export const opQueued = createAction<Queued>('queue/queued');
 export const opFailed = createAction<{ id: string; hasCrashed: boolean }>('queue/failed');
 export const opRefused = createAction<{ id: string; refusal: RefusalReason }>('queue/refused');
 export const opRetried = createAction<string>('queue/retried');
@@ -60,8 +65,8 @@ export function inQueueOrder(queue: QueueState): PendingOp[] {
 
 export function queueReducer(queue: QueueState = [], action: Action): QueueState {
   if (opQueued.match(action)) {
-    const { op, subject } = action.payload;
-    const queued = { ...op, ...UNTRIED, retries: 0, subject, position: nextPosition(queue) };
+    const { op, ...context } = action.payload;
+    const queued = { ...op, ...context, ...UNTRIED, retries: 0, position: nextPosition(queue) };
     const longer = put(queue, [queued]);
     const { all, waiting, ...rest } = orderOf(queue);
     orders.set(longer, { ...rest, all: all.concat(queued), waiting: waiting.concat(queued) });

@@ -8,6 +8,7 @@ import { opDiscarded, opQueued } from '../store/queue';
 import type { RootState } from '../store/rootReducer';
 import { selectLead } from '../store/selectors/leads';
 import { selectPreview } from '../store/selectors/pending';
+import { selectTimeline } from '../store/selectors/timeline';
 import { findIn } from '../store/shards';
 import { newId } from '../utils/newId';
 import type { Sender } from './sender';
@@ -29,7 +30,8 @@ export async function saveChanges(
 
   for (const op of ops) {
     sender.unstoredIds.add(op.id);
-    store.dispatch(opQueued({ op, subject: subjectOf(op, store.getState()) }));
+    const state = store.getState();
+    store.dispatch(opQueued({ op, subject: subjectOf(op, state), ...moveUndoneBy(op, state) }));
   }
   try {
     await flush();
@@ -53,6 +55,12 @@ function withSighting(change: Change, state: RootState): Change {
 /** The change as it will read after a restart: valid, and with no undefined fields. */
 function asStored(change: Change): Change {
   return changeSchema.parse(wellFormed(JSON.parse(JSON.stringify(change))));
+}
+
+function moveUndoneBy({ op, payload }: Change, state: RootState) {
+  if (op !== 'undoMove') return {};
+  const { stageChanges } = selectTimeline(state, payload.leadId);
+  return { undoneMove: stageChanges.find(({ id }) => id === payload.stageChangeId) };
 }
 
 function subjectOf({ op, payload }: Change, state: RootState): string {

@@ -64,8 +64,10 @@ function documentsFor(op: PendingOp, preview: Preview, held: Held): OpDocuments 
   if (ids.fromStage) found.fromStage = team.stagesById.get(ids.fromStage);
   if (ids.recipient) found.recipient = team.membersById.get(ids.recipient);
   if (ids.activity) found.activity = timeline().activities.find(({ id }) => id === ids.activity);
-  if (ids.stageChange)
-    found.stageChange = timeline().stageChanges.find(({ id }) => id === ids.stageChange);
+  if (ids.stageChange) {
+    found.stageChange =
+      timeline().stageChanges.find(({ id }) => id === ids.stageChange) ?? op.undoneMove;
+  }
   if (ids.task && preview.tasks.get(ids.task) !== null) {
     found.task =
       preview.tasks.get(ids.task) ??
