@@ -7,6 +7,9 @@ import { eventually } from '../support/eventually';
 
 // What must hold once every phone has caught up. Each check takes what `readEnding` gives.
 
+/** When the emulator garbles a frame, Firestore waits for up to 90 seconds before it listens again. */
+const LONGEST_RECONNECTION = 100_000;
+
 const idsOf = records => [...records].map(record => record.id).sort();
 
 /** `saved` is every op that a phone said was saved, in order, each with its phone. */
@@ -161,11 +164,11 @@ export async function expectNothingLeaked({ phones, leads, members }) {
     const visible = [...leads.values()].filter(
       lead => lead.deletedAt === null && oversees(member, lead.ownerId),
     );
-    await eventually(() =>
+    const expectSameLeads = () =>
       expect(Object.fromEntries(comparable(phone.leads()))).toEqual(
         Object.fromEntries(comparable(visible)),
-      ),
-    );
+      );
+    await eventually(expectSameLeads, LONGEST_RECONNECTION);
 
     phone.goOffline();
     await phone.restart();
