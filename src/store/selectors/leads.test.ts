@@ -26,6 +26,37 @@ test('the leads that remind a member leave out a colleague’s', () => {
   expect(selectOwnLeads(state)).toMatchObject([{ id: 'own' }]);
 });
 
+describe('once Demo is deleted', () => {
+  function stageShown(heldIn, moves) {
+    const queued = moves.map(([fromStageId, toStageId]) => {
+      const payload = { leadId: 'lead', fromStageId, toStageId };
+      return opQueued({
+        op: { id: toStageId, workspaceId: 'team', createdAt: 1, op: 'moveLead', payload },
+      });
+    });
+    const state = [
+      ...SIGNING_IN,
+      leadsReceived([aLead({ id: 'lead', stageId: heldIn })]),
+      ...queued,
+      accountReceived({ stages: STARTING_STAGES.filter(stage => stage.id !== 'demo') }),
+    ].reduce(rootReducer, undefined);
+    return selectLeads(state)[0].stageId;
+  }
+
+  test('unsent moves through it still show where they end', () => {
+    const moves = [
+      ['contact', 'demo'],
+      ['demo', 'lost'],
+    ];
+
+    expect(stageShown('contact', moves)).toBe('lost');
+  });
+
+  test('an unsent move out of it still shows, though the deletion put the lead elsewhere', () => {
+    expect(stageShown('negotiation', [['demo', 'won']])).toBe('won');
+  });
+});
+
 function actionFor([kind, leadId, earlier], index) {
   const time = index + 1;
   const queued = (op, payload) =>

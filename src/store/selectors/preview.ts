@@ -116,9 +116,15 @@ function outcomeOf(op: PendingOp, actorId: string, documents: OpDocuments): OpOu
 /** An op that cannot apply here shows nothing. It is still sent, and the server's refusal is shown. */
 function outcomeUnlessRefused(op: PendingOp, actorId: string, documents: OpDocuments): OpOutcome {
   try {
-    return applyOp(op, actorId, documents);
+    return applyOp(withStageDeletionsAllowedFor(op, documents), actorId, documents);
   } catch (error) {
     if (error instanceof Refusal) return {};
     throw error;
   }
+}
+
+/** As on the server, a move out of a stage that is gone starts from wherever the lead is now. */
+function withStageDeletionsAllowedFor(op: PendingOp, { lead, fromStage }: OpDocuments): PendingOp {
+  if (op.op !== 'moveLead' || !lead || fromStage) return op;
+  return { ...op, payload: { ...op.payload, fromStageId: lead.stageId } };
 }
