@@ -1,10 +1,10 @@
-import { callAs, createTeam, createWorkspace, refusal } from '../../../__tests__/support/server';
 import {
   deleteQuickMessage,
   QUICK_MESSAGE_LIMITS,
   saveQuickMessage,
-} from '../../../domain/quickMessages/calls';
-import { readWorkspace } from '../core/workspaceData';
+} from '../../domain/quickMessages/calls';
+import { readWorkspace } from '../../functions/src/core/workspaceData';
+import { callAs, createTeam, createWorkspace, refusal } from '../support/server';
 
 const message = (id, body = 'Hi {name}') => ({
   id,
