@@ -8,6 +8,7 @@ const UNCOMPILED = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@firebase/firestore',
   '@gorhom',
   '@notifee',
   '@shopify',
@@ -22,7 +23,7 @@ const UNCOMPILED = [
 const shared = {
   resolver: '<rootDir>/__tests__/support/resolver.js',
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
-  setupFiles: ['<rootDir>/__tests__/support/freshConnections.js'],
+  setupFiles: ['<rootDir>/__tests__/support/phoneNetwork.js'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/firestoreLog.js'],
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')})/)`],
 };

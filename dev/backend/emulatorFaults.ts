@@ -3,9 +3,10 @@ import { PORT_OFFSET } from '../ports';
 
 /**
  * Two faults of the Firestore emulator, and of no real project. It can fail a commit when it
- * notifies a listener that has just closed, and it can garble a frame of its gRPC stream.
+ * notifies a listener that has just closed. And when a transaction's query has waited too
+ * long for a lock, it answers with an error after which the SDK does not try again.
  */
-const KNOWN_FAULT = /\b2 UNKNOWN\b|message larger than max|Response message parsing error/;
+const KNOWN_FAULT = /\b2 UNKNOWN\b|Transaction is invalid or closed/;
 
 /** The time of each, a line to a fault. Several processes add to it. */
 const RECORD = `build/emulator-faults-${PORT_OFFSET}.log`;
