@@ -9,7 +9,7 @@ import { readAll } from '../../functions/src/core/records';
 import { enrolmentsIn } from '../../functions/src/sequences/collections';
 import { sendDueSteps } from '../../functions/src/sequences/sendDueSteps';
 import { onStageChange } from '../../functions/src/triggers/onStageChange';
-import { takeBackMove } from '../../functions/src/triggers/takeBackMove';
+import { takeBack } from '../../functions/src/triggers/takeBack';
 import { eventually } from '../support/eventually';
 import { callAs, createWorkspace, services } from '../support/server';
 
@@ -123,7 +123,7 @@ export async function move({ data, admin, change, readLead }, { id: leadId }, to
   async function undo() {
     const ids = { leadId, stageChangeId: stageChange.id };
     await change(admin, 'undoMove', { ...ids, toStageId: fromStageId });
-    await takeBackMove(services, data, ids);
+    await takeBack(services, data, leadId, stageChange.id);
   }
   return { id: stageChange.id, undo, hearAgain: () => onStageChange(services, created) };
 }

@@ -1,10 +1,13 @@
 import { uniqueEmail } from '../../dev/sample/people';
+import { statusChanges } from '../../domain/leads/moves';
+import { changesToUndo } from '../../domain/leads/undo';
+import { submitOp } from '../../domain/ops/calls';
 import { DAY } from '../../domain/time';
 import { readAll } from '../../functions/src/core/records';
 import { stopForReply } from '../../functions/src/sequences/stop';
-import { takeBackMove } from '../../functions/src/triggers/takeBackMove';
+import { takeBack } from '../../functions/src/triggers/takeBack';
 import { deliveriesIn } from '../../functions/src/webhooks/collections';
-import { createWorkspace, services, takeTurnsOn } from '../support/server';
+import { callAs, createWorkspace, services, takeTurnsOn } from '../support/server';
 import {
   addSequence,
   addTrigger,
@@ -63,7 +66,7 @@ describe('undoing a move into a trigger’s stage', () => {
   test('takes nothing back while the move stands', async () => {
     await addTaskTrigger();
     const { id: stageChangeId } = await move(workspace, lead);
-    await takeBackMove(services, workspace.data, { leadId: lead.id, stageChangeId });
+    await takeBack(services, workspace.data, lead.id, stageChangeId);
 
     expect(await tasks()).toHaveLength(1);
   });
@@ -115,6 +118,37 @@ describe.each(['won', 'lost'])('undoing a move to %s', stageId => {
     const { undo } = await move(workspace, workspace.lead, stageId);
     await stopForReply(services, workspace.data, workspace.lead.id, Date.now());
     await undo();
+
+    expect(await workspace.enrolment()).toMatchObject({ status: 'stopped' });
+  });
+});
+
+describe('a sequence that a status of Lost stopped', () => {
+  let workspace, loss;
+  const send = (id, [change]) =>
+    callAs(workspace.admin, submitOp, {
+      ...change,
+      id,
+      workspaceId: workspace.data.id,
+      createdAt: Date.now(),
+    });
+
+  beforeEach(async () => {
+    workspace = await withEnrolledLead();
+    await runSequences();
+    loss = statusChanges(workspace.lead, 'lost');
+    await send('loss', loss);
+  });
+
+  test('goes on where it was after Undo', async () => {
+    await send('undo', changesToUndo(loss, ['loss']));
+    await runSequences(3 * DAY);
+
+    expect(await subjectsTo(workspace.lead)).toEqual(['First', 'Second']);
+  });
+
+  test('stays stopped when the lead is later given another status', async () => {
+    await send('revival', statusChanges(await workspace.readLead(workspace.lead.id), 'hot'));
 
     expect(await workspace.enrolment()).toMatchObject({ status: 'stopped' });
   });

@@ -14,7 +14,7 @@ function oppositeOf(change: Change | undefined, opId: string): Change | undefine
       return { op: 'undoMove', payload: { leadId, stageChangeId: opId, toStageId: fromStageId } };
     }
     case 'editLead':
-      return { op: 'editLead', payload: reversed(change.payload) };
+      return { op: 'editLead', payload: { ...reversed(change.payload), undoes: opId } };
     case 'editTask':
       return { op: 'editTask', payload: reversed(change.payload) };
     case 'createTask': {

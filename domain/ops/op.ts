@@ -68,6 +68,8 @@ export const changeSchema = z.discriminatedUnion('op', [
     leadId,
     before: leadEditSchema,
     after: leadEditSchema,
+    /** The id of the edit that this one takes back. */
+    undoes: idSchema.nullish(),
     recheck: recheckSchema,
   }),
   change('moveLead', {
@@ -102,7 +104,13 @@ export const changeSchema = z.discriminatedUnion('op', [
   change('editActivity', { leadId, activityId: idSchema, ...activityDetailsSchema.shape }),
   change('removeActivity', { leadId, activityId: idSchema }),
   change('createTask', { ...taskTarget, ...taskFieldsSchema.shape, assigneeId: idSchema }),
-  change('editTask', { ...taskTarget, before: taskEditSchema, after: taskEditSchema }),
+  change('editTask', {
+    ...taskTarget,
+    before: taskEditSchema,
+    after: taskEditSchema,
+    /** When a reopened task had been done. Undoing the reopening puts that back. */
+    wasDoneAt: timeSchema.nullish(),
+  }),
   change('reassignTask', { ...taskTarget, fromAssigneeId: idSchema, toAssigneeId: idSchema }),
   change('deleteTask', taskTarget),
 ]);

@@ -17,9 +17,9 @@ export function isOwnWrite(
     case 'correctWonDate':
     case 'reassignTask':
       return false;
-    // The server stops a lost lead's sequences.
+    // The server stops a lost lead's sequences, and resumes them on Undo.
     case 'editLead':
-      return payload.after.status !== 'lost';
+      return payload.before.status !== 'lost' && payload.after.status !== 'lost';
     // The server alerts those who are mentioned, and the giver of a task.
     case 'logActivity':
       return !payload.mentionIds?.length;

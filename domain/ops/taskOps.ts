@@ -30,8 +30,9 @@ export function editTask(
   const task = existingTask(documents);
   const { accepted, conflicts } = reconcile(task, payload.before, payload.after);
   const edited = { ...task, ...accepted };
+  const doneAt = task.doneAt ?? Math.min(payload.wasDoneAt ?? createdAt, createdAt);
   return {
-    task: { ...edited, doneAt: edited.done ? (task.doneAt ?? createdAt) : null },
+    task: { ...edited, doneAt: edited.done ? doneAt : null },
     conflicts,
     ...itsLeadRevised(task, documents, createdAt),
   };

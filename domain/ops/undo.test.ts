@@ -2,6 +2,7 @@ import { aLead, stage } from '../../__tests__/support/samples';
 import { isOverdue } from '../leads/followUp';
 import { statusChanges } from '../leads/moves';
 import { changesToUndo } from '../leads/undo';
+import { changeToTick } from '../tasks/draft';
 import { applyOp } from './applyOp';
 
 const apply = (op, payload, documents, { id = 'op', createdAt = 5000, by = 'priya' } = {}) =>
@@ -100,6 +101,21 @@ test('undoing the status Lost brings back the follow-up and the wait for an answ
   );
 
   expect(withoutRevision(restored)).toEqual(withoutRevision(waiting));
+});
+
+describe('a task that was done, and then reopened', () => {
+  const done = { id: 'task', leadId: null, done: true, doneAt: 1000 };
+  const reopening = changeToTick(done, false);
+  const changed = (task, { op, payload }) => apply(op, payload, { task }).task;
+  const reopened = changed(done, reopening);
+
+  test('has its first completion time again after Undo', () => {
+    expect(changesToUndo([reopening], ['op']).reduce(changed, reopened)).toEqual(done);
+  });
+
+  test('has a new completion time when it is ticked again', () => {
+    expect(changed(reopened, changeToTick(reopened, true)).doneAt).toBe(5000);
+  });
 });
 
 describe('removing an entry', () => {

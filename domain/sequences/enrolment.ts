@@ -36,9 +36,9 @@ export interface Enrolment {
   heldBy: Hold | null;
   /** A member chose to send it to an address that had had it before. */
   isRepeat: boolean;
-  /** The stage changes that began and stopped it. Undoing one takes that back. */
+  /** The move that began it, and the move or status edit that stopped it. Undoing one takes that back. */
   begunByMoveId: string | null;
-  stoppedByMoveId: string | null;
+  stoppedByChangeId: string | null;
 }
 
 /** However a sequence is edited, a lead gets the steps it has not had, in their present order. */

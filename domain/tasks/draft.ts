@@ -47,7 +47,12 @@ function changesToEdit(draft: TaskDraft, task: Task): Change[] {
 export function changeToTick(task: Task, done: boolean): Change {
   return {
     op: 'editTask',
-    payload: { ...targetOf(task), before: { done: !done }, after: { done } },
+    payload: {
+      ...targetOf(task),
+      before: { done: !done },
+      after: { done },
+      wasDoneAt: task.doneAt,
+    },
   };
 }
 

@@ -139,7 +139,7 @@ function starting(leadId: string, start: Start): EnrolmentChange {
     heldBy: null,
     isRepeat: start.again,
     begunByMoveId: start.moveId,
-    stoppedByMoveId: null,
+    stoppedByChangeId: null,
   };
   return {
     enrolment: scheduled(fresh, sequence, hours),

@@ -26,25 +26,25 @@ export function stopForMove(
     if (earlier.length === 0) return;
     if (!(await transaction.get(data.stageChanges.doc(move.id))).exists) return;
     const changes = earlier.map(enrolment =>
-      stopping({ ...enrolment, stoppedByMoveId: move.id }, reason, clock()),
+      stopping({ ...enrolment, stoppedByChangeId: move.id }, reason, clock()),
     );
     writeChanges(transaction, data, changes);
   });
 }
 
 /**
- * Resumes the sequences that an undone move stopped, and ends those that it began.
+ * Resumes the sequences that an undone change stopped, and ends those that it began.
  * One that has sent nothing leaves no trace. It reads before it writes.
  */
 export async function takeBackEnrolments(
   transaction: Transaction,
   data: WorkspaceData,
-  { lead, moveId, now }: { lead: Lead; moveId: string; now: number },
+  { lead, changeId, now }: { lead: Lead; changeId: string; now: number },
 ): Promise<void> {
   const { docs } = await transaction.get(enrolmentsOfLead(data, lead.id));
   const affected = docs
     .map(each => each.data())
-    .filter(each => each.begunByMoveId === moveId || each.stoppedByMoveId === moveId);
+    .filter(each => each.begunByMoveId === changeId || each.stoppedByChangeId === changeId);
   if (affected.length === 0) return;
   const sequenceIds = affected.map(({ sequenceId }) => sequenceId);
   const [hours, sequences] = await Promise.all([
@@ -56,7 +56,7 @@ export async function takeBackEnrolments(
   for (const enrolment of affected) {
     const { status, passedStepIds, claimedStepId } = enrolment;
     const sequence = sequences.get(enrolment.sequenceId)?.data();
-    if (enrolment.stoppedByMoveId === moveId) {
+    if (enrolment.stoppedByChangeId === changeId) {
       if (sequence && !barTo(lead, false))
         changes.push(restoring(enrolment, { sequence, hours, byMemberId: null, now }));
     } else if (status === 'active' && passedStepIds.length === 0 && claimedStepId === null) {
@@ -73,5 +73,5 @@ export async function takeBackEnrolments(
 /** One whose step had failed waits for a member to resume it. */
 function restoring(enrolment: Enrolment, occasion: Occasion): EnrolmentChange {
   if (enrolment.failures === 0) return resuming(enrolment, occasion);
-  return quietly(enrolment, { status: 'failed', stopReason: null, stoppedByMoveId: null });
+  return quietly(enrolment, { status: 'failed', stopReason: null, stoppedByChangeId: null });
 }

@@ -26,7 +26,7 @@ export function resuming(
     ...enrolment,
     status: 'active',
     stopReason: null,
-    stoppedByMoveId: null,
+    stoppedByChangeId: null,
     failures: 0,
   };
   return {

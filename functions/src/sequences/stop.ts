@@ -28,11 +28,12 @@ export async function stopEnrolments(
   );
 }
 
-/** Stops the sequences of those of the leads that are now won, lost or deleted. */
+/** Stops the sequences of those of the leads that are now won, lost or deleted. `editId` is the op that set a status of Lost. */
 export async function stopClosedEnrolments(
   { clock }: Services,
   data: WorkspaceData,
   leadIds: readonly string[],
+  editId: string | null = null,
 ): Promise<void> {
   for (const ids of chunksOf(leadIds, VALUES_PER_QUERY)) {
     const enrolments = await readAll(enrolmentsIn(data).where('leadId', 'in', ids));
@@ -42,7 +43,7 @@ export async function stopClosedEnrolments(
     await changeEnrolments(data, unfinished, enrolment => {
       const lead = leads.get(enrolment.leadId)?.data();
       const bar = lead && isUnfinished(enrolment) && barTo(lead, false);
-      return bar ? stoppingAtBar(enrolment, lead, bar, clock()) : null;
+      return bar ? stoppingAtBar(enrolment, lead, bar, clock(), editId) : null;
     });
   }
 }
@@ -58,11 +59,11 @@ export async function stopForReply(
   repliedAt: number,
 ): Promise<void> {
   await changeEnrolments(data, await readAll(enrolmentsOfLead(data, leadId)), enrolment => {
-    const { enrolledAt, stopReason, stoppedByMoveId } = enrolment;
+    const { enrolledAt, stopReason, stoppedByChangeId } = enrolment;
     if (enrolledAt > repliedAt) return null;
     if (isUnfinished(enrolment)) return stopping(enrolment, 'replied', clock());
     if (stopReason === 'moveUndone') return quietly(enrolment, { stopReason: 'replied' });
-    return stoppedByMoveId === null ? null : quietly(enrolment, { stoppedByMoveId: null });
+    return stoppedByChangeId === null ? null : quietly(enrolment, { stoppedByChangeId: null });
   });
 }
 
@@ -78,9 +79,15 @@ export function stopping(
   };
 }
 
-/** A deal that a move closed keeps that move's id, so that undoing it resumes the sequence. */
-export function stoppingAtBar(enrolment: Enrolment, lead: Lead, bar: Bar, now: number) {
+/** It keeps the id of the move or the edit that closed the deal, so that undoing that resumes the sequence. */
+export function stoppingAtBar(
+  enrolment: Enrolment,
+  lead: Lead,
+  bar: Bar,
+  now: number,
+  editId: string | null = null,
+) {
   const isByMove = bar === 'won' || (bar === 'lost' && lead.lostAt !== null);
-  const stoppedByMoveId = isByMove ? lead.lastStageChangeId : null;
-  return stopping({ ...enrolment, stoppedByMoveId }, bar, now);
+  const stoppedByChangeId = isByMove ? lead.lastStageChangeId : editId;
+  return stopping({ ...enrolment, stoppedByChangeId }, bar, now);
 }

@@ -11,7 +11,7 @@ import { isOutage } from '../core/outage';
 import { redirectedOp } from '../people/merges';
 import { stopClosedEnrolments } from '../sequences/stop';
 import type { Services } from '../services';
-import { takeBackMove } from '../triggers/takeBackMove';
+import { takeBack } from '../triggers/takeBack';
 import { alertAboutOp } from './alertAboutOp';
 import { commitOnServer } from './commitOnServer';
 import { receiptsOf } from './receipts';
@@ -50,9 +50,14 @@ async function settle(services: Services, caller: Caller, op: Op): Promise<OpOut
 
 /** Each step is safe to repeat. */
 async function followThrough(services: Services, caller: Caller, op: Op, outcome: OpOutcome) {
-  if (op.op === 'undoMove') await takeBackMove(services, caller.data, op.payload);
-  if (op.op === 'editLead' && op.payload.after.status === 'lost')
-    await stopClosedEnrolments(services, caller.data, [op.payload.leadId]);
+  const { data } = caller;
+  if (op.op === 'undoMove')
+    await takeBack(services, data, op.payload.leadId, op.payload.stageChangeId);
+  if (op.op === 'editLead') {
+    const { leadId, before, after, undoes } = op.payload;
+    if (after.status === 'lost') await stopClosedEnrolments(services, data, [leadId], op.id);
+    if (before.status === 'lost' && undoes) await takeBack(services, data, leadId, undoes);
+  }
   await alertAboutOp(services, caller, op, outcome);
 }
 

@@ -7,27 +7,28 @@ import { ended } from '../webhooks/delivery';
 import { firingsIn } from './collections';
 
 /**
- * Takes back what followed from a move that has been undone. A message that was sent,
- * a webhook that was delivered and a task that was done stay. It bears a repeat.
+ * Takes back what followed from a move or a status edit that has been undone. A message that
+ * was sent, a webhook that was delivered and a task that was done stay. It bears a repeat.
  */
-export function takeBackMove(
+export function takeBack(
   { clock }: Services,
   data: WorkspaceData,
-  { leadId, stageChangeId }: { leadId: string; stageChangeId: string },
+  leadId: string,
+  changeId: string,
 ): Promise<void> {
   return inTransaction(data, async transaction => {
     const lead = (await transaction.get(data.leads.doc(leadId))).data();
-    const isUndone = !(await transaction.get(data.stageChanges.doc(stageChangeId))).exists;
+    const isUndone = !(await transaction.get(data.stageChanges.doc(changeId))).exists;
     if (!lead || !isUndone) return;
 
-    const found = (await transaction.get(firingsIn(data).doc(stageChangeId))).data();
+    const found = (await transaction.get(firingsIn(data).doc(changeId))).data();
     const firing = found?.leadId === leadId ? found : undefined;
     const { taskIds = [], deliveryIds = [], alerts = [] } = firing ?? {};
     const [tasks, deliveries] = await Promise.all([
       Promise.all(taskIds.map(id => transaction.get(data.tasks.doc(id)))),
       Promise.all(deliveryIds.map(id => transaction.get(deliveriesIn(data).doc(id)))),
     ]);
-    await takeBackEnrolments(transaction, data, { lead, moveId: stageChangeId, now: clock() });
+    await takeBackEnrolments(transaction, data, { lead, changeId, now: clock() });
 
     const openTasks = tasks.filter(task => task.data()?.done === false);
     for (const { ref } of openTasks) transaction.delete(ref);
