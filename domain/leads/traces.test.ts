@@ -6,8 +6,8 @@ const remarkAfter = (type, summary) =>
   tracesOfAdding(aLead(), newActivity({ id: 'entry', leadId: 'lead', type, summary, at: 5 }))
     .lastRemark;
 
-test('a greeting that was sent does not replace the last remark', () => {
-  expect(remarkAfter('whatsapp', 'Happy Diwali, Ritu!')).toBeUndefined();
+test.each(['whatsapp', 'email'])('a greeting sent by %s does not replace the last remark', type => {
+  expect(remarkAfter(type, 'Happy Diwali, Ritu!')).toBeUndefined();
 });
 
 test('a long remark is never cut in the middle of an emoji', () => {

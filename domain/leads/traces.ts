@@ -10,8 +10,8 @@ export function isContact({ type, event }: Activity): boolean {
 
 /** Words of a member's own, or from an imported file. */
 export function isRemark({ type, summary, event, outcome }: Activity): boolean {
-  // A WhatsApp message logged with no outcome holds the text that was sent, and no remark about it.
-  if (type === 'whatsapp' && outcome === null) return false;
+  // A message logged with no outcome holds the text that was sent, and no remark about it.
+  if ((type === 'whatsapp' || type === 'email') && outcome === null) return false;
   return summary !== '' && (event === null || event === 'imported');
 }
 
