@@ -2,7 +2,6 @@ import type { TeamRefusal } from '../../../domain/team/away';
 
 export const team = {
   showOlder: 'Show older',
-  saving: 'Saving…',
   picker: { member: 'Member', everyone: 'Whole team' },
   figures: {
     calls: 'Calls',

@@ -3,7 +3,6 @@ import type { Translation } from '../Translation';
 
 export const team: Translation<typeof english> = {
   showOlder: 'पुराने दिखाएँ',
-  saving: 'सेव हो रहा है…',
   picker: { member: 'सदस्य', everyone: 'पूरी टीम' },
   figures: {
     calls: 'कॉल',

@@ -28,12 +28,12 @@ export function AwayCard({ member, now }: { member: Member; now: number }) {
       <DateField
         mode="date"
         label={t('team.away.until')}
-        hint={t(save.isBusy ? 'team.saving' : 'team.away.hint')}
+        hint={t('team.away.hint')}
         value={lastDay}
         onChange={save.run}
       />
       <ErrorBanner error={save.error} />
-      {lastDay !== null && (
+      {(lastDay !== null || save.isBusy) && (
         <Button
           variant="secondary"
           label={t('team.away.end')}
