@@ -1,13 +1,14 @@
-import type { Timestamp, WriteBatch } from 'firebase-admin/firestore';
+import type { WriteBatch } from 'firebase-admin/firestore';
 import { applyAction } from '../../../domain/bulk/applyAction';
 import type { BulkPart, SeenLead } from '../../../domain/bulk/calls';
 import { byId } from '../../../domain/lists';
+import type { Lead } from '../../../domain/model/lead';
 import { writeOutcome, type OpTransaction } from '../../../domain/ops/commit';
 import { Refusal, refuse } from '../../../domain/refusal';
 import type { Caller } from '../core/handlers';
 import { derivedId } from '../core/ids';
 import { readExisting, readOne, stored } from '../core/records';
-import type { WorkspaceData } from '../core/workspaceData';
+import { leanUpdateOver, type WorkspaceData } from '../core/workspaceData';
 import { addToAuditLog } from '../team/auditLog';
 import { addToOwedAlert } from './owedAlerts';
 import { readDocuments } from './readDocuments';
@@ -31,6 +32,7 @@ export async function commitPart(
   if (earlier) return earlier;
 
   const batch = data.db.batch();
+  const writer = writerInto(batch, data);
   const receipt: BulkReceipt = {
     id,
     changedCount: 0,
@@ -49,9 +51,15 @@ export async function commitPart(
       seen,
     };
     const lead = snapshot.data();
-    const outcome = applyAction(attempt, member, { ...documentsOf(lead), lead });
-    writeOutcome(guardedWriter(batch, data, snapshot.updateTime), outcome);
-    if (outcome.lead) receipt.changedCount++;
+    const { lead: changed, ...beside } = applyAction(attempt, member, {
+      ...documentsOf(lead),
+      lead,
+    });
+    writeOutcome(writer, beside);
+    if (!changed) return;
+    const update = leanUpdateOver(snapshot, lead, differences(lead, changed));
+    batch.update(snapshot.ref, update, { lastUpdateTime: snapshot.updateTime });
+    receipt.changedCount++;
   }
 
   for (const seen of seenLeads.values()) {
@@ -77,19 +85,16 @@ export async function commitPart(
   return receipt;
 }
 
-/** Adds one lead's documents to a batch. The lead itself is written only over the copy of `lastUpdateTime`. */
-function guardedWriter(
-  batch: WriteBatch,
-  { workspace }: WorkspaceData,
-  lastUpdateTime: Timestamp,
-): Omit<OpTransaction, 'get'> {
+function differences(before: Lead, after: Lead): Partial<Lead> {
+  const fields = Object.keys(after) as (keyof Lead)[];
+  const changed = fields.filter(field => after[field] !== before[field]);
+  return Object.fromEntries(changed.map(field => [field, after[field]]));
+}
+
+function writerInto(batch: WriteBatch, { workspace }: WorkspaceData): Omit<OpTransaction, 'get'> {
   return {
-    set(collection, record) {
-      const document = workspace.collection(collection).doc(record.id);
-      if (collection === 'leads')
-        batch.update(document, stored<object>(record), { lastUpdateTime });
-      else batch.set(document, stored<object>(record));
-    },
+    set: (collection, record) =>
+      batch.set(workspace.collection(collection).doc(record.id), stored<object>(record)),
     delete: (collection, id) => batch.delete(workspace.collection(collection).doc(id)),
   };
 }

@@ -9,10 +9,13 @@ import { chunksOf } from '../../../domain/lists';
 import type { Lead } from '../../../domain/model/lead';
 import { pagesOf, readExisting } from './records';
 import { retryIfContended } from './retry';
-import { leadUpdateOver, type WorkspaceData } from './workspaceData';
+import { leanUpdateOver, type WorkspaceData } from './workspaceData';
 
-const LEADS_PER_PAGE = 5000;
+const LEADS_PER_PAGE = 1000;
 const LEADS_PER_COMMIT = 250;
+
+/** More than a page's, so that the next page is read while one is being written. */
+const COMMITS_AT_ONCE = 8;
 
 /**
  * Gives a lead's changes, or null to leave it be, and may add related writes to
@@ -36,16 +39,14 @@ export async function rewriteLeads(
   query: Query<Lead>,
   rewrite: LeadRewrite,
 ): Promise<number> {
-  let changed = 0;
-  for await (const page of pagesOf(query, LEADS_PER_PAGE)) {
-    const counts = await pMap(
-      chunksOf(page, LEADS_PER_COMMIT),
-      chunk => rewriteChunk(data, chunk, rewrite),
-      { concurrency: 4 },
-    );
-    changed += counts.reduce((sum, count) => sum + count, 0);
-  }
-  return changed;
+  const counts = await pMap(chunksFoundBy(query), chunk => rewriteChunk(data, chunk, rewrite), {
+    concurrency: COMMITS_AT_ONCE,
+  });
+  return counts.reduce((sum, count) => sum + count, 0);
+}
+
+async function* chunksFoundBy(query: Query<Lead>) {
+  for await (const page of pagesOf(query, LEADS_PER_PAGE)) yield* chunksOf(page, LEADS_PER_COMMIT);
 }
 
 function rewriteChunk(
@@ -67,7 +68,7 @@ function rewriteChunk(
       const changes = rewrite(lead, batch);
       if (!changes) continue;
       const update = {
-        ...leadUpdateOver(lead, changes),
+        ...leanUpdateOver(snapshot, lead, changes),
         ...(lead.importId !== null && { rewrites: FieldValue.increment(1) }),
       };
       batch.update(snapshot.ref, update, { lastUpdateTime: snapshot.updateTime });

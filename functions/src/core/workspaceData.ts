@@ -1,12 +1,18 @@
-import { FieldValue, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+} from 'firebase-admin/firestore';
 import type { Notification } from '../../../domain/alerts/alert';
-import type { Work } from '../../../domain/leads/followUp';
+import { openWorkOf, type Work } from '../../../domain/leads/followUp';
 import type { Departure, Lead } from '../../../domain/model/lead';
 import type { Member } from '../../../domain/model/member';
 import type { Task } from '../../../domain/model/task';
 import type { Activity, StageChange } from '../../../domain/model/timeline';
 import type { AssignmentRule, Stage, Workspace } from '../../../domain/model/workspace';
 import { refuse } from '../../../domain/refusal';
+import { isFormatOne } from '../../../domain/upgrade/work';
 import { readOne, recordsIn, stored } from './records';
 
 /** One workspace's core collections. A feature reaches its own with `recordsIn(data.workspace, name)`. */
@@ -63,6 +69,13 @@ export async function workspaceIdOf(db: Firestore, uid: string): Promise<string 
 export function leadUpdateOver(lead: Lead, changes: Partial<Lead>) {
   const { revision, updatedAt, deletedAt, ...unchanged } = lead;
   return nextRevision({ ...unchanged, ...changes });
+}
+
+/** The same for work on many leads. It writes only what changes, unless the lead has yet to be upgraded. */
+export function leanUpdateOver(read: DocumentSnapshot<Lead>, lead: Lead, changes: Partial<Lead>) {
+  return isFormatOne({ importedContactAt: read.get('importedContactAt') })
+    ? leadUpdateOver(lead, changes)
+    : nextRevision({ ...changes, ...openWorkOf({ ...lead, ...changes }) });
 }
 
 /** For an `update` of any other fields of a lead. */
