@@ -44,7 +44,8 @@ export async function readEnrolments(
   ids: string[],
 ): Promise<Enrolment[]> {
   if (ids.length === 0) return [];
-  const snapshots = await transaction.getAll(...ids.map(id => enrolmentsIn(data).doc(id)));
+  const enrolments = enrolmentsIn(data);
+  const snapshots = await transaction.getAll(...ids.map(id => enrolments.doc(id)));
   return snapshots.flatMap(snapshot => snapshot.data() ?? []);
 }
 

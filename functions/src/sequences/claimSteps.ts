@@ -28,17 +28,26 @@ type Claimer = (data: WorkspaceData, enrolmentIds: string[], now: number) => Pro
  */
 export function createClaimer(services: Services): Claimer {
   const inTurn = createQueue(services);
+  const proofChecks = new Map<string, Promise<boolean>>();
+
+  /** Once for each workspace in a run. */
+  function checkProof(data: WorkspaceData) {
+    const check = proofChecks.get(data.id) ?? hasProvedAdmin(services, data);
+    proofChecks.set(data.id, check);
+    return check;
+  }
 
   return (data, enrolmentIds, now) =>
     retryIfContended(async () => {
-      const found = byId(await readExisting(enrolmentsIn(data), enrolmentIds));
+      const enrolments = enrolmentsIn(data);
+      const found = byId(await readExisting(enrolments, enrolmentIds));
       const due = [...found.values()]
         .map(each => each.data())
         .filter(({ nextRunAt }) => nextRunAt !== null && nextRunAt <= now);
       if (due.length === 0) return [];
       const [reviewed, isProved] = await Promise.all([
         reviewDue(services, data, due, now),
-        hasProvedAdmin(services, data),
+        checkProof(data),
       ]);
 
       return inTurn(async transaction => {
@@ -51,7 +60,7 @@ export function createClaimer(services: Services): Claimer {
 
         function update({ id }: Enrolment, fields: Partial<Enrolment>) {
           const lastUpdateTime = found.get(id)?.updateTime;
-          transaction.update(enrolmentsIn(data).doc(id), stored(fields), { lastUpdateTime });
+          transaction.update(enrolments.doc(id), stored(fields), { lastUpdateTime });
         }
         for (const { enrolment } of changes) update(enrolment, enrolment);
         for (const { enrolment } of held) update(enrolment, hold);

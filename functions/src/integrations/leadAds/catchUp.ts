@@ -1,6 +1,9 @@
+import { pMapIterable } from 'p-map';
+import { byId } from '../../../../domain/lists';
 import { MINUTE, SECOND } from '../../../../domain/time';
 import { readExisting } from '../../core/records';
-import { readWorkspace } from '../../core/workspaceData';
+import { readWorkspace, type WorkspaceData } from '../../core/workspaceData';
+import type { Enquiry } from '../../intake/enquiry';
 import { receiveEnquiries } from '../../intake/receiveEnquiries';
 import { ENQUIRIES_PER_COMMIT } from '../../intake/storeEnquiries';
 import type { Services } from '../../services';
@@ -29,12 +32,23 @@ export async function catchUpPage(services: Services, connected: Connected): Pro
     limit: String(ENQUIRIES_PER_COMMIT),
   };
   for (const form of forms) {
-    for await (const leads of graph.pagesOf(`${form.id}/leads`, params, adLeadSchema)) {
-      const enquiries = leads.map(lead => asEnquiry(lead, form, workspace));
-      const ids = enquiries.map(({ id }) => id);
-      const hasAll = (await readExisting(data.activities, ids)).length === ids.length;
-      if (!hasAll) await receiveEnquiries(services, data, enquiries);
-    }
+    const pages = pMapIterable(
+      graph.pagesOf(`${form.id}/leads`, params, adLeadSchema),
+      leads =>
+        thoseMissed(
+          data,
+          leads.map(lead => asEnquiry(lead, form, workspace)),
+        ),
+      // The next page is fetched while one is being stored.
+      { concurrency: 1, backpressure: 2 },
+    );
+    for await (const missed of pages) await receiveEnquiries(services, data, missed);
   }
   await changeSecret(connected, { caughtUpAt: startedAt });
+}
+
+async function thoseMissed(data: WorkspaceData, enquiries: Enquiry[]): Promise<Enquiry[]> {
+  const ids = enquiries.map(({ id }) => id);
+  const taken = byId(await readExisting(data.activities, ids));
+  return enquiries.filter(({ id }) => !taken.has(id));
 }
