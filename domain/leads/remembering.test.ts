@@ -1,5 +1,7 @@
 import { aLead } from '../../__tests__/support/samples';
 import { createRandom } from '../../dev/sample/random';
+import { STARTING_STAGES } from '../model/workspace';
+import { boardOf, rememberingBoard } from './board';
 import { overviewOf } from './overview';
 import { rememberingList, rememberingMap } from './remembering';
 import { LEAD_SORTS, sortLeads } from './sort';
@@ -15,6 +17,7 @@ const someLeads = count =>
       updatedAt: clock,
       createdAt: random.between(1, 20),
       name: random.pick(['amit', 'Amit', 'Bina', 'Zoya']),
+      stageId: random.pick(['contact', 'demo', 'won', 'deleted']),
       score: random.between(0, 5),
       dealValue: random.pick([null, 0, 500.1, 9000]),
       nextFollowUpAt: random.pick([null, 10, 20]),
@@ -48,6 +51,14 @@ test('through any run of changes, the pipeline value is the sum of the deals', (
     const sum = leads.reduce((total, lead) => total + (lead.dealValue ?? 0), 0);
     expect(overviewOf(leads, [], 0).pipelineValue).toBeCloseTo(sum, 5);
   }
+});
+
+test('through any run of changes, the board is what it would be afresh', () => {
+  const remembered = rememberingBoard(STARTING_STAGES);
+  const summaryOf = columns => columns.map(({ leads, value }) => [idsOf(leads), value]);
+
+  for (const leads of changingLeads())
+    expect(summaryOf(remembered(leads))).toEqual(summaryOf(boardOf(leads, STARTING_STAGES)));
 });
 
 test('through any run of changes, a map gives what it would afresh', () => {

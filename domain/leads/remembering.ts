@@ -68,14 +68,25 @@ export function rememberingMap<T>(
   };
 }
 
-/** Null if there are many. It compares the objects and reads none, which is what makes it quick. */
+/** Every answer that is mended after a change asks about the same two lists. */
+const comparisons = new WeakMap<readonly Lead[], WeakMap<readonly Lead[], Changes | null>>();
+
 function changesBetween(before: readonly Lead[], after: readonly Lead[]): Changes | null {
+  const known = comparisons.get(after)?.get(before);
+  if (known !== undefined) return known;
+  const changes = compare(before, after);
+  comparisons.set(after, new WeakMap([[before, changes]]));
+  return changes;
+}
+
+/** Null if there are many changes. It compares the objects and reads none, which is what makes it quick. */
+function compare(before: readonly Lead[], after: readonly Lead[]): Changes | null {
   const leaving: Lead[] = [];
   const arriving: Lead[] = [];
   let next = 0;
   for (let index = 0; index < after.length; index++) {
     const lead = after[index];
-    if (lead === before[next]) next++;
+    if (Object.is(lead, before[next])) next++;
     else if (lead) {
       const ahead = before.slice(next, next + MOST_MENDED);
       const place = ahead.indexOf(lead);

@@ -1,8 +1,8 @@
 import { createAction, type Action } from '@reduxjs/toolkit';
+import { byRecency, excluding, including } from '../../domain/leads/recency';
 import type { Departure, Lead } from '../../domain/model/lead';
 import { opSent } from './actions';
 import { carries, ownersChanged } from './feeds';
-import { byRecency, excluding, including } from './recency';
 import { allIn, findIn, indexed, withoutIds, withRecords, type Shards } from './shards';
 
 const LEADS_PER_SHARD = 200;

@@ -1,4 +1,5 @@
 import { isTooManyToCarry, type PageCursor } from '../../domain/leads/carrying';
+import { updatedBetween } from '../../domain/leads/recency';
 import type { Lead } from '../../domain/model/lead';
 import { MOST_LEADS_PER_PAGE } from '../../domain/ops/calls';
 import { SECOND } from '../../domain/time';
@@ -15,7 +16,6 @@ import type { Backend, Watch } from '../api/records';
 import { selectTrueTime } from '../store/clock';
 import { carries, limitExceeded } from '../store/feeds';
 import { leadsReceived } from '../store/leads';
-import { updatedBetween } from '../store/recency';
 import type { AppStore } from '../store/rootReducer';
 import { selectLead } from '../store/selectors/leads';
 import { isEcho } from './lookalikes';

@@ -65,7 +65,7 @@ export function useContact() {
         else await open(lead.id, channel, address, draft);
       },
 
-      async sendFile(lead: Lead) {
+      async sendFile(lead: Reachable) {
         const name = await sharing.sharePickedFile();
         if (name === null) return;
         const type = addressOn('whatsapp', lead) ? 'whatsapp' : 'email';

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { contactOf } from '../../../domain/leadFields/addresses';
 import type { Lead } from '../../../domain/model/lead';
 import { hasPlace } from '../../../domain/tasks/ticking';
 import { Button } from '../../components/Button';
@@ -14,7 +15,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useScreenSelector } from '../../hooks/useStore';
 import { selectLeadTasks } from '../../store/selectors/timeline';
 import { space } from '../../theme/tokens';
-import { useContact } from '../contacting/useContact';
+import { useContact, type Reachable } from '../contacting/useContact';
 import { BookingSheet } from '../tasks/BookingSheet';
 import { TASK_ICONS } from '../tasks/taskIcons';
 import { FollowUpRow } from './FollowUpRow';
@@ -29,36 +30,43 @@ interface Props {
 
 /** What is planned with the lead, and the ways to take it further. */
 export function NextSteps({ lead, now }: Props) {
-  const { t } = useTranslation();
   const [isBooking, setIsBooking] = useState(false);
-  const sendFile = useToastedAction(useContact().sendFile);
+  const book = useCallback(() => setIsBooking(true), []);
 
   return (
     <Card style={styles.card}>
       <FollowUpRow lead={lead} now={now} />
       <BookedVisits lead={lead} now={now} />
       <Divider />
-      <Row wrap gap="xs">
-        <Button
-          grow
-          variant="quiet"
-          icon={TASK_ICONS.visit}
-          label={t('tasks.book.visit')}
-          onPress={() => setIsBooking(true)}
-        />
-        <Button
-          grow
-          variant="quiet"
-          icon={Paperclip}
-          label={t('contacting.sendFile')}
-          isBusy={sendFile.isBusy}
-          onPress={() => sendFile.run(lead)}
-        />
-      </Row>
+      <StepButtons id={lead.id} {...contactOf(lead)} onBook={book} />
       {isBooking && <BookingSheet lead={lead} onClose={() => setIsBooking(false)} />}
     </Card>
   );
 }
+
+const StepButtons = memo(({ onBook, ...lead }: Reachable & { onBook(): void }) => {
+  const { t } = useTranslation();
+  const sendFile = useToastedAction(useContact().sendFile);
+  return (
+    <Row wrap gap="xs">
+      <Button
+        grow
+        variant="quiet"
+        icon={TASK_ICONS.visit}
+        label={t('tasks.book.visit')}
+        onPress={onBook}
+      />
+      <Button
+        grow
+        variant="quiet"
+        icon={Paperclip}
+        label={t('contacting.sendFile')}
+        isBusy={sendFile.isBusy}
+        onPress={() => sendFile.run(lead)}
+      />
+    </Row>
+  );
+});
 
 function BookedVisits({ lead: { id: leadId }, now }: Props) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { excluding, including } from '../../../domain/leads/recency';
 import type { Lead } from '../../../domain/model/lead';
 import { carries } from '../feeds';
 import type { LeadsState } from '../leads';
-import { excluding, including } from '../recency';
 import type { RootState } from '../rootReducer';
 import { findIn } from '../shards';
 import { selectPreview } from './pending';
@@ -53,7 +53,7 @@ function relisted(list: readonly Lead[], before: View, after: View): readonly Le
 export function haveSameItems<T>(a: readonly T[], b: readonly T[]): boolean {
   if (a.length !== b.length) return false;
   // A bare loop, since 50,000 calls of a callback would cost half a frame.
-  for (let index = 0; index < a.length; index++) if (a[index] !== b[index]) return false;
+  for (let index = 0; index < a.length; index++) if (!Object.is(a[index], b[index])) return false;
   return true;
 }
 

@@ -1,5 +1,5 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
-import { boardOf } from '../../../domain/leads/board';
+import { rememberingBoard } from '../../../domain/leads/board';
 import { filterLeads, type LeadFilter } from '../../../domain/leads/filter';
 import { overviewOf } from '../../../domain/leads/overview';
 import { rememberingList } from '../../../domain/leads/remembering';
@@ -56,8 +56,14 @@ export const selectMatchingLeads = createViewSelector(
   searchLeads,
 );
 
-export const selectBoard = createViewSelector([selectLeads, selectTeam], (leads, team) =>
-  team ? boardOf(leads, team.stages) : [],
+const selectBoardMaker = createViewSelector(
+  [state => selectTeam(state)?.stages],
+  stages => stages && rememberingBoard(stages),
+);
+
+export const selectBoard = createViewSelector(
+  [selectBoardMaker, selectLeads],
+  (boardOf, leads) => boardOf?.(leads) ?? [],
 );
 
 export const selectOverview = createViewSelector(

@@ -1,4 +1,4 @@
-import type { Lead } from '../../domain/model/lead';
+import type { Lead } from '../model/lead';
 
 // Changes a list that is most recently updated first, without sorting it again or reading every lead in it.
 
