@@ -83,13 +83,30 @@ async function signOutIfShutOut(firebase: Firebase) {
 }
 
 /** Follows the small collections that the phone holds whole. */
-export function followWorkspace(parent: Scope, { dispatch }: AppStore, backend: Backend): void {
+export async function followWorkspace(
+  parent: Scope,
+  { dispatch }: AppStore,
+  backend: Backend,
+): Promise<void> {
+  /** Resolves at the first answer or failure. */
   function follow<T>(watch: Watch<T>, next: (value: T) => void) {
-    parent.keepTrying(scope => scope.watch(watch, next), reportError);
+    return new Promise<void>(resolve =>
+      parent.keepTrying(
+        scope => scope.firstOf(watch, next).then(resolve),
+        error => {
+          reportError(error);
+          resolve();
+        },
+      ),
+    );
   }
-  follow(watchWorkspace(backend), workspace => dispatch(accountReceived({ workspace })));
-  follow(watchMembers(backend), members => dispatch(accountReceived({ members })));
-  follow(watchStages(backend), stages => dispatch(accountReceived({ stages })));
-  follow(watchOpenTasks(backend), tasks => dispatch(openTasksReceived(tasks)));
-  follow(watchNotifications(backend), inbox => dispatch(notificationsReceived(inbox)));
+
+  // Firestore takes in all that arrives together without a break, so they start in turn.
+  await Promise.all([
+    follow(watchWorkspace(backend), workspace => dispatch(accountReceived({ workspace }))),
+    follow(watchMembers(backend), members => dispatch(accountReceived({ members }))),
+    follow(watchStages(backend), stages => dispatch(accountReceived({ stages }))),
+  ]);
+  await follow(watchNotifications(backend), inbox => dispatch(notificationsReceived(inbox)));
+  await follow(watchOpenTasks(backend), tasks => dispatch(openTasksReceived(tasks)));
 }

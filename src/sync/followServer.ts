@@ -39,7 +39,7 @@ export function followServer(
     (inWorkspace, workspaceId) => {
       if (workspaceId === null) return;
       const backend = { ...firebase, uid, workspaceId };
-      followWorkspace(inWorkspace, store, backend);
+      followWorkspace(inWorkspace, store, backend).catch(inWorkspace.fail);
       sendReads(inWorkspace, store, backend);
       inWorkspace.track(
         store,
