@@ -32,6 +32,16 @@ describe('Hindi chosen in Settings', () => {
     expect(await screen.findByText(hi.home.totalLeads)).toBeOnTheScreen();
   });
 
+  test('names the source of a lead that has none', async () => {
+    const { admin, addLead } = await createWorkspace();
+    await addLead();
+    await chooseInSettings(admin, 'हिन्दी');
+
+    await openTab(hi.common.tabs.Leads);
+
+    expect(await screen.findByText('अन्य')).toBeOnTheScreen();
+  });
+
   test('is the language of the server’s alerts', async () => {
     const { data, admin, agent, change } = await createTeam();
     await chooseInSettings(agent, 'हिन्दी');

@@ -43,6 +43,7 @@ export const common = {
   ownedBy: 'With {{name}}',
   pending: 'Waiting to sync',
   deletedStage: 'A deleted stage',
+  otherSource: 'Other',
   formerMember: 'A former member',
   inbox: 'Notifications',
   unreadInbox: 'Notifications, {{count, number}} unread',

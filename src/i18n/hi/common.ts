@@ -38,6 +38,7 @@ export const common: Translation<typeof english> = {
   ownedBy: '{{name}} के पास',
   pending: 'सिंक बाकी',
   deletedStage: 'हटाया गया चरण',
+  otherSource: 'अन्य',
   formerMember: 'पूर्व सदस्य',
   inbox: 'सूचनाएँ',
   unreadInbox: 'सूचनाएँ, {{count, number}} नई',

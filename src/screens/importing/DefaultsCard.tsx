@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { SelectField } from '../../components/SelectField';
 import { SwitchRow } from '../../components/Toggles';
 import { useTeam } from '../../context/team';
+import { useNames } from '../../hooks/useNames';
 import type { ChoiceProps } from './draft';
 
 export function ClientsCard({ draft, onChoose }: ChoiceProps) {
@@ -25,6 +26,7 @@ export function ClientsCard({ draft, onChoose }: ChoiceProps) {
 export function DefaultsCard({ draft: { choices }, onChoose }: ChoiceProps) {
   const { t } = useTranslation();
   const { me, members, workspace } = useTeam();
+  const names = useNames();
   const sources = [...new Set([...workspace.sources, FALLBACK_SOURCE])];
   const owners = assignableMembers(me, members);
 
@@ -32,7 +34,7 @@ export function DefaultsCard({ draft: { choices }, onChoose }: ChoiceProps) {
     <Card title={t('importing.map.defaults')}>
       <SelectField
         label={t('importing.map.fallbackSource')}
-        options={sources.map(source => ({ value: source, label: source }))}
+        options={sources.map(source => ({ value: source, label: names.source(source) }))}
         value={choices.fallbackSource}
         onChange={fallbackSource => onChoose({ fallbackSource })}
       />

@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet, type Option } from '../../components/OptionSheet';
 import { useTeam } from '../../context/team';
+import { useNames } from '../../hooks/useNames';
 import { destinationOf, type ChoiceProps } from './draft';
 import { excerpt } from './excerpt';
 import { useShownFirst } from './useShownFirst';
@@ -79,6 +80,7 @@ export function WordsCard({ field, draft, onChoose }: ChoiceProps & { field: Wor
 
 function useMeaningOptions(field: WordField): (word: string) => MeaningOption[] {
   const { t } = useTranslation();
+  const names = useNames();
   const destination = destinationOf(useTeam());
   const { stages, owners, workspace } = destination;
   const option = (meant: WordField, value: string, label: string) => ({
@@ -89,7 +91,9 @@ function useMeaningOptions(field: WordField): (word: string) => MeaningOption[] 
   function meaningsOf(word: string): MeaningOption[] {
     if (field === 'owner') return owners.map(each => option('owner', each.id, each.displayName));
     if (field === 'source') {
-      const listed = workspace.sources.map(source => option('source', source, source));
+      const listed = workspace.sources.map(source =>
+        option('source', source, names.source(source)),
+      );
       const own = suggestMeaning('source', word, destination)?.value;
       if (!own || workspace.sources.includes(own)) return listed;
       return [option('source', own, t('importing.words.newSource')), ...listed];

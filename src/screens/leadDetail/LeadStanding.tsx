@@ -31,7 +31,7 @@ export function LeadStanding({ lead }: { lead: Lead }) {
           )}
         </Row>
         <Text variant="caption" color="muted">
-          {[lead.source, lead.city, owner].filter(Boolean).join(' · ')}
+          {[names.source(lead.source), lead.city, owner].filter(Boolean).join(' · ')}
         </Text>
       </Column>
       <ScoreRing score={lead.score} />

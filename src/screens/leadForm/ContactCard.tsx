@@ -9,6 +9,7 @@ import { Column, Row } from '../../components/Layout';
 import { SelectField } from '../../components/SelectField';
 import { FormTextField } from '../../components/TextField';
 import { useTeam } from '../../context/team';
+import { useNames } from '../../hooks/useNames';
 import { choicesWith } from './choicesWith';
 import { Fold } from './Fold';
 import { PasteButton } from './PasteButton';
@@ -29,6 +30,7 @@ interface Props {
 export function ContactCard({ form, isStranger, openingSource, duplicateHint }: Props) {
   const { t } = useTranslation();
   const { workspace } = useTeam();
+  const names = useNames();
   const { control, setFocus } = form;
   const { field: source } = useController({ control, name: 'source' });
 
@@ -63,7 +65,7 @@ export function ContactCard({ form, isStranger, openingSource, duplicateHint }: 
       {duplicateHint}
       <SelectField
         label={t('common.fields.source')}
-        options={choicesWith(workspace.sources, openingSource)}
+        options={choicesWith(workspace.sources, openingSource, names.source)}
         value={source.value}
         onChange={source.onChange}
       />

@@ -9,6 +9,7 @@ import {
 } from '../../../domain/leads/filter';
 import { MultiOptionSheet, OptionSheet } from '../../components/OptionSheet';
 import { useTeam } from '../../context/team';
+import { useNames } from '../../hooks/useNames';
 import { CustomFilterSheet } from './CustomFilterSheet';
 import { NumberRangeSheet } from './NumberRangeSheet';
 import type { FilterPart } from './useFilterParts';
@@ -32,6 +33,7 @@ export function FilterSheet({
 }: Props) {
   const { t } = useTranslation();
   const { me, members, stages, workspace } = useTeam();
+  const names = useNames();
   const sheet = { title: label, onClose };
   const set = (changes: LeadFilter) => onChange({ ...filter, ...changes });
 
@@ -106,6 +108,7 @@ export function FilterSheet({
           {...sheet}
           valuesOf={lead => lead.source}
           alwaysOffered={workspace.sources}
+          labelOf={names.source}
           values={filter.sources}
           onChange={sources => set({ sources })}
         />

@@ -88,6 +88,7 @@ function Identity({ lead }: { lead: Lead }) {
   const names = useNames();
   const owner = lead.ownerId !== me.id && t('common.ownedBy', { name: names.member(lead.ownerId) });
   const address = lead.phone ? formatPhone(lead.phone) : lead.email;
+  const origin = lead.city ?? names.source(lead.source);
   return (
     <Column style={styles.identity}>
       <Row gap="xs">
@@ -98,7 +99,7 @@ function Identity({ lead }: { lead: Lead }) {
         <PendingMark leadId={lead.id} />
       </Row>
       <Text variant="caption" color="muted" numberOfLines={1}>
-        {inOneLine(owner, dealLineOf(lead) || (!owner && address), lead.city ?? lead.source)}
+        {inOneLine(owner, dealLineOf(lead) || (!owner && address), origin)}
       </Text>
     </Column>
   );

@@ -64,7 +64,7 @@ export function useFilterParts(filter: LeadFilter): FilterPart[] {
     standard('stageIds', listText(stageIds?.map(names.stage))),
     standard('followUp', followUp && t(`leads.followUps.${followUp}`)),
     standard('expectedClose', expectedClose && t(`leads.closes.${expectedClose}`)),
-    standard('sources', listText(sources)),
+    standard('sources', listText(sources?.map(names.source))),
     standard('ownerIds', listText(ownerIds?.map(names.member)), canAssign(me) && !isSolo),
     standard('cities', listText(cities)),
     standard('score', score && rangeText(score, formatNumber)),

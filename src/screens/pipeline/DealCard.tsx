@@ -37,7 +37,8 @@ export const DealCard = memo(function DealCardView({ lead, isLifted, onMove }: D
   // The card may be given another lead while its sheet is open, so the sheet keeps its own.
   const [contacted, setContacted] = useState<Lead | null>(null);
   const deal = dealLineOf(lead);
-  const detail = lead.ownerId === me.id ? (lead.city ?? lead.source) : names.member(lead.ownerId);
+  const detail =
+    lead.ownerId === me.id ? (lead.city ?? names.source(lead.source)) : names.member(lead.ownerId);
 
   return (
     <Card style={styles.card}>

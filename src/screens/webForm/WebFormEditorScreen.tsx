@@ -22,6 +22,7 @@ import { usePreferences } from '../../context/PreferencesProvider';
 import { useTeam } from '../../context/team';
 import { useAction } from '../../hooks/useAction';
 import { useBackend } from '../../hooks/useBackend';
+import { useNames } from '../../hooks/useNames';
 import { FieldsCard } from './FieldsCard';
 import type { WebFormRoutes } from './routes';
 
@@ -31,6 +32,7 @@ export function WebFormEditorScreen() {
   const { form } = useRoute<RouteProp<WebFormRoutes, 'WebFormEditor'>>().params;
   const backend = useBackend();
   const { workspace } = useTeam();
+  const sourceName = useNames().source;
   const { language } = usePreferences();
   const { control, handleSubmit, formState } = useForm<FormSettings>({
     defaultValues: stillOffered(form ?? startingSettings(language), workspace),
@@ -60,7 +62,10 @@ export function WebFormEditorScreen() {
               label={t('webForm.defaultSource')}
               hint={t('webForm.sourceHint')}
               error={fieldState.error?.message}
-              options={workspace.sources.map(source => ({ value: source, label: source }))}
+              options={workspace.sources.map(source => ({
+                value: source,
+                label: sourceName(source),
+              }))}
               value={field.value}
               onChange={field.onChange}
             />

@@ -37,7 +37,7 @@ export function LeadBrief({ lead }: { lead: Lead }) {
           <Text variant="header">{lead.name}</Text>
           {deal !== '' && <Text variant="body">{deal}</Text>}
           <Text color="muted">
-            {inOneLine(lead.phone && formatPhone(lead.phone), lead.city, lead.source)}
+            {inOneLine(lead.phone && formatPhone(lead.phone), lead.city, names.source(lead.source))}
           </Text>
         </Column>
         <Icon icon={ChevronRight} color="muted" />

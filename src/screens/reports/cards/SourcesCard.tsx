@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
+import { useNames } from '../../../hooks/useNames';
 import { useShowLeads } from '../../../hooks/useShowLeads';
 import { useChartColors } from '../../../theme/chartColors';
 import { PieChart } from '../charts/PieChart';
@@ -34,13 +35,16 @@ export function SourcesCard({ tallies, filter }: Props) {
 
 function SourcePie({ tallies, filter }: Props) {
   const { t } = useTranslation();
+  const names = useNames();
   const showLeads = useShowLeads();
   const colors = useChartColors().slices;
   const total = totalOf(tallies).created;
 
   const slices = slicesOf(tallies, colors.length).map(({ sources, count }, index) => ({
     name:
-      sources.length > 1 ? t('reports.sources.rest', { count: sources.length }) : sources.join(),
+      sources.length > 1
+        ? t('reports.sources.rest', { count: sources.length })
+        : sources.map(names.source).join(),
     count,
     fraction: count / total,
     share: formatPercent(count / total),

@@ -49,7 +49,7 @@ export function ConditionCard({ control, index, fieldKey, onPickField, onRemove 
           label={field.label}
           options={[...new Set([...field.choices, ...chosen])].map(value => ({
             value,
-            label: value,
+            label: field.format(value),
           }))}
           values={chosen}
         />

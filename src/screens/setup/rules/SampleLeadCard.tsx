@@ -66,7 +66,7 @@ export function SampleLeadCard({ rules, now }: { rules: AssignmentRule[]; now: n
           <SelectField
             key={key}
             label={label}
-            options={field.choices.map(value => ({ value, label: value }))}
+            options={field.choices.map(value => ({ value, label: field.format(value) }))}
             value={typed[key]}
             onChange={type}
             onClear={() => type('')}

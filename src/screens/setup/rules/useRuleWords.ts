@@ -14,8 +14,10 @@ export function useRuleWords() {
   function describe(condition: RuleCondition) {
     const known = fields.find(each => each.key === condition.field);
     const field = known?.label ?? '';
-    if ('values' in condition)
-      return t('routing.is', { field, values: condition.values.join(t('routing.or')) });
+    if ('values' in condition) {
+      const values = condition.values.map(known?.kind === 'choice' ? known.format : String);
+      return t('routing.is', { field, values: values.join(t('routing.or')) });
+    }
 
     const format = known?.kind === 'range' ? known.format : String;
     const ends = { field, min: format(condition.min ?? 0), max: format(condition.max ?? 0) };

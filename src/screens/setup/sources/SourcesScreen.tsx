@@ -35,7 +35,11 @@ export function SourcesScreen() {
       <Text color="muted">{t('setup.sources.intro')}</Text>
       {sources.map(source =>
         source === FALLBACK_SOURCE ? (
-          <ItemCard key={source} title={source} detail={t('setup.refusals.fallbackSource')} />
+          <ItemCard
+            key={source}
+            title={t('common.otherSource')}
+            detail={t('setup.refusals.fallbackSource')}
+          />
         ) : (
           <ItemCard
             key={source}
