@@ -108,7 +108,7 @@ test('a Manager sets an Agent’s leave from Home, to the end of the chosen day'
   await tap(/^Priya Nair/);
   await tap(/^Away until:/);
   await pickDate(lastDay.valueOf());
-  await screen.findByText('End the leave now');
+  await screen.findByRole('button', { name: 'End the leave now', disabled: false });
 
   const { backAt } = await readOne(team.data.members.doc(team.agent.id));
   expect(backAt).toBe(lastDay.add(1, 'day').startOf('day').valueOf());
