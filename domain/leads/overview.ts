@@ -2,9 +2,9 @@ import dayjs from 'dayjs';
 import type { Lead } from '../model/lead';
 import type { Stage } from '../model/workspace';
 import { countWhile } from './countWhile';
-import { isAwaitingContact, isOverdue, openFollowUpAt } from './followUp';
+import { isAwaitingContact, isOverdue } from './followUp';
 import { remembering, rememberingList, type Changes } from './remembering';
-import { latestEnquiryFirst, soonestDueFirst } from './sort';
+import { inFollowUpOrder, latestEnquiryFirst } from './sort';
 
 export interface Overview {
   totalLeads: number;
@@ -18,9 +18,6 @@ export interface Overview {
   awaitingContact: readonly Lead[];
 }
 
-const dueIn = rememberingList(leads =>
-  soonestDueFirst(leads.filter(lead => openFollowUpAt(lead) !== null)),
-);
 const awaitingContactIn = rememberingList(leads =>
   latestEnquiryFirst(leads.filter(isAwaitingContact)),
 );
@@ -35,7 +32,7 @@ export function overviewOf(
   stages: readonly Stage[],
   now: number,
 ): Overview {
-  const due = dueIn(leads);
+  const due = inFollowUpOrder(leads);
   const countDueBy = (time: number) => countWhile(due, lead => isOverdue(lead, time));
   const lastNight = dayjs(now).startOf('day').valueOf() - 1;
   const tonight = dayjs(now).endOf('day').valueOf();

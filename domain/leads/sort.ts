@@ -2,6 +2,7 @@ import type { Lead } from '../model/lead';
 import type { CustomField } from '../model/workspace';
 import { nextOccurrence } from '../occasions/occurrence';
 import { openFollowUpAt } from './followUp';
+import { rememberingList } from './remembering';
 
 export const LEAD_SORTS = ['updated', 'newest', 'name', 'value', 'score', 'followUp'] as const;
 
@@ -39,11 +40,21 @@ export function sortLeads(
   }
 }
 
+/** Home's agenda needs this order from launch, so a list that asks for it finds it ready. */
+export const inFollowUpOrder = rememberingList(soonestDueFirst);
+
+/** Gives what `sortLeads` would, and mends its last answer when few leads have changed. */
+export function rememberingSort(sort: LeadSort, calendar: Calendar) {
+  if (sort === 'followUp') return inFollowUpOrder;
+  const afresh = (leads: readonly Lead[]) => sortLeads(leads, sort, calendar);
+  return sort === 'updated' ? afresh : rememberingList(afresh);
+}
+
 export function sortByNext({ id }: CustomField): LeadSort {
   return `next.${id}`;
 }
 
-export function soonestDueFirst(leads: readonly Lead[]): Lead[] {
+function soonestDueFirst(leads: readonly Lead[]): Lead[] {
   return inOrderOf(leads, openFollowUpAt, rising);
 }
 

@@ -3,8 +3,7 @@ import { rememberingBoard } from '../../../domain/leads/board';
 import { filterLeads, type LeadFilter } from '../../../domain/leads/filter';
 import { overviewOf } from '../../../domain/leads/overview';
 import { rememberingList } from '../../../domain/leads/remembering';
-import { sortLeads, type LeadSort } from '../../../domain/leads/sort';
-import type { Lead } from '../../../domain/model/lead';
+import { rememberingSort, type LeadSort } from '../../../domain/leads/sort';
 import { dayOf } from '../../../domain/occasions/occurrence';
 import { searchLeads } from '../../../domain/search/searchLeads';
 import type { RootState } from '../rootReducer';
@@ -32,10 +31,7 @@ const selectToday = createViewSelector([selectNow], dayOf);
 
 const selectSort = createViewSelector(
   [(_, query: LeadQuery) => query.sort, selectToday, selectCustomFields],
-  (order, today, customFields = []) => {
-    const sort = (leads: readonly Lead[]) => sortLeads(leads, order, { customFields, today });
-    return order === 'updated' ? sort : rememberingList(sort);
-  },
+  (sort, today, customFields = []) => rememberingSort(sort, { customFields, today }),
 );
 
 // Searching comes last, so a keystroke neither sorts nor filters again.
