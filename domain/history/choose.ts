@@ -1,4 +1,6 @@
+import { countWhile } from '../leads/countWhile';
 import { isAwaitingContact, openFollowUpAt } from '../leads/followUp';
+import { rememberingList } from '../leads/remembering';
 import { isClosed } from '../leads/standing';
 import type { Lead } from '../model/lead';
 
@@ -10,25 +12,31 @@ export const HISTORY_LIMITS = {
   opened: 300,
 } as const;
 
-/** The leads whose history the phone fetches ahead, the most urgent first. */
-export function leadsToKeepHistoryOf(
-  newestFirst: readonly Lead[],
-  memberId: string,
-  dueBy: number,
-): Lead[] {
+/** Gives a function that lists the leads whose history the phone fetches ahead, the most urgent first. */
+export function historyChooser(memberId: string, dueBy: number) {
+  const list = rememberingList(leads => mostUrgentFirst(leads, memberId, dueBy));
+  return (newestFirst: readonly Lead[]): Lead[] => {
+    const listed = list(newestFirst);
+    const ownCount = countWhile(listed, lead => lead.ownerId === memberId);
+    const own = listed.slice(0, Math.min(ownCount, HISTORY_LIMITS.own));
+    return own.concat(listed.slice(ownCount, ownCount + HISTORY_LIMITS.othersDue));
+  };
+}
+
+function mostUrgentFirst(leads: readonly Lead[], memberId: string, dueBy: number): Lead[] {
   const due: Lead[] = [];
   const open: Lead[] = [];
   const closed: Lead[] = [];
   const othersDue: Lead[] = [];
   const isDue = (lead: Lead) => (openFollowUpAt(lead) ?? Infinity) <= dueBy;
 
-  for (const lead of newestFirst) {
+  leads.forEach(lead => {
     if (lead.ownerId !== memberId) {
-      if (othersDue.length < HISTORY_LIMITS.othersDue && isDue(lead)) othersDue.push(lead);
+      if (isDue(lead)) othersDue.push(lead);
     } else if (isDue(lead) || isAwaitingContact(lead)) due.push(lead);
     else if (isClosed(lead)) closed.push(lead);
     else open.push(lead);
-  }
+  });
 
-  return due.concat(open, closed).slice(0, HISTORY_LIMITS.own).concat(othersDue);
+  return due.concat(open, closed, othersDue);
 }

@@ -1,7 +1,7 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import dayjs from 'dayjs';
 import { LEADS_PER_REQUEST, readHistories } from '../../domain/history/calls';
-import { HISTORY_LIMITS, leadsToKeepHistoryOf } from '../../domain/history/choose';
+import { HISTORY_LIMITS, historyChooser } from '../../domain/history/choose';
 import type { Lead } from '../../domain/model/lead';
 import { MINUTE } from '../../domain/time';
 import { callServer } from '../api/callServer';
@@ -47,11 +47,11 @@ export function leadsWithHistoryBehind(state: RootState): Lead[] {
   );
 }
 
-const chooseLeads = lruMemoize(leadsToKeepHistoryOf);
+const chooserFor = lruMemoize(historyChooser);
 
 function wantedLeads({ leads, account }: RootState): Lead[] {
   const tonight = dayjs().endOf('day').valueOf();
-  return account.me ? chooseLeads(leads.newestFirst, account.me.id, tonight) : [];
+  return account.me ? chooserFor(account.me.id, tonight)(leads.newestFirst) : [];
 }
 
 /** Resolves with the ids that need not be asked for again. */
@@ -72,10 +72,11 @@ async function fetchHistories(scope: Scope, store: AppStore, backend: Backend, a
 }
 
 function dropSurplus(store: AppStore) {
-  const held = Object.entries(store.getState().timelines);
-  if (held.length <= HISTORY_LIMITS.opened) return;
-  const wantedIds = new Set(wantedLeads(store.getState()).map(lead => lead.id));
-  const surplus = held
+  const { timelines } = store.getState();
+  const wanted = wantedLeads(store.getState());
+  if (Object.keys(timelines).length <= wanted.length + HISTORY_LIMITS.opened) return;
+  const wantedIds = new Set(wanted.map(lead => lead.id));
+  const surplus = Object.entries(timelines)
     .filter(([leadId]) => !wantedIds.has(leadId))
     .sort(([, a], [, b]) => b.readAt - a.readAt)
     .slice(HISTORY_LIMITS.opened);
