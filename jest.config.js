@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 require('./dev/useTestPorts');
 
 // Phones are in India. The emulated functions run in UTC, as deployed ones do.
@@ -30,7 +31,8 @@ const shared = {
 
 module.exports = {
   testTimeout: 120_000,
-  maxWorkers: '50%',
+  // A test mostly waits for the emulators, so even two cores keep two workers going.
+  maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
   workerIdleMemoryLimit: '1GB',
   projects: [
     {
