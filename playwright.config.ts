@@ -11,7 +11,8 @@ export default defineConfig({
   timeout: 240_000,
   expect: { timeout: 40_000 },
   webServer: {
-    command: 'npx vite dev/preview --logLevel=warn',
+    // Built once, since the dev server would send each journey every module by itself.
+    command: 'npx vite build dev/preview --logLevel=error && npx vite preview dev/preview',
     env: { EMULATOR_PORTS: JSON.stringify(ports) },
     url: urls.preview,
     timeout: 120_000,

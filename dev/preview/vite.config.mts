@@ -33,18 +33,28 @@ function worklets(files: RegExp): Plugin {
   };
 }
 
+/** What React Native's libraries need, as they come uncompiled. */
+const libraries = {
+  moduleTypes: { '.js': 'jsx' },
+  plugins: [worklets(/@gorhom\/bottom-sheet\/.*\.js$/)],
+};
+const address = { host: '127.0.0.1', port: ports.preview, strictPort: true };
+
 export default defineConfig({
   cacheDir: `../../build/preview-${ports.preview}/node_modules`,
   plugins: [worklets(/\/src\/.*\.tsx?$/)],
   define: { ...globals, EMULATOR_PORTS: JSON.stringify(ports) },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: {
-    rolldownOptions: {
-      resolve: { extensions },
-      moduleTypes: { '.js': 'jsx' },
-      transform: { define: globals },
-      plugins: [worklets(/@gorhom\/bottom-sheet\/.*\.js$/)],
-    },
+    rolldownOptions: { ...libraries, resolve: { extensions }, transform: { define: globals } },
   },
-  server: { host: '127.0.0.1', port: ports.preview, strictPort: true },
+  build: {
+    outDir: `../../build/preview-${ports.preview}/page`,
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+    rolldownOptions: libraries,
+  },
+  server: address,
+  preview: address,
 });
