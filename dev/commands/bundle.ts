@@ -52,7 +52,6 @@ runCommand(async () => {
   // These bundles are only checked and measured, so they need no real project.
   for (const name of ['FIREBASE_PROJECT_ID', 'FIREBASE_API_KEY', 'FIREBASE_APP_ID'])
     process.env[name] = 'bundle-check';
-  await bundle('android');
-  await bundle('ios');
+  await Promise.all(['android', 'ios'].map(bundle));
   return true;
 });
