@@ -35,7 +35,7 @@ function worklets(files: RegExp): Plugin {
 
 /** What React Native's libraries need, as they come uncompiled. */
 const libraries = {
-  moduleTypes: { '.js': 'jsx' },
+  moduleTypes: { '.js': 'jsx' } as const,
   plugins: [worklets(/@gorhom\/bottom-sheet\/.*\.js$/)],
 };
 const address = { host: '127.0.0.1', port: ports.preview, strictPort: true };
