@@ -8,6 +8,9 @@ import { PORT_OFFSET } from '../ports';
 
 const RESULTS = `build/jest-${PORT_OFFSET}.json`;
 
+/** These must hold whatever the emulator does, so a failure in them stands. */
+const FAULT_TEST_CHECKS = 'faults/promises.ts';
+
 interface FileResult {
   name: string;
   status: string;
@@ -32,7 +35,8 @@ async function passAfterEmulatorFault(): Promise<boolean> {
   const { testResults }: { testResults: FileResult[] } = JSON.parse(readFileSync(RESULTS, 'utf8'));
   const failed = testResults.filter(file => file.status === 'failed');
   const metFault = ({ message, startTime, endTime }: FileResult) =>
-    isEmulatorFault(message) || hadFaultBetween(startTime, endTime);
+    !message.includes(FAULT_TEST_CHECKS) &&
+    (isEmulatorFault(message) || hadFaultBetween(startTime, endTime));
   if (failed.length === 0 || !failed.every(metFault)) return false;
 
   console.log('\nThe Firestore emulator faulted while these files ran, so they run once more.\n');
