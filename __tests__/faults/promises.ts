@@ -7,7 +7,7 @@ import { eventually } from '../support/eventually';
 
 // What must hold once every phone has caught up. Each check takes what `readEnding` gives.
 
-/** When the emulator garbles a frame, Firestore waits for up to 90 seconds before it listens again. */
+/** After many failed tries, Firestore waits for up to 90 seconds before it listens again. */
 const LONGEST_RECONNECTION = 100_000;
 
 const idsOf = records => [...records].map(record => record.id).sort();

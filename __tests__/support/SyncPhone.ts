@@ -2,6 +2,7 @@ import { selectLead, selectLeads } from '../../src/store/selectors/leads';
 import { selectRefusedOps, selectWaitingOps } from '../../src/store/selectors/pending';
 import { openSession } from '../../src/sync/session';
 import { eventually } from './eventually';
+import { expectListening } from './expectListening';
 import { Phone } from './Phone';
 
 /** A phone that runs the app's store and sync, with no screens. */
@@ -57,6 +58,6 @@ export class SyncPhone extends Phone {
 
 export async function syncedPhone(member) {
   const phone = await new SyncPhone(member).setUp(member);
-  await phone.synced();
+  await eventually(() => expectListening(phone.state()));
   return phone;
 }
