@@ -24,6 +24,8 @@ export default defineConfig({
     isMobile: true,
     locale: 'en-IN',
     timezoneId: 'Asia/Kolkata',
+    // Chromium clicks whatever is under a spot after the touch, so a rising sheet gets the wrong row.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 40_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },

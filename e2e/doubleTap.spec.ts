@@ -51,9 +51,22 @@ test('a double tap does one thing, wherever it lands', async ({ phone, demo, pag
       );
     await expect.poll(logged).toEqual(['call', 'note']);
   });
+});
 
-  await test.step('a sheet that the first tap opens is not closed by the second', async () => {
-    await twice(/^Status:/, 200);
-    await expect(phone.control('Hot', 'radio')).toBeInViewport();
+test.describe('with animations', () => {
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
+  test('a sheet that the first tap opens rises, and is not closed by the second', async ({
+    phone,
+    demo,
+    page,
+  }) => {
+    await phone.signIn(demo.admin);
+    await phone.openTab('Leads');
+    await phone.tap('Add lead');
+
+    await doubleTap(page, phone.control(/^Source:/), 200);
+
+    await expect(phone.control('Referral', 'radio')).toBeInViewport();
   });
 });
