@@ -121,12 +121,24 @@ service cloud.firestore {
         }
 
         match /receipts/{opId} {
+          function isValidWord(word) {
+            return word.size() == 6
+              && isText(word.target, 401)
+              && isText(word.phoneId, 200)
+              && word.madeAt is number
+              && word.revision is int
+              && word.settings is list && word.settings.size() <= 200
+              && isOptionalText(word.undoes, 200);
+          }
+          function isValidReceipt(receipt) {
+            return receipt.conflicts is list && receipt.conflicts.size() <= 40
+              && receipt.updatedAt == request.time
+              && (receipt.size() == 2
+                || (receipt.size() == 4 && isOptionalText(receipt.leadId, 200) && isValidWord(receipt.word)));
+          }
+
           allow get: if isActiveUser(uid);
-          allow create: if isActiveUser(uid)
-            && request.resource.data.size() == 2
-            && request.resource.data.conflicts is list
-            && request.resource.data.conflicts.size() <= 40
-            && request.resource.data.updatedAt == request.time;
+          allow create: if isActiveUser(uid) && isValidReceipt(request.resource.data);
         }
       }
 
@@ -291,7 +303,7 @@ service cloud.firestore {
 
       match /tasks/{id} {
         function isValidTask(task) {
-          return task.size() == 9
+          return task.size() == 10
             && task.kind in ['todo', 'call', 'meeting', 'visit']
             && isText(task.title, 200)
             && isOptionalText(task.place, 300)
@@ -307,9 +319,11 @@ service cloud.firestore {
         allow create: if isActiveUser(request.resource.data.assigneeId)
           && isUser(request.resource.data.createdById)
           && isValidTask(request.resource.data)
+          && request.resource.data.revision == 1
           && (request.resource.data.leadId == null || seesLead(request.resource.data.leadId));
         allow update: if isActiveUser(resource.data.assigneeId)
-          && changesOnly(['kind', 'title', 'place', 'dueAt', 'done', 'doneAt'])
+          && changesOnly(['kind', 'title', 'place', 'dueAt', 'done', 'doneAt', 'revision'])
+          && request.resource.data.revision == resource.data.get('revision', 1) + 1
           && isValidTask(request.resource.data);
         allow delete: if isActiveUser(resource.data.assigneeId) && isUser(resource.data.createdById);
       }

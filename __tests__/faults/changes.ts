@@ -23,6 +23,7 @@ const CHANGES = {
     const wanted = pick(
       [
         { city: text },
+        { company: lead.company === 'Tata' ? 'Birla' : 'Tata' },
         { area: text, custom: { ...lead.custom, [phone.name]: text } },
         { custom: { ...lead.custom, [phone.name]: text } },
         { custom: { ...lead.custom, [me.id]: text } },

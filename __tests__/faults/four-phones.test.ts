@@ -42,8 +42,10 @@ async function play(steps, team) {
     }
     const { op, payload } = changeFor(phone, step, [admin, manager, agent, agent, otherAgent]);
     try {
-      const id = await phone.save(op, payload);
-      saved.push({ id, op, payload, phone: step.phoneNumber, memberId: phone.member.id });
+      const saving = phone.save(op, payload);
+      const { createdAt } = phone.waiting().at(-1);
+      const author = { phone: step.phoneNumber, memberId: phone.member.id };
+      saved.push({ id: await saving, op, payload, createdAt, savedAt: Date.now(), ...author });
     } catch (error) {
       if (!(error instanceof StorageFailure)) throw error;
     }
@@ -75,7 +77,7 @@ test(
         const lastWords = expectLastWordsToStand(ending);
         await expectNothingLeaked(ending);
         process.stdout.write(
-          `${saved.length} ops were saved: ${ending.receipts.size} applied and ${ending.refused.size} refused. ${lastWords} last words were checked.\n`,
+          `${saved.length} ops were saved: ${ending.receipts.size} applied and ${ending.refused.size} refused. Of last words, ${lastWords.join(', ')}.\n`,
         );
       },
     );

@@ -4,6 +4,7 @@ import { byId } from '../../domain/lists';
 import { readAll } from '../../functions/src/core/records';
 import { receiptsOf } from '../../functions/src/sync/receipts';
 import { eventually } from '../support/eventually';
+import { fateOf, ownHistoriesOf, valuesSetBy } from './lastWords';
 
 // What must hold once every phone has caught up. Each check takes what `readEnding` gives.
 
@@ -25,24 +26,6 @@ export async function readEnding({ data, phones }, saved) {
     receipts: byId(receipts.flat()),
     refused: byId(phones.flatMap(phone => phone.refused())),
   };
-}
-
-/** The values that an op sets, by field. */
-function valuesSetBy({ op, payload }) {
-  const { custom, ...standard } = payload.after ?? {};
-  return (
-    {
-      editLead: { ...standard, ...custom },
-      moveLead: { stageId: payload.toStageId },
-      undoMove: { stageId: payload.toStageId },
-      reassignLead: { ownerId: payload.toOwnerId },
-      correctWonDate: { wonAt: payload.wonAt },
-      markOccasion: { doneOccasions: payload.day },
-      editActivity: { [payload.activityId]: payload.summary },
-      editTask: { [`done ${payload.taskId}`]: true },
-      reassignTask: { [`assignee ${payload.taskId}`]: payload.toAssigneeId },
-    }[op] ?? {}
-  );
 }
 
 export function expectNothingLost({ phones, saved, receipts, refused, activities, tasks }) {
@@ -87,6 +70,7 @@ export function expectNothingDoubled({ saved, receipts, leads, activities, stage
 
   /** Undefined where the ending no longer shows it, as for a move that was undone. */
   function hasWritten({ id, op }, lead) {
+    if (op !== 'reassignTask' && op !== 'editTask' && receipts.get(id).word) return true;
     if (op === 'moveLead' && !undoneIds.includes(id)) return stageChanges.has(id);
     if (op === 'reassignLead' || op === 'correctWonDate') return activities.has(id);
     if (op === 'editTask') return lead.deletedAt === null ? true : undefined;
@@ -111,35 +95,12 @@ export function expectNothingDoubled({ saved, receipts, leads, activities, stage
   }
 }
 
-/** Returns how many fields it could check. */
-export function expectLastWordsToStand({ saved, leads, stages, receipts, refused }) {
-  const histories = new Map();
-  for (const op of saved.filter(each => ['editLead', 'moveLead', 'undoMove'].includes(each.op))) {
-    for (const [field, value] of Object.entries(valuesSetBy(op))) {
-      const key = `${op.payload.leadId}/${field}`;
-      histories.set(key, [...(histories.get(key) ?? []), { ...op, field, value }]);
-    }
-  }
-
-  const isToGoneStage = op => op.field === 'stageId' && !stages.has(op.value);
-  const untouched = [...histories.values()].filter(history => {
-    const last = history.at(-1);
-    // A move into or out of a stage that is gone cannot be undone, and the member is told so.
-    const hasVoidUndo = history.some(({ op }) => op === 'undoMove') && history.some(isToGoneStage);
-    const canStand = !refused.has(last.id) && !isToGoneStage(last) && !hasVoidUndo;
-    return canStand && history.every(op => op.memberId === last.memberId);
-  });
-  const broken = untouched.filter(history => {
-    const { payload, field, value, phone } = history.at(-1);
-    const lead = leads.get(payload.leadId);
-    // Of one member's two phones, the first to reach the server wins, and the other shows a note.
-    const hasLostToOtherPhone =
-      history.some(op => op.phone !== phone) &&
-      history.some(op => receipts.get(op.id)?.conflicts.length > 0);
-    return (lead[field] ?? lead.custom[field]) !== value && !hasLostToOtherPhone;
-  });
-  expect(broken).toEqual([]);
-  return untouched.length;
+/** Returns how many fields had each fate. */
+export function expectLastWordsToStand(ending) {
+  const histories = ownHistoriesOf(ending);
+  const fates = histories.map(history => fateOf(history, ending));
+  expect(histories.filter((_, index) => fates[index] === 'broken')).toEqual([]);
+  return [...new Set(fates)].map(fate => `${fates.filter(each => each === fate).length} ${fate}`);
 }
 
 export function expectCredibleTimes({ leads, activities, stageChanges, members }) {

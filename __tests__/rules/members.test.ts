@@ -78,6 +78,29 @@ describe('receipts', () => {
     expect(await whoCanWrite(RECEIPT)).toEqual(['owner']);
   });
 
+  const WORD = {
+    target: 'lead',
+    phoneId: 'phone',
+    madeAt: 1,
+    revision: 2,
+    settings: [{ field: 'city', from: null, to: 'Pune' }],
+    undoes: null,
+  };
+  const withWord = values => ({
+    [PATH]: { ...RECEIPT[PATH], leadId: 'lead', word: { ...WORD, ...values } },
+  });
+
+  test('only that member creates one that says what its op set', async () => {
+    expect(await whoCanWrite(withWord())).toEqual(['owner']);
+  });
+
+  test.each([{ revision: '2' }, { settings: 'city' }, { madeAt: null }, { extra: 1 }])(
+    'what its op set cannot hold %j',
+    async values => {
+      expect(await whoCanWrite(withWord(values))).toEqual([]);
+    },
+  );
+
   test('nobody rewrites or removes one', async () => {
     expect(await whoCanWrite(RECEIPT, RECEIPT)).toEqual([]);
     expect(await whoCanWrite({ [PATH]: null }, RECEIPT)).toEqual([]);

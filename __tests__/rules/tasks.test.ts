@@ -11,6 +11,7 @@ const task = (values = {}) => ({
     dueAt: 1,
     done: false,
     doneAt: null,
+    revision: 1,
     ...values,
   },
 });
@@ -52,7 +53,9 @@ test('a member adds their own task only to a lead that they see', async () => {
 });
 
 test('only its assignee completes a task', async () => {
-  expect(await whoCanWrite(task({ done: true, doneAt: 2 }), task())).toEqual(['owner']);
+  expect(await whoCanWrite(task({ done: true, doneAt: 2, revision: 2 }), task())).toEqual([
+    'owner',
+  ]);
 });
 
 test('only its assignee deletes a task', async () => {
@@ -72,7 +75,9 @@ test.each([
   { leadId: 'lead' },
   { title: '' },
   { done: 'yes' },
+  { revision: 1 },
+  { revision: 3 },
   { extra: 1 },
 ])('an edit cannot set %j', async values => {
-  expect(await whoCanWrite(task(values), task())).toEqual([]);
+  expect(await whoCanWrite(task({ revision: 2, ...values }), task())).toEqual([]);
 });

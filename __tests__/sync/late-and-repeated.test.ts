@@ -259,6 +259,24 @@ describe('erasing a lead', () => {
     expect(await readReceipts()).toMatchObject([{ conflicts: [], leadId: null }]);
   });
 
+  test('takes out the values that an edit set', async () => {
+    const edit = { before: { phone: null }, after: { phone: '+919000000002' } };
+    await send(team.agent, anOp('editLead', edit, { phoneId: 'phone', seenRevision: 1 }));
+    expect(JSON.stringify(await readReceipts())).toContain('+919000000002');
+
+    await erase();
+
+    expect(JSON.stringify(await readReceipts())).not.toMatch(new RegExp(`${lead.id}|9000000002`));
+  });
+
+  test('leaves whole the receipt of another workspace’s lead with the same id', async () => {
+    await send(team.agent, conflictOn(lead));
+
+    await receiptEraser()((await createTeam()).data, lead);
+
+    expect(await readReceipts()).toMatchObject([{ conflicts }]);
+  });
+
   test('also empties a receipt of format 1, which does not say whose it is', async () => {
     await receiptsOf(team.data, team.agent.id).doc('old').set({ conflicts, updatedAt: 1 });
 

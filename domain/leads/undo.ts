@@ -16,7 +16,7 @@ function oppositeOf(change: Change | undefined, opId: string): Change | undefine
     case 'editLead':
       return { op: 'editLead', payload: { ...reversed(change.payload), undoes: opId } };
     case 'editTask':
-      return { op: 'editTask', payload: reversed(change.payload) };
+      return { op: 'editTask', payload: { ...reversed(change.payload), undoes: opId } };
     case 'createTask': {
       const { taskId, leadId } = change.payload;
       return { op: 'deleteTask', payload: { taskId, leadId } };

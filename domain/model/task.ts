@@ -17,11 +17,17 @@ export interface Task {
   dueAt: number;
   done: boolean;
   doneAt: number | null;
+  /** Rises by one whenever a member edits it or passes it on. */
+  revision: number;
 }
 
-type NewTask = Omit<Task, 'kind' | 'place' | 'done' | 'doneAt'> &
+type NewTask = Omit<Task, 'kind' | 'place' | 'done' | 'doneAt' | 'revision'> &
   Partial<Pick<Task, 'kind' | 'place'>>;
 
 export function newTask(task: NewTask): Task {
-  return { kind: 'todo', place: null, done: false, doneAt: null, ...task };
+  return { kind: 'todo', place: null, done: false, doneAt: null, revision: 1, ...task };
+}
+
+export function revisedTask(task: Task, changes: Partial<Task>): Task {
+  return { ...task, ...changes, revision: task.revision + 1 };
 }

@@ -3,6 +3,7 @@ import { tracesOf, tracesOfAdding } from '../leads/traces';
 import { upserted } from '../lists';
 import { newActivity, type Activity } from '../model/timeline';
 import { refuse } from '../refusal';
+import { reconcile } from './conflicts';
 import { liveLead } from './needs';
 import type { OpNamed } from './op';
 import type { OpDocuments, OpOutcome } from './outcome';
@@ -34,11 +35,13 @@ export function editActivity(
   if (activity?.leadId !== leadId) throw refuse('activityGone');
   if (!isLoggedBy(activity, actorId)) throw refuse('notAllowed');
 
-  const edited = { ...activity, ...details };
+  const edit = { before: activity, after: details };
+  const { accepted, ...verdict } = reconcile(activity, edit, documents.ownValues);
+  const edited = { ...activity, ...accepted };
   const traces = activities
     ? tracesOf(lead, upserted(activities, [edited]))
     : tracesOfAdding(lead, edited);
-  return { lead: revised(lead, traces, createdAt), activity: edited };
+  return { lead: revised(lead, traces, createdAt), activity: edited, ...verdict };
 }
 
 export function removeActivity(

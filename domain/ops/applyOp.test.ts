@@ -54,6 +54,7 @@ test('a lost lead whose earlier status is unknown reopens as Warm, with no reaso
 test('a move from a stage that the lead has left changes nothing and is a conflict', () => {
   expect(move(aLead({ stageId: 'won' }), 'demo', { fromStageId: 'contact' })).toEqual({
     conflicts: [{ field: 'stageId', mine: 'demo', theirs: 'won' }],
+    settings: [],
   });
 });
 

@@ -5,6 +5,7 @@ import type { Activity, StageChange } from '../model/timeline';
 import type { Stage } from '../model/workspace';
 import type { Op } from './op';
 import { documentIdsOf, type OpDocuments, type OpOutcome, type Receipt } from './outcome';
+import { withWord } from './words';
 
 /** A Firestore transaction, the phone's or the server's. Collections are paths inside the workspace. */
 export interface OpTransaction {
@@ -44,14 +45,16 @@ export async function commitOp(
       unfinished: receipt.unfinished,
     };
 
-  const { outcome, unfinished } = await decide(documents);
+  const { outcome: decided, unfinished } = await decide(documents);
+  const { outcome, word } = withWord(op, documents, decided);
   const { conflicts = [] } = outcome;
   writeOutcome(transaction, outcome);
   transaction.set(receiptsPath(actorId), {
     id: op.id,
     conflicts,
     updatedAt: op.createdAt,
-    ...(conflicts.length > 0 && { leadId: lead?.id ?? null }),
+    ...(word && { word }),
+    ...((word || conflicts.length > 0) && { leadId: lead?.id ?? null }),
     ...(unfinished && { unfinished }),
   });
   return { outcome: { lead, task, ...outcome }, unfinished };

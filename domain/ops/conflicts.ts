@@ -1,33 +1,86 @@
 export type FieldValue = string | number | boolean | string[] | null;
 
-/** A field that was changed elsewhere first. The server's value, `theirs`, stands. */
+/** A field that was also changed elsewhere. `theirs` stands, and `mine` does not. */
 export interface Conflict {
-  /** A lead's or a task's field, or `custom.<id>`. */
+  /** A lead's, an entry's or a task's field, or `custom.<id>`. */
   field: string;
   mine: FieldValue;
   theirs: FieldValue;
+  /** Set if the op applied after all. `mine` is then what the member's other phone had set. */
+  isOverOtherPhone?: true;
+}
+
+/** One field's old value and its new one. */
+export interface Setting {
+  field: string;
+  from: FieldValue;
+  to: FieldValue;
+}
+
+/** A value that an op's author gave a field after the copy on which the op was made. */
+export interface OwnValue {
+  field: string;
+  value: FieldValue;
+  isFromOtherPhone: boolean;
+  /** Whether they gave it after they made the op. */
+  isLater: boolean;
 }
 
 type Values = Partial<Record<string, FieldValue>>;
+type ValuesLike<T> = NoInfer<{ [Field in keyof T]?: FieldValue }>;
 
 export function isSameValue(a: FieldValue | undefined, b: FieldValue | undefined): boolean {
   return JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
 }
 
-/** Splits an edit into the fields that still hold their old value, which apply, and the rest. */
+/** The fields that an op did not get to set. */
+export function overruledFields({ conflicts = [] }: { conflicts?: Conflict[] }): string[] {
+  return conflicts.filter(conflict => !conflict.isOverOtherPhone).map(({ field }) => field);
+}
+
+interface Verdict {
+  conflicts: Conflict[];
+  settings: Setting[];
+}
+
+/**
+ * Decides an edit of one field, which now holds `held`. The edit applies if that is
+ * its old value or one of its author's own, unless the author has set the field again since.
+ */
+export function reconcileField(
+  held: FieldValue,
+  { field, from, to }: Setting,
+  ownValues: readonly OwnValue[] = [],
+): Verdict & { isChange: boolean } {
+  const settings = [{ field, from: held, to }];
+  if (isSameValue(held, to)) return { isChange: false, conflicts: [], settings };
+
+  const own = ownValues.filter(each => each.field === field);
+  const ownHeld = own.filter(({ value }) => isSameValue(value, held)).at(-1);
+  const isColleagues = !ownHeld && !isSameValue(held, from);
+  if (isColleagues || own.some(({ isLater }) => isLater))
+    return { isChange: false, conflicts: [{ field, mine: to, theirs: held }], settings: [] };
+
+  const overOtherPhone: Conflict = { field, mine: held, theirs: to, isOverOtherPhone: true };
+  return { isChange: true, conflicts: ownHeld?.isFromOtherPhone ? [overOtherPhone] : [], settings };
+}
+
+/** The same for each field of an edit. `prefix` goes before their names. */
 export function reconcile<T extends Values>(
-  current: { [F in keyof T]?: FieldValue },
-  before: T,
-  after: T,
-) {
+  current: ValuesLike<T>,
+  { before, after }: { before: ValuesLike<T>; after: T },
+  ownValues?: readonly OwnValue[],
+  prefix = '',
+): Verdict & { accepted: Partial<T> } {
   const accepted: Partial<T> = {};
   const conflicts: Conflict[] = [];
-  for (const field in after) {
-    const mine = after[field];
-    const theirs = current[field];
-    if (isSameValue(theirs, before[field])) accepted[field] = mine;
-    else if (!isSameValue(theirs, mine))
-      conflicts.push({ field, mine: mine ?? null, theirs: theirs ?? null });
+  const settings: Setting[] = [];
+  for (const name in after) {
+    const wanted = { field: prefix + name, from: before[name] ?? null, to: after[name] ?? null };
+    const verdict = reconcileField(current[name] ?? null, wanted, ownValues);
+    if (verdict.isChange) accepted[name] = after[name];
+    conflicts.push(...verdict.conflicts);
+    settings.push(...verdict.settings);
   }
-  return { accepted, conflicts };
+  return { accepted, conflicts, settings };
 }

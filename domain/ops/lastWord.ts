@@ -1,4 +1,5 @@
 import type { LeadEdit, Op } from './op';
+import { targetOf } from './words';
 
 interface Edit<Values> {
   before: Values;
@@ -54,12 +55,6 @@ function payloadsOf(failed: Op, later: Op): Payloads | undefined {
 function idUndoneBy({ op, payload }: Op): string | undefined {
   if (op === 'undoMove') return payload.stageChangeId;
   return op === 'removeActivity' ? payload.activityId : undefined;
-}
-
-function targetOf({ payload }: Op): string {
-  if ('taskId' in payload) return payload.taskId;
-  if ('activityId' in payload) return payload.activityId;
-  return 'fieldId' in payload ? `${payload.leadId}/${payload.fieldId}` : payload.leadId;
 }
 
 function splitEdits<Values extends object>(failed: Edit<Values>, later: Edit<Values>) {

@@ -4,9 +4,9 @@ import { planReassignment } from '../leads/reassignment';
 import { mayHaveStatus, withStatus } from '../leads/standing';
 import type { Lead } from '../model/lead';
 import { refuse } from '../refusal';
-import { reconcile } from './conflicts';
+import { reconcile, reconcileField } from './conflicts';
 import { activeRecipient, existingStage, liveLead } from './needs';
-import type { OpNamed } from './op';
+import type { LeadEdit, OpNamed } from './op';
 import type { OpDocuments, OpOutcome } from './outcome';
 import { changesSince } from './sighting';
 
@@ -30,14 +30,9 @@ export function editLead(
   const lead = liveLead(documents);
   const { custom: customBefore = {}, ...before } = payload.before;
   const { custom: customAfter = {}, ...after } = payload.after;
-  const standard = reconcile(lead, before, after);
-  const custom = reconcile(lead.custom, customBefore, customAfter);
-
-  const { status } = standard.accepted;
-  if (status && !mayHaveStatus(lead, status)) {
-    delete standard.accepted.status;
-    standard.conflicts.push({ field: 'status', mine: status, theirs: lead.status });
-  }
+  const standard = reconcileStandardFields(lead, { before, after }, documents);
+  const customEdit = { before: customBefore, after: customAfter };
+  const custom = reconcile(lead.custom, customEdit, documents.ownValues, 'custom.');
 
   const changes = {
     ...effectsOfStatus(lead, standard.accepted),
@@ -46,11 +41,23 @@ export function editLead(
   };
   return {
     lead: revised(lead, changes, createdAt),
-    conflicts: [
-      ...standard.conflicts,
-      ...custom.conflicts.map(conflict => ({ ...conflict, field: `custom.${conflict.field}` })),
-    ],
+    conflicts: [...standard.conflicts, ...custom.conflicts],
+    settings: [...standard.settings, ...custom.settings],
   };
+}
+
+/** A status that the lead's stage does not allow is a conflict too. */
+function reconcileStandardFields(
+  lead: Lead,
+  edit: Record<'before' | 'after', Omit<LeadEdit, 'custom'>>,
+  { ownValues }: OpDocuments,
+) {
+  const { status, ...others } = edit.after;
+  const isBarred = status && status !== lead.status && !mayHaveStatus(lead, status);
+  const after: typeof edit.after = isBarred ? others : edit.after;
+  const verdict = reconcile(lead, { ...edit, after }, ownValues);
+  if (isBarred) verdict.conflicts.push({ field: 'status', mine: status, theirs: lead.status });
+  return verdict;
 }
 
 function effectsOfStatus(lead: Lead, { status }: Partial<Pick<LeadFields, 'status'>>) {
@@ -77,12 +84,12 @@ export function reassignLead(
   documents: OpDocuments,
 ): OpOutcome {
   const lead = liveLead(documents);
-  if (lead.ownerId === payload.toOwnerId) return {};
-  if (lead.ownerId !== payload.fromOwnerId) {
-    return { conflicts: [{ field: 'ownerId', mine: payload.toOwnerId, theirs: lead.ownerId }] };
-  }
+  const wanted = { field: 'ownerId', from: payload.fromOwnerId, to: payload.toOwnerId };
+  const { isChange, ...verdict } = reconcileField(lead.ownerId, wanted, documents.ownValues);
+  if (!isChange) return verdict;
   const owner = activeRecipient(documents);
   return {
+    ...verdict,
     lead: revised(lead, { ownerId: owner.id }, at),
     ...planReassignment(lead, documents.tasks ?? [], { id, owner, byMemberId: actorId, at }),
   };
@@ -114,8 +121,13 @@ export function markOccasion(
   documents: OpDocuments,
 ): OpOutcome {
   const lead = liveLead(documents);
-  const doneOccasions = withValues(lead.doneOccasions, { [payload.fieldId]: payload.day });
-  return { lead: revised(lead, { doneOccasions }, createdAt) };
+  const held = lead.doneOccasions[payload.fieldId] ?? null;
+  const wanted = { field: 'doneDay', from: held, to: payload.day };
+  const { isChange, ...verdict } = reconcileField(held, wanted, documents.ownValues);
+  const doneOccasions = withValues(lead.doneOccasions, {
+    [payload.fieldId]: isChange ? payload.day : held,
+  });
+  return { lead: revised(lead, { doneOccasions }, createdAt), ...verdict };
 }
 
 export function dismissOffer(

@@ -3,6 +3,7 @@ import { planMove, revised } from '../leads/lifecycle';
 import { suitsStage } from '../leads/standing';
 import { newActivity } from '../model/timeline';
 import { refuse } from '../refusal';
+import { reconcileField } from './conflicts';
 import { existingStage, liveLead } from './needs';
 import type { OpNamed } from './op';
 import type { OpDocuments, OpOutcome } from './outcome';
@@ -14,10 +15,15 @@ export function moveLead(
 ): OpOutcome {
   const lead = liveLead(documents);
   const { fromStageId, toStageId, lostReason = null } = payload;
-  if (lead.stageId === toStageId) return {};
-  if (lead.stageId !== fromStageId) {
-    return { conflicts: [{ field: 'stageId', mine: toStageId, theirs: lead.stageId }] };
-  }
+  // Leaving a won stage asks first, and a phone that did not show the win has not asked.
+  const isUnseenWin = lead.wonAt !== null && lead.stageId !== fromStageId;
+  const { isChange, ...verdict } = reconcileField(
+    lead.stageId,
+    { field: 'stageId', from: fromStageId, to: toStageId },
+    isUnseenWin ? [] : documents.ownValues,
+  );
+  if (!isChange) return verdict;
+
   const { changes, stageChange } = planMove(lead, {
     id,
     stage: existingStage(documents),
@@ -26,7 +32,7 @@ export function moveLead(
     byMemberId: actorId,
     at,
   });
-  return { lead: revised(lead, changes, at), stageChange };
+  return { lead: revised(lead, changes, at), stageChange, ...verdict };
 }
 
 /** Puts a lead back as it was before its last move, and takes that move out of its history. */
@@ -40,7 +46,8 @@ export function undoMove(
   // It is undone already, or it never applied.
   if (move?.leadId !== lead.id) return {};
   if (move.byMemberId !== actorId || !move.before) throw refuse('notAllowed');
-  if (lead.lastStageChangeId !== move.id) {
+  const wasMadeAgain = documents.ownValues?.some(own => own.field === 'stageId' && own.isLater);
+  if (lead.lastStageChangeId !== move.id || wasMadeAgain) {
     return { conflicts: [{ field: 'stageId', mine: payload.toStageId, theirs: lead.stageId }] };
   }
   const stage = existingStage(documents);
@@ -57,7 +64,11 @@ export function undoMove(
     ...(restoresStatus && { status, statusBeforeLost }),
     ...(wasClosed && lead.nextFollowUpAt === null && { nextFollowUpAt }),
   };
-  return { lead: revised(lead, restored, createdAt), deletedStageChangeId: move.id };
+  return {
+    lead: revised(lead, restored, createdAt),
+    deletedStageChangeId: move.id,
+    settings: [{ field: 'stageId', from: lead.stageId, to: stage.id }],
+  };
 }
 
 export function correctWonDate(
@@ -67,11 +78,11 @@ export function correctWonDate(
 ): OpOutcome {
   const lead = liveLead(documents);
   const wonAt = Math.min(payload.wonAt, at);
-  if (lead.wonAt === wonAt) return {};
-  if (lead.wonAt !== payload.fromWonAt) {
-    return { conflicts: [{ field: 'wonAt', mine: wonAt, theirs: lead.wonAt }] };
-  }
+  const wanted = { field: 'wonAt', from: payload.fromWonAt, to: wonAt };
+  const { isChange, ...verdict } = reconcileField(lead.wonAt, wanted, documents.ownValues);
+  if (!isChange) return verdict;
   return {
+    ...verdict,
     // An earlier date must not bring back an enquiry that the win had answered.
     lead: revised(lead, { wonAt, enquiredAt: waitingSince(lead) }, at),
     activity: newActivity({

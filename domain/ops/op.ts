@@ -47,7 +47,12 @@ const taskFieldsSchema = z.object({
 const taskEditSchema = taskFieldsSchema.extend({ done: z.boolean() }).partial();
 
 function change<Name extends string, Shape extends z.ZodRawShape>(op: Name, payload: Shape) {
-  return z.object({ op: z.literal(op), payload: z.object(payload) });
+  return z.object({
+    op: z.literal(op),
+    payload: z.object(payload),
+    /** The revision of the task, or else the lead, on which it was made. A form gives the one that it opened with. */
+    seenRevision: z.int().min(0).optional(),
+  });
 }
 
 const leadId = idSchema;
@@ -108,6 +113,7 @@ export const changeSchema = z.discriminatedUnion('op', [
     ...taskTarget,
     before: taskEditSchema,
     after: taskEditSchema,
+    undoes: idSchema.nullish(),
     /** When a reopened task had been done. Undoing the reopening puts that back. */
     wasDoneAt: timeSchema.nullish(),
   }),
@@ -125,6 +131,8 @@ export const opSchema = z
     workspaceId: idSchema,
     /** When the member did it, as nearly as their phone could tell. */
     createdAt: timeSchema,
+    /** Tells a member's phones apart. An op of format 1 has none. */
+    phoneId: idSchema.optional(),
     /** How often the member has tapped Retry. Only that has a refusal decided again. */
     retries: z.int().min(0).optional(),
   })

@@ -3,8 +3,9 @@ import type { Member } from '../model/member';
 import type { Task } from '../model/task';
 import type { Activity, StageChange } from '../model/timeline';
 import type { Stage } from '../model/workspace';
-import type { Conflict } from './conflicts';
+import type { Conflict, OwnValue, Setting } from './conflicts';
 import type { Change } from './op';
+import type { Word } from './words';
 
 /** The documents that an op reads by id, as they stand. One that does not exist is left out. */
 interface NamedDocuments {
@@ -25,7 +26,10 @@ interface Lists {
   tasks?: readonly Task[];
 }
 
-export type OpDocuments = NamedDocuments & Lists;
+export interface OpDocuments extends NamedDocuments, Lists {
+  /** Only the server can look these up. */
+  ownValues?: readonly OwnValue[];
+}
 
 /** The whole documents that an op writes. */
 export interface OpOutcome {
@@ -40,13 +44,16 @@ export interface OpOutcome {
   movedTasks?: Task[];
   deletedTaskId?: string;
   conflicts?: Conflict[];
+  /** For the receipt. */
+  settings?: Setting[];
 }
 
 /** Written with an op's documents, under its id, so that it is never applied again. */
 export interface Receipt {
   id: string;
   conflicts: Conflict[];
-  /** The lead whose values the conflicts hold. Absent if there are none, and from a receipt of format 1. */
+  word?: Word;
+  /** The lead whose values it holds. Absent if it holds none, and from a receipt of format 1. */
   leadId?: string | null;
   /** The op's digest, until the server has done what follows from it, such as alerting someone. */
   unfinished?: string;

@@ -1,7 +1,7 @@
 import { revised } from '../leads/lifecycle';
-import { newTask, type Task } from '../model/task';
+import { newTask, revisedTask, type Task } from '../model/task';
 import { refuse } from '../refusal';
-import { reconcile } from './conflicts';
+import { reconcile, reconcileField } from './conflicts';
 import { activeRecipient, liveLead } from './needs';
 import type { OpNamed } from './op';
 import type { OpDocuments, OpOutcome } from './outcome';
@@ -28,12 +28,12 @@ export function editTask(
   documents: OpDocuments,
 ): OpOutcome {
   const task = existingTask(documents);
-  const { accepted, conflicts } = reconcile(task, payload.before, payload.after);
-  const edited = { ...task, ...accepted };
+  const { accepted, ...verdict } = reconcile(task, payload, documents.ownValues);
+  const edited = revisedTask(task, accepted);
   const doneAt = task.doneAt ?? Math.min(payload.wasDoneAt ?? createdAt, createdAt);
   return {
     task: { ...edited, doneAt: edited.done ? doneAt : null },
-    conflicts,
+    ...verdict,
     ...itsLeadRevised(task, documents, createdAt),
   };
 }
@@ -46,13 +46,14 @@ export function reassignTask(
 ): OpOutcome {
   const task = existingTask(documents);
   const { fromAssigneeId, toAssigneeId } = payload;
-  if (task.assigneeId === toAssigneeId) return {};
-  if (task.done) return { conflicts: [{ field: 'done', mine: false, theirs: true }] };
-  if (task.assigneeId !== fromAssigneeId) {
-    return { conflicts: [{ field: 'assigneeId', mine: toAssigneeId, theirs: task.assigneeId }] };
-  }
+  if (task.done && task.assigneeId !== toAssigneeId)
+    return { conflicts: [{ field: 'done', mine: false, theirs: true }] };
+  const wanted = { field: 'assigneeId', from: fromAssigneeId, to: toAssigneeId };
+  const { isChange, ...verdict } = reconcileField(task.assigneeId, wanted, documents.ownValues);
+  if (!isChange) return verdict;
   return {
-    task: { ...task, assigneeId: activeRecipient(documents).id, createdById: actorId },
+    task: revisedTask(task, { assigneeId: activeRecipient(documents).id, createdById: actorId }),
+    ...verdict,
     ...itsLeadRevised(task, documents, createdAt),
   };
 }

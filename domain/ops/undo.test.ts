@@ -104,13 +104,16 @@ test('undoing the status Lost brings back the follow-up and the wait for an answ
 });
 
 describe('a task that was done, and then reopened', () => {
-  const done = { id: 'task', leadId: null, done: true, doneAt: 1000 };
+  const done = { id: 'task', leadId: null, done: true, doneAt: 1000, revision: 1 };
   const reopening = changeToTick(done, false);
   const changed = (task, { op, payload }) => apply(op, payload, { task }).task;
   const reopened = changed(done, reopening);
 
   test('has its first completion time again after Undo', () => {
-    expect(changesToUndo([reopening], ['op']).reduce(changed, reopened)).toEqual(done);
+    expect(changesToUndo([reopening], ['op']).reduce(changed, reopened)).toEqual({
+      ...done,
+      revision: 3,
+    });
   });
 
   test('has a new completion time when it is ticked again', () => {

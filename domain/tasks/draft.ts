@@ -20,7 +20,8 @@ export type TaskDraft = z.infer<typeof taskDraftSchema>;
 /** The changes that turn `task` into the draft, or that create it under `newId` if there is none. */
 export function changesToSave(draft: TaskDraft, task: Task | undefined, newId: string): Change[] {
   if (!task) return [{ op: 'createTask', payload: { ...draft, taskId: newId } }];
-  return [...changesToEdit(draft, task), ...changesToReassign(draft, task)];
+  const changes = [...changesToEdit(draft, task), ...changesToReassign(draft, task)];
+  return changes.map(change => ({ ...change, seenRevision: task.revision }));
 }
 
 function changesToReassign({ assigneeId: toAssigneeId }: TaskDraft, task: Task): Change[] {

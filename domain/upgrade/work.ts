@@ -16,7 +16,7 @@ export const WORK_UPGRADES: Upgrades = {
   }),
   imports: adding({ keptIds: [] }),
   importSummaries: adding({ kept: [] }),
-  tasks: adding<Task>({ kind: 'todo', place: null }),
+  tasks: adding<Task>({ kind: 'todo', place: null, revision: 1 }),
 };
 
 /** The server may have updated single fields of such a lead, but never this one. */

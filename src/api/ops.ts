@@ -6,6 +6,7 @@ import { datedWithin } from '../../domain/ops/clock';
 import { commitOp, type Decision, type OpTransaction } from '../../domain/ops/commit';
 import type { Op } from '../../domain/ops/op';
 import type { OpDocuments, OpOutcome } from '../../domain/ops/outcome';
+import { isMadeOnOldCopy } from '../../domain/ops/words';
 import { Refusal } from '../../domain/refusal';
 import { SECOND } from '../../domain/time';
 import { reportError } from '../utils/reportError';
@@ -36,8 +37,9 @@ export async function writeOwnOp(backend: Backend, op: Op): Promise<OpOutcome> {
 function decideOwnOp(op: Op, uid: string, documents: OpDocuments): Decision {
   const dated = datedWithin(op, documents.lead?.createdAt ?? 0, Infinity);
   const outcome = applyOp(dated, uid, documents);
-  // Only the server can tell a colleague's move from one that a deleted stage forced.
-  if (outcome.conflicts?.length) throw new FirebaseError('aborted', 'It was changed elsewhere');
+  // Only the server can tell a colleague's change from the member's own, or from a forced move.
+  if (outcome.conflicts?.length || isMadeOnOldCopy(op, documents))
+    throw new FirebaseError('aborted', 'It was changed elsewhere');
   return { outcome };
 }
 

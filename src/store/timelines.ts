@@ -3,7 +3,8 @@ import type { TimelineEntries } from '../../domain/history/calls';
 import { upserted } from '../../domain/lists';
 import type { OpOutcome } from '../../domain/ops/outcome';
 import { opSent } from './actions';
-import { tasksAfter } from './tasks';
+import { findIn } from './shards';
+import { tasksAfter, type TasksState } from './tasks';
 
 export { ENTRIES_KEPT, type TimelineEntries } from '../../domain/history/calls';
 
@@ -43,6 +44,15 @@ export function withoutTimelines(timelines: TimelinesState, leadIds: string[]): 
   const rest = { ...timelines };
   for (const leadId of leadIds) delete rest[leadId];
   return rest;
+}
+
+/** A task as the server last gave it: one of the member's own, or else one in its lead's timeline. */
+export function findTask(
+  { tasks, timelines }: { tasks: TasksState; timelines: TimelinesState },
+  leadId: string | null,
+  taskId: string,
+) {
+  return findIn(tasks, taskId) ?? timelines[leadId ?? '']?.tasks.find(({ id }) => id === taskId);
 }
 
 export function entriesAfter(entries: TimelineEntries, outcome: OpOutcome): TimelineEntries {

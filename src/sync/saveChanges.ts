@@ -1,15 +1,18 @@
 import { changeSchema, type Change } from '../../domain/ops/op';
 import { sightingOf } from '../../domain/ops/sighting';
+import { revisionSeenBy } from '../../domain/ops/words';
 import { refuse } from '../../domain/refusal';
 import { wellFormed } from '../../domain/wellFormed';
 import { selectTrueTime } from '../store/clock';
 import type { OpenStore } from '../store/openStore';
+import { phoneIdIn } from '../store/phoneId';
 import { opDiscarded, opQueued } from '../store/queue';
 import type { RootState } from '../store/rootReducer';
 import { selectLead } from '../store/selectors/leads';
-import { selectPreview } from '../store/selectors/pending';
+import { selectPreview, selectWaitingOps } from '../store/selectors/pending';
 import { selectTimeline } from '../store/selectors/timeline';
-import { findIn } from '../store/shards';
+import { findIn, indexed } from '../store/shards';
+import { findTask } from '../store/timelines';
 import { newId } from '../utils/newId';
 import type { Sender } from './sender';
 
@@ -21,8 +24,10 @@ export async function saveChanges(
 ): Promise<string[]> {
   const { workspaceId } = store.getState().account;
   if (!workspaceId) throw refuse('notMember');
+  const phoneId = phoneIdIn(store);
   const ops = changes.map(change => ({
-    ...asStored(withSighting(change, store.getState())),
+    ...asStored(withWhatWasSeen(change, store.getState())),
+    phoneId,
     id: newId(),
     workspaceId,
     createdAt: selectTrueTime(store.getState()),
@@ -45,11 +50,20 @@ export async function saveChanges(
   }
 }
 
-/** A deletion says what the member saw, so that it cannot take a colleague's newer work with it. */
-function withSighting(change: Change, state: RootState): Change {
-  if (change.op !== 'deleteLead') return change;
+/** A change says what the member saw, so that it cannot take newer work with it. */
+function withWhatWasSeen(change: Change, state: RootState): Change {
+  if (change.op !== 'deleteLead') return { ...change, seenRevision: seenRevisionOf(change, state) };
   const lead = selectLead(state, change.payload.leadId);
   return { ...change, payload: { ...change.payload, seen: lead && sightingOf(lead) } };
+}
+
+function seenRevisionOf(change: Change, state: RootState) {
+  const { payload } = change;
+  const held =
+    'taskId' in payload
+      ? findTask(state, payload.leadId, payload.taskId)
+      : findIn(indexed(state.leads.shards), payload.leadId);
+  return revisionSeenBy(change, held?.revision ?? 0, selectWaitingOps(state));
 }
 
 /** The change as it will read after a restart: valid, and with no undefined fields. */

@@ -1,3 +1,4 @@
+import { overruledFields } from '../../../domain/ops/conflicts';
 import type { OpNamed } from '../../../domain/ops/op';
 import type { OpOutcome } from '../../../domain/ops/outcome';
 import type { Caller } from '../core/handlers';
@@ -14,9 +15,11 @@ export async function alertAboutTask(
   services: Services,
   caller: Caller,
   op: TaskOp,
-  { task, lead, conflicts = [] }: OpOutcome,
+  outcome: OpOutcome,
 ): Promise<void> {
+  const { task, lead, conflicts = [] } = outcome;
   if (!task) return;
+  const overruled = overruledFields(outcome);
   const { id: callerId, displayName: byName } = caller.member;
   const colleagues = colleaguesOf(services, caller);
   const tell = (memberIds: (string | null)[], kind: Kind, id = derivedId(callerId, op.id)) =>
@@ -29,16 +32,16 @@ export async function alertAboutTask(
     case 'createTask':
       return tell([task.assigneeId], 'taskAssigned');
     case 'deleteTask':
-      if (!task.done && conflicts.length === 0) await tell([task.assigneeId], 'taskWithdrawn');
+      if (!task.done && overruled.length === 0) await tell([task.assigneeId], 'taskWithdrawn');
       return;
-    case 'reassignTask':
-      if (conflicts.length > 0 || task.createdById !== callerId) return;
+    case 'reassignTask': {
+      if (overruled.length > 0 || task.createdById !== callerId) return;
+      const [overOtherPhone] = conflicts;
       await tell([task.assigneeId], 'taskAssigned');
-      return tell([op.payload.fromAssigneeId], 'taskWithdrawn');
+      return tell([`${overOtherPhone?.mine ?? op.payload.fromAssigneeId}`], 'taskWithdrawn');
+    }
     case 'editTask': {
-      const changed = Object.keys(op.payload.after).filter(
-        field => !conflicts.some(conflict => conflict.field === field),
-      );
+      const changed = Object.keys(op.payload.after).filter(field => !overruled.includes(field));
       const both = [task.assigneeId, task.createdById];
       const doneAlertId = derivedId('taskDone', task.id);
       if (changed.includes('done') && task.done) return tell(both, 'taskDone', doneAlertId);

@@ -1,4 +1,5 @@
 import type { Lead } from '../../../domain/model/lead';
+import { overruledFields } from '../../../domain/ops/conflicts';
 import type { Op } from '../../../domain/ops/op';
 import type { OpOutcome } from '../../../domain/ops/outcome';
 import { alertAboutMatches } from '../alerts/aboutMatches';
@@ -25,15 +26,16 @@ export async function alertAboutOp(
   )
     return alertAboutTask(services, caller, op, outcome);
 
-  const { lead, conflicts = [] } = outcome;
+  const { lead } = outcome;
   if (!lead) return;
-  if (name === 'logActivity' || name === 'editActivity')
+  const overruled = overruledFields(outcome);
+  if (name === 'logActivity' || (name === 'editActivity' && !overruled.includes('summary')))
     await alertAboutNote(services, caller, op, lead);
   if (name === 'removeActivity')
     await withdrawNoteAlerts(services, caller, op.payload.activityId, lead);
 
   const isHandedOver =
-    name === 'reassignLead' && conflicts.length === 0 && lead.ownerId === op.payload.toOwnerId;
+    name === 'reassignLead' && overruled.length === 0 && lead.ownerId === op.payload.toOwnerId;
   if (name === 'createLead' || isHandedOver) await alertNewOwner(services, caller, op, lead);
   if ('recheck' in op.payload && op.payload.recheck)
     await alertAboutMatches(services, caller, lead, op.payload.recheck);

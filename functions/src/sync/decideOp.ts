@@ -1,7 +1,6 @@
 import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 import { canAssign, oversees } from '../../../domain/access';
 import { departureOf } from '../../../domain/leads/lifecycle';
-import type { Lead } from '../../../domain/model/lead';
 import type { Member } from '../../../domain/model/member';
 import { firstOpenStage } from '../../../domain/model/workspace';
 import { applyOp } from '../../../domain/ops/applyOp';
@@ -9,12 +8,15 @@ import { checkPermission } from '../../../domain/ops/checkPermission';
 import { datedWithin } from '../../../domain/ops/clock';
 import type { Op, OpNamed } from '../../../domain/ops/op';
 import { listReadBy, type OpDocuments, type OpOutcome } from '../../../domain/ops/outcome';
+import { ownValuesFor, restoringWhatWasReplaced } from '../../../domain/ops/words';
 import { refuse } from '../../../domain/refusal';
 import type { Caller } from '../core/handlers';
-import { readAll, readOne } from '../core/records';
+import { readAll } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
 import { rotationFor } from '../intake/rotation';
+import { allowingForDeletedStages } from './forcedMoves';
 import { findLossOfSight } from './formerReach';
+import { readUnseenWords } from './receipts';
 
 /** The server's transaction for one op. */
 export interface Hearing extends Caller {
@@ -29,7 +31,7 @@ export async function decideOp(
   documents: OpDocuments,
 ): Promise<OpOutcome> {
   const { transaction, data, member, now } = hearing;
-  const { lead, stageChange } = documents;
+  const { lead } = documents;
   checkPermission(sent, member, documents, await findLossOfSight(hearing, lead, now));
   const entry = entryAddedBy(sent, data);
   if (entry && (await transaction.get(entry)).exists) throw refuse('badInput');
@@ -44,17 +46,15 @@ export async function decideOp(
     const asShown = { ...outcome.lead, ownerId: member.id, revision: 0 };
     return { ...outcome, departure: departureOf(asShown, now) };
   }
-  if (op.op === 'moveLead' && lead && (await wasForcedOutOf(op.payload.fromStageId, lead, data))) {
-    const fromStage = await readOne(data.stages.doc(lead.stageId));
-    const payload = { ...op.payload, fromStageId: lead.stageId };
-    return applyOp({ ...op, payload }, member.id, { ...documents, fromStage });
-  }
-  // If a stage was deleted, the move started from another one than its phone thought.
-  if (op.op === 'undoMove' && stageChange?.fromStageId) {
-    const stage = await readOne(data.stages.doc(stageChange.fromStageId));
-    return applyOp(op, member.id, { ...documents, stage });
-  }
-  return applyOp(op, member.id, { ...documents, ...(await readList(hearing, op)) });
+
+  const unseen = await readUnseenWords(hearing, sent, documents);
+  const known = {
+    ...documents,
+    ...(await readList(hearing, op)),
+    ownValues: ownValuesFor(sent, unseen, now),
+  };
+  const amended = await allowingForDeletedStages(data, restoringWhatWasReplaced(op, unseen), known);
+  return applyOp(amended.op, member.id, amended.documents);
 }
 
 /** The sender chooses this id, so it must be checked: a taken one would rewrite a lead's history. */
@@ -97,18 +97,4 @@ async function ownerOfNewLead(
   const owner = rotation.nextOwner(payload.fields);
   rotation.saveTurns(transaction);
   return owner;
-}
-
-/** Whether a lead would be in this stage if no stage had been deleted. */
-async function wasForcedOutOf(stageId: string, lead: Lead, data: WorkspaceData): Promise<boolean> {
-  let changeId = lead.stageId === stageId ? null : lead.lastStageChangeId;
-  while (changeId !== null) {
-    const change = await readOne(data.stageChanges.doc(changeId));
-    // A lead that was added to a deleted stage began in another.
-    if (change?.fromStageId === null) return !(await readOne(data.stages.doc(stageId)));
-    if (change?.byMemberId !== null) return false;
-    if (change.fromStageId === stageId) return true;
-    changeId = change.before?.lastStageChangeId ?? null;
-  }
-  return false;
 }

@@ -63,6 +63,7 @@ export const sync = {
     title: 'Task',
     dueAt: 'Due',
     done: 'Done',
+    doneDay: 'Reminder marked done',
     kind: 'Kind',
     place: 'Place',
     assigneeId: 'For',
@@ -83,6 +84,7 @@ export const sync = {
     title: 'Changed elsewhere',
     kept: 'Kept: {{value}}',
     yours: 'Yours: {{value}}',
+    otherPhone: 'From your other phone: {{value}}',
     dismiss: 'Got it',
   },
   keptLead: {

@@ -65,6 +65,7 @@ export const sync: Translation<typeof english> = {
     title: 'काम',
     dueAt: 'कब तक',
     done: 'पूरा हुआ',
+    doneDay: 'पूरा किया गया रिमाइंडर',
     kind: 'प्रकार',
     place: 'जगह',
     assigneeId: 'किसके लिए',
@@ -85,6 +86,7 @@ export const sync: Translation<typeof english> = {
     title: 'कहीं और बदला गया',
     kept: 'रखा गया: {{value}}',
     yours: 'आपका: {{value}}',
+    otherPhone: 'आपके दूसरे फ़ोन से: {{value}}',
     dismiss: 'ठीक है',
   },
   keptLead: {

@@ -23,14 +23,16 @@ export function ConflictCard({ note }: { note: ConflictNote }) {
         detail={note.subject}
       />
       {note.isKeptLead && <Text variant="body">{t('sync.keptLead.why')}</Text>}
-      {note.conflicts.map(({ field, mine, theirs }) => (
+      {note.conflicts.map(({ field, mine, theirs, isOverOtherPhone }) => (
         <Column key={field}>
           <Text variant="label" color="muted">
             {words.label(field)}
           </Text>
           <Text variant="body">{t(`${wording}.kept`, { value: words.value(field, theirs) })}</Text>
           <Text color="muted" selectable>
-            {t(`${wording}.yours`, { value: words.value(field, mine) })}
+            {t(isOverOtherPhone ? 'sync.conflict.otherPhone' : `${wording}.yours`, {
+              value: words.value(field, mine),
+            })}
           </Text>
         </Column>
       ))}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { describeFields } from '../../../domain/leadFields/describe';
 import { UNDATED } from '../../../domain/model/lead';
 import type { FieldValue } from '../../../domain/ops/conflicts';
-import { formatCustomValue, formatMoment } from '../../../domain/wording/format';
+import { formatCustomValue, formatDay, formatMoment } from '../../../domain/wording/format';
 import { usePreferences } from '../../context/PreferencesProvider';
 import { useLostReasonText } from '../../hooks/useLostReasonText';
 import { useStoreSelector } from '../../hooks/useStore';
@@ -37,6 +37,7 @@ export function useFieldWords() {
     if (field === 'kind') return t(`tasks.kinds.${text}`, { defaultValue: text });
     if (field === 'ownerId' || field === 'assigneeId')
       return team?.membersById.get(text)?.displayName ?? t('common.formerMember');
+    if (field === 'doneDay') return formatDay(text, language);
     if (field === 'lostReason') return lostReasonText(text);
     if (field === 'outcome') return t(`leadDetail.outcomes.${text}`, { defaultValue: text });
     const custom = customField(field);

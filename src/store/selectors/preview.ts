@@ -13,7 +13,13 @@ import {
 import { Refusal } from '../../../domain/refusal';
 import type { PendingOp } from '../queue';
 import { allIn, findIn, indexed, type Shards } from '../shards';
-import { entriesAfter, NO_ENTRIES, type TimelineEntries, type TimelinesState } from '../timelines';
+import {
+  entriesAfter,
+  findTask,
+  NO_ENTRIES,
+  type TimelineEntries,
+  type TimelinesState,
+} from '../timelines';
 import type { Team } from './account';
 
 /** What the waiting ops will do, if nothing changes on the server first. */
@@ -69,10 +75,7 @@ function documentsFor(op: PendingOp, preview: Preview, held: Held): OpDocuments 
       timeline().stageChanges.find(({ id }) => id === ids.stageChange) ?? op.undoneMove;
   }
   if (ids.task && preview.tasks.get(ids.task) !== null) {
-    found.task =
-      preview.tasks.get(ids.task) ??
-      findIn(held.tasks, ids.task) ??
-      held.timelines[leadId]?.tasks.find(({ id }) => id === ids.task);
+    found.task = preview.tasks.get(ids.task) ?? findTask(held, leadId, ids.task);
   }
 
   const list = listReadBy(op);
