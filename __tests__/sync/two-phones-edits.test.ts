@@ -2,8 +2,6 @@ import { editBetween } from '../../domain/ops/leadEdit';
 import { changeToTick } from '../../domain/tasks/draft';
 import { DAY } from '../../domain/time';
 import { readAll, readOne } from '../../functions/src/core/records';
-import { changesToEdit, entryOf } from '../../src/screens/leadForm/entry';
-import { eventually } from '../support/eventually';
 import { createTeam } from '../support/server';
 import { addTask } from '../tasks/addTask';
 import { arriveInOrder, make, notesOn, twoOfflinePhones } from './twoPhones';
@@ -112,16 +110,30 @@ test('edits of different fields both apply, with no note', async () => {
   expect(notesOn(tablet)).toEqual([]);
 });
 
-test('a form that was open while the other phone’s edit came is still the last word', async () => {
-  const opened = phone.lead(leadId);
-  await edit(tablet, { city: 'Nashik' });
-  await arriveInOrder(tablet, phone);
-  await eventually(() => expect(phone.lead(leadId).city).toBe('Nashik'));
+test('Retry does not put a refused edit over one that the member has made since', async () => {
+  const giveTo = FIELDS['a lead’s owner'].change;
+  const setActive = active => team.data.members.doc(team.agent.id).update({ active });
+  await make(phone, giveTo(team.admin.id, team.agent.id));
+  await setActive(false);
+  await arriveInOrder(phone);
+  await make(phone, giveTo(team.admin.id, team.otherAgent.id));
+  await setActive(true);
 
-  await make(phone, ...changesToEdit(opened, entryOf({ ...opened, city: 'Thane' }), new Map()));
+  phone.session.retry(phone.refused()[0].id);
   await phone.synced();
 
-  expect((await readLead()).city).toBe('Thane');
+  expect((await readLead()).ownerId).toBe(team.otherAgent.id);
+});
+
+test('Undo leaves the other phone’s edit when it is tapped after its own was sent', async () => {
+  await edit(tablet, { city: 'Nashik' });
+  const undo = await edit(phone, { city: 'Thane' });
+  await arriveInOrder(tablet, phone);
+
+  await undo();
+  await phone.synced();
+
+  expect((await readLead()).city).toBe('Nashik');
 });
 
 test.each([

@@ -1,5 +1,7 @@
+import { editBetween } from '../../domain/ops/leadEdit';
 import { deleteStage } from '../../domain/setup/calls';
 import { DAY } from '../../domain/time';
+import { readAll } from '../../functions/src/core/records';
 import { eventually } from '../support/eventually';
 import { callAs, createTeam } from '../support/server';
 import { arriveInOrder, make, notesOn, twoOfflinePhones } from './twoPhones';
@@ -42,6 +44,17 @@ test('a later move that arrives second wins, with a note', async () => {
   expect(await readStage()).toBe('demo');
   expect(notesOn(phone)).toEqual([
     { field: 'stageId', mine: 'negotiation', theirs: 'demo', isOverOtherPhone: true },
+  ]);
+});
+
+test('the timeline names the stage that the later move really left', async () => {
+  await move(tablet, 'negotiation');
+  await move(phone, 'demo');
+
+  await arriveInOrder(tablet, phone);
+
+  expect(await readAll(team.data.stageChanges.where('toStageId', '==', 'demo'))).toMatchObject([
+    { fromStageId: 'negotiation', fromStageName: 'Negotiation' },
   ]);
 });
 
@@ -99,6 +112,27 @@ test('a phone that never showed a win does not take it away', async () => {
   expect(notesOn(phone)).toEqual([{ field: 'stageId', mine: 'demo', theirs: 'won' }]);
 });
 
+test.each([
+  ['first', () => [phone, tablet]],
+  ['second', () => [tablet, phone]],
+])('a follow-up that was set after the close stands, if it arrives %s', async (_, order) => {
+  const [ended, wanted] = [Date.now() + DAY, Date.now() + 2 * DAY];
+  const setFollowUp = nextFollowUpAt =>
+    make(phone, {
+      op: 'editLead',
+      payload: { leadId, ...editBetween(phone.lead(leadId), { nextFollowUpAt }) },
+    });
+  await setFollowUp(ended);
+  await arriveInOrder(phone);
+  phone.goOffline();
+  await move(tablet, 'won');
+  await setFollowUp(wanted);
+
+  await arriveInOrder(...order());
+
+  expect(await team.readLead(leadId)).toMatchObject({ stageId: 'won', nextFollowUpAt: wanted });
+});
+
 describe('a colleague', () => {
   const moveAsManager = (fromStageId, toStageId) =>
     team.change(team.manager, 'moveLead', { leadId, fromStageId, toStageId });
@@ -112,6 +146,18 @@ describe('a colleague', () => {
     await arriveInOrder(phone);
 
     expect(await readStage()).toBe('negotiation');
+  });
+
+  test('who moved the lead back to a stage of the member’s is not overruled', async () => {
+    await move(tablet, 'demo');
+    await move(tablet, 'negotiation');
+    await arriveInOrder(tablet);
+    await moveAsManager('negotiation', 'demo');
+    await move(phone, 'lost');
+
+    await arriveInOrder(phone);
+
+    expect(await readStage()).toBe('demo');
   });
 
   test('who made the same first move does not stop an offline win', async () => {

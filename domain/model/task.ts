@@ -17,7 +17,7 @@ export interface Task {
   dueAt: number;
   done: boolean;
   doneAt: number | null;
-  /** Rises by one whenever a member edits it or passes it on. */
+  /** Rises by one with each op that edits or reassigns it. */
   revision: number;
 }
 

@@ -38,6 +38,10 @@ export function overruledFields({ conflicts = [] }: { conflicts?: Conflict[] }):
   return conflicts.filter(conflict => !conflict.isOverOtherPhone).map(({ field }) => field);
 }
 
+export function wasSetLater(field: string, ownValues: readonly OwnValue[] = []): boolean {
+  return ownValues.some(own => own.field === field && own.isLater);
+}
+
 interface Verdict {
   conflicts: Conflict[];
   settings: Setting[];
@@ -45,7 +49,7 @@ interface Verdict {
 
 /**
  * Decides an edit of one field, which now holds `held`. The edit applies if that is
- * its old value or one of its author's own, unless the author has set the field again since.
+ * its old value or the last that its author gave it, unless the author has set the field again since.
  */
 export function reconcileField(
   held: FieldValue,
@@ -56,13 +60,14 @@ export function reconcileField(
   if (isSameValue(held, to)) return { isChange: false, conflicts: [], settings };
 
   const own = ownValues.filter(each => each.field === field);
-  const ownHeld = own.filter(({ value }) => isSameValue(value, held)).at(-1);
-  const isColleagues = !ownHeld && !isSameValue(held, from);
-  if (isColleagues || own.some(({ isLater }) => isLater))
+  const isOwn = own.length > 0 && isSameValue(own.at(-1)?.value, held);
+  const isColleagues = !isOwn && !isSameValue(held, from);
+  if (isColleagues || wasSetLater(field, own))
     return { isChange: false, conflicts: [{ field, mine: to, theirs: held }], settings: [] };
 
-  const overOtherPhone: Conflict = { field, mine: held, theirs: to, isOverOtherPhone: true };
-  return { isChange: true, conflicts: ownHeld?.isFromOtherPhone ? [overOtherPhone] : [], settings };
+  const isOverOtherPhone = own.some(each => each.isFromOtherPhone && isSameValue(each.value, held));
+  const conflicts = isOverOtherPhone ? [{ field, mine: held, theirs: to, isOverOtherPhone }] : [];
+  return { isChange: true, conflicts, settings };
 }
 
 /** The same for each field of an edit. `prefix` goes before their names. */

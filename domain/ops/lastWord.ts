@@ -1,5 +1,5 @@
 import type { LeadEdit, Op } from './op';
-import { targetOf } from './words';
+import { idUndoneBy, targetOf } from './target';
 
 interface Edit<Values> {
   before: Values;
@@ -50,11 +50,6 @@ function payloadsOf(failed: Op, later: Op): Payloads | undefined {
     return [Object.keys(left).length > 0 ? { ...left, leadId, activityId } : null, later.payload];
   }
   return undefined;
-}
-
-function idUndoneBy({ op, payload }: Op): string | undefined {
-  if (op === 'undoMove') return payload.stageChangeId;
-  return op === 'removeActivity' ? payload.activityId : undefined;
 }
 
 function splitEdits<Values extends object>(failed: Edit<Values>, later: Edit<Values>) {

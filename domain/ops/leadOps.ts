@@ -4,7 +4,7 @@ import { planReassignment } from '../leads/reassignment';
 import { mayHaveStatus, withStatus } from '../leads/standing';
 import type { Lead } from '../model/lead';
 import { refuse } from '../refusal';
-import { reconcile, reconcileField } from './conflicts';
+import { reconcile, reconcileField, wasSetLater } from './conflicts';
 import { activeRecipient, existingStage, liveLead } from './needs';
 import type { LeadEdit, OpNamed } from './op';
 import type { OpDocuments, OpOutcome } from './outcome';
@@ -36,6 +36,7 @@ export function editLead(
 
   const changes = {
     ...effectsOfStatus(lead, standard.accepted),
+    ...laterFollowUp(lead, documents),
     ...standard.accepted,
     custom: withValues(lead.custom, custom.accepted),
   };
@@ -66,6 +67,11 @@ function effectsOfStatus(lead: Lead, { status }: Partial<Pick<LeadFields, 'statu
     ...withStatus(lead, status),
     ...(status === 'lost' && { nextFollowUpAt: null, enquiredAt: null }),
   };
+}
+
+/** Closing a deal ends its follow-up, but not one that the member set afterwards on another phone. */
+export function laterFollowUp({ nextFollowUpAt }: Lead, { ownValues }: OpDocuments) {
+  return wasSetLater('nextFollowUpAt', ownValues) ? { nextFollowUpAt } : {};
 }
 
 /** Null takes a value out. */

@@ -3,7 +3,8 @@ import { planMove, revised } from '../leads/lifecycle';
 import { suitsStage } from '../leads/standing';
 import { newActivity } from '../model/timeline';
 import { refuse } from '../refusal';
-import { reconcileField } from './conflicts';
+import { reconcileField, wasSetLater } from './conflicts';
+import { laterFollowUp } from './leadOps';
 import { existingStage, liveLead } from './needs';
 import type { OpNamed } from './op';
 import type { OpDocuments, OpOutcome } from './outcome';
@@ -32,7 +33,10 @@ export function moveLead(
     byMemberId: actorId,
     at,
   });
-  return { lead: revised(lead, changes, at), stageChange, ...verdict };
+  const moved = revised(lead, { ...changes, ...laterFollowUp(lead, documents) }, at);
+  const followUp = { field: 'nextFollowUpAt', from: lead.nextFollowUpAt, to: moved.nextFollowUpAt };
+  if (followUp.to !== followUp.from) verdict.settings.push(followUp);
+  return { lead: moved, stageChange, ...verdict };
 }
 
 /** Puts a lead back as it was before its last move, and takes that move out of its history. */
@@ -46,8 +50,7 @@ export function undoMove(
   // It is undone already, or it never applied.
   if (move?.leadId !== lead.id) return {};
   if (move.byMemberId !== actorId || !move.before) throw refuse('notAllowed');
-  const wasMadeAgain = documents.ownValues?.some(own => own.field === 'stageId' && own.isLater);
-  if (lead.lastStageChangeId !== move.id || wasMadeAgain) {
+  if (lead.lastStageChangeId !== move.id || wasSetLater('stageId', documents.ownValues)) {
     return { conflicts: [{ field: 'stageId', mine: payload.toStageId, theirs: lead.stageId }] };
   }
   const stage = existingStage(documents);

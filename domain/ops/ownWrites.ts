@@ -9,6 +9,8 @@ export function isOwnWrite(
 ): boolean {
   const { op, payload } = change;
   if (listReadBy(change) || ('recheck' in payload && payload.recheck)) return false;
+  // The server looks up what the undone edit really replaced.
+  if ('undoes' in payload && payload.undoes) return false;
   if (op === 'createLead') return payload.ownerId === authorId;
   if (payload.leadId !== null && lead?.ownerId !== authorId) return false;
 

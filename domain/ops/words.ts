@@ -1,8 +1,9 @@
 import { revised } from '../leads/lifecycle';
 import { revisedTask } from '../model/task';
 import type { OwnValue, Setting } from './conflicts';
-import { opSchema, type Change, type Op } from './op';
+import { opSchema, type Change, type Op, type OpNamed } from './op';
 import type { OpDocuments, OpOutcome, Receipt } from './outcome';
+import { idUndoneBy, targetOf } from './target';
 
 // A member's ops leave each phone in order, but two phones' ops can arrive in any order.
 
@@ -19,13 +20,6 @@ export interface Word {
 }
 
 export type WordReceipt = Receipt & { word: Word };
-
-/** The thing whose fields an op sets. */
-export function targetOf({ payload }: Change): string {
-  if ('taskId' in payload) return payload.taskId;
-  if ('activityId' in payload) return payload.activityId;
-  return 'fieldId' in payload ? `${payload.leadId}/${payload.fieldId}` : payload.leadId;
-}
 
 const SETTING_OPS: readonly Op['op'][] = [
   'editLead',
@@ -50,11 +44,6 @@ export function revisionSeenBy(change: Change, heldRevision: number, waiting: re
 /** Whether an op sets fields of something that was written after the copy on which it was made. */
 export function isMadeOnOldCopy({ seenRevision = Infinity }: Op, { lead, task }: OpDocuments) {
   return ((task ?? lead)?.revision ?? 0) > seenRevision;
-}
-
-function idUndoneBy({ op, payload }: Op): string | null {
-  if (op === 'undoMove') return payload.stageChangeId;
-  return 'undoes' in payload ? (payload.undoes ?? null) : null;
 }
 
 /** An op that found its values set already still raises the revision, or no phone could tell that it had missed it. */
@@ -86,9 +75,11 @@ export function ownValuesFor(op: Op, unseen: readonly WordReceipt[], now: number
     unseen.some(other => other.word.undoes === id || other.id === word.undoes);
   // A time in the future says nothing of when the op was made, so the server's copy stands.
   const madeAt = op.createdAt > now ? 0 : op.createdAt;
+  // A retried op has left its place in the queue, so its own phone's words need not be earlier.
+  const isOutOfTurn = ({ word }: WordReceipt) => word.phoneId === op.phoneId && Boolean(op.retries);
 
   const values = unseen
-    .filter(receipt => !isCancelled(receipt))
+    .filter(receipt => !isCancelled(receipt) && !isOutOfTurn(receipt))
     .flatMap(({ word, updatedAt: arrivedAt }) => {
       const isFromOtherPhone = word.phoneId !== op.phoneId;
       const isLater =
@@ -104,11 +95,8 @@ export function ownValuesFor(op: Op, unseen: readonly WordReceipt[], now: number
 }
 
 /** The Undo of an edit puts back what the edit really replaced, which its phone may not have known. */
-export function restoringWhatWasReplaced(op: Op, unseen: readonly WordReceipt[]): Op {
-  const undone = unseen.find(({ id }) => id === idUndoneBy(op));
-  if (!undone || (op.op !== 'editLead' && op.op !== 'editTask')) return op;
-
-  const replaced = new Map(undone.word.settings.map(({ field, from }) => [field, from]));
+export function restoringWhatWasReplaced(op: OpNamed<'editLead' | 'editTask'>, undone: Word): Op {
+  const replaced = new Map(undone.settings.map(({ field, from }) => [field, from]));
   const restored = (values: object, prefix = ''): object =>
     Object.fromEntries(
       Object.entries(values).map(([name, value]) => {

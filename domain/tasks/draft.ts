@@ -54,6 +54,7 @@ export function changeToTick(task: Task, done: boolean): Change {
       after: { done },
       wasDoneAt: task.doneAt,
     },
+    seenRevision: task.revision,
   };
 }
 

@@ -1,6 +1,5 @@
 import { changeSchema, type Change } from '../../domain/ops/op';
 import { sightingOf } from '../../domain/ops/sighting';
-import { revisionSeenBy } from '../../domain/ops/words';
 import { refuse } from '../../domain/refusal';
 import { wellFormed } from '../../domain/wellFormed';
 import { selectTrueTime } from '../store/clock';
@@ -9,10 +8,10 @@ import { phoneIdIn } from '../store/phoneId';
 import { opDiscarded, opQueued } from '../store/queue';
 import type { RootState } from '../store/rootReducer';
 import { selectLead } from '../store/selectors/leads';
-import { selectPreview, selectWaitingOps } from '../store/selectors/pending';
+import { selectPreview } from '../store/selectors/pending';
+import { withSeenRevision } from '../store/selectors/seenRevision';
 import { selectTimeline } from '../store/selectors/timeline';
-import { findIn, indexed } from '../store/shards';
-import { findTask } from '../store/timelines';
+import { findIn } from '../store/shards';
 import { newId } from '../utils/newId';
 import type { Sender } from './sender';
 
@@ -52,18 +51,9 @@ export async function saveChanges(
 
 /** A change says what the member saw, so that it cannot take newer work with it. */
 function withWhatWasSeen(change: Change, state: RootState): Change {
-  if (change.op !== 'deleteLead') return { ...change, seenRevision: seenRevisionOf(change, state) };
+  if (change.op !== 'deleteLead') return withSeenRevision(change, state);
   const lead = selectLead(state, change.payload.leadId);
   return { ...change, payload: { ...change.payload, seen: lead && sightingOf(lead) } };
-}
-
-function seenRevisionOf(change: Change, state: RootState) {
-  const { payload } = change;
-  const held =
-    'taskId' in payload
-      ? findTask(state, payload.leadId, payload.taskId)
-      : findIn(indexed(state.leads.shards), payload.leadId);
-  return revisionSeenBy(change, held?.revision ?? 0, selectWaitingOps(state));
 }
 
 /** The change as it will read after a restart: valid, and with no undefined fields. */

@@ -36,9 +36,9 @@ export async function alertAboutTask(
       return;
     case 'reassignTask': {
       if (overruled.length > 0 || task.createdById !== callerId) return;
-      const [overOtherPhone] = conflicts;
+      const otherPhonesChoice = conflicts.find(conflict => conflict.isOverOtherPhone)?.mine;
       await tell([task.assigneeId], 'taskAssigned');
-      return tell([`${overOtherPhone?.mine ?? op.payload.fromAssigneeId}`], 'taskWithdrawn');
+      return tell([String(otherPhonesChoice ?? op.payload.fromAssigneeId)], 'taskWithdrawn');
     }
     case 'editTask': {
       const changed = Object.keys(op.payload.after).filter(field => !overruled.includes(field));

@@ -11,12 +11,12 @@ import { listReadBy, type OpDocuments, type OpOutcome } from '../../../domain/op
 import { ownValuesFor, restoringWhatWasReplaced } from '../../../domain/ops/words';
 import { refuse } from '../../../domain/refusal';
 import type { Caller } from '../core/handlers';
-import { readAll } from '../core/records';
+import { readAll, readOne } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
 import { rotationFor } from '../intake/rotation';
 import { allowingForDeletedStages } from './forcedMoves';
 import { findLossOfSight } from './formerReach';
-import { readUnseenWords } from './receipts';
+import { readUnseenWords, receiptsOf } from './receipts';
 
 /** The server's transaction for one op. */
 export interface Hearing extends Caller {
@@ -31,7 +31,7 @@ export async function decideOp(
   documents: OpDocuments,
 ): Promise<OpOutcome> {
   const { transaction, data, member, now } = hearing;
-  const { lead } = documents;
+  const { lead, stageChange } = documents;
   checkPermission(sent, member, documents, await findLossOfSight(hearing, lead, now));
   const entry = entryAddedBy(sent, data);
   if (entry && (await transaction.get(entry)).exists) throw refuse('badInput');
@@ -47,14 +47,25 @@ export async function decideOp(
     return { ...outcome, departure: departureOf(asShown, now) };
   }
 
-  const unseen = await readUnseenWords(hearing, sent, documents);
-  const known = {
-    ...documents,
-    ...(await readList(hearing, op)),
-    ownValues: ownValuesFor(sent, unseen, now),
-  };
-  const amended = await allowingForDeletedStages(data, restoringWhatWasReplaced(op, unseen), known);
-  return applyOp(amended.op, member.id, amended.documents);
+  const ownValues = ownValuesFor(sent, await readUnseenWords(hearing, sent, documents), now);
+  // A move may start from another stage than its phone thought, and its Undo then leads back there.
+  if (op.op === 'moveLead' && lead && lead.stageId !== op.payload.fromStageId) {
+    const move = await allowingForDeletedStages(data, op, lead, ownValues);
+    const fromStage = await readOne(data.stages.doc(lead.stageId));
+    return applyOp(move.op, member.id, { ...documents, ownValues: move.ownValues, fromStage });
+  }
+  if (op.op === 'undoMove' && stageChange?.fromStageId) {
+    const stage = await readOne(data.stages.doc(stageChange.fromStageId));
+    return applyOp(op, member.id, { ...documents, ownValues, stage });
+  }
+  const list = await readList(hearing, op);
+  return applyOp(await withTrueUndo(hearing, op), member.id, { ...documents, ...list, ownValues });
+}
+
+async function withTrueUndo({ data, member }: Hearing, op: Op): Promise<Op> {
+  if ((op.op !== 'editLead' && op.op !== 'editTask') || !op.payload.undoes) return op;
+  const undone = await readOne(receiptsOf(data, member.id).doc(op.payload.undoes));
+  return undone?.word ? restoringWhatWasReplaced(op, undone.word) : op;
 }
 
 /** The sender chooses this id, so it must be checked: a taken one would rewrite a lead's history. */

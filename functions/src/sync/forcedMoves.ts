@@ -1,34 +1,20 @@
 import type { Lead } from '../../../domain/model/lead';
 import type { OwnValue } from '../../../domain/ops/conflicts';
-import type { Op } from '../../../domain/ops/op';
-import type { OpDocuments } from '../../../domain/ops/outcome';
+import type { OpNamed } from '../../../domain/ops/op';
 import { readOne } from '../core/records';
 import type { WorkspaceData } from '../core/workspaceData';
 
 /** Deleting a stage forces its leads into another. That is nobody's edit, so it overrules no move. */
 export async function allowingForDeletedStages(
   data: WorkspaceData,
-  op: Op,
-  documents: OpDocuments,
-): Promise<{ op: Op; documents: OpDocuments }> {
-  const { lead, stageChange } = documents;
-  // The move may have started from another stage than its phone thought.
-  if (op.op === 'undoMove' && stageChange?.fromStageId) {
-    const stage = await readOne(data.stages.doc(stageChange.fromStageId));
-    return { op, documents: { ...documents, stage } };
-  }
-  if (op.op !== 'moveLead' || !lead) return { op, documents };
-
-  const ownValues = await Promise.all(
-    (documents.ownValues ?? []).map(own => whereItEnded(own, lead, data)),
-  );
-  if (!(await wasForcedOutOf(op.payload.fromStageId, lead, data)))
-    return { op, documents: { ...documents, ownValues } };
-
-  const fromStage = await readOne(data.stages.doc(lead.stageId));
+  op: OpNamed<'moveLead'>,
+  lead: Lead,
+  ownValues: readonly OwnValue[],
+) {
+  const wasForced = await wasForcedOutOf(op.payload.fromStageId, lead, data);
   return {
-    op: { ...op, payload: { ...op.payload, fromStageId: lead.stageId } },
-    documents: { ...documents, ownValues, fromStage },
+    op: wasForced ? { ...op, payload: { ...op.payload, fromStageId: lead.stageId } } : op,
+    ownValues: await Promise.all(ownValues.map(own => whereItEnded(own, lead, data))),
   };
 }
 

@@ -98,5 +98,5 @@ export function changesToEdit(
     const handover = { leadId, fromOwnerId: lead.ownerId, toOwnerId: ownerId };
     changes.push({ op: 'reassignLead', payload: handover });
   }
-  return changes.map(change => ({ ...change, seenRevision: lead.revision }));
+  return changes;
 }

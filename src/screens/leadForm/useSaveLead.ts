@@ -10,6 +10,7 @@ import { showToast } from '../../components/Toasts';
 import { useSession } from '../../context/session';
 import { useTeam } from '../../context/team';
 import { useAction } from '../../hooks/useAction';
+import { useAsOfOpening } from '../../hooks/useAsOfOpening';
 import { useSaveWithUndo } from '../../hooks/useOfferUndo';
 import { selectLead } from '../../store/selectors/leads';
 import { selectRelations } from '../../store/selectors/people';
@@ -36,6 +37,7 @@ export function useSaveLead(form: LeadFormState, { lead, earlierDeal, savedWith 
   const navigation = useNavigation();
   const session = useSession();
   const saveWithUndo = useSaveWithUndo();
+  const asOfOpening = useAsOfOpening();
   const { stagesById } = useTeam();
   const [leadId] = useState(() => lead?.id ?? newId());
   const duplicates = useDuplicateCheck(leadId, lead ?? earlierDeal);
@@ -72,7 +74,7 @@ export function useSaveLead(form: LeadFormState, { lead, earlierDeal, savedWith 
   }
 
   async function edit(edited: Lead, entry: LeadEntry, recheck: Recheck) {
-    const changes = changesToEdit(edited, entry, stagesById, recheck);
+    const changes = asOfOpening(changesToEdit(edited, entry, stagesById, recheck));
     const saveWith = (more: Change[]) => saveAndLeave([...changes, ...more], t('common.saved'));
     const fields = changedIdentity(edited, entry.fields);
     const { deals } = selectRelations(session.store.getState(), edited);

@@ -16,6 +16,7 @@ import { showToast } from '../../components/Toasts';
 import { useSession } from '../../context/session';
 import { useTeam } from '../../context/team';
 import { useAction } from '../../hooks/useAction';
+import { useAsOfOpening } from '../../hooks/useAsOfOpening';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useStoreSelector } from '../../hooks/useStore';
 import { selectLead } from '../../store/selectors/leads';
@@ -36,6 +37,7 @@ export function TaskForm({ task, latest, leadId }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useSession();
+  const asOfOpening = useAsOfOpening();
   const { me, members, membersById } = useTeam();
 
   const { control, handleSubmit, formState } = useSchemaForm(taskDraftSchema, {
@@ -64,7 +66,7 @@ export function TaskForm({ task, latest, leadId }: Props) {
   const save = useAction<[]>(
     handleSubmit(async draft => {
       const place = hasPlace(draft.kind) ? draft.place : null;
-      await session.save(...changesToSave({ ...draft, place }, task, newId()));
+      await session.save(...asOfOpening(changesToSave({ ...draft, place }, task, newId())));
       const changesHands = draft.assigneeId !== (task?.assigneeId ?? me.id);
       if (changesHands && latest?.done) showToast(t('tasks.form.doneMeanwhile'), 'warning');
       else if (changesHands && draft.assigneeId !== me.id)
