@@ -137,7 +137,7 @@ service cloud.firestore {
                 || (receipt.size() == 4 && isOptionalText(receipt.leadId, 200) && isValidWord(receipt.word)));
           }
 
-          allow get: if isActiveUser(uid);
+          allow read: if isActiveUser(uid);
           allow create: if isActiveUser(uid) && isValidReceipt(request.resource.data);
         }
       }

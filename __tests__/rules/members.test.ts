@@ -74,6 +74,10 @@ describe('receipts', () => {
     expect(await whoCanGet(PATH, RECEIPT)).toEqual(['owner']);
   });
 
+  test('only that member lists them', async () => {
+    expect(await whoCanList('members/owner/receipts')).toEqual(['owner']);
+  });
+
   test('only that member creates one', async () => {
     expect(await whoCanWrite(RECEIPT)).toEqual(['owner']);
   });

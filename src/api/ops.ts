@@ -1,19 +1,20 @@
 import { FirebaseError } from 'firebase/app';
-import { doc, runTransaction, type Transaction } from 'firebase/firestore';
+import { doc, query, runTransaction, where, type Transaction } from 'firebase/firestore';
 import { applyOp } from '../../domain/ops/applyOp';
 import { submitOp, submitOps, type OpResult } from '../../domain/ops/calls';
 import { datedWithin } from '../../domain/ops/clock';
-import { commitOp, type Decision, type OpTransaction } from '../../domain/ops/commit';
+import { commitOp, receiptsPath, type Decision, type OpTransaction } from '../../domain/ops/commit';
 import type { Op } from '../../domain/ops/op';
 import type { OpDocuments, OpOutcome } from '../../domain/ops/outcome';
-import { isMadeOnOldCopy } from '../../domain/ops/words';
+import { targetOf } from '../../domain/ops/target';
+import { isMadeOnOldCopy, type WordReceipt } from '../../domain/ops/words';
 import { Refusal } from '../../domain/refusal';
 import { SECOND } from '../../domain/time';
 import { reportError } from '../utils/reportError';
 import { callServer } from './callServer';
 import { withDeadline } from './deadline';
 import { codeOf } from './failure';
-import { recordsIn, type Backend } from './records';
+import { readAll, recordsIn, type Backend } from './records';
 
 const TIMEOUT = 45 * SECOND;
 
@@ -24,7 +25,7 @@ const TIMEOUT = 45 * SECOND;
 export async function writeOwnOp(backend: Backend, op: Op): Promise<OpOutcome> {
   const commit = (transaction: Transaction) =>
     commitOp(asOpTransaction(transaction, backend), op, backend.uid, documents =>
-      decideOwnOp(op, backend.uid, documents),
+      decideOwnOp(backend, op, documents),
     );
   try {
     return (await withDeadline(runTransaction(backend.db, commit, { maxAttempts: 1 }))).outcome;
@@ -34,13 +35,25 @@ export async function writeOwnOp(backend: Backend, op: Op): Promise<OpOutcome> {
   }
 }
 
-function decideOwnOp(op: Op, uid: string, documents: OpDocuments): Decision {
+async function decideOwnOp(backend: Backend, op: Op, documents: OpDocuments): Promise<Decision> {
   const dated = datedWithin(op, documents.lead?.createdAt ?? 0, Infinity);
-  const outcome = applyOp(dated, uid, documents);
+  const outcome = applyOp(dated, backend.uid, documents);
   // Only the server can tell a colleague's change from the member's own, or from a forced move.
-  if (outcome.conflicts?.length || isMadeOnOldCopy(op, documents))
+  if (outcome.conflicts?.length || (await hasMissedOtherPhone(backend, op, documents)))
     throw new FirebaseError('aborted', 'It was changed elsewhere');
   return { outcome };
+}
+
+async function hasMissedOtherPhone(backend: Backend, op: Op, documents: OpDocuments) {
+  if (!isMadeOnOldCopy(op, documents)) return false;
+  const unseen = await readAll(
+    query(
+      recordsIn<WordReceipt>(backend, receiptsPath(backend.uid)),
+      where('word.target', '==', targetOf(op)),
+      where('word.revision', '>', op.seenRevision),
+    ),
+  );
+  return unseen.some(({ word }) => word.phoneId !== op.phoneId);
 }
 
 export async function sendOpToServer(backend: Backend, op: Op): Promise<OpOutcome> {
