@@ -70,6 +70,7 @@ export function expectNothingDoubled({ saved, receipts, leads, activities, stage
 
   /** Undefined where the ending no longer shows it, as for a move that was undone. */
   function hasWritten({ id, op }, lead) {
+    // An op with a word has raised a revision, even if it found its value set already.
     if (op !== 'reassignTask' && op !== 'editTask' && receipts.get(id).word) return true;
     if (op === 'moveLead' && !undoneIds.includes(id)) return stageChanges.has(id);
     if (op === 'reassignLead' || op === 'correctWonDate') return activities.has(id);

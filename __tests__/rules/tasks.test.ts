@@ -58,6 +58,14 @@ test('only its assignee completes a task', async () => {
   ]);
 });
 
+test('its assignee completes a task of format 1', async () => {
+  const { kind, place, revision, ...formatOne } = task()['tasks/task'];
+
+  expect(
+    await whoCanWrite(task({ done: true, doneAt: 2, revision: 2 }), { 'tasks/task': formatOne }),
+  ).toEqual(['owner']);
+});
+
 test('only its assignee deletes a task', async () => {
   expect(await whoCanWrite({ 'tasks/task': null }, task())).toEqual(['owner']);
 });

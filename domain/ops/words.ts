@@ -1,7 +1,7 @@
 import { revised } from '../leads/lifecycle';
 import { revisedTask } from '../model/task';
 import type { OwnValue, Setting } from './conflicts';
-import { opSchema, type Change, type Op, type OpNamed } from './op';
+import type { Change, Op } from './op';
 import type { OpDocuments, OpOutcome, Receipt } from './outcome';
 import { idUndoneBy, targetOf } from './target';
 
@@ -92,18 +92,4 @@ export function ownValuesFor(op: Op, unseen: readonly WordReceipt[], now: number
       }));
     });
   return idUndoneBy(op) ? values.filter(({ isLater }) => isLater) : values;
-}
-
-/** The Undo of an edit puts back what the edit really replaced, which its phone may not have known. */
-export function restoringWhatWasReplaced(op: OpNamed<'editLead' | 'editTask'>, undone: Word): Op {
-  const replaced = new Map(undone.settings.map(({ field, from }) => [field, from]));
-  const restored = (values: object, prefix = ''): object =>
-    Object.fromEntries(
-      Object.entries(values).map(([name, value]) => {
-        if (name === 'custom') return [name, restored(value, 'custom.')];
-        return [name, replaced.has(prefix + name) ? replaced.get(prefix + name) : value];
-      }),
-    );
-  // A phone writes its own receipts, so their values are checked like any other that it sends.
-  return opSchema.parse({ ...op, payload: { ...op.payload, after: restored(op.payload.after) } });
 }

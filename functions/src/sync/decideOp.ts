@@ -8,7 +8,8 @@ import { checkPermission } from '../../../domain/ops/checkPermission';
 import { datedWithin } from '../../../domain/ops/clock';
 import type { Op, OpNamed } from '../../../domain/ops/op';
 import { listReadBy, type OpDocuments, type OpOutcome } from '../../../domain/ops/outcome';
-import { ownValuesFor, restoringWhatWasReplaced } from '../../../domain/ops/words';
+import { trueUndo } from '../../../domain/ops/trueUndo';
+import { ownValuesFor } from '../../../domain/ops/words';
 import { refuse } from '../../../domain/refusal';
 import type { Caller } from '../core/handlers';
 import { readAll, readOne } from '../core/records';
@@ -64,8 +65,7 @@ export async function decideOp(
 
 async function withTrueUndo({ data, member }: Hearing, op: Op): Promise<Op> {
   if ((op.op !== 'editLead' && op.op !== 'editTask') || !op.payload.undoes) return op;
-  const undone = await readOne(receiptsOf(data, member.id).doc(op.payload.undoes));
-  return undone?.word ? restoringWhatWasReplaced(op, undone.word) : op;
+  return trueUndo(op, await readOne(receiptsOf(data, member.id).doc(op.payload.undoes)));
 }
 
 /** The sender chooses this id, so it must be checked: a taken one would rewrite a lead's history. */
