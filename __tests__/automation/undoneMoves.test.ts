@@ -129,6 +129,7 @@ describe('a sequence that a status of Lost stopped', () => {
     callAs(workspace.admin, submitOp, {
       ...change,
       id,
+      phoneId: 'phone',
       workspaceId: workspace.data.id,
       createdAt: Date.now(),
     });
